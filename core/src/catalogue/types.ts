@@ -1,0 +1,92 @@
+/** In study order: N5 first. */
+export const JLPT_LEVELS = [5, 4, 3, 2, 1] as const;
+export type JlptLevel = (typeof JLPT_LEVELS)[number];
+
+export type Tier = "free" | "paid";
+
+/** An item's location in the constellation. The origin is the centre of the layout. */
+export interface StarPosition {
+  x: number;
+  y: number;
+  /** Items with the same index are laid out together. */
+  familyIndex: number;
+}
+
+/** The fields that scheduling, statistics, the constellation and list rows need. */
+export interface KanjiSummary {
+  /** The character. */
+  id: string;
+  /** Equal to `meanings[0]`. */
+  keyword: string;
+  /** The name in other items' stories, where it differs from the keyword. */
+  partName?: string;
+  /** Null for components that are not jōyō kanji. */
+  jlptLevel: JlptLevel | null;
+  strokeCount: number;
+  /** Distinct direct components, in writing order. */
+  componentIds: string[];
+  /** True for components that are not jōyō kanji. */
+  isRadical: boolean;
+  /** The base item of a variant form, such as 人 for 亻. Not a prerequisite. */
+  formOfId?: string;
+  /** One-based position in the path. */
+  pathOrder: number;
+  tier: Tier;
+  /** False when a bundled Japanese font lacks the character, which is then drawn from `strokes`. */
+  hasFontGlyph: boolean;
+  star: StarPosition;
+}
+
+/** One occurrence of a component: 林 has two of 木. */
+export interface PartOccurrence {
+  id: string;
+  /** Zero-based indexes into the host's `strokes`. */
+  strokeIndexes: number[];
+}
+
+/** A range of `story`, in UTF-16 offsets, that holds a component's name or the keyword. */
+export interface StoryHighlight {
+  start: number;
+  end: number;
+  /** Null for the item's own keyword or part name. */
+  componentId: string | null;
+}
+
+export interface ExampleWord {
+  text: string;
+  reading: string;
+  gloss: string;
+}
+
+export interface Kanji extends KanjiSummary {
+  meanings: string[];
+  /** Katakana, main readings first. */
+  onReadings: string[];
+  /** Hiragana, main readings first. A dot precedes the okurigana: やす.む. */
+  kunReadings: string[];
+  mainOnReadingCount: number;
+  mainKunReadingCount: number;
+  /** SVG paths in the 0-109 box, in stroke order. */
+  strokes: string[];
+  parts: PartOccurrence[];
+  /** Plain text. */
+  story: string;
+  storyHighlights: StoryHighlight[];
+  words: ExampleWord[];
+  /** Items that have this one as a direct component, in path order. */
+  usedInIds: string[];
+  /** Kanji that share this one's main component, in path order. */
+  siblingIds: string[];
+  lookAlikeIds: string[];
+  /** How the handwritten form differs from print. */
+  formNote?: string;
+}
+
+export interface Catalogue<Item extends KanjiSummary = Kanji> {
+  /** In path order. */
+  items: readonly Item[];
+  itemsById: ReadonlyMap<string, Item>;
+}
+
+/** The small part of the dataset that is available synchronously at launch. */
+export type CatalogueIndex = Catalogue<KanjiSummary>;

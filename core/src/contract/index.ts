@@ -1,0 +1,3 @@
+export * from "./entitlement.ts";
+export * from "./reviews.ts";
+export * from "./settings.ts";
