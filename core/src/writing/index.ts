@@ -1,1 +1,3 @@
 export * from "./point.ts";
+export * from "./polyline.ts";
+export { flattenPath } from "./svg-path.ts";

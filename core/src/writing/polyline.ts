@@ -1,0 +1,81 @@
+import type { Point } from "./point.ts";
+
+export type Polyline = readonly Point[];
+
+export interface Bounds {
+  center: Point;
+  width: number;
+  height: number;
+}
+
+export function getDistance(a: Point, b: Point): number {
+  const dx = a.x - b.x;
+  const dy = a.y - b.y;
+  return Math.sqrt(dx * dx + dy * dy);
+}
+
+export function interpolatePoint(from: Point, to: Point, fraction: number): Point {
+  return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
+}
+
+export function getPolylineLength(points: Polyline): number {
+  let length = 0;
+  for (let i = 1; i < points.length; i++) length += getDistance(points[i - 1]!, points[i]!);
+  return length;
+}
+
+export function getCentroid(points: Polyline): Point {
+  let x = 0;
+  let y = 0;
+  for (const point of points) {
+    x += point.x;
+    y += point.y;
+  }
+  return { x: x / points.length, y: y / points.length };
+}
+
+export function getBounds(points: Polyline): Bounds {
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { x, y } of points) {
+    if (x < left) left = x;
+    if (x > right) right = x;
+    if (y < top) top = y;
+    if (y > bottom) bottom = y;
+  }
+  return {
+    center: { x: (left + right) / 2, y: (top + bottom) / 2 },
+    width: right - left,
+    height: bottom - top,
+  };
+}
+
+/**
+ * Returns `count` (at least 2) points evenly spaced by arc length, from `startFraction` to
+ * `endFraction` of the length of `points`, which must not be empty.
+ */
+export function resamplePolyline(
+  points: Polyline,
+  count: number,
+  startFraction = 0,
+  endFraction = 1,
+): Point[] {
+  const length = getPolylineLength(points);
+  if (length === 0) return Array.from({ length: count }, () => points[0]!);
+
+  const spacing = (length * (endFraction - startFraction)) / (count - 1);
+  const samples: Point[] = [];
+  let index = 1;
+  let segmentOffset = 0;
+  let segmentLength = getDistance(points[0]!, points[1]!);
+  while (samples.length < count) {
+    const offset = length * startFraction + spacing * samples.length;
+    while (segmentOffset + segmentLength < offset && index < points.length - 1) {
+      segmentOffset += segmentLength;
+      index++;
+      segmentLength = getDistance(points[index - 1]!, points[index]!);
+    }
+    const fraction = segmentLength > 0 ? Math.min(1, (offset - segmentOffset) / segmentLength) : 0;
+    samples.push(interpolatePoint(points[index - 1]!, points[index]!, fraction));
+  }
+  return samples;
+}
