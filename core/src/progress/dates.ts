@@ -1,0 +1,23 @@
+import { formatInTimeZone } from "date-fns-tz";
+import { lightFormat } from "date-fns/lightFormat";
+
+import type { LocalDate } from "./types.ts";
+
+export const MS_PER_DAY = 86_400_000;
+
+const DATE_FORMAT = "yyyy-MM-dd";
+
+/** Returns the date at epoch milliseconds `now` in the IANA zone `timeZone`. */
+export function getLocalDate(now: number, timeZone: string): LocalDate {
+  try {
+    return formatInTimeZone(now, timeZone, DATE_FORMAT);
+  } catch {
+    // Hermes rejects some valid zones. The system zone keeps answers recordable.
+    return lightFormat(now, DATE_FORMAT);
+  }
+}
+
+/** Returns the number of days since 1970-01-01. Parsing as UTC avoids daylight saving offsets. */
+export function getEpochDay(date: LocalDate): number {
+  return Date.parse(date) / MS_PER_DAY;
+}

@@ -1,0 +1,114 @@
+import { z } from "zod";
+
+import { getStageAndMastery } from "./grading.ts";
+import type { DayActivity, ItemState, LocalDate, Progress } from "./types.ts";
+
+/** Increment when the row layout or a grading rule changes: older snapshots are then replayed. */
+const SNAPSHOT_VERSION = 1;
+
+const count = z.number();
+
+const itemRowSchema = z.tuple([
+  z.string(), // kanjiId
+  z.number(), // stability
+  z.number().nullable(), // lastReviewedAt
+  z.string().nullable(), // learnedOn
+  z.number(), // lastOrder
+  count, // reviews
+  count, // lapses
+  count, // recallPasses
+  count, // writingPasses
+]);
+
+const dayRowSchema = z.tuple([
+  z.string(), // date
+  count, // reviews
+  count, // xp
+  count, // durationMs
+  count, // sessionDurationMs
+  z.array(z.string()), // sessionKeys
+]);
+
+const snapshotSchema = z.object({
+  version: z.literal(SNAPSHOT_VERSION),
+  items: z.array(itemRowSchema),
+  days: z.array(dayRowSchema),
+  totals: z.object({ reviews: count, xp: count, durationMs: count }),
+});
+
+type ItemRow = z.infer<typeof itemRowSchema>;
+type DayRow = z.infer<typeof dayRowSchema>;
+
+export function serializeProgress({ itemStates, days, totals }: Progress): string {
+  return JSON.stringify({
+    version: SNAPSHOT_VERSION,
+    items: Array.from(itemStates.values(), encodeItem),
+    days: Array.from(days, encodeDay),
+    totals,
+  } satisfies z.infer<typeof snapshotSchema>);
+}
+
+/** Returns null when `text` is corrupt or has another version: call `foldReviews` instead. */
+export function parseProgress(text: string): Progress | null {
+  try {
+    const { items, days, totals } = snapshotSchema.parse(JSON.parse(text));
+    return {
+      itemStates: new Map(items.map(decodeItem)),
+      days: new Map(days.map(decodeDay)),
+      totals,
+    };
+  } catch {
+    return null;
+  }
+}
+
+function encodeItem(state: ItemState): ItemRow {
+  return [
+    state.kanjiId,
+    state.stability,
+    state.lastReviewedAt,
+    state.learnedOn,
+    state.lastOrder,
+    state.reviews,
+    state.lapses,
+    state.recallPasses,
+    state.writingPasses,
+  ];
+}
+
+function decodeItem([
+  kanjiId,
+  stability,
+  lastReviewedAt,
+  learnedOn,
+  lastOrder,
+  reviews,
+  lapses,
+  recallPasses,
+  writingPasses,
+]: ItemRow): [string, ItemState] {
+  const { stage, mastery } = getStageAndMastery(stability, lastReviewedAt);
+  const state = {
+    kanjiId,
+    stage,
+    stability,
+    lastReviewedAt,
+    reviews,
+    lapses,
+    recallPasses,
+    writingPasses,
+    mastery,
+    learnedOn,
+    lastOrder,
+  };
+  return [kanjiId, state];
+}
+
+function encodeDay([date, day]: [LocalDate, DayActivity]): DayRow {
+  return [date, day.reviews, day.xp, day.durationMs, day.sessionDurationMs, [...day.sessionKeys]];
+}
+
+function decodeDay(row: DayRow): [LocalDate, DayActivity] {
+  const [date, reviews, xp, durationMs, sessionDurationMs, sessionKeys] = row;
+  return [date, { reviews, xp, durationMs, sessionDurationMs, sessionKeys }];
+}
