@@ -1,6 +1,10 @@
 import { z } from "zod";
 
+import { downloadPageSchema } from "./sync.ts";
+import { kanjiIdSchema } from "./text.ts";
+
 export const MAX_REVIEW_BATCH_SIZE = 200;
+export const REVIEW_PAGE_SIZE = 2_000;
 
 /** "known" records the learner's "I already know this". */
 export const REVIEW_KINDS = ["lesson", "recall", "writing", "known"] as const;
@@ -8,7 +12,7 @@ export const REVIEW_RESULTS = ["pass", "fail"] as const;
 
 export const reviewSchema = z.object({
   id: z.guid(),
-  kanjiId: z.string().min(1).max(16),
+  kanjiId: kanjiIdSchema,
   kind: z.enum(REVIEW_KINDS),
   result: z.enum(REVIEW_RESULTS),
   durationMs: z.int().min(0).max(86_400_000),
@@ -21,6 +25,23 @@ export const reviewSchema = z.object({
   sessionId: z.guid().nullable(),
 });
 
+/** The server derives an omitted `day` and `order` from `at`, and ignores unknown fields. */
+export const reviewUploadSchema = reviewSchema.partial({ day: true, order: true, sessionId: true });
+
+/** Elements are validated one by one, so that an invalid review never blocks the others. */
+export const reviewBatchRequestSchema = z.array(z.unknown()).max(MAX_REVIEW_BATCH_SIZE);
+
+export const reviewBatchResponseSchema = z.object({
+  /** Lower-case ids that the server now holds, whether new or resent. */
+  acceptedIds: z.array(z.string()),
+  rejected: z.array(z.object({ index: z.int(), id: z.string().nullable(), reason: z.string() })),
+});
+
+export const reviewPageSchema = downloadPageSchema.extend({ reviews: z.array(reviewSchema) });
+
 export type Review = z.infer<typeof reviewSchema>;
 export type ReviewKind = Review["kind"];
 export type ReviewResult = Review["result"];
+export type ReviewUpload = z.infer<typeof reviewUploadSchema>;
+export type ReviewBatchResponse = z.infer<typeof reviewBatchResponseSchema>;
+export type ReviewPage = z.infer<typeof reviewPageSchema>;
