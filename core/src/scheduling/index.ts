@@ -1,1 +1,5 @@
-export {};
+export * from "./known.ts";
+export * from "./lessons.ts";
+export * from "./recommendation.ts";
+export * from "./session.ts";
+export * from "./types.ts";

@@ -1,0 +1,35 @@
+import { getEpochDay } from "../progress/dates.ts";
+import type { LocalDate } from "../progress/types.ts";
+import { getReviewCandidates } from "./candidates.ts";
+import type { SessionMode, StudyScope } from "./types.ts";
+
+const WEAK_PROBABILITY = 0.25;
+const MAX_CONSECUTIVE_STRENGTHEN_COUNT = 6;
+const LONG_ABSENCE_DAYS = 3;
+
+interface RecommendationOptions extends StudyScope {
+  dailySize: number;
+  /** Epoch milliseconds. */
+  now: number;
+  /** The result of `isLongAbsence` for the last active date. */
+  isReturning: boolean;
+  /** Strengthen sessions since the last standard session. */
+  consecutiveStrengthenCount: number;
+}
+
+export function isLongAbsence(lastActiveDate: LocalDate | null, today: LocalDate): boolean {
+  if (lastActiveDate === null) return false;
+  return getEpochDay(today) - getEpochDay(lastActiveDate) >= LONG_ABSENCE_DAYS;
+}
+
+/** Returns the mode of Study home's main button. */
+export function getRecommendedMode(options: RecommendationOptions): SessionMode {
+  const { dailySize, now, isReturning, consecutiveStrengthenCount } = options;
+  if (isReturning || consecutiveStrengthenCount >= MAX_CONSECUTIVE_STRENGTHEN_COUNT) {
+    return "standard";
+  }
+  const weakCandidates = getReviewCandidates(options, now).filter(
+    ({ probability }) => probability < WEAK_PROBABILITY,
+  );
+  return weakCandidates.length >= dailySize ? "strengthen" : "standard";
+}
