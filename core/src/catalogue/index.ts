@@ -1,2 +1,3 @@
+export * from "./load.ts";
 export * from "./names.ts";
 export * from "./types.ts";

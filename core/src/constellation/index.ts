@@ -1,1 +1,3 @@
+export * from "./camera.ts";
+export * from "./sky.ts";
 export * from "./star.ts";

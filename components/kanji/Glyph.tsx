@@ -1,0 +1,51 @@
+import type { KanjiSummary } from "@sumizora/core";
+import { StyleSheet, Text, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+
+import { FONT_FAMILIES } from "@/constants/typography";
+import { useKanji } from "@/hooks/useCatalogue";
+import { useTheme } from "@/hooks/useTheme";
+
+import { STROKE_PROPS, STROKE_VIEW_BOX } from "./stroke-props";
+
+const LINE_HEIGHT_RATIO = 1.25;
+
+interface GlyphProps {
+  item: KanjiSummary;
+  size: number;
+  color?: string;
+}
+
+/** One character in its handwritten form: typeset, or drawn from strokes if the font lacks it. */
+export function Glyph({ item, size, color }: GlyphProps) {
+  const { colors } = useTheme();
+  const inkColor = color ?? colors.text;
+  if (!item.hasFontGlyph) return <DrawnGlyph item={item} size={size} color={inkColor} />;
+  return (
+    <Text
+      allowFontScaling={false}
+      accessibilityLanguage="ja"
+      style={[
+        styles.text,
+        { color: inkColor, fontSize: size, lineHeight: size * LINE_HEIGHT_RATIO },
+      ]}
+    >
+      {item.id}
+    </Text>
+  );
+}
+
+function DrawnGlyph({ item, size, color }: Required<GlyphProps>) {
+  const kanji = useKanji(item.id);
+  return (
+    <View role="img" aria-label={item.id}>
+      <Svg width={size} height={size * LINE_HEIGHT_RATIO} viewBox={STROKE_VIEW_BOX}>
+        {kanji && <Path {...STROKE_PROPS} d={kanji.strokes.join("")} stroke={color} />}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { fontFamily: FONT_FAMILIES.kanji, includeFontPadding: false },
+});

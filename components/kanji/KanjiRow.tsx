@@ -1,0 +1,38 @@
+import { getCatalogueIndex, getItems, getPartName, type KanjiSummary } from "@sumizora/core";
+import type { ReactNode } from "react";
+
+import { Icon } from "@/components/ui/Icon";
+import { ListRow } from "@/components/ui/ListRow";
+
+import { Glyph } from "./Glyph";
+import { formatLevel, LevelBadge } from "./LevelBadge";
+
+interface KanjiRowProps {
+  item: KanjiSummary;
+  isLocked?: boolean;
+  /** Defaults to the names of the parts, unless the item is locked. */
+  detail?: ReactNode;
+  onPress: (id: string) => void;
+}
+
+export function KanjiRow({ item, isLocked = false, detail, onPress }: KanjiRowProps) {
+  return (
+    <ListRow
+      aria-label={`${item.id}, ${item.keyword}, ${formatLevel(item)}${isLocked ? ", locked" : ""}`}
+      leading={<Glyph item={item} size={34} />}
+      label={item.keyword}
+      detail={detail ?? (isLocked ? undefined : formatPartNames(item))}
+      trailing={
+        <>
+          {isLocked && <Icon name="lock-closed" size={15} color="muted" />}
+          <LevelBadge item={item} />
+        </>
+      }
+      onPress={() => onPress(item.id)}
+    />
+  );
+}
+
+function formatPartNames(item: KanjiSummary): string {
+  return getItems(getCatalogueIndex(), item.componentIds).map(getPartName).join(" + ");
+}

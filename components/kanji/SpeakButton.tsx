@@ -1,0 +1,22 @@
+import { useEffect } from "react";
+import { useStore } from "zustand";
+
+import { IconButton } from "@/components/ui/IconButton";
+import { detectJapaneseVoice, speakJapanese, voiceStore } from "@/services/speech";
+
+/** Reads `kana` aloud. Renders nothing on a device without a Japanese voice. */
+export function SpeakButton({ kana }: { kana: string }) {
+  const hasJapaneseVoice = useStore(voiceStore, (state) => state.hasJapaneseVoice);
+  useEffect(() => detectJapaneseVoice(), []);
+
+  if (!hasJapaneseVoice) return null;
+  return (
+    <IconButton
+      icon="volume-medium-outline"
+      label={`Listen to ${kana}`}
+      color="accent"
+      background="transparent"
+      onPress={() => void speakJapanese(kana)}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { router } from "expo-router";
+
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Screen } from "@/components/ui/Screen";
+import { useAccount } from "@/hooks/useAccount";
+
+export function NotFoundScreen() {
+  const account = useAccount();
+  return (
+    <Screen title="Sumizora">
+      <EmptyState
+        icon="telescope-outline"
+        title="Nothing in this part of the sky"
+        message="The link may be mistyped or out of date."
+      >
+        <Button
+          label="Go to the start"
+          onPress={() => router.replace(account ? "/" : "/welcome")}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}

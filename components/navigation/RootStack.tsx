@@ -1,0 +1,24 @@
+import { Stack } from "expo-router";
+
+import { useAccount } from "@/hooks/useAccount";
+
+/** A rightward stroke on a writing canvas must never swipe the screen back. */
+const CANVAS_SCREEN_OPTIONS = { gestureEnabled: false, fullScreenGestureEnabled: false };
+
+export function RootStack() {
+  const isSignedIn = useAccount() !== null;
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={isSignedIn}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="session" options={CANVAS_SCREEN_OPTIONS} />
+        <Stack.Screen name="write/[id]" options={CANVAS_SCREEN_OPTIONS} />
+        <Stack.Screen name="known" />
+        <Stack.Screen name="story/[id]" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isSignedIn}>
+        <Stack.Screen name="(auth)" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,90 @@
+import type { BottomTabBarProps } from "expo-router/js-tabs";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { Touchable } from "@/components/ui/Touchable";
+import { COLUMN_STYLE, GAP, TAB_BAR_HEIGHT } from "@/constants/layout";
+import { useScreenInsets } from "@/hooks/useScreenInsets";
+import { useTheme } from "@/hooks/useTheme";
+
+import { TABS } from "./tabs";
+
+const PAGE_SCHEME = { bar: "card", selection: "fill", active: "accent", idle: "muted" } as const;
+const SKY_SCHEME = {
+  bar: "skyControl",
+  selection: "skyControlSelected",
+  active: "skyAccent",
+  idle: "skyMuted",
+} as const;
+
+/** The floating pill of tabs. It takes the sky's colours over the Constellation. */
+export function TabBar({ state, navigation }: BottomTabBarProps) {
+  const { colors } = useTheme();
+  const { bottom } = useScreenInsets();
+  const activeRouteName = state.routes[state.index]?.name;
+  const scheme = activeRouteName === "(constellation)" ? SKY_SCHEME : PAGE_SCHEME;
+
+  function selectTab(routeName: string): void {
+    const route = state.routes.find(({ name }) => name === routeName);
+    // The active tab's stack listens for this event and pops to its first screen.
+    navigation.emit({ type: "tabPress", target: route?.key, canPreventDefault: true });
+    if (routeName !== activeRouteName) navigation.navigate(routeName, route?.params);
+  }
+
+  return (
+    <View style={[styles.column, { bottom }]}>
+      <View
+        role="tablist"
+        aria-label="Sections"
+        style={[
+          styles.bar,
+          { backgroundColor: colors[scheme.bar], borderColor: colors[scheme.selection] },
+        ]}
+      >
+        {TABS.map(({ routeName, label, icon }) => {
+          const isActive = routeName === activeRouteName;
+          const color = isActive ? scheme.active : scheme.idle;
+          return (
+            <Touchable
+              key={routeName}
+              role="tab"
+              aria-selected={isActive}
+              onPress={() => selectTab(routeName)}
+              style={[styles.tab, isActive && { backgroundColor: colors[scheme.selection] }]}
+            >
+              <Icon name={isActive ? icon : `${icon}-outline`} size={24} color={color} />
+              <AppText variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                {label}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    ...COLUMN_STYLE,
+    position: "absolute",
+    paddingHorizontal: GAP,
+    pointerEvents: "box-none",
+  },
+  bar: {
+    height: TAB_BAR_HEIGHT,
+    borderRadius: TAB_BAR_HEIGHT / 2,
+    borderWidth: StyleSheet.hairlineWidth,
+    padding: 4,
+    flexDirection: "row",
+    boxShadow: "0 4px 20px #00000026",
+  },
+  tab: {
+    flexGrow: 1,
+    borderRadius: TAB_BAR_HEIGHT / 2,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 1,
+  },
+});

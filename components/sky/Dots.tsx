@@ -1,0 +1,22 @@
+import { Path } from "react-native-svg";
+
+interface DotsProps {
+  /** From `formatDotsPath`. */
+  path: string;
+  radius: number;
+  color: string;
+  opacity?: number;
+}
+
+export function Dots({ path, radius, color, opacity = 1 }: DotsProps) {
+  return (
+    <Path
+      d={path}
+      fill="none"
+      stroke={color}
+      strokeOpacity={opacity}
+      strokeWidth={2 * radius}
+      strokeLinecap="round"
+    />
+  );
+}

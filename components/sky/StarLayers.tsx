@@ -1,0 +1,63 @@
+import { SKY_COLORS } from "@/constants/palette";
+
+import { Dots } from "./Dots";
+import { formatDotsPath } from "./sky-paths";
+import { getDrawnRadius, isCloseUp, type StarGroup } from "./star-style";
+import { StarLabels } from "./StarLabels";
+
+/** In screen points. Bands this narrow blend into a gradient. */
+const GLOW_BAND_WIDTH = 1.75;
+const MAX_GLOW_BAND_COUNT = 10;
+
+interface StarLayerProps {
+  group: StarGroup;
+  scale: number;
+}
+
+/** Stacked translucent dots: a real gradient would need an element for each star. */
+export function StarGlow({ group: { brightness, stars }, scale }: StarLayerProps) {
+  if (brightness === 0) return null;
+  const path = formatDotsPath(stars);
+  const radius = getDrawnRadius(brightness, scale);
+  const extent = radius * (isCloseUp(scale) ? 0.6 + 0.7 * brightness : 1.2 + 4 * scale);
+  const bandCount = Math.min(Math.ceil((extent * scale) / GLOW_BAND_WIDTH), MAX_GLOW_BAND_COUNT);
+
+  return Array.from({ length: bandCount }, (_, index) => {
+    const distance = (index + 1) / bandCount;
+    return (
+      <Dots
+        key={index}
+        path={path}
+        radius={radius + extent * distance}
+        color={SKY_COLORS.starGlow}
+        opacity={((0.45 + 0.6 * brightness) * (1.12 - distance)) / bandCount}
+      />
+    );
+  });
+}
+
+/** Points of light from afar; ringed discs that hold their kanji close up. */
+export function StarBodies({ group, scale }: StarLayerProps) {
+  const { brightness, stars } = group;
+  const path = formatDotsPath(stars);
+  const radius = getDrawnRadius(brightness, scale);
+  const color = getStarColor(group);
+  const opacity = brightness > 0 ? 0.7 + 0.3 * brightness : 0.5;
+
+  if (!isCloseUp(scale))
+    return <Dots path={path} radius={radius} color={color} opacity={opacity} />;
+  const ringColor = brightness > 0 ? SKY_COLORS.starGlow : color;
+  const ringWidth = 0.55 + 0.6 * brightness;
+  return (
+    <>
+      <Dots path={path} radius={radius} color={ringColor} opacity={opacity} />
+      <Dots path={path} radius={radius - ringWidth} color={SKY_COLORS.starDisc} />
+      <StarLabels stars={stars} color={color} />
+    </>
+  );
+}
+
+function getStarColor({ isLocked, brightness }: StarGroup): string {
+  if (isLocked) return SKY_COLORS.starLocked;
+  return brightness > 0 ? SKY_COLORS.star : SKY_COLORS.starUnseen;
+}

@@ -1,0 +1,53 @@
+import { Children, type ReactNode } from "react";
+import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
+
+import type { ColorName } from "@/constants/palette";
+import { FONT_FAMILIES, TEXT_STYLES, type TextVariant } from "@/constants/typography";
+import { useTheme } from "@/hooks/useTheme";
+
+// CJK blocks, surrogates of the ideographic planes, and full-width forms.
+const JAPANESE_RUN = /((?:[\u2E80-\u9FFF\uF900-\uFAFF\uFF00-\uFFEF]|[\uD840-\uD8BF].)+)/;
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: TextStyle["textAlign"];
+}
+
+export function AppText({
+  variant = "body",
+  color = "text",
+  align,
+  style,
+  children,
+  ...textProps
+}: AppTextProps) {
+  const { colors } = useTheme();
+  return (
+    <Text
+      style={[styles[variant], { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    >
+      {Children.map(children, applyJapaneseFont)}
+    </Text>
+  );
+}
+
+/** Android falls back to Chinese glyph forms unless Japanese text has the bundled font. */
+function applyJapaneseFont(child: ReactNode): ReactNode {
+  if (typeof child !== "string" || !JAPANESE_RUN.test(child)) return child;
+  return child.split(JAPANESE_RUN).map((run, index) =>
+    JAPANESE_RUN.test(run) ? (
+      <Text key={index} style={styles.japanese} accessibilityLanguage="ja">
+        {run}
+      </Text>
+    ) : (
+      run
+    ),
+  );
+}
+
+const styles = StyleSheet.create({
+  ...TEXT_STYLES,
+  japanese: { fontFamily: FONT_FAMILIES.japanese },
+});

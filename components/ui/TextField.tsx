@@ -1,0 +1,70 @@
+import type { ReactNode, Ref } from "react";
+import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+
+import { GUTTER } from "@/constants/layout";
+import { FONT_FAMILIES, TEXT_STYLES } from "@/constants/typography";
+import { useTheme } from "@/hooks/useTheme";
+
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+
+export interface TextFieldProps extends TextInputProps {
+  /** The accessible name, and the default placeholder. */
+  label: string;
+  icon?: IconName;
+  error?: string;
+  trailing?: ReactNode;
+  /** Sets the bundled Japanese font, without which Android shows Chinese glyph forms. */
+  acceptsJapanese?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+/** An input row for a ListCard, with its error below it. */
+export function TextField({
+  label,
+  icon,
+  error,
+  trailing,
+  acceptsJapanese = false,
+  style,
+  ...inputProps
+}: TextFieldProps) {
+  const { colors } = useTheme();
+  const fontFamily = acceptsJapanese ? FONT_FAMILIES.japanese : FONT_FAMILIES.regular;
+  return (
+    <View>
+      <View style={[styles.row, Boolean(trailing) && styles.rowWithTrailing]}>
+        {icon && <Icon name={icon} color={error ? "danger" : "muted"} />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholder={label}
+          placeholderTextColor={colors.muted}
+          style={[styles.input, { color: colors.text, fontFamily }, style]}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+      {Boolean(error) && (
+        <AppText role="alert" variant="caption" color="danger" style={styles.error}>
+          {error}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: 10, paddingHorizontal: GUTTER },
+  rowWithTrailing: { paddingRight: 4 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 52,
+    fontSize: TEXT_STYLES.body.fontSize,
+    // The caret shows focus; the browser's square ring would cut across the rounded card.
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  error: { paddingHorizontal: GUTTER, paddingBottom: 10 },
+});

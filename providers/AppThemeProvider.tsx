@@ -1,0 +1,22 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
+import { createContext, useMemo, type PropsWithChildren } from "react";
+import { useColorScheme } from "react-native";
+
+import { DARK_THEME, LIGHT_THEME } from "@/constants/palette";
+
+export const ThemeContext = createContext(LIGHT_THEME);
+
+/** Follows the system colour scheme, for the app's views and for the navigators. */
+export function AppThemeProvider({ children }: PropsWithChildren) {
+  const theme = useColorScheme() === "dark" ? DARK_THEME : LIGHT_THEME;
+  const navigationTheme = useMemo(() => {
+    const base = theme.isDark ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: theme.colors.page } };
+  }, [theme]);
+
+  return (
+    <ThemeContext value={theme}>
+      <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
+    </ThemeContext>
+  );
+}
