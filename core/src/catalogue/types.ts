@@ -60,7 +60,9 @@ export interface ExampleWord {
 
 export interface Kanji extends KanjiSummary {
   meanings: string[];
-  /** Katakana, main readings first. */
+  /** Other characters that people type for this item: 叱 for 𠮟, イ for 亻. */
+  aliases: string[];
+  /** Katakana, main readings first. Components that are not jōyō kanji have no readings. */
   onReadings: string[];
   /** Hiragana, main readings first. A dot precedes the okurigana: やす.む. */
   kunReadings: string[];

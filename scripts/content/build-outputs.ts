@@ -1,0 +1,34 @@
+import type { Kanji } from "../../core/src/catalogue/types.ts";
+import { computeStarPositions } from "../constellation/layout.ts";
+import { type CompiledItem, compileItems } from "./compile.ts";
+import type { Definitions } from "./definitions.ts";
+import { encodeDetails, encodeSummary } from "./encode.ts";
+import { buildFonts } from "./fonts.ts";
+import { createDataModule, type OutputFile } from "./output-files.ts";
+import type { Content } from "./read-content.ts";
+import { compactStrokePath } from "./stroke-paths.ts";
+
+function finalizeItems(items: readonly CompiledItem[]): Kanji[] {
+  const starsById = computeStarPositions(items);
+  return items.map((item) => {
+    const star = starsById.get(item.id);
+    if (!star) throw new Error(`The constellation layout has no position for ${item.id}`);
+    return { ...item, star, strokes: item.strokes.map(compactStrokePath) };
+  });
+}
+
+/** Returns every file that the app bundles: the data modules and the fonts. */
+export async function buildOutputs(
+  content: Content,
+  definitions: Definitions,
+): Promise<OutputFile[]> {
+  const items = finalizeItems(compileItems(content, definitions));
+  return [
+    createDataModule("catalogue-index", JSON.stringify(items.map(encodeSummary))),
+    createDataModule("catalogue-details", {
+      detailsJson: JSON.stringify(items.map(encodeDetails)),
+      strokesJson: JSON.stringify(items.map((item) => item.strokes)),
+    }),
+    ...(await buildFonts(items, content.commonWords)),
+  ];
+}

@@ -1,0 +1,38 @@
+import type { DetailRow, SummaryRow } from "../../core/src/catalogue/rows.ts";
+import type { Kanji } from "../../core/src/catalogue/types.ts";
+
+export function encodeSummary(item: Kanji): SummaryRow {
+  return [
+    item.id,
+    item.keyword,
+    item.partName ?? "",
+    item.jlptLevel,
+    item.strokeCount,
+    item.componentIds,
+    item.formOfId ?? "",
+    item.tier === "free" ? 1 : 0,
+    item.hasFontGlyph ? 1 : 0,
+    item.star.x,
+    item.star.y,
+    item.star.familyIndex,
+  ];
+}
+
+export function encodeDetails(item: Kanji): DetailRow {
+  return [
+    item.meanings.slice(1),
+    item.aliases.join(""),
+    item.onReadings,
+    item.kunReadings,
+    item.mainOnReadingCount,
+    item.mainKunReadingCount,
+    item.parts.map(({ id, strokeIndexes }) => [id, strokeIndexes]),
+    item.story,
+    item.storyHighlights.map(({ start, end, componentId }) => [start, end, componentId]),
+    item.words.map(({ text, reading, gloss }) => [text, reading, gloss]),
+    item.usedInIds.join(""),
+    item.siblingIds.join(""),
+    item.lookAlikeIds.join(""),
+    item.formNote ?? "",
+  ];
+}

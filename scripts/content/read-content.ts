@@ -1,0 +1,77 @@
+import { existsSync, readdirSync, readFileSync } from "node:fs";
+import path from "node:path";
+
+import { type ReportError, WHOLE_FILE } from "./errors.ts";
+import { CONTENT_FILES, STORY_DIRECTORY } from "./files.ts";
+import { parseTsv, splitList, type TsvRow } from "./tsv.ts";
+import { COMMON_WORD_COLUMNS, parseCommonWords } from "./words/common-words.ts";
+
+export type Content = ReturnType<typeof readContent>;
+
+function indexByItem<Row extends TsvRow<"item">>(
+  rows: readonly Row[],
+  reportError: ReportError,
+): Map<string, Row> {
+  const rowsByItem = new Map<string, Row>();
+  for (const row of rows) {
+    const earlierRow = rowsByItem.get(row.item);
+    if ([...row.item].length !== 1) {
+      reportError(row.file, `line ${row.line}`, `item must be one character, not "${row.item}"`);
+    } else if (earlierRow) {
+      const message = `line ${row.line} repeats the item of ${earlierRow.file}, line ${earlierRow.line}`;
+      reportError(row.file, row.item, message);
+    } else {
+      rowsByItem.set(row.item, row);
+    }
+  }
+  return rowsByItem;
+}
+
+function listStoryFiles(rootDirectory: string): string[] {
+  const directory = path.join(rootDirectory, STORY_DIRECTORY);
+  // A leading "." or "~" marks an editor's lock or backup file.
+  return (existsSync(directory) ? readdirSync(directory) : [])
+    .filter((name) => /^[^.~].*\.tsv$/i.test(name))
+    .sort()
+    .map((name) => `${STORY_DIRECTORY}/${name}`);
+}
+
+/** Reads the editor's files from `content/` in `rootDirectory`. */
+export function readContent(rootDirectory: string, reportError: ReportError) {
+  function readTable<Column extends string>(file: string, columns: readonly Column[]) {
+    const filePath = path.join(rootDirectory, file);
+    if (existsSync(filePath)) return parseTsv(readFileSync(filePath), file, columns, reportError);
+    reportError(file, WHOLE_FILE, "the file is missing");
+    return [];
+  }
+
+  function readItemTable<Column extends string>(file: string, columns: readonly Column[]) {
+    return indexByItem(readTable(file, ["item", ...columns]), reportError);
+  }
+
+  return {
+    keywords: readItemTable(CONTENT_FILES.keywords, ["keyword", "meanings", "part_name"]),
+    components: readItemTable(CONTENT_FILES.components, [
+      "keyword",
+      "meanings",
+      "form_of",
+      "strokes_from",
+      "aliases",
+    ]),
+    parts: readItemTable(CONTENT_FILES.parts, ["parts"]),
+    openingIds: [...readItemTable(CONTENT_FILES.opening, []).keys()],
+    notes: readItemTable(CONTENT_FILES.notes, ["note"]),
+    lookAlikeGroups: readTable(CONTENT_FILES.lookAlikes, ["group"]).map((row) =>
+      splitList(row.group, " "),
+    ),
+    examples: readItemTable(CONTENT_FILES.examples, ["words"]),
+    commonWords: parseCommonWords(
+      readTable(CONTENT_FILES.commonWords, COMMON_WORD_COLUMNS),
+      reportError,
+    ),
+    stories: indexByItem(
+      listStoryFiles(rootDirectory).flatMap((file) => readTable(file, ["item", "story"])),
+      reportError,
+    ),
+  };
+}

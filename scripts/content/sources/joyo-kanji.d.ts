@@ -1,0 +1,4 @@
+declare module "joyo-kanji" {
+  const joyoKanji: { kanji: string[] };
+  export default joyoKanji;
+}
