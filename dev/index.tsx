@@ -1,0 +1,15 @@
+import "@expo/metro-runtime";
+
+import { registerRootComponent } from "expo";
+
+import { Root } from "@/Root";
+import { createServices } from "@/services/create-services";
+
+import { getDevApiUrl } from "./client/api-url";
+
+const services = createServices({
+  apiUrl: getDevApiUrl(),
+  sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
+});
+
+registerRootComponent(() => <Root services={services} />);

@@ -1,0 +1,96 @@
+import type { Account, ConfirmRequest, DeleteAccountRequest, SignInRequest } from "@sumizora/core";
+import { createStore } from "zustand/vanilla";
+
+import { openLogin, type Login, type LoginEndReason } from "@/services/account/login";
+import type { UserServices } from "@/services/account/user-services";
+import { createAuthApi } from "@/services/api/auth-api";
+import { createHttpClient } from "@/services/api/http-client";
+import type { Ports } from "@/services/ports";
+import {
+  createDeviceStorage,
+  StorageFullError,
+  type Credentials,
+} from "@/services/storage/device-storage";
+
+/** Sign-in waits this long for the first sync, so that Study opens with the learner's progress. */
+const FIRST_SYNC_TIMEOUT_MS = 4_000;
+
+const SIGN_OUT_MESSAGES: Record<LoginEndReason, string> = {
+  unauthorized: "Please sign in again. Your progress is safe.",
+  account_deleted: "Your account has been deleted.",
+};
+
+interface AuthState {
+  account: Account | null;
+  /** Outlives a sign-out, because signed-in screens render once more as they unmount. */
+  userServices: UserServices | null;
+}
+
+export function createAuth(ports: Ports) {
+  const deviceStorage = createDeviceStorage(ports);
+  const authApi = createAuthApi(createHttpClient(ports));
+  const store = createStore<AuthState>(() => ({ account: null, userServices: null }));
+  let login: Login | undefined;
+
+  /** Returns the first sync of the new login. */
+  function replaceLogin(credentials: Credentials | undefined): Promise<void> | undefined {
+    login?.close();
+    ports.crashReporter.setUserId(credentials?.user.id ?? null);
+    login =
+      credentials && openLogin({ ports, deviceStorage, credentials, onEnded: handleLoginEnded });
+    return login?.services.sync.syncNow();
+  }
+
+  function publishLogin() {
+    if (login) store.setState({ account: login.services.account, userServices: login.services });
+    else store.setState({ account: null });
+  }
+
+  /** Runs at launch, and whenever another tab has written. */
+  function loadStoredLogin() {
+    const credentials = deviceStorage.readCredentials();
+    if (credentials?.token === login?.token) return login?.services.reload();
+    void replaceLogin(credentials);
+    publishLogin();
+  }
+
+  async function startLogin(credentials: Credentials) {
+    if (!deviceStorage.writeCredentials(credentials)) throw new StorageFullError();
+    await new Promise<void>((resolve) => {
+      const cancelTimeout = ports.clock.startTimer(resolve, FIRST_SYNC_TIMEOUT_MS);
+      void replaceLogin(credentials)?.then(resolve).then(cancelTimeout);
+    });
+    publishLogin();
+  }
+
+  function endLogin() {
+    deviceStorage.removeCredentials();
+    void replaceLogin(undefined);
+    publishLogin();
+  }
+
+  function handleLoginEnded(reason: LoginEndReason) {
+    endLogin();
+    ports.showToast({ message: SIGN_OUT_MESSAGES[reason] });
+  }
+
+  /** Works offline. The user's unsent data stays on the device for their next sign-in. */
+  function signOut() {
+    // A token that cannot be revoked now expires on the server.
+    login?.revokeToken().catch(() => {});
+    endLogin();
+  }
+
+  loadStoredLogin();
+  ports.subscribeToExternalWrites(loadStoredLogin);
+
+  return {
+    store,
+    requestSignUpCode: authApi.requestSignUpCode,
+    requestResetCode: authApi.requestResetCode,
+    confirmCode: async (request: ConfirmRequest) => startLogin(await authApi.confirmCode(request)),
+    signIn: async (request: SignInRequest) => startLogin(await authApi.signIn(request)),
+    signOut,
+    deleteAccount: async (request: DeleteAccountRequest) => login?.deleteAccount(request),
+  };
+}

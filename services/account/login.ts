@@ -1,0 +1,68 @@
+import type { DeleteAccountRequest } from "@sumizora/core";
+
+import { createUserServices } from "@/services/account/user-services";
+import { hasErrorCode } from "@/services/api/errors";
+import { createHttpClient, type SendRequest } from "@/services/api/http-client";
+import { createUserApi } from "@/services/api/user-api";
+import type { Ports } from "@/services/ports";
+import type { Credentials, DeviceStorage } from "@/services/storage/device-storage";
+
+export type Login = ReturnType<typeof openLogin>;
+export type LoginEndReason = "unauthorized" | "account_deleted";
+
+interface LoginOptions {
+  ports: Ports;
+  deviceStorage: DeviceStorage;
+  credentials: Credentials;
+  /** Called when the token is no longer valid on the server. */
+  onEnded(reason: LoginEndReason): void;
+}
+
+/** Opens a user's services for the lifetime of one token. */
+export function openLogin({ ports, deviceStorage, credentials, onEnded }: LoginOptions) {
+  const { token, user: account } = credentials;
+  const storage = deviceStorage.openUserStorage(account.id);
+  const sendWithToken = createHttpClient(ports, token);
+  let isOpen = true;
+
+  const sendRequest: SendRequest = async (request) => {
+    const reply = await sendWithToken(request).catch((error: unknown) => {
+      if (isOpen) handleRequestError(error);
+      throw error;
+    });
+    // Rejecting stops a sync that is in progress from writing after a sign-out.
+    if (!isOpen) throw new Error(`Reply to ${request.path} arrived after sign-out`);
+    return reply;
+  };
+  const api = createUserApi(sendRequest);
+  const services = createUserServices({ ports, account, storage, sendRequest });
+
+  function handleRequestError(error: unknown) {
+    if (hasErrorCode(error, "unauthorized")) onEnded("unauthorized");
+    if (hasErrorCode(error, "account_deleted")) handleDeletion();
+  }
+
+  function handleDeletion() {
+    // The token is removed last: after a kill in between, the next request erases again.
+    storage.erase();
+    onEnded("account_deleted");
+  }
+
+  /** Rejects, and erases nothing, unless the server confirms the deletion. */
+  async function deleteAccount(request: DeleteAccountRequest) {
+    try {
+      await api.deleteAccount(request);
+      handleDeletion();
+    } catch (error) {
+      // This code means that an earlier attempt succeeded, although its reply was lost.
+      if (!hasErrorCode(error, "account_deleted")) throw error;
+    }
+  }
+
+  function close() {
+    isOpen = false;
+    services.dispose();
+  }
+
+  return { token, services, revokeToken: api.revokeToken, deleteAccount, close };
+}

@@ -1,0 +1,12 @@
+import type { UserApi } from "@/services/api/user-api";
+import type { Ports } from "@/services/ports";
+import type { UserStorage } from "@/services/storage/device-storage";
+import type { SyncTaskName } from "@/services/sync/sync-scheduler";
+
+/** What each of a signed-in user's services is built from. */
+export interface UserContext {
+  ports: Ports;
+  api: UserApi;
+  storage: UserStorage;
+  requestSync(taskName: SyncTaskName): void;
+}

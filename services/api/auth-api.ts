@@ -1,0 +1,27 @@
+import {
+  codeSentResponseSchema,
+  signInResponseSchema,
+  type ConfirmRequest,
+  type ResetRequest,
+  type SignInRequest,
+  type SignUpRequest,
+} from "@sumizora/core";
+
+import type { SendRequest } from "@/services/api/http-client";
+
+/** The routes that need no token. */
+export function createAuthApi(send: SendRequest) {
+  return {
+    requestSignUpCode: (body: SignUpRequest) =>
+      send({ method: "POST", path: "/auth/signup", body, replySchema: codeSentResponseSchema }),
+
+    requestResetCode: (body: ResetRequest) =>
+      send({ method: "POST", path: "/auth/reset", body, replySchema: codeSentResponseSchema }),
+
+    confirmCode: (body: ConfirmRequest) =>
+      send({ method: "POST", path: "/auth/confirm", body, replySchema: signInResponseSchema }),
+
+    signIn: (body: SignInRequest) =>
+      send({ method: "POST", path: "/auth/signin", body, replySchema: signInResponseSchema }),
+  };
+}

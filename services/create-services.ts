@@ -1,0 +1,50 @@
+import { randomUUID } from "expo-crypto";
+
+import { createAuth } from "@/services/account/auth";
+import { startCrashReporter } from "@/services/crash-reports/start-reporter";
+import { systemClock } from "@/services/platform/clock";
+import { subscribeToExternalWrites } from "@/services/platform/external-writes";
+import { subscribeToForeground } from "@/services/platform/foreground";
+import { openMmkvStore } from "@/services/platform/mmkv";
+import { createNetworkStore } from "@/services/platform/network";
+import { secureStore } from "@/services/platform/secure-store";
+import type { CrashReporter } from "@/services/ports";
+import { showToast } from "@/services/toast";
+
+const DISABLED_CRASH_REPORTER: CrashReporter = { setUserId() {}, reportError() {} };
+
+interface ServicesOptions {
+  /** The server's origin, such as https://sumizora.example.com. */
+  apiUrl: string;
+  /** Without it, nothing is reported. */
+  sentryDsn?: string;
+}
+
+export type Services = ReturnType<typeof createServices>;
+
+/** Binds the services to the platform. Each entry point calls this once. */
+export function createServices(options: ServicesOptions) {
+  const apiUrl = options.apiUrl.replace(/\/+$/, "");
+  const crashReporter = options.sentryDsn
+    ? startCrashReporter(options.sentryDsn)
+    : DISABLED_CRASH_REPORTER;
+  const network = createNetworkStore();
+  const createId = () => randomUUID();
+
+  const auth = createAuth({
+    apiUrl,
+    fetch: (url, init) => fetch(url, init),
+    openStore: openMmkvStore,
+    secureStore,
+    subscribeToExternalWrites,
+    subscribeToForeground,
+    network,
+    clock: systemClock,
+    createId,
+    random: Math.random,
+    showToast,
+    crashReporter,
+  });
+
+  return { apiUrl, auth, network, crashReporter, createId };
+}

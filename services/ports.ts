@@ -1,0 +1,48 @@
+import type { StoreApi } from "zustand/vanilla";
+
+export type Dispose = () => void;
+export type Subscribe = (listener: () => void) => Dispose;
+
+export interface KeyValueStore {
+  getString(key: string): string | undefined;
+  /** Throws when the device has no space for `value`. */
+  set(key: string, value: string): void;
+  remove(key: string): void;
+}
+
+export interface EnumerableStore extends KeyValueStore {
+  getAllKeys(): string[];
+  clearAll(): void;
+}
+
+export interface Clock {
+  /** Epoch milliseconds. The learner can move this in either direction. */
+  now(): number;
+  /** An IANA name. */
+  getTimeZone(): string;
+  /** Returns a function that cancels the timer. Timers are unaffected by changes to `now`. */
+  startTimer(callback: () => void, delayMs: number): Dispose;
+}
+
+export interface CrashReporter {
+  setUserId(userId: string | null): void;
+  reportError(error: unknown): void;
+}
+
+/** Everything that the services need from outside the process. */
+export interface Ports {
+  apiUrl: string;
+  fetch(url: string, init: RequestInit): Promise<Response>;
+  openStore(storeId: string): EnumerableStore;
+  secureStore: KeyValueStore;
+  /** Fires when another browser tab has written to the stores. */
+  subscribeToExternalWrites: Subscribe;
+  subscribeToForeground: Subscribe;
+  network: StoreApi<{ isOnline: boolean }>;
+  clock: Clock;
+  /** Returns a lower-case UUID. */
+  createId(): string;
+  random(): number;
+  showToast(toast: { message: string }): void;
+  crashReporter: CrashReporter;
+}

@@ -1,0 +1,67 @@
+import {
+  createEdit,
+  DEFAULT_DAILY_SIZE,
+  mergeSettingEdits,
+  settingEditsSchema,
+  type SettingEdits,
+  type Settings,
+} from "@sumizora/core";
+import { createStore } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
+
+import type { UserContext } from "@/services/account/user-context";
+import { STORAGE_FULL_MESSAGE } from "@/services/storage/device-storage";
+
+const SETTINGS_KEY = "settings";
+
+export function createUserSettings({ ports, api, storage, requestSync }: UserContext) {
+  const store = createStore(readSettings);
+
+  function readEdits(): SettingEdits {
+    return storage.account.read(SETTINGS_KEY, settingEditsSchema) ?? {};
+  }
+
+  function readSettings(): Settings {
+    const edits = readEdits();
+    return {
+      dailySize: edits.dailySize?.value ?? DEFAULT_DAILY_SIZE,
+      writingEnabled: edits.writingEnabled?.value ?? true,
+      romajiEnabled: edits.romajiEnabled?.value ?? false,
+      timeZone: edits.timeZone?.value ?? ports.clock.getTimeZone(),
+    };
+  }
+
+  function reload() {
+    const settings = readSettings();
+    if (!shallow(settings, store.getState())) store.setState(settings);
+  }
+
+  function saveEdits(edits: SettingEdits): boolean {
+    const isSaved = storage.account.write(SETTINGS_KEY, mergeSettingEdits(readEdits(), edits));
+    reload();
+    return isSaved;
+  }
+
+  /** Returns false when the device is full. Throws for a value outside the contract. */
+  function updateSettings(changes: Partial<Settings>): boolean {
+    const previousEdits = readEdits();
+    const entries = Object.entries(changes).map(([name, value]) => [
+      name,
+      createEdit(value, ports.clock.now(), previousEdits[name as keyof Settings]),
+    ]);
+    const isSaved = saveEdits(settingEditsSchema.parse(Object.fromEntries(entries)));
+    if (isSaved) requestSync("settings");
+    else ports.showToast({ message: STORAGE_FULL_MESSAGE });
+    return isSaved;
+  }
+
+  async function sync() {
+    const serverEdits = await api.mergeSettings(readEdits());
+    saveEdits(serverEdits);
+    if (serverEdits.timeZone) return;
+    // The account's first device supplies the zone, with a timestamp that any choice supersedes.
+    saveEdits(await api.mergeSettings({ timeZone: createEdit(ports.clock.getTimeZone(), 0) }));
+  }
+
+  return { store, updateSettings, reload, sync };
+}

@@ -1,0 +1,98 @@
+import { signInResponseSchema, type SignInResponse } from "@sumizora/core";
+
+import { parseJson } from "@/services/parse-json";
+import type { EnumerableStore, KeyValueStore, Ports } from "@/services/ports";
+import { createJsonStorage } from "@/services/storage/json-storage";
+
+/**
+ * The format version is part of every store id, so a release never misreads a later format.
+ * A release that raises it must import the stores of the earlier versions.
+ */
+const STORE_PREFIX = "sumizora.v1";
+const CREDENTIALS_KEY = "credentials.v1";
+
+export const STORAGE_FULL_MESSAGE =
+  "This device is out of space, so that wasn’t saved. Free some space and try again.";
+
+export class StorageFullError extends Error {}
+
+export type Credentials = SignInResponse;
+export type DeviceStorage = ReturnType<typeof createDeviceStorage>;
+export type UserStorage = ReturnType<DeviceStorage["openUserStorage"]>;
+
+export function createDeviceStorage({ openStore, secureStore, crashReporter }: Ports) {
+  // A kill during a large write can corrupt a whole MMKV file. Large values can be downloaded
+  // again, so they share no file with unsent answers.
+  const checkpointStore = openStore(`${STORE_PREFIX}.checkpoints`);
+  const chunkStore = openStore(`${STORE_PREFIX}.chunks`);
+
+  /** Evicts cached chunks, oldest first, until `text` fits. */
+  function setWithEviction(store: KeyValueStore, key: string, text: string): boolean {
+    if (trySet(store, key, text)) return true;
+    for (const chunkKey of chunkStore.getAllKeys().sort()) {
+      chunkStore.remove(chunkKey);
+      if (trySet(store, key, text)) return true;
+    }
+    return false;
+  }
+
+  function evictOtherUsers(userId: string) {
+    for (const store of [checkpointStore, chunkStore]) {
+      const otherKeys = store.getAllKeys().filter((key) => !key.startsWith(userId));
+      otherKeys.forEach((key) => store.remove(key));
+    }
+  }
+
+  function openUserStorage(userId: string) {
+    const userStore = openStore(`${STORE_PREFIX}.user.${userId}`);
+    let isErased = false;
+    evictOtherUsers(userId);
+
+    function openNamespace(store: EnumerableStore, namespace: string) {
+      // A screen that saves its state on unmount must not write to an erased account.
+      const setText = (key: string, text: string) => !isErased && setWithEviction(store, key, text);
+      return createJsonStorage(store, namespace, setText);
+    }
+
+    return {
+      queue: openNamespace(userStore, "queue"),
+      rejected: openNamespace(userStore, "rejected"),
+      stories: openNamespace(userStore, "stories"),
+      account: openNamespace(userStore, "account"),
+      screens: openNamespace(userStore, "screens"),
+      checkpoint: openNamespace(checkpointStore, userId),
+      chunks: openNamespace(chunkStore, userId),
+      erase() {
+        isErased = true;
+        [userStore, checkpointStore, chunkStore].forEach((store) => store.clearAll());
+      },
+    };
+  }
+
+  function readCredentials(): Credentials | undefined {
+    try {
+      return parseJson(secureStore.getString(CREDENTIALS_KEY), signInResponseSchema);
+    } catch (error) {
+      // Android's keystore throws once its key has been invalidated. Signing in replaces the key.
+      crashReporter.reportError(error);
+      return undefined;
+    }
+  }
+
+  return {
+    openUserStorage,
+    readCredentials,
+    writeCredentials: (credentials: Credentials) =>
+      setWithEviction(secureStore, CREDENTIALS_KEY, JSON.stringify(credentials)),
+    removeCredentials: () => secureStore.remove(CREDENTIALS_KEY),
+  };
+}
+
+function trySet(store: KeyValueStore, key: string, text: string): boolean {
+  try {
+    store.set(key, text);
+    return true;
+  } catch {
+    return false;
+  }
+}

@@ -1,0 +1,115 @@
+import { z } from "zod";
+import { createStore } from "zustand/vanilla";
+
+import type { Dispose, Ports } from "@/services/ports";
+import type { UserStorage } from "@/services/storage/device-storage";
+import { getRetryDelay } from "@/services/sync/backoff";
+
+/** Groups a burst of changes, and keeps the sync out of the transition to the next card. */
+const DEBOUNCE_MS = 800;
+const LAST_SYNCED_KEY = "last-synced-at";
+const FAILURE_MESSAGE = "Couldn’t sync. Your progress is safe on this device, and we’ll try again.";
+
+export type SyncStatus = "synced" | "syncing" | "offline" | "failed";
+export type SyncTaskName = "reviews" | "settings" | "stories" | "entitlement";
+
+interface SyncState {
+  status: SyncStatus;
+  /** Epoch milliseconds. */
+  lastSyncedAt: number | null;
+}
+
+/** Decides when the sync tasks run. A task stays pending until it succeeds. */
+export function createSyncScheduler(
+  { clock, network, random, showToast, crashReporter, subscribeToForeground }: Ports,
+  storage: UserStorage,
+  tasks: Record<SyncTaskName, () => Promise<void>>,
+) {
+  const store = createStore<SyncState>(() => ({
+    status: "syncing",
+    lastSyncedAt: storage.account.read(LAST_SYNCED_KEY, z.number()) ?? null,
+  }));
+  const pendingTasks = new Set<() => Promise<void>>();
+  let lastRun = Promise.resolve();
+  let cancelTimer: Dispose | undefined;
+  let failureCount = 0;
+  let isDisposed = false;
+
+  /** Runs never overlap: each starts after the one before it. */
+  function enqueueRun(): Promise<void> {
+    cancelTimer?.();
+    lastRun = lastRun.then(runPendingTasks);
+    return lastRun;
+  }
+
+  function scheduleRun(delayMs: number) {
+    cancelTimer?.();
+    cancelTimer = clock.startTimer(enqueueRun, delayMs);
+  }
+
+  async function runPendingTasks() {
+    if (isDisposed || pendingTasks.size === 0) return;
+    if (!network.getState().isOnline) return store.setState({ status: "offline" });
+
+    store.setState({ status: "syncing" });
+    const errors: unknown[] = [];
+    const runs = [...pendingTasks].map((task) => {
+      pendingTasks.delete(task);
+      return task().catch((error: unknown) => {
+        pendingTasks.add(task);
+        errors.push(error);
+      });
+    });
+    await Promise.all(runs);
+
+    if (isDisposed) return;
+    if (!network.getState().isOnline) store.setState({ status: "offline" });
+    else if (errors.length > 0) handleFailure(errors[0]);
+    else handleSuccess();
+  }
+
+  function handleSuccess() {
+    const lastSyncedAt = clock.now();
+    failureCount = 0;
+    storage.account.write(LAST_SYNCED_KEY, lastSyncedAt);
+    store.setState({ status: "synced", lastSyncedAt });
+  }
+
+  function handleFailure(error: unknown) {
+    failureCount += 1;
+    if (failureCount === 1) {
+      showToast({ message: FAILURE_MESSAGE });
+      crashReporter.reportError(error);
+    }
+    store.setState({ status: "failed" });
+    scheduleRun(getRetryDelay(failureCount, error, random));
+  }
+
+  /** Schedules one task. While a retry is scheduled, the task waits for it. */
+  function requestSync(taskName: SyncTaskName) {
+    pendingTasks.add(tasks[taskName]);
+    if (store.getState().status !== "failed") scheduleRun(DEBOUNCE_MS);
+  }
+
+  /** Runs every task without delay. Never rejects: the outcome is in `store`. */
+  function syncNow(): Promise<void> {
+    Object.values(tasks).forEach((task) => pendingTasks.add(task));
+    return enqueueRun();
+  }
+
+  const subscriptions = [
+    subscribeToForeground(syncNow),
+    network.subscribe(({ isOnline }, previous) => {
+      if (!isOnline) store.setState({ status: "offline" });
+      else if (!previous.isOnline) void syncNow();
+    }),
+  ];
+
+  function dispose() {
+    isDisposed = true;
+    cancelTimer?.();
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+  }
+
+  return { store, requestSync, syncNow, dispose };
+}
