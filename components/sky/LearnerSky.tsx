@@ -1,4 +1,4 @@
-import { fitCamera, type ViewSize } from "@sumizora/core";
+import { fitCamera, getHomeStars, type ViewSize } from "@sumizora/core";
 import { memo, useCallback } from "react";
 
 import { useSky } from "@/hooks/useSky";
@@ -12,8 +12,11 @@ export const LearnerSky = memo(function LearnerSky() {
   const sky = useSky();
   const getCamera = useCallback(
     ({ width, height }: ViewSize) => {
-      const ownStars = sky.stars.filter((star, index) => star.brightness > 0 || index === 0);
-      const camera = fitCamera(ownStars, { width: 1.5 * width, height: Infinity }, MAX_SCALE);
+      const camera = fitCamera(
+        getHomeStars(sky),
+        { width: 1.5 * width, height: Infinity },
+        MAX_SCALE,
+      );
       // Raises the stars above the faded part of the backdrop.
       return { ...camera, y: camera.y + (0.2 * height) / camera.scale };
     },

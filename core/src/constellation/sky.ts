@@ -43,6 +43,12 @@ export function createSky(items: readonly KanjiSummary[], appearance: StarAppear
   return { stars: [...starsById.values()], familyLinks, crossLinks };
 }
 
+/** Returns the learned stars, or the first star of the path while there are none. */
+export function getHomeStars({ stars }: Sky): Star[] {
+  const learnedStars = stars.filter(({ brightness }) => brightness > 0);
+  return learnedStars.length > 0 ? learnedStars : stars.slice(0, 1);
+}
+
 export function isLinkLit({ part, user }: StarLink): boolean {
   return part.brightness > 0 && user.brightness > 0;
 }

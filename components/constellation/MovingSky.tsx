@@ -1,0 +1,95 @@
+import type { Camera, Sky, ViewSize } from "@sumizora/core";
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import Animated, { useAnimatedReaction, useAnimatedStyle } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+
+import { SkyCanvas, SkyDrawing } from "@/components/sky/SkyDrawing";
+import type { SkyCamera } from "@/hooks/useSkyCamera";
+
+/** Screen points drawn beyond each edge. Android crashes on an Svg much larger than the screen. */
+const OVERSCAN = 160;
+const SETTLE_DELAY_MS = 120;
+
+interface MovingSkyProps {
+  sky: Sky;
+  size: ViewSize;
+  camera: SkyCamera;
+  initialCamera: Camera;
+  /** Returns SVG in layout units, drawn over the stars. */
+  renderOverlay: (scale: number) => ReactNode;
+}
+
+/**
+ * Moves one drawing of the sky with a transform, which needs no render. It draws again only when
+ * the camera stops, to be sharp, or is about to show the edge of the drawing.
+ */
+export function MovingSky({ sky, size, camera, initialCamera, renderOverlay }: MovingSkyProps) {
+  const { x, y, scale } = camera;
+  const [drawnCamera, setDrawnCamera] = useState(initialCamera);
+  const settleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const drawnSize = useMemo(
+    () => ({ width: size.width + 2 * OVERSCAN, height: size.height + 2 * OVERSCAN }),
+    [size],
+  );
+
+  const handleCameraMove = useCallback(
+    (liveCamera: Camera) => {
+      clearTimeout(settleTimer.current);
+      if (coversView(drawnCamera, liveCamera, size)) {
+        settleTimer.current = setTimeout(() => setDrawnCamera(liveCamera), SETTLE_DELAY_MS);
+      } else {
+        setDrawnCamera(liveCamera);
+      }
+    },
+    [drawnCamera, size],
+  );
+  useEffect(() => () => clearTimeout(settleTimer.current), []);
+  useAnimatedReaction(
+    () => ({ x: x.get(), y: y.get(), scale: scale.get() }),
+    (current, previous) => {
+      if (!previous) return;
+      if (
+        current.x !== previous.x ||
+        current.y !== previous.y ||
+        current.scale !== previous.scale
+      ) {
+        scheduleOnRN(handleCameraMove, current);
+      }
+    },
+  );
+
+  // Two nested transforms, so that a new drawing and its placement change in the same frame.
+  const layoutToScreen = useAnimatedStyle(() => ({
+    transform: [{ scale: scale.get() }, { translateX: -x.get() }, { translateY: -y.get() }],
+  }));
+  const drawingToLayout = {
+    transform: [
+      { translateX: drawnCamera.x },
+      { translateY: drawnCamera.y },
+      { scale: 1 / drawnCamera.scale },
+    ],
+  };
+
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, styles.layer, layoutToScreen]}>
+      <View style={[styles.layer, styles.drawing, drawnSize, drawingToLayout]}>
+        <SkyCanvas camera={drawnCamera} size={drawnSize}>
+          <SkyDrawing sky={sky} camera={drawnCamera} size={drawnSize} />
+          {renderOverlay(drawnCamera.scale)}
+        </SkyCanvas>
+      </View>
+    </Animated.View>
+  );
+}
+
+function coversView(drawn: Camera, live: Camera, size: ViewSize): boolean {
+  const coversAxis = (offset: number, length: number) =>
+    Math.abs(offset) + length / 2 / live.scale <= (length / 2 + OVERSCAN) / drawn.scale;
+  return coversAxis(live.x - drawn.x, size.width) && coversAxis(live.y - drawn.y, size.height);
+}
+
+const styles = StyleSheet.create({
+  layer: { pointerEvents: "none", ...Platform.select({ web: { willChange: "transform" } }) },
+  drawing: { position: "absolute", left: -OVERSCAN, top: -OVERSCAN },
+});

@@ -1,0 +1,153 @@
+import {
+  cullSky,
+  findNearestStar,
+  fitCamera,
+  getCatalogueIndex,
+  getHomeStars,
+  STAR_RADIUS,
+  toLayoutPoint,
+  type Point,
+  type Sky,
+  type Star,
+  type ViewSize,
+} from "@sumizora/core";
+import { useEffect, useEffectEvent, useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+
+import { formatLevel } from "@/components/kanji/LevelBadge";
+import { COLUMN_STYLE, GAP, MIN_TOUCH_SIZE } from "@/constants/layout";
+import { SKY_COLORS } from "@/constants/palette";
+import { useScreenInsets } from "@/hooks/useScreenInsets";
+import type { SkyFilter } from "@/hooks/useSky";
+import { useSkyCamera } from "@/hooks/useSkyCamera";
+import { useSkyGestures } from "@/hooks/useSkyGestures";
+import { openKanjiPage } from "@/services/navigation";
+
+import { describeStar } from "./describe-star";
+import { MovingSky } from "./MovingSky";
+import { SkyControls } from "./SkyControls";
+import { StarCard } from "./StarCard";
+import { StarFocus, StarRings } from "./StarFocus";
+import { StarListSheet } from "./StarListSheet";
+import { WheelZoomView } from "./WheelZoomView";
+
+/** The part of the height that the header and the tab bar leave clear. */
+const CLEAR_HEIGHT_RATIO = 0.68;
+
+/** What to show. Each new object moves the camera, even one with the same fields. */
+export interface SkyTarget {
+  filter: SkyFilter;
+  starId?: string;
+}
+
+interface SkyExplorerProps {
+  sky: Sky;
+  size: ViewSize;
+  target: SkyTarget;
+  onReturnHome: () => void;
+}
+
+/** The interactive sky and its controls. */
+export function SkyExplorer({ sky, size, target, onReturnHome }: SkyExplorerProps) {
+  const { bottom } = useScreenInsets();
+  const allPositions = useMemo(() => getCatalogueIndex().items.map(({ star }) => star), []);
+  const [initialCamera] = useState(getTargetCamera);
+  const camera = useSkyCamera(initialCamera, allPositions, size);
+  const [selection, setSelection] = useState({ target, starId: target.starId });
+  const [hoveredId, setHoveredId] = useState<string>();
+  const [listedStars, setListedStars] = useState<readonly Star[]>();
+
+  const selectedId = selection.target === target ? selection.starId : target.starId;
+  const selectStar = (starId?: string) => setSelection({ target, starId });
+  const focusedStar = sky.stars.find(({ item }) => item.id === (hoveredId ?? selectedId));
+  const isSkyDark = target.filter === "all" && sky.stars.every((star) => star.brightness === 0);
+  const firstStar = isSkyDark ? sky.stars[0] : undefined;
+
+  function getTargetCamera() {
+    const clearSize = { width: size.width, height: size.height * CLEAR_HEIGHT_RATIO };
+    return fitCamera(getTargetStars(sky, target), clearSize);
+  }
+
+  function findStarId(screenPoint: Point): string | undefined {
+    const liveCamera = camera.getCamera();
+    const maxDistance = Math.max(STAR_RADIUS, MIN_TOUCH_SIZE / 2 / liveCamera.scale);
+    return findNearestStar(sky, toLayoutPoint(screenPoint, liveCamera, size), maxDistance)?.item.id;
+  }
+
+  const moveToTarget = useEffectEvent(() => camera.animateTo(getTargetCamera()));
+  useEffect(() => moveToTarget(), [target]);
+
+  const gesture = useSkyGestures(camera, {
+    onTap(point) {
+      const starId = findStarId(point);
+      if (starId) openKanjiPage(starId);
+      else selectStar(undefined);
+    },
+    onLongPress: (point) => selectStar(findStarId(point)),
+    onHover: (point) => setHoveredId(point && findStarId(point)),
+  });
+
+  function renderOverlay(scale: number) {
+    if (focusedStar) return <StarFocus sky={sky} star={focusedStar} scale={scale} />;
+    if (!firstStar) return null;
+    return <StarRings stars={[firstStar]} color={SKY_COLORS.starGlow} scale={scale} gap={4} />;
+  }
+
+  return (
+    <>
+      <WheelZoomView onZoom={camera.zoomAbout}>
+        <GestureDetector gesture={gesture}>
+          <View testID="sky" collapsable={false} style={StyleSheet.absoluteFill}>
+            <MovingSky
+              sky={sky}
+              size={size}
+              camera={camera}
+              initialCamera={initialCamera}
+              renderOverlay={renderOverlay}
+            />
+          </View>
+        </GestureDetector>
+      </WheelZoomView>
+
+      <View style={[styles.footer, { bottom }]}>
+        {focusedStar && (
+          <StarCard
+            star={focusedStar}
+            caption={`${formatLevel(focusedStar.item)} · ${describeStar(focusedStar)}`}
+            onClear={() => selectStar(undefined)}
+          />
+        )}
+        {!focusedStar && firstStar && (
+          <StarCard star={firstStar} caption="Your first star. One lesson lights it." />
+        )}
+        <SkyControls
+          onZoom={camera.animateZoom}
+          onReturnHome={onReturnHome}
+          onListStars={() => setListedStars(cullSky(sky, camera.getCamera(), size).stars)}
+        />
+      </View>
+      {listedStars && (
+        <StarListSheet stars={listedStars} onClose={() => setListedStars(undefined)} />
+      )}
+    </>
+  );
+}
+
+function getTargetStars(sky: Sky, { filter, starId }: SkyTarget): readonly Star[] {
+  const star = sky.stars.find(({ item }) => item.id === starId);
+  if (star) return [star];
+  return filter === "all" ? getHomeStars(sky) : sky.stars;
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    ...COLUMN_STYLE,
+    position: "absolute",
+    flexDirection: "row",
+    alignItems: "flex-end",
+    justifyContent: "flex-end",
+    gap: GAP,
+    pointerEvents: "box-none",
+  },
+});
