@@ -1,6 +1,7 @@
 import type { Account, ConfirmRequest, DeleteAccountRequest, SignInRequest } from "@sumizora/core";
 import { createStore } from "zustand/vanilla";
 
+import { createCodeFlow } from "@/services/account/code-flow";
 import { openLogin, type Login, type LoginEndReason } from "@/services/account/login";
 import type { UserServices } from "@/services/account/user-services";
 import { createAuthApi } from "@/services/api/auth-api";
@@ -29,6 +30,7 @@ interface AuthState {
 export function createAuth(ports: Ports) {
   const deviceStorage = createDeviceStorage(ports);
   const authApi = createAuthApi(createHttpClient(ports));
+  const codeFlow = createCodeFlow(authApi);
   const store = createStore<AuthState>(() => ({ account: null, userServices: null }));
   let login: Login | undefined;
 
@@ -61,6 +63,7 @@ export function createAuth(ports: Ports) {
       void replaceLogin(credentials)?.then(resolve).then(cancelTimeout);
     });
     publishLogin();
+    codeFlow.resetFlow();
   }
 
   function endLogin() {
@@ -86,8 +89,7 @@ export function createAuth(ports: Ports) {
 
   return {
     store,
-    requestSignUpCode: authApi.requestSignUpCode,
-    requestResetCode: authApi.requestResetCode,
+    codeFlow,
     confirmCode: async (request: ConfirmRequest) => startLogin(await authApi.confirmCode(request)),
     signIn: async (request: SignInRequest) => startLogin(await authApi.signIn(request)),
     signOut,

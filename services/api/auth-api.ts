@@ -9,6 +9,8 @@ import {
 
 import type { SendRequest } from "@/services/api/http-client";
 
+export type AuthApi = ReturnType<typeof createAuthApi>;
+
 /** The routes that need no token. */
 export function createAuthApi(send: SendRequest) {
   return {

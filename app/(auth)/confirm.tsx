@@ -1,0 +1,1 @@
+export { ConfirmCodeScreen as default } from "@/components/auth/ConfirmCodeScreen";

@@ -1,0 +1,71 @@
+import { CODE_LENGTH, CODE_LIFETIME_MINUTES, confirmRequestSchema } from "@sumizora/core";
+import { Redirect } from "expo-router";
+import { useState } from "react";
+
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { ListCard } from "@/components/ui/ListCard";
+import { Screen } from "@/components/ui/Screen";
+import { useApiForm } from "@/hooks/useApiForm";
+import { useServices } from "@/hooks/useServices";
+
+import { Form } from "./Form";
+import { FormField } from "./FormField";
+import { FormIntro } from "./FormIntro";
+import { FormMessage } from "./FormMessage";
+import { PasswordField } from "./PasswordField";
+import { ResendCodeButton } from "./ResendCodeButton";
+
+/** The last step of both a sign-up and a password reset. */
+export function ConfirmCodeScreen() {
+  const { auth } = useServices();
+  // Read once: the flow is reset at sign-in, while this screen is still visible.
+  const [{ email, password, isCodeSent }] = useState(auth.codeFlow.store.getState);
+  const isReset = password === null;
+  const { form, formMessage, isSubmitting, submitForm, showRequestError } = useApiForm({
+    schema: confirmRequestSchema,
+    defaultValues: { email, code: "", password: password ?? "" },
+    sendRequest: auth.confirmCode,
+    offlineMessage: isReset ? "Connect to reset your password." : "Connect to create your account.",
+  });
+
+  if (!isCodeSent) return <Redirect href="/welcome" />;
+  return (
+    <Screen title="Check your email" exit="back" layout="form">
+      <FormIntro>
+        Enter the code we sent to <AppText variant="bodyStrong">{email}</AppText>
+        {isReset && ", if it has an account"}. It works for {CODE_LIFETIME_MINUTES} minutes.
+      </FormIntro>
+      <Form label="Confirmation">
+        <ListCard>
+          <FormField
+            control={form.control}
+            name="code"
+            label={`${CODE_LENGTH}-digit code`}
+            icon="keypad-outline"
+            inputMode="numeric"
+            autoComplete="one-time-code"
+            autoFocus
+            onSubmitEditing={isReset ? () => form.setFocus("password") : submitForm}
+          />
+          {isReset && (
+            <PasswordField
+              control={form.control}
+              name="password"
+              label="New password"
+              autoComplete="new-password"
+              onSubmitEditing={submitForm}
+            />
+          )}
+        </ListCard>
+        <FormMessage message={formMessage} />
+        <Button
+          label={isReset ? "Save and sign in" : "Start learning"}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+        <ResendCodeButton onError={showRequestError} />
+      </Form>
+    </Screen>
+  );
+}

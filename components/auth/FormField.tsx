@@ -1,0 +1,34 @@
+import { useController, type Control, type FieldValues, type Path } from "react-hook-form";
+
+import { TextField, type TextFieldProps } from "@/components/ui/TextField";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+
+export interface FormFieldProps<Values extends FieldValues> extends TextFieldProps {
+  control: Control<Values>;
+  name: Path<Values>;
+}
+
+/** Binds a TextField to a form. The keyboard leaves the text exactly as it is typed. */
+export function FormField<Values extends FieldValues>({
+  control,
+  name,
+  ...textFieldProps
+}: FormFieldProps<Values>) {
+  const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange, onBlur } = field;
+  const error = fieldState.error?.message;
+  useAnnouncement(error);
+
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={error}
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...textFieldProps}
+    />
+  );
+}

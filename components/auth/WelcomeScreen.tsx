@@ -1,0 +1,69 @@
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+
+import { ShowcaseSky } from "@/components/sky/ShowcaseSky";
+import { SkyStatusBar } from "@/components/sky/SkyStatusBar";
+import { AppText } from "@/components/ui/AppText";
+import { COLUMN_STYLE, GUTTER, MAX_COLUMN_WIDTH } from "@/constants/layout";
+import { useScreenInsets } from "@/hooks/useScreenInsets";
+import { useTheme } from "@/hooks/useTheme";
+
+import { WelcomeForm } from "./WelcomeForm";
+
+const SHEET_RADIUS = 32;
+/** Keeps the password field and the submit button visible while the email field has focus. */
+const KEYBOARD_CLEARANCE = 150;
+
+export function WelcomeScreen() {
+  const { colors } = useTheme();
+  const { top, bottom } = useScreenInsets();
+  const isWide = useWindowDimensions().width > MAX_COLUMN_WIDTH;
+
+  return (
+    <View style={styles.screen}>
+      <SkyStatusBar />
+      <ShowcaseSky learnedFraction={0.12} />
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <View style={[styles.hero, { paddingTop: top }]}>
+          <View style={styles.spaceAboveTitle} />
+          <AppText variant="largeTitle" color="skyText" align="center" role="heading">
+            Sumizora
+          </AppText>
+          <AppText color="skyMuted" align="center">
+            Learn kanji part by part.{"\n"}Watch your sky light up.
+          </AppText>
+          <View style={styles.spaceBelowTitle} />
+        </View>
+        <View
+          style={[
+            styles.sheet,
+            { backgroundColor: colors.page, paddingBottom: bottom },
+            isWide && styles.floatingSheet,
+          ]}
+        >
+          <WelcomeForm />
+        </View>
+      </KeyboardAwareScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1 },
+  hero: { ...COLUMN_STYLE, flexGrow: 1 },
+  spaceAboveTitle: { flexGrow: 6, minHeight: GUTTER },
+  spaceBelowTitle: { flexGrow: 1, minHeight: 24 },
+  sheet: {
+    ...COLUMN_STYLE,
+    paddingTop: 24,
+    borderTopLeftRadius: SHEET_RADIUS,
+    borderTopRightRadius: SHEET_RADIUS,
+  },
+  floatingSheet: { maxWidth: 420, borderRadius: SHEET_RADIUS, marginBottom: 48, paddingBottom: 12 },
+});

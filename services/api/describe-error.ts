@@ -1,0 +1,10 @@
+import { ApiError, ConnectionError } from "@/services/api/errors";
+import { STORAGE_FULL_MESSAGE, StorageFullError } from "@/services/storage/device-storage";
+
+/** Returns what to tell the learner about a failed request. */
+export function describeError(error: unknown, offlineMessage = "Connect and try again."): string {
+  if (error instanceof ConnectionError) return offlineMessage;
+  if (error instanceof ApiError) return error.body.message;
+  if (error instanceof StorageFullError) return STORAGE_FULL_MESSAGE;
+  return "Something went wrong on our side. Try again in a moment.";
+}
