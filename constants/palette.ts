@@ -66,16 +66,20 @@ export interface Theme {
   colors: Record<ColorName, string>;
   /** One colour for each of a kanji's at most four distinct parts. */
   partColors: readonly string[];
+  /** One colour for each heatmap step. */
+  heatmapColors: readonly string[];
 }
 
 export const LIGHT_THEME: Theme = {
   isDark: false,
   colors: LIGHT_COLORS,
   partColors: ["#B93D0B", "#0B7268", "#7A3FD1", "#B3236B"],
+  heatmapColors: ["#EBEBF0", "#B5D3F7", "#74AEF0", "#2F83E4", "#004DAD"],
 };
 
 export const DARK_THEME: Theme = {
   isDark: true,
   colors: DARK_COLORS,
   partColors: ["#FF9F6B", "#4FD8C4", "#BFA0FF", "#FF94C6"],
+  heatmapColors: ["#2C2C2E", "#17406F", "#1C63B5", "#3B92F2", "#9CC8FF"],
 };

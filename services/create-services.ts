@@ -1,6 +1,7 @@
 import { randomUUID } from "expo-crypto";
 
 import { createAuth } from "@/services/account/auth";
+import type { BillingFactory } from "@/services/billing";
 import { startCrashReporter } from "@/services/crash-reports/start-reporter";
 import { systemClock } from "@/services/platform/clock";
 import { subscribeToExternalWrites } from "@/services/platform/external-writes";
@@ -18,6 +19,8 @@ interface ServicesOptions {
   apiUrl: string;
   /** Without it, nothing is reported. */
   sentryDsn?: string;
+  /** Without it, the Paywall says that subscriptions are not on sale. */
+  createBilling?: BillingFactory;
 }
 
 export type Services = ReturnType<typeof createServices>;
@@ -46,5 +49,5 @@ export function createServices(options: ServicesOptions) {
     crashReporter,
   });
 
-  return { apiUrl, auth, network, crashReporter, createId };
+  return { apiUrl, auth, network, crashReporter, createId, createBilling: options.createBilling };
 }

@@ -14,6 +14,7 @@ export function RootStack() {
         <Stack.Screen name="session" options={CANVAS_SCREEN_OPTIONS} />
         <Stack.Screen name="write/[id]" options={CANVAS_SCREEN_OPTIONS} />
         <Stack.Screen name="known" />
+        <Stack.Screen name="upgrade" />
         <Stack.Screen name="story/[id]" />
       </Stack.Protected>
       <Stack.Protected guard={!isSignedIn}>

@@ -21,3 +21,8 @@ export function getLocalDate(now: number, timeZone: string): LocalDate {
 export function getEpochDay(date: LocalDate): number {
   return Date.parse(date) / MS_PER_DAY;
 }
+
+/** The inverse of `getEpochDay`. */
+export function getDateOfEpochDay(epochDay: number): LocalDate {
+  return new Date(epochDay * MS_PER_DAY).toISOString().slice(0, DATE_FORMAT.length);
+}

@@ -1,0 +1,59 @@
+import { getCatalogueIndex, getLevelProgress, getStreak } from "@sumizora/core";
+import { useDeferredValue } from "react";
+
+import { EqualRow } from "@/components/ui/EqualRow";
+import { Screen } from "@/components/ui/Screen";
+import { Section } from "@/components/ui/Section";
+import { StatTile } from "@/components/ui/StatTile";
+import { useAccess } from "@/hooks/useAccess";
+import { useProgress } from "@/hooks/useProgress";
+import { useToday } from "@/hooks/useToday";
+import { formatCount, formatDuration, formatNumber } from "@/services/format";
+
+import { HeatmapCard } from "./HeatmapCard";
+import { Insights } from "./Insights";
+import { LevelsCard } from "./LevelsCard";
+import { LockedInsights } from "./LockedInsights";
+
+export function StatsScreen() {
+  const progress = useProgress();
+  const streak = getStreak(progress, useToday());
+  const { reviews, xp, durationMs } = progress.totals;
+  const levels = getLevelProgress(getCatalogueIndex(), progress.itemStates);
+  const { access } = useAccess();
+  // The insights are below the fold, so they do not delay the first frame.
+  const showsInsights = useDeferredValue(true, false);
+
+  return (
+    <Screen title="Stats">
+      <EqualRow>
+        <StatTile
+          icon="flame"
+          iconColor="flame"
+          label="Streak"
+          value={formatCount(streak.current, "day")}
+        />
+        <StatTile
+          icon="trophy"
+          iconColor="gold"
+          label="Longest"
+          value={formatCount(streak.longest, "day")}
+        />
+      </EqualRow>
+      <EqualRow>
+        <StatTile icon="time" iconColor="violet" label="Time" value={formatDuration(durationMs)} />
+        <StatTile icon="albums" iconColor="accent" label="Reviews" value={formatNumber(reviews)} />
+        <StatTile icon="star" iconColor="gold" label="XP" value={formatNumber(xp)} />
+      </EqualRow>
+      <HeatmapCard />
+      <Section title="Levels">
+        <LevelsCard levels={levels} />
+      </Section>
+      {showsInsights && (
+        <Section title="Insights">
+          {access === "subscribed" ? <Insights levels={levels} /> : <LockedInsights />}
+        </Section>
+      )}
+    </Screen>
+  );
+}

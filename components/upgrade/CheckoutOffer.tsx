@@ -1,0 +1,85 @@
+import type { PlanId } from "@sumizora/core";
+import { useState } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+
+import { LegalLinks } from "@/components/auth/LegalLinks";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { GAP } from "@/constants/layout";
+import { useCheckout } from "@/hooks/useCheckout";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { usePlans } from "@/hooks/usePlans";
+import type { Billing } from "@/services/billing";
+
+import { PlanOption } from "./PlanOption";
+import { RefreshAccessButton } from "./RefreshAccessButton";
+import { UpgradeLayout } from "./UpgradeLayout";
+
+export function CheckoutOffer({ billing }: { billing: Billing }) {
+  const { plans, hasFailed, retry } = usePlans(billing);
+  const { status, startCheckout } = useCheckout(billing);
+  const [planId, setPlanId] = useState<PlanId>("yearly");
+  const isOnline = useIsOnline();
+
+  if (status === "paid") {
+    return (
+      <UpgradeLayout footer={<RefreshAccessButton />}>
+        <EmptyState
+          icon="hourglass-outline"
+          title="Confirming your payment"
+          message="Everything opens as soon as we hear back. There’s no need to pay again."
+        />
+      </UpgradeLayout>
+    );
+  }
+
+  if (!plans && hasFailed) {
+    return (
+      <UpgradeLayout footer={<Button label="Try again" onPress={retry} />}>
+        <EmptyState
+          icon="cloud-offline-outline"
+          title="The plans didn’t load"
+          message="Check your connection, then try again."
+        />
+      </UpgradeLayout>
+    );
+  }
+
+  const footer = (
+    <>
+      {status === "incomplete" && (
+        <AppText role="alert" variant="calloutStrong" color="danger" align="center">
+          Payment not completed
+        </AppText>
+      )}
+      <Button
+        label={isOnline ? "Continue to checkout" : "Connect to subscribe"}
+        disabled={!plans || !isOnline}
+        isLoading={status === "pending"}
+        onPress={() => void startCheckout(planId)}
+      />
+    </>
+  );
+
+  return (
+    <UpgradeLayout footer={footer}>
+      {!plans && <ActivityIndicator aria-label="Loading plans" />}
+      <View role="radiogroup" aria-label="Plan" style={styles.plans}>
+        {plans?.map((plan) => (
+          <PlanOption
+            key={plan.id}
+            plan={plan}
+            isSelected={plan.id === planId}
+            onSelect={() => setPlanId(plan.id)}
+          />
+        ))}
+      </View>
+      <LegalLinks />
+    </UpgradeLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  plans: { gap: GAP },
+});

@@ -1,0 +1,57 @@
+/** The attributions that the licences of the bundled data and fonts require. */
+export const CREDIT_SECTIONS = [
+  {
+    title: "Data",
+    credits: [
+      {
+        name: "KanjiVG",
+        description: "Strokes and their order. © Ulrich Apel, CC BY-SA 3.0.",
+        url: "https://kanjivg.tagaini.net",
+      },
+      {
+        name: "KANJIDIC2 and JMdict/EDICT",
+        description:
+          "Meanings, readings and words. Property of the Electronic Dictionary Research and Development Group, used under the Group’s licence, CC BY-SA 4.0.",
+        url: "https://www.edrdg.org/edrdg/licence.html",
+      },
+      {
+        name: "Kanjium",
+        description: "Look-alikes, variants and frequencies. By Uros Ozvatic, CC BY-SA 4.0.",
+        url: "https://github.com/mifunetoshiro/kanjium",
+      },
+      {
+        name: "JLPT levels",
+        description:
+          "From lists by Jonathan Waller and Peter van der Woude. No official list exists.",
+        url: "https://www.tanos.co.uk/jlpt/",
+      },
+      {
+        name: "Sumizora’s dataset",
+        description:
+          "Adapted from the sources above, with model-written stories, keywords and part names. CC BY-SA 4.0.",
+        url: "https://creativecommons.org/licenses/by-sa/4.0/",
+      },
+    ],
+  },
+  {
+    title: "Fonts and icons",
+    credits: [
+      {
+        name: "Klee One",
+        description: "© The Klee Project Authors, SIL Open Font License 1.1.",
+        url: "https://github.com/fontworks-fonts/Klee",
+      },
+      {
+        name: "Noto Sans JP",
+        description: "© Adobe, SIL Open Font License 1.1.",
+        url: "https://github.com/notofonts/noto-cjk",
+      },
+      {
+        name: "Inter",
+        description: "© The Inter Project Authors, SIL Open Font License 1.1.",
+        url: "https://github.com/rsms/inter",
+      },
+      { name: "Ionicons", description: "© Ionic, MIT licence.", url: "https://ionic.io/ionicons" },
+    ],
+  },
+];

@@ -1,0 +1,3 @@
+export * from "./heatmap.ts";
+export * from "./levels.ts";
+export * from "./series.ts";

@@ -1,0 +1,30 @@
+import { JLPT_LEVELS, type CatalogueIndex, type JlptLevel } from "../catalogue/types.ts";
+import { isLearned } from "../progress/memory.ts";
+import type { ItemStates } from "../progress/types.ts";
+
+export interface LevelProgress {
+  level: JlptLevel;
+  kanjiCount: number;
+  learnedCount: number;
+  /** The share of recall cards that were passed, or null before the first one. */
+  recallRate: number | null;
+}
+
+/** Returns one entry for each level, N5 first. Parts that are not kanji have no level. */
+export function getLevelProgress(
+  { items }: CatalogueIndex,
+  itemStates: ItemStates,
+): LevelProgress[] {
+  return JLPT_LEVELS.map((level) => {
+    const kanji = items.filter((item) => item.jlptLevel === level);
+    const states = kanji.flatMap(({ id }) => itemStates.get(id) ?? []);
+    const passCount = states.reduce((sum, state) => sum + state.recallPasses, 0);
+    const attemptCount = states.reduce((sum, state) => sum + state.lapses, passCount);
+    return {
+      level,
+      kanjiCount: kanji.length,
+      learnedCount: states.filter(isLearned).length,
+      recallRate: attemptCount === 0 ? null : passCount / attemptCount,
+    };
+  });
+}

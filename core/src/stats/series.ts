@@ -1,0 +1,65 @@
+import type { CatalogueIndex } from "../catalogue/types.ts";
+import { getDateOfEpochDay, getEpochDay } from "../progress/dates.ts";
+import type { ItemStates, LocalDate, Progress } from "../progress/types.ts";
+
+const MAX_POINT_COUNT = 53;
+
+/** A value for the dates from `startDate` through `endDate`. */
+export interface SeriesPoint {
+  startDate: LocalDate;
+  endDate: LocalDate;
+  value: number;
+}
+
+/** Returns the running total of learned kanji, from the first one through `today`. */
+export function getLearnedSeries(
+  { items }: CatalogueIndex,
+  itemStates: ItemStates,
+  today: LocalDate,
+): SeriesPoint[] {
+  const learnedKanji = items.flatMap(({ id, isRadical }) => {
+    const date = itemStates.get(id)?.learnedOn;
+    return date && !isRadical ? { date } : [];
+  });
+  let total = 0;
+  return groupByPeriod(learnedKanji, today).map(({ entries, ...period }) => {
+    total += entries.length;
+    return { ...period, value: total };
+  });
+}
+
+/** Returns the mean session duration in milliseconds, for each period that has a session. */
+export function getSessionTimeSeries(days: Progress["days"], today: LocalDate): SeriesPoint[] {
+  const sessionDays = [...days]
+    .filter(([, activity]) => activity.sessionKeys.length > 0)
+    .map(([date, activity]) => ({ date, activity }));
+  return groupByPeriod(sessionDays, today)
+    .filter(({ entries }) => entries.length > 0)
+    .map(({ entries, ...period }) => {
+      const totalMs = entries.reduce((sum, { activity }) => sum + activity.sessionDurationMs, 0);
+      const count = entries.reduce((sum, { activity }) => sum + activity.sessionKeys.length, 0);
+      return { ...period, value: totalMs / count };
+    });
+}
+
+/**
+ * Splits the time from the earliest entry through `today` into equal periods, oldest first. Entries
+ * after `today`, from another zone or a wrong clock, count in the last period.
+ */
+function groupByPeriod<Entry extends { date: LocalDate }>(entries: Entry[], today: LocalDate) {
+  if (entries.length === 0) return [];
+  const lastDay = getEpochDay(today);
+  const getAgeInDays = ({ date }: Entry) => Math.max(0, lastDay - getEpochDay(date));
+  const dayCount = Math.max(...entries.map(getAgeInDays)) + 1;
+  const periodLength = Math.ceil(dayCount / MAX_POINT_COUNT);
+
+  const periods = Array.from({ length: Math.ceil(dayCount / periodLength) }, (_, index) => ({
+    startDate: getDateOfEpochDay(lastDay - (index + 1) * periodLength + 1),
+    endDate: getDateOfEpochDay(lastDay - index * periodLength),
+    entries: [] as Entry[],
+  }));
+  for (const entry of entries) {
+    periods[Math.floor(getAgeInDays(entry) / periodLength)]?.entries.push(entry);
+  }
+  return periods.reverse();
+}

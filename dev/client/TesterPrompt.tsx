@@ -1,0 +1,42 @@
+import { create } from "zustand";
+
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Sheet } from "@/components/ui/Sheet";
+import { AppThemeProvider } from "@/providers/AppThemeProvider";
+
+interface Prompt {
+  title: string;
+  buttons: { label: string; onPress: () => void }[];
+  onClose: () => void;
+}
+
+const usePrompt = create<Prompt | null>(() => null);
+
+/** Resolves with the chosen value, or undefined when the tester closes the sheet. */
+export function promptTester<Value>(title: string, choices: { label: string; value: Value }[]) {
+  return new Promise<Value | undefined>((resolve) => {
+    function closeWith(value?: Value): void {
+      usePrompt.setState(null, true);
+      resolve(value);
+    }
+    const buttons = choices.map(({ label, value }) => ({ label, onPress: () => closeWith(value) }));
+    usePrompt.setState({ title, buttons, onClose: () => closeWith() }, true);
+  });
+}
+
+/** Stands in for a vendor's hosted pages. */
+export function TesterPrompt() {
+  const prompt = usePrompt();
+  if (!prompt) return null;
+  return (
+    <AppThemeProvider>
+      <Sheet title={prompt.title} onClose={prompt.onClose}>
+        <AppText color="muted">No money moves. Pick the outcome to test.</AppText>
+        {prompt.buttons.map((button) => (
+          <Button key={button.label} variant="secondary" {...button} />
+        ))}
+      </Sheet>
+    </AppThemeProvider>
+  );
+}
