@@ -1,6 +1,5 @@
 export * from "./dates.ts";
 export * from "./fold.ts";
-export * from "./levels.ts";
 export * from "./memory.ts";
 export * from "./review.ts";
 export * from "./snapshot.ts";
