@@ -3,6 +3,7 @@ export * from "./deletion.ts";
 export * from "./edits.ts";
 export * from "./entitlement.ts";
 export * from "./errors.ts";
+export * from "./health.ts";
 export * from "./reviews.ts";
 export * from "./settings.ts";
 export * from "./stories.ts";

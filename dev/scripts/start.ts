@@ -1,0 +1,59 @@
+import { type ChildProcess, fork, spawn } from "node:child_process";
+import { existsSync } from "node:fs";
+import { createRequire } from "node:module";
+import path from "node:path";
+import { parseArgs } from "node:util";
+
+const DEV_DIRECTORY = path.resolve(import.meta.dirname, "..");
+
+const children = new Set<ChildProcess>();
+
+function stopChildren(): void {
+  for (const child of children) child.kill();
+}
+
+/** Stops every process when `child` exits, and passes on a failure's exit code. */
+function superviseChild(child: ChildProcess): ChildProcess {
+  children.add(child);
+  return child.on("exit", (exitCode) => {
+    children.delete(child);
+    if (exitCode) process.exitCode = exitCode;
+    stopChildren();
+  });
+}
+
+function startApi(): ChildProcess {
+  // Nest's injection needs decorator metadata, which SWC emits and tsx does not.
+  return fork(path.join(DEV_DIRECTORY, "server/main.ts"), {
+    execArgv: ["--import", "@swc-node/register/esm-register"],
+    env: { ...process.env, SWC_NODE_PROJECT: "server/tsconfig.json" },
+  });
+}
+
+function startExpo(apiPort: number): ChildProcess {
+  const appPort = process.env.DEV_APP_PORT || "8081";
+  console.log(`\nApp      http://localhost:${appPort} (the first load takes a minute or two)\n`);
+  const expoCliPath = createRequire(import.meta.url).resolve("expo/bin/cli");
+  return spawn(process.execPath, [expoCliPath, "start", "--port", appPort], {
+    cwd: DEV_DIRECTORY,
+    stdio: "inherit",
+    env: {
+      // Without these three, the Expo CLI needs the internet to start.
+      EXPO_OFFLINE: "1",
+      EXPO_NO_TELEMETRY: "1",
+      EXPO_UNSTABLE_HEADLESS: "1",
+      // One bundle, so that a loaded page keeps working when the browser goes offline.
+      EXPO_NO_METRO_LAZY: "1",
+      EXPO_PUBLIC_API_PORT: String(apiPort),
+      ...process.env,
+    },
+  });
+}
+
+const { values: options } = parseArgs({ options: { "api-only": { type: "boolean" } } });
+if (existsSync(".env")) process.loadEnvFile();
+for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, stopChildren);
+
+superviseChild(startApi()).once("message", (apiPort) => {
+  if (!options["api-only"]) superviseChild(startExpo(Number(apiPort)));
+});

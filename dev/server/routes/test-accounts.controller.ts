@@ -1,0 +1,42 @@
+import { randomUUID } from "node:crypto";
+
+import { Body, Controller, Post } from "@nestjs/common";
+import {
+  emailSchema,
+  newPasswordSchema,
+  signInResponseSchema,
+  type SignUpRequest,
+} from "@sumizora/core";
+import { AccountStore } from "@sumizora/server/accounts/account.store.ts";
+import { Public } from "@sumizora/server/auth/auth.decorators.ts";
+import { AuthService } from "@sumizora/server/auth/auth.service.ts";
+import { ApiError } from "@sumizora/server/http/api-error.ts";
+import { Operation } from "@sumizora/server/http/operation.decorator.ts";
+import { z } from "zod";
+
+const requestSchema = z
+  .object({
+    email: emailSchema.default(() => `learner-${randomUUID().slice(0, 8)}@sumizora.test`),
+    password: newPasswordSchema.default(() => randomUUID()),
+  })
+  .prefault({});
+
+const responseSchema = signInResponseSchema.extend({ password: z.string() });
+
+@Controller("dev/accounts")
+@Public()
+export class TestAccountsController {
+  constructor(
+    private readonly accountStore: AccountStore,
+    private readonly authService: AuthService,
+  ) {}
+
+  @Post()
+  @Operation({ summary: "Create a confirmed account without a code", response: responseSchema })
+  async createAccount(@Body({ schema: requestSchema }) { email, password }: SignUpRequest) {
+    if (await this.accountStore.findByEmail(email)) {
+      throw ApiError.forField("invalid_request", "email", "That address has an account.");
+    }
+    return { ...(await this.authService.setPasswordAndSignIn(email, password)), password };
+  }
+}

@@ -1,0 +1,57 @@
+import {
+  buildSession,
+  createSeededRandom,
+  getCatalogueIndex,
+  getRecommendedMode,
+  MS_PER_DAY,
+  type Review,
+} from "@sumizora/core";
+
+import { SimulatedLearner } from "./simulated-learner.ts";
+
+const RETURNING_ITEM_COUNT = 20;
+const RETURNING_GAP_DAYS = 10;
+
+export const YEAR_DAYS = 365;
+const FINAL_STREAK_DAYS = 24;
+const SKIPPED_DAY_PROBABILITY = 0.1;
+const SESSION_INTERVAL_MS = 20 * 60_000;
+/** The session sizes of each kind of day, chosen to reach every step of the heatmap. */
+const DAY_PLANS = [[10], [15], [15], [20], [25], [20, 15], [25, 20], [25, 25, 20]];
+
+/** The first items of the path, all learned before a gap that ends at `now`. */
+export function createReturningHistory(now: number): Review[] {
+  const learner = new SimulatedLearner(createSeededRandom(1));
+  const items = getCatalogueIndex().items.slice(0, RETURNING_ITEM_COUNT);
+  const lessons = items.map((item) => ({ kanjiId: item.id, kind: "lesson" as const }));
+  learner.answerSession(lessons, now - RETURNING_GAP_DAYS * MS_PER_DAY - SESSION_INTERVAL_MS);
+  return learner.reviews;
+}
+
+/** A year of the sessions that the scheduler recommends, ending the day before `now`. */
+export function createYearHistory(now: number): Review[] {
+  const random = createSeededRandom(2);
+  const learner = new SimulatedLearner(random);
+  const scope = { catalogue: getCatalogueIndex(), isLocked: () => false, writingEnabled: true };
+  let consecutiveStrengthenCount = 0;
+
+  for (const session of planSessions(now)) {
+    const options = { ...scope, ...session, itemStates: learner.progress.itemStates, random };
+    const mode = getRecommendedMode({ ...options, isReturning: false, consecutiveStrengthenCount });
+    consecutiveStrengthenCount = mode === "strengthen" ? consecutiveStrengthenCount + 1 : 0;
+    learner.answerSession(buildSession(mode, options), session.now);
+  }
+  return learner.reviews;
+}
+
+function* planSessions(now: number) {
+  const random = createSeededRandom(3);
+  const todayNoon = new Date(now).setHours(12, 0, 0, 0);
+  for (let daysAgo = YEAR_DAYS; daysAgo >= 1; daysAgo--) {
+    if (daysAgo > FINAL_STREAK_DAYS && random() < SKIPPED_DAY_PROBABILITY) continue;
+    const sessionSizes = DAY_PLANS[Math.floor(random() * DAY_PLANS.length)] ?? [];
+    for (const [index, dailySize] of sessionSizes.entries()) {
+      yield { dailySize, now: todayNoon - daysAgo * MS_PER_DAY + index * SESSION_INTERVAL_MS };
+    }
+  }
+}

@@ -1,0 +1,38 @@
+export interface StoredAccount {
+  id: string;
+  email: string;
+  passwordHash: string;
+  createdAt: Date;
+}
+
+export interface DeletionRequest {
+  id: string;
+  requestedAt: Date;
+  expiresAt: Date;
+  /** The deleted account's tokens, by which its other devices learn of the deletion. */
+  tokenHashes: string[];
+}
+
+export type NewDeletionRequest = Omit<DeletionRequest, "tokenHashes">;
+
+/** Thrown by any store when the account was deleted after the request was authenticated. */
+export class AccountNotFoundError extends Error {}
+
+export abstract class AccountStore {
+  abstract findById(id: string): Promise<StoredAccount | null>;
+
+  abstract findByEmail(email: string): Promise<StoredAccount | null>;
+
+  /**
+   * Inserts `account`. If its address has an account already, atomically replaces that account's
+   * password hash and deletes its tokens instead. Returns the stored account.
+   */
+  abstract saveCredentials(account: StoredAccount): Promise<StoredAccount>;
+
+  /** Atomically deletes everything that the account owns, and stores `request`. */
+  abstract deleteAccount(userId: string, request: NewDeletionRequest): Promise<void>;
+
+  abstract hasDeletionRequest(tokenHash: string): Promise<boolean>;
+
+  abstract deleteExpiredRequests(now: Date): Promise<void>;
+}

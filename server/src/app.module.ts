@@ -1,0 +1,52 @@
+import { type DynamicModule, Module, type Type } from "@nestjs/common";
+
+import { AccountsModule } from "./accounts/accounts.module.ts";
+import { AuthModule } from "./auth/auth.module.ts";
+import { SERVER_CONFIG, type ServerConfig } from "./config/server-config.ts";
+import { EntitlementsModule } from "./entitlements/entitlements.module.ts";
+import { HealthModule } from "./health/health.module.ts";
+import { Mailer } from "./mail/mailer.ts";
+import { PurgeModule } from "./purge/purge.module.ts";
+import { ReviewsModule } from "./reviews/reviews.module.ts";
+import { SettingsModule } from "./settings/settings.module.ts";
+import { StoriesModule } from "./stories/stories.module.ts";
+import { WebModule } from "./web/web.module.ts";
+
+/** What an entry point hands to the app. */
+export interface AppDependencies {
+  config: ServerConfig;
+  mailer: Mailer;
+  /** A global module that provides every store. */
+  storageModule: DynamicModule;
+  extraModules?: Type[];
+}
+
+@Module({})
+export class AppModule {
+  static forRoot(dependencies: AppDependencies): DynamicModule {
+    const { config, mailer, storageModule, extraModules = [] } = dependencies;
+    return {
+      module: AppModule,
+      global: true,
+      imports: [
+        storageModule,
+        AuthModule,
+        AccountsModule,
+        ReviewsModule,
+        SettingsModule,
+        StoriesModule,
+        EntitlementsModule,
+        HealthModule,
+        PurgeModule,
+        ...extraModules,
+        // Last, because its wildcard route matches every GET.
+        WebModule,
+      ],
+      providers: [
+        { provide: SERVER_CONFIG, useValue: config },
+        { provide: Mailer, useValue: mailer },
+      ],
+      exports: [SERVER_CONFIG, Mailer],
+    };
+  }
+}

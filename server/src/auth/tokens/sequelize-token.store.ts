@@ -1,0 +1,40 @@
+import { Injectable } from "@nestjs/common";
+import { Op } from "sequelize";
+import { Sequelize } from "sequelize-typescript";
+
+import { UserModel } from "../../accounts/user.model.ts";
+import { TokenModel } from "./token.model.ts";
+import type { StoredToken, TokenStore } from "./token.store.ts";
+
+@Injectable()
+export class SequelizeTokenStore implements TokenStore {
+  constructor(private readonly sequelize: Sequelize) {}
+
+  insertToken(token: StoredToken, passwordHash: string): Promise<boolean> {
+    return this.sequelize.transaction(async (transaction) => {
+      const user = await UserModel.findOne({
+        where: { id: token.userId, passwordHash },
+        lock: transaction.LOCK.SHARE,
+        transaction,
+      });
+      if (user) await TokenModel.create(token, { transaction });
+      return user !== null;
+    });
+  }
+
+  findToken(tokenHash: string): Promise<StoredToken | null> {
+    return TokenModel.findByPk(tokenHash, { raw: true });
+  }
+
+  async extendToken(tokenHash: string, expiresAt: Date): Promise<void> {
+    await TokenModel.update({ expiresAt }, { where: { tokenHash } });
+  }
+
+  async deleteToken(tokenHash: string): Promise<void> {
+    await TokenModel.destroy({ where: { tokenHash } });
+  }
+
+  async deleteExpired(now: Date): Promise<void> {
+    await TokenModel.destroy({ where: { expiresAt: { [Op.lte]: now } } });
+  }
+}

@@ -1,0 +1,4 @@
+export abstract class HealthStore {
+  /** Rejects when the storage does not answer a query. */
+  abstract checkConnection(): Promise<void>;
+}

@@ -1,0 +1,51 @@
+import {
+  getLocalDate,
+  type Review,
+  type ReviewBatchResponse,
+  type ReviewUpload,
+  reviewUploadSchema,
+} from "@sumizora/core";
+import { z } from "zod";
+
+// PostgreSQL has no year 0, and an offset can move a date in year 1 or 9999 out of range.
+const UNSTORABLE_YEAR_PATTERN = /^(0000|0001|9999)/;
+
+const storableUploadSchema = reviewUploadSchema.refine(
+  ({ at, day = at }) => !UNSTORABLE_YEAR_PATTERN.test(at) && !UNSTORABLE_YEAR_PATTERN.test(day),
+  { path: ["at"], error: "at and day must be in the years 2 to 9998" },
+);
+
+const identifiedSchema = z.object({ id: z.string() });
+
+/** Splits a batch into its valid reviews and a rejection for each invalid element. */
+export function validateBatch(batch: unknown[]) {
+  const uploads: ReviewUpload[] = [];
+  const rejected: ReviewBatchResponse["rejected"] = [];
+  for (const [index, element] of batch.entries()) {
+    const result = storableUploadSchema.safeParse(element);
+    if (result.success) {
+      uploads.push(result.data);
+    } else {
+      const id = identifiedSchema.safeParse(element).data?.id ?? null;
+      rejected.push({ index, id, reason: formatIssues(result.error) });
+    }
+  }
+  return { uploads, rejected };
+}
+
+function formatIssues({ issues }: z.ZodError): string {
+  return issues.map(({ path, message }) => `${path.join(".") || "review"}: ${message}`).join("; ");
+}
+
+/** Returns `upload` as it will be downloaded. `timeZone` determines an omitted `day`. */
+export function normalizeReview(upload: ReviewUpload, timeZone = "UTC"): Review {
+  const at = new Date(upload.at);
+  return {
+    ...upload,
+    id: upload.id.toLowerCase(),
+    at: at.toISOString(),
+    day: upload.day ?? getLocalDate(at.getTime(), timeZone),
+    order: upload.order ?? at.getTime(),
+    sessionId: upload.sessionId?.toLowerCase() ?? null,
+  };
+}

@@ -1,0 +1,96 @@
+import { Injectable } from "@nestjs/common";
+import { CHECKSUM_MODULUS, hashId, type Review } from "@sumizora/core";
+import { QueryTypes } from "sequelize";
+import { Sequelize } from "sequelize-typescript";
+
+import { AccountNotFoundError } from "../accounts/account.store.ts";
+import { createRangeQuery } from "../sync/range-query.ts";
+import { readSyncHead } from "../sync/sync-head.model.ts";
+import type { Sequenced, SequenceRange, SyncHead } from "../sync/sync-store.ts";
+import { ReviewModel } from "./review.model.ts";
+import type { ReviewStore } from "./review.store.ts";
+
+// One statement, so one transaction and one round trip. The head's row lock is held until the
+// commit, which makes sequence order equal commit order: a download never skips a slower writer.
+const APPEND_REVIEWS_SQL = `
+  WITH head AS (
+    SELECT cursor FROM sync_heads WHERE user_id = $userId AND collection = 'reviews' FOR UPDATE
+  ), inserted AS (
+    INSERT INTO reviews (
+      user_id, sequence, id, kanji_id, kind, result, duration_ms, xp, at, day, "order", session_id
+    )
+    SELECT $userId, head.cursor + position,
+      id, kanji_id, kind, result, duration_ms, xp, at, day, "order", session_id
+    FROM head, unnest(
+      $id::uuid[], $kanjiId::text[], $kind::text[], $result::text[], $durationMs::int[],
+      $xp::int[], $at::timestamptz[], $day::date[], $order::bigint[], $sessionId::uuid[]
+    ) WITH ORDINALITY AS batch (
+      id, kanji_id, kind, result, duration_ms, xp, at, day, "order", session_id, position
+    )
+    ON CONFLICT (user_id, id) DO NOTHING
+    RETURNING sequence
+  ), added AS (
+    SELECT max(sequence) AS cursor, count(*) AS count,
+      sum(($idHash::bigint[])[sequence - head.cursor]) AS checksum
+    FROM inserted, head
+  ), advanced AS (
+    UPDATE sync_heads SET
+      cursor = added.cursor,
+      count = sync_heads.count + added.count,
+      checksum = (sync_heads.checksum + added.checksum) % ${CHECKSUM_MODULUS}
+    FROM added WHERE user_id = $userId AND collection = 'reviews' AND added.count > 0
+  )
+  SELECT cursor FROM head`;
+
+@Injectable()
+export class SequelizeReviewStore implements ReviewStore {
+  constructor(private readonly sequelize: Sequelize) {}
+
+  async appendReviews(userId: string, reviews: Review[]): Promise<void> {
+    const [head] = await this.sequelize.query(APPEND_REVIEWS_SQL, {
+      bind: { userId, ...toColumnArrays(reviews) },
+      type: QueryTypes.SELECT,
+    });
+    if (!head) throw new AccountNotFoundError();
+  }
+
+  getHead(userId: string): Promise<SyncHead> {
+    return readSyncHead({ userId, collection: "reviews" });
+  }
+
+  async listRows(userId: string, range: SequenceRange): Promise<Sequenced<Review>[]> {
+    const records = await ReviewModel.findAll(createRangeQuery(userId, range));
+    return records.map((record) => ({ sequence: Number(record.sequence), row: toReview(record) }));
+  }
+}
+
+function toColumnArrays(reviews: Review[]): Record<keyof Review | "idHash", unknown[]> {
+  return {
+    id: reviews.map((review) => review.id),
+    idHash: reviews.map((review) => hashId(review.id)),
+    kanjiId: reviews.map((review) => review.kanjiId),
+    kind: reviews.map((review) => review.kind),
+    result: reviews.map((review) => review.result),
+    durationMs: reviews.map((review) => review.durationMs),
+    xp: reviews.map((review) => review.xp),
+    at: reviews.map((review) => review.at),
+    day: reviews.map((review) => review.day),
+    order: reviews.map((review) => review.order),
+    sessionId: reviews.map((review) => review.sessionId),
+  };
+}
+
+function toReview(record: ReviewModel): Review {
+  return {
+    id: record.id,
+    kanjiId: record.kanjiId,
+    kind: record.kind,
+    result: record.result,
+    durationMs: record.durationMs,
+    xp: record.xp,
+    at: record.at.toISOString(),
+    day: record.day,
+    order: Number(record.order),
+    sessionId: record.sessionId,
+  };
+}
