@@ -111,3 +111,8 @@ export function getComponents<Item>(
 ): Item[] {
   return item.componentIds.flatMap((id) => itemsById.get(id) ?? []);
 }
+
+/** Returns the file that holds the item's keyword and meanings. */
+export function getNamingFile(item: Definition): string {
+  return item.isRadical ? CONTENT_FILES.components : CONTENT_FILES.keywords;
+}

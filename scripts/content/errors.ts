@@ -16,7 +16,14 @@ export function createErrorLog(): { errors: ContentError[]; reportError: ReportE
   return { errors, reportError: (file, entry, message) => errors.push({ file, entry, message }) };
 }
 
-export function printErrors(errors: readonly ContentError[]): void {
+/** Prints `errors` and sets a failing exit code. */
+export function failWithErrors(errors: readonly ContentError[]): void {
   for (const { file, entry, message } of errors) console.error(`${file}: ${entry}: ${message}`);
   console.error(`${errors.length} content ${errors.length === 1 ? "error" : "errors"}.`);
+  process.exitCode = 1;
+}
+
+export function exitWithUsage(usage: string): never {
+  console.error(`Usage: ${usage}`);
+  process.exit(2);
 }

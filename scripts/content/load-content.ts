@@ -1,14 +1,41 @@
+import { checkExamples } from "./checks/examples.ts";
+import { checkFormulas } from "./checks/formulas.ts";
+import { checkGlyphs } from "./checks/glyphs.ts";
+import { checkSplitLimits } from "./checks/limits.ts";
+import { checkNames } from "./checks/names.ts";
+import { checkOpening } from "./checks/opening.ts";
+import { checkParts } from "./checks/parts.ts";
+import { checkReferences } from "./checks/references.ts";
+import { checkStories } from "./checks/stories.ts";
 import { defineItems, type Definitions } from "./definitions.ts";
 import { type ContentError, createErrorLog } from "./errors.ts";
 import { type Content, readContent } from "./read-content.ts";
 
-export function loadContent(rootDirectory: string): {
+interface LoadedContent {
   content: Content;
   definitions: Definitions;
   errors: ContentError[];
-} {
+}
+
+/** Reads `content/` in `rootDirectory` and runs every check. Writes nothing. */
+export function loadContent(rootDirectory: string): LoadedContent {
   const { errors, reportError } = createErrorLog();
   const content = readContent(rootDirectory, reportError);
+  // Without one of these tables, thousands of derived errors would hide the cause.
+  const hasEmptyTable = [content.keywords, content.components, content.parts].some(
+    (table) => table.size === 0,
+  );
+  if (hasEmptyTable && errors.length > 0) return { content, definitions: new Map(), errors };
+
   const definitions = defineItems(content, reportError);
+  checkReferences(content, definitions, reportError);
+  checkParts(definitions, reportError);
+  checkSplitLimits(definitions, reportError);
+  checkOpening(content.openingIds, definitions, reportError);
+  checkNames(definitions, reportError);
+  checkExamples(content.examples, definitions, reportError);
+  checkGlyphs(content, definitions, reportError);
+  checkStories(content.stories, definitions, reportError);
+  checkFormulas(content.stories, definitions, reportError);
   return { content, definitions, errors };
 }

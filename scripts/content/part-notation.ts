@@ -38,3 +38,8 @@ export function findUncoveredStrokes(item: {
   const coveredIndexes = new Set(item.parts.flatMap((part) => part.strokeIndexes));
   return [...item.strokes.keys()].filter((index) => !coveredIndexes.has(index));
 }
+
+/** Formats zero-based `strokeIndexes` as the one-based numbers that editors use. */
+export function formatStrokeNumbers(strokeIndexes: readonly number[]): string {
+  return strokeIndexes.map((index) => index + 1).join(",");
+}

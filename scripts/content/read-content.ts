@@ -27,7 +27,7 @@ function indexByItem<Row extends TsvRow<"item">>(
   return rowsByItem;
 }
 
-function listStoryFiles(rootDirectory: string): string[] {
+export function listStoryFiles(rootDirectory: string): string[] {
   const directory = path.join(rootDirectory, STORY_DIRECTORY);
   // A leading "." or "~" marks an editor's lock or backup file.
   return (existsSync(directory) ? readdirSync(directory) : [])

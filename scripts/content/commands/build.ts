@@ -1,5 +1,5 @@
 import { hashInputs, isBuildCurrent, recordBuild } from "../build-stamp.ts";
-import { printErrors } from "../errors.ts";
+import { failWithErrors } from "../errors.ts";
 import { ROOT_DIRECTORY } from "../files.ts";
 import { writeOutputFile } from "../output-files.ts";
 
@@ -10,8 +10,7 @@ async function buildDataset(inputHash: string): Promise<void> {
 
   const { content, definitions, errors } = loadContent(ROOT_DIRECTORY);
   if (errors.length > 0) {
-    printErrors(errors);
-    process.exitCode = 1;
+    failWithErrors(errors);
     return;
   }
   for (const output of await buildOutputs(content, definitions)) {
