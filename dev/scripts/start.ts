@@ -1,8 +1,9 @@
 import { type ChildProcess, fork, spawn } from "node:child_process";
 import { existsSync } from "node:fs";
-import { createRequire } from "node:module";
 import path from "node:path";
 import { parseArgs } from "node:util";
+
+import { EXPO_CLI_PATH, EXPO_OFFLINE_VARIABLES } from "../../scripts/expo-cli.ts";
 
 const DEV_DIRECTORY = path.resolve(import.meta.dirname, "..");
 
@@ -33,15 +34,11 @@ function startApi(): ChildProcess {
 function startExpo(apiPort: number): ChildProcess {
   const appPort = process.env.DEV_APP_PORT || "8081";
   console.log(`\nApp      http://localhost:${appPort} (the first load takes a minute or two)\n`);
-  const expoCliPath = createRequire(import.meta.url).resolve("expo/bin/cli");
-  return spawn(process.execPath, [expoCliPath, "start", "--port", appPort], {
+  return spawn(process.execPath, [EXPO_CLI_PATH, "start", "--port", appPort], {
     cwd: DEV_DIRECTORY,
     stdio: "inherit",
     env: {
-      // Without these three, the Expo CLI needs the internet to start.
-      EXPO_OFFLINE: "1",
-      EXPO_NO_TELEMETRY: "1",
-      EXPO_UNSTABLE_HEADLESS: "1",
+      ...EXPO_OFFLINE_VARIABLES,
       // One bundle, so that a loaded page keeps working when the browser goes offline.
       EXPO_NO_METRO_LAZY: "1",
       EXPO_PUBLIC_API_PORT: String(apiPort),
