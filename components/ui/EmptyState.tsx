@@ -2,22 +2,30 @@ import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { GAP, GUTTER } from "@/constants/layout";
+import type { ColorName } from "@/constants/palette";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 
 interface EmptyStateProps extends PropsWithChildren {
   icon: IconName;
+  iconColor?: ColorName;
   title: string;
   /** Says what to do next. */
   message: string;
 }
 
 /** An empty, locked or failed state. Children are its buttons. */
-export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  iconColor = "muted",
+  title,
+  message,
+  children,
+}: EmptyStateProps) {
   return (
     <View style={styles.container}>
-      <Icon name={icon} size={40} color="muted" />
+      <Icon name={icon} size={40} color={iconColor} />
       <AppText variant="heading" align="center" role="heading" aria-level={2}>
         {title}
       </AppText>
