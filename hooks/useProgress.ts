@@ -1,8 +1,8 @@
 import type { Progress } from "@sumizora/core";
-import { useStore } from "zustand";
 
+import { useFocusedStore } from "@/hooks/useFocusedStore";
 import { useUserServices } from "@/hooks/useUserServices";
 
 export function useProgress(): Progress {
-  return useStore(useUserServices().reviewLog.store, (state) => state.progress);
+  return useFocusedStore(useUserServices().reviewLog.store, (state) => state.progress);
 }

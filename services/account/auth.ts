@@ -48,7 +48,7 @@ export function createAuth(ports: Ports) {
     else store.setState({ account: null });
   }
 
-  /** Runs at launch, and whenever another tab has written. */
+  /** Makes the login follow the stored credentials, which all tabs share. */
   function loadStoredLogin() {
     const credentials = deviceStorage.readCredentials();
     if (credentials?.token === login?.token) return login?.services.reload();
@@ -67,9 +67,10 @@ export function createAuth(ports: Ports) {
   }
 
   function endLogin() {
-    deviceStorage.removeCredentials();
-    void replaceLogin(undefined);
-    publishLogin();
+    // Another tab may already have stored the token of a later sign-in.
+    const storedToken = deviceStorage.readCredentials()?.token;
+    if (!storedToken || storedToken === login?.token) deviceStorage.removeCredentials();
+    loadStoredLogin();
   }
 
   function handleLoginEnded(reason: LoginEndReason) {

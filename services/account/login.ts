@@ -24,6 +24,7 @@ export function openLogin({ ports, deviceStorage, credentials, onEnded }: LoginO
   const storage = deviceStorage.openUserStorage(account.id);
   const sendWithToken = createHttpClient(ports, token);
   let isOpen = true;
+  let isDeleted = false;
 
   const sendRequest: SendRequest = async (request) => {
     const reply = await sendWithToken(request).catch((error: unknown) => {
@@ -43,6 +44,7 @@ export function openLogin({ ports, deviceStorage, credentials, onEnded }: LoginO
   }
 
   function handleDeletion() {
+    isDeleted = true;
     // The token is removed last: after a kill in between, the next request erases again.
     storage.erase();
     onEnded("account_deleted");
@@ -54,14 +56,15 @@ export function openLogin({ ports, deviceStorage, credentials, onEnded }: LoginO
       await api.deleteAccount(request);
       handleDeletion();
     } catch (error) {
-      // This code means that an earlier attempt succeeded, although its reply was lost.
-      if (!hasErrorCode(error, "account_deleted")) throw error;
+      // The confirmation can also arrive as a refusal, of a repeated attempt or of a running sync.
+      if (!isDeleted) throw error;
     }
   }
 
   function close() {
     isOpen = false;
     services.dispose();
+    storage.close();
   }
 
   return { token, services, revokeToken: api.revokeToken, deleteAccount, close };

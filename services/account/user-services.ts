@@ -50,6 +50,7 @@ export function createUserServices({ ports, account, storage, sendRequest }: Use
   const unsubscribeFromMinutes = subscribeToMinutes(ports, () => {
     todayStore.setState(getToday());
     entitlement.observeClock();
+    if (entitlement.store.getState().access === "stale") sync.requestSync("entitlement");
   });
 
   /** Rejects when part of the review log must be downloaded and the request fails. */
@@ -65,9 +66,13 @@ export function createUserServices({ ports, account, storage, sendRequest }: Use
     };
   }
 
+  /** Reads what another tab has written. */
   function reload() {
+    const { unsentCount } = reviewLog.store.getState();
     [settings, reviewLog, stories, entitlement].forEach((service) => service.reload());
     storage.screens.notifyListeners();
+    // The tab that queued a review may close before it uploads it.
+    if (reviewLog.store.getState().unsentCount > unsentCount) sync.requestSync("reviews");
   }
 
   function dispose() {

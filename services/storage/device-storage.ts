@@ -45,12 +45,11 @@ export function createDeviceStorage({ openStore, secureStore, crashReporter }: P
 
   function openUserStorage(userId: string) {
     const userStore = openStore(`${STORE_PREFIX}.user.${userId}`);
-    let isErased = false;
+    let isOpen = true;
     evictOtherUsers(userId);
 
     function openNamespace(store: EnumerableStore, namespace: string) {
-      // A screen that saves its state on unmount must not write to an erased account.
-      const setText = (key: string, text: string) => !isErased && setWithEviction(store, key, text);
+      const setText = (key: string, text: string) => isOpen && setWithEviction(store, key, text);
       return createJsonStorage(store, namespace, setText);
     }
 
@@ -63,8 +62,11 @@ export function createDeviceStorage({ openStore, secureStore, crashReporter }: P
       checkpoint: openNamespace(checkpointStore, userId),
       chunks: openNamespace(chunkStore, userId),
       erase() {
-        isErased = true;
         [userStore, checkpointStore, chunkStore].forEach((store) => store.clearAll());
+      },
+      /** Refuses later writes: a screen that saves on unmount must not undo an erase. */
+      close() {
+        isOpen = false;
       },
     };
   }

@@ -1,0 +1,99 @@
+import { foldReviews } from "@sumizora/core";
+import { describe, expect, test } from "vitest";
+
+import { createSignedInApp, createSignedInPair, SYNC_DELAY_MS } from "./support/device";
+import { createAnswer, createAnswers, createHistory } from "./support/reviews";
+
+test("sign-in resolves with the account's progress already downloaded", async () => {
+  const { server, account } = await createSignedInApp();
+  account.reviews = createHistory(1_200);
+  const { app } = await createSignedInApp({ server, seed: 2 });
+  expect(app.getProgress()).toEqual(foldReviews(account.reviews));
+});
+
+test("uploads in batches of at most 200", async () => {
+  const { app, device } = await createSignedInApp();
+  app.recordReviews(createAnswers(450));
+  await device.clock.advanceBy(SYNC_DELAY_MS);
+  const uploads = device.requests.filter(({ path }) => path === "/reviews/batch");
+  expect(uploads.map(({ body }) => body.length)).toEqual([200, 200, 50]);
+});
+
+test("sets a refused review aside and uploads the others", async () => {
+  const { app, device, server, account } = await createSignedInApp();
+  server.refusedKanjiIds.add("日");
+  const [refused, accepted] = app.recordReviews([createAnswer("日"), createAnswer("月")]);
+  await device.clock.advanceBy(SYNC_DELAY_MS);
+
+  expect(account.reviews).toEqual([accepted]);
+  expect(app.user.reviewLog.store.getState()).toMatchObject({ unsentCount: 0, rejectedCount: 1 });
+  expect((await app.user.exportData()).rejectedReviews).toEqual([
+    { reason: "kanjiId: refused", text: JSON.stringify({ review: refused }) },
+  ]);
+});
+
+test.each([0, 1, 2, 3, 4, 5])(
+  "counts each review once after a kill at write %i of a sync",
+  async (writeCount) => {
+    const { app, device } = await createSignedInApp();
+    const reviews = app.recordReviews(createAnswers(2));
+    await device.clock.advanceBy(SYNC_DELAY_MS);
+    reviews.push(...app.recordReviews(createAnswers(3)));
+    app.killAfterWrites(writeCount);
+    await device.clock.advanceBy(SYNC_DELAY_MS);
+
+    expect(app.isAlive()).toBe(false);
+    expect(app.restart().getProgress()).toEqual(foldReviews(reviews));
+  },
+);
+
+describe("when an earlier review arrives late", () => {
+  async function uploadOutOfOrder() {
+    const [late, current] = await createSignedInPair();
+    late.device.setOnline(false);
+    late.app.recordReviews([createAnswer()]);
+    await current.device.clock.advanceBy(60_000);
+    current.app.recordReviews([createAnswer("木", { kind: "recall", result: "fail" })]);
+    await current.app.syncNow();
+    late.device.setOnline(true);
+    await late.app.syncNow();
+    current.device.requests.length = 0;
+    return current;
+  }
+
+  test("replays the cached log without downloading it", async () => {
+    const { app, device } = await uploadOutOfOrder();
+    await app.syncNow();
+    expect(app.getProgress().itemStates.get("木").lapses).toBe(1);
+    expect(device.requests.map(({ path }) => path)).not.toContain("/reviews?after=0");
+  });
+
+  test("downloads the log when its chunks have been evicted", async () => {
+    const { app, device, account } = await uploadOutOfOrder();
+    device.disk.removeKeys("chunks");
+    await app.syncNow();
+    expect(app.getProgress()).toEqual(foldReviews(account.reviews));
+  });
+});
+
+describe("when the server is restored from a backup", () => {
+  test("resends the reviews that it lost", async () => {
+    const { app, account } = await createSignedInApp();
+    const reviews = app.recordReviews(createAnswers(10));
+    await app.syncNow();
+    account.reviews.length = 4;
+    await app.syncNow();
+    expect(account.reviews).toEqual(reviews);
+  });
+
+  test("detects different reviews under an equal count", async () => {
+    const [first, second] = await createSignedInPair();
+    const lostReviews = first.app.recordReviews(createAnswers(3));
+    await first.app.syncNow();
+    first.account.reviews.length = 0;
+    const newReviews = second.app.recordReviews(createAnswers(3));
+    await second.app.syncNow();
+    await first.app.syncNow();
+    expect(first.account.reviews).toEqual([...newReviews, ...lostReviews]);
+  });
+});

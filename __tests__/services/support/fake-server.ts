@@ -1,0 +1,117 @@
+import {
+  addToDigest,
+  EMPTY_DIGEST,
+  getStoryDigest,
+  HTTP_STATUS_BY_ERROR_CODE,
+  isLaterEdit,
+  mergeSettingEdits,
+  reviewBatchRequestSchema,
+  type ApiErrorCode,
+} from "@sumizora/core";
+
+import { START_TIME } from "./fake-clock";
+
+const START_DATE = new Date(START_TIME).toISOString();
+
+export function createErrorReply(code: ApiErrorCode, details = {}) {
+  return { status: HTTP_STATUS_BY_ERROR_CODE[code], body: { code, message: code, ...details } };
+}
+
+/**
+ * A synchronous model of the API, fast enough for thousands of simulated histories. The browser
+ * tests run the same client code against the real server.
+ */
+export function createFakeServer({ pageSize = 500 } = {}) {
+  const accountsByEmail = new Map();
+  const accountsByToken = new Map();
+  const refusedKanjiIds = new Set<string>();
+  let tokenCount = 0;
+
+  function getAccount(email: string) {
+    if (!accountsByEmail.has(email)) {
+      const id = `0000000${accountsByEmail.size}-0000-4000-8000-000000000000`;
+      accountsByEmail.set(email, {
+        user: { id, email, createdAt: START_DATE },
+        isDeleted: false,
+        reviews: [],
+        storyLog: [],
+        settings: {},
+        entitlement: { status: "none", plan: null, currentPeriodEnd: null, checkedAt: START_DATE },
+      });
+    }
+    return accountsByEmail.get(email);
+  }
+
+  function signIn({ email }) {
+    const token = `token-${++tokenCount}`;
+    accountsByToken.set(token, getAccount(email));
+    return { token, user: getAccount(email).user };
+  }
+
+  function insertReviews(account, body) {
+    const reply = { acceptedIds: [], rejected: [] };
+    const storedIds = new Set(account.reviews.map(({ id }) => id));
+    for (const [index, review] of reviewBatchRequestSchema.parse(body).entries()) {
+      if (refusedKanjiIds.has(review.kanjiId)) {
+        reply.rejected.push({ index, id: review.id, reason: "kanjiId: refused" });
+        continue;
+      }
+      if (!storedIds.has(review.id)) account.reviews.push(review);
+      storedIds.add(review.id);
+      reply.acceptedIds.push(review.id);
+    }
+    return reply;
+  }
+
+  function readReviewPage({ reviews }, after: number) {
+    const cursor = Math.min(reviews.length, after + pageSize);
+    const ids = reviews.map(({ id }) => id);
+    const digest = addToDigest(EMPTY_DIGEST, ids);
+    return { reviews: reviews.slice(after, cursor), cursor, hasMore: cursor < ids.length, digest };
+  }
+
+  function findCurrentStory({ storyLog }, kanjiId: string) {
+    return storyLog.findLast((edit) => edit.kanjiId === kanjiId);
+  }
+
+  function mergeStories(account, edits) {
+    for (const edit of edits) {
+      if (isLaterEdit(edit, findCurrentStory(account, edit.kanjiId))) account.storyLog.push(edit);
+    }
+    return { rejectedKanjiIds: [] };
+  }
+
+  function readStoryPage(account, after: number) {
+    const isCurrent = (edit) => edit === findCurrentStory(account, edit.kanjiId);
+    return {
+      stories: account.storyLog.slice(after).filter(isCurrent),
+      cursor: account.storyLog.length,
+      hasMore: false,
+      digest: getStoryDigest(account.storyLog.filter(isCurrent)),
+    };
+  }
+
+  function handleRequest({ path, token, body }) {
+    const [route, after] = path.split("?after=");
+    if (route === "/auth/signin") return { status: 200, body: signIn(body) };
+
+    const account = accountsByToken.get(token);
+    if (!account) return createErrorReply("unauthorized");
+    if (account.isDeleted) return createErrorReply("account_deleted");
+
+    const handlers = {
+      "/auth/signout": () => void accountsByToken.delete(token),
+      "/account/delete": () => void (account.isDeleted = true),
+      "/entitlement": () => account.entitlement,
+      "/reviews": () => readReviewPage(account, Number(after)),
+      "/reviews/batch": () => insertReviews(account, body),
+      "/settings": () => (account.settings = mergeSettingEdits(account.settings, body)),
+      "/stories": () => readStoryPage(account, Number(after)),
+      "/stories/batch": () => mergeStories(account, body),
+    };
+    const replyBody = handlers[route]();
+    return { status: replyBody ? 200 : 204, body: replyBody };
+  }
+
+  return { getAccount, handleRequest, accountsByToken, refusedKanjiIds };
+}

@@ -1,0 +1,130 @@
+import { expect } from "vitest";
+
+import { createDevice, EMAIL } from "./device";
+import { createErrorReply, createFakeServer } from "./fake-server";
+import { createAnswer } from "./reviews";
+
+/** Two phones with one process each, and a browser with two tabs. */
+const DEVICE_INDEX_BY_APP = [0, 1, 2, 2];
+const BROWSER_INDEX = 2;
+const MAX_LATENCY_MS = 500;
+/** Longer than a request timeout followed by the longest retry delay. */
+const SETTLE_TIME_MS = 330_000;
+
+export const APP_COUNT = DEVICE_INDEX_BY_APP.length;
+
+/** Delays both directions, and loses, duplicates or fails one request in five. */
+function createFaultyTransport(server, { clock, random }) {
+  const delayRandomly = () =>
+    new Promise((resolve) => clock.startTimer(resolve, random() * MAX_LATENCY_MS));
+
+  const faults = {
+    loseRequest: () => Promise.reject(new TypeError("Request lost")),
+    failRequest: () => createErrorReply("internal_error"),
+    loseReply(request) {
+      server.handleRequest(request);
+      throw new TypeError("Reply lost");
+    },
+    withholdReply(request) {
+      server.handleRequest(request);
+      return new Promise(() => {});
+    },
+    duplicateRequest(request) {
+      clock.startTimer(() => server.handleRequest(request), random() * 10_000);
+      return server.handleRequest(request);
+    },
+  };
+  const handlers = [...Object.values(faults), ...Array(20).fill(server.handleRequest)];
+
+  return async (request) => {
+    if (request.path === "/auth/signin") return server.handleRequest(request);
+    await delayRandomly();
+    const reply = await handlers[Math.floor(random() * handlers.length)](request);
+    await delayRandomly();
+    return reply;
+  };
+}
+
+/** Runs the real services on three devices of one account. Requests stay in flight across steps. */
+export async function createSimulation(seed: number) {
+  const server = createFakeServer({ pageSize: 8 });
+  const devices = [0, 1, 2].map((index) => createDevice(server, { seed: seed * 3 + index }));
+  const apps = DEVICE_INDEX_BY_APP.map((deviceIndex) => devices[deviceIndex].launchApp());
+  const savedReviews = new Map();
+  const lastReviewIds = new Map();
+
+  async function advanceAllClocks(deltaMs: number) {
+    await Promise.all(devices.map(({ clock }) => clock.advanceBy(deltaMs)));
+  }
+
+  const stepHandlers = {
+    recordReview({ app, kanjiId, kind, result, undoable }) {
+      const [review] = app.recordReviews([createAnswer(kanjiId, { kind, result })], { undoable });
+      if (app.isAlive()) savedReviews.set(review.id, review);
+      lastReviewIds.set(app, review.id);
+    },
+    undoReview({ app, device }) {
+      // After a forward clock jump, the other tab may upload a review within its undo window.
+      if (device === devices[BROWSER_INDEX]) return;
+      const id = lastReviewIds.get(app);
+      if (app.user.reviewLog.undoReview(id) && app.isAlive()) savedReviews.delete(id);
+    },
+    restoreServer({ lostRowCount }) {
+      server.getAccount(EMAIL).reviews.splice(-lostRowCount);
+    },
+    signOutAndIn({ app }) {
+      app.auth.signOut();
+      app.signIn().catch(() => {});
+    },
+    restartApp({ app, appIndex }) {
+      apps[appIndex] = app.restart();
+    },
+    enterForeground: ({ app }) => app.emitForeground(),
+    setOnline: ({ device, isOnline }) => device.setOnline(isOnline),
+    killDuringWrite: ({ app, writeCount }) => app.killAfterWrites(writeCount),
+    shiftClock: ({ device, deltaMs }) => device.clock.shiftWallTime(deltaMs),
+    corruptValue: ({ device, store }) => device.disk.corruptValue(store),
+    updateSettings: ({ app, dailySize }) => app.user.settings.updateSettings({ dailySize }),
+    saveStory: ({ app, kanjiId, text }) => app.user.stories.saveStory(kanjiId, text),
+  };
+
+  /** A tab sees the other tab's writes only when it is next used, which is the worst case. */
+  function resumeApp(appIndex: number) {
+    if (!apps[appIndex].isAlive()) apps[appIndex] = apps[appIndex].restart();
+    apps[appIndex].emitStorageEvent();
+    return apps[appIndex];
+  }
+
+  async function runStep(step) {
+    if (step.type === "advanceTime") return advanceAllClocks(step.deltaMs);
+    const app = resumeApp(step.appIndex);
+    const device = devices[DEVICE_INDEX_BY_APP[step.appIndex]];
+    if (app.isAlive() && app.isSignedIn()) stepHandlers[step.type]({ ...step, app, device });
+  }
+
+  async function signInAllApps() {
+    for (const appIndex of apps.keys()) {
+      const app = resumeApp(appIndex);
+      if (!app.isSignedIn()) await app.signIn();
+    }
+  }
+
+  /** Removes the faults, and lets every app sync until all have seen each other's uploads. */
+  async function settle() {
+    apps.filter((app) => app.isAlive()).forEach((app) => app.killAfterWrites(Infinity));
+    for (const device of devices) {
+      device.transport = async (request) => server.handleRequest(request);
+      device.setOnline(true);
+    }
+    await advanceAllClocks(SETTLE_TIME_MS);
+    await signInAllApps();
+    await advanceAllClocks(SETTLE_TIME_MS);
+    for (const app of [...apps, ...apps]) await app.syncNow();
+    expect(apps.map((app) => app.getSyncStatus())).toEqual(apps.map(() => "synced"));
+    return apps;
+  }
+
+  await signInAllApps();
+  for (const device of devices) device.transport = createFaultyTransport(server, device);
+  return { server, runStep, settle, listSavedReviews: () => [...savedReviews.values()] };
+}

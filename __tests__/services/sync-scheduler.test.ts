@@ -1,0 +1,94 @@
+import { describe, expect, test } from "vitest";
+
+import { REQUEST_TIMEOUT_MS } from "@/services/api/http-client";
+import { getRetryDelay } from "@/services/sync/backoff";
+
+import { createSignedInApp, SYNC_DELAY_MS } from "./support/device";
+import { createErrorReply } from "./support/fake-server";
+import { createAnswer, createHistory } from "./support/reviews";
+
+const TEN_MINUTES_MS = 600_000;
+
+test("syncs on return to the foreground", async () => {
+  const { app, device, account } = await createSignedInApp();
+  account.reviews = createHistory(3);
+  app.emitForeground();
+  await device.clock.advanceBy(0);
+  expect(app.getProgress().totals.reviews).toBe(3);
+});
+
+describe("offline", () => {
+  async function recordOffline() {
+    const setup = await createSignedInApp();
+    setup.device.setOnline(false);
+    setup.app.recordReviews([createAnswer()]);
+    await setup.device.clock.advanceBy(TEN_MINUTES_MS);
+    return setup;
+  }
+
+  test("is not an error", async () => {
+    const { app, device } = await recordOffline();
+    expect(app.getSyncStatus()).toBe("offline");
+    expect([...device.toasts, ...device.reportedErrors]).toEqual([]);
+  });
+
+  test("ends with an immediate sync", async () => {
+    const { device, account } = await recordOffline();
+    device.setOnline(true);
+    await device.clock.advanceBy(0);
+    expect(account.reviews).toHaveLength(1);
+  });
+});
+
+async function recordWithTransport(transport) {
+  const setup = await createSignedInApp();
+  const workingTransport = setup.device.transport;
+  setup.device.transport = transport;
+  setup.device.requests.length = 0;
+  setup.app.recordReviews([createAnswer()]);
+  await setup.device.clock.advanceBy(SYNC_DELAY_MS + REQUEST_TIMEOUT_MS);
+  return { ...setup, workingTransport };
+}
+
+describe.each([
+  ["a 500", async () => createErrorReply("internal_error")],
+  ["a timeout", () => new Promise(() => {})],
+  ["a captive portal's page", async () => ({ status: 200, body: "<html>" })],
+  ["a proxy's 401", async () => ({ status: 401, body: "<html>" })],
+])("%s", (_, transport) => {
+  test("causes one toast and one report, however often it repeats", async () => {
+    const { device } = await recordWithTransport(transport);
+    await device.clock.advanceBy(TEN_MINUTES_MS);
+    expect(device.requests.length).toBeGreaterThan(5);
+    expect(device.toasts).toEqual([expect.stringContaining("Couldn’t sync")]);
+    expect(device.reportedErrors).toHaveLength(1);
+  });
+
+  test("is retried until the upload succeeds", async () => {
+    const { app, device, account, workingTransport } = await recordWithTransport(transport);
+    device.transport = workingTransport;
+    await device.clock.advanceBy(TEN_MINUTES_MS);
+    expect(account.reviews).toHaveLength(1);
+    expect(app.getSyncStatus()).toBe("synced");
+  });
+});
+
+describe("backoff", () => {
+  test("doubles from two seconds up to five minutes", () => {
+    const delays = [1, 2, 3, 9, 5_000].map((count) => getRetryDelay(count, null, () => 1));
+    expect(delays).toEqual([2_000, 4_000, 8_000, 300_000, 300_000]);
+  });
+
+  test("has jitter of up to half the delay", () => {
+    expect(getRetryDelay(3, null, () => 0)).toBe(4_000);
+  });
+
+  test("waits as long as the server asks, even while the learner keeps studying", async () => {
+    const { app, device } = await recordWithTransport(async () =>
+      createErrorReply("rate_limited", { retryAfterSeconds: 120 }),
+    );
+    app.recordReviews([createAnswer()]);
+    await device.clock.advanceBy(90_000);
+    expect(device.requests).toHaveLength(1);
+  });
+});
