@@ -4,19 +4,24 @@ import type { ItemState } from "./types.ts";
 /** An item is due for review when its recall probability is below this value. */
 export const DUE_PROBABILITY = 0.85;
 
+const DUE_DECAY = -Math.log(DUE_PROBABILITY);
+
 export function isLearned(state: ItemState | undefined): boolean {
   return state !== undefined && state.stage !== "unseen";
 }
 
-/** Returns exp(−Δt / stability) at epoch milliseconds `now`, or 0 for an unseen item. */
-export function getRecallProbability(state: ItemState, now: number): number {
-  if (state.lastReviewedAt === null) return 0;
+/** Returns Δt / stability at epoch milliseconds `now`, or Infinity for an unseen item. */
+export function getDecay({ lastReviewedAt, stability }: ItemState, now: number): number {
+  if (lastReviewedAt === null) return Infinity;
   // Clamping a negative Δt to 0 would exclude an item from sessions until a future timestamp.
-  const elapsedDays = Math.abs(now - state.lastReviewedAt) / MS_PER_DAY;
-  return Math.exp(-elapsedDays / state.stability);
+  return Math.abs(now - lastReviewedAt) / MS_PER_DAY / stability;
 }
 
-/** Tells whether a recall card at `now` is too early for a pass to increase stability. */
+export function getRecallProbability(state: ItemState, now: number): number {
+  return Math.exp(-getDecay(state, now));
+}
+
+/** Tells whether the item is not due, so that a pass at `now` does not increase its stability. */
 export function isPracticeRecall(state: ItemState, now: number): boolean {
-  return getRecallProbability(state, now) >= DUE_PROBABILITY;
+  return getDecay(state, now) <= DUE_DECAY;
 }

@@ -6,38 +6,34 @@ import type { DayActivity, ItemState, LocalDate, Progress } from "./types.ts";
 /** Increment when the row layout or a grading rule changes: older snapshots are then replayed. */
 const SNAPSHOT_VERSION = 1;
 
-const count = z.number();
+type ItemRow = [
+  kanjiId: string,
+  stability: number,
+  lastReviewedAt: number | null,
+  learnedOn: LocalDate | null,
+  lastOrder: number,
+  reviews: number,
+  lapses: number,
+  recallPasses: number,
+  writingPasses: number,
+];
 
-const itemRowSchema = z.tuple([
-  z.string(), // kanjiId
-  z.number(), // stability
-  z.number().nullable(), // lastReviewedAt
-  z.string().nullable(), // learnedOn
-  z.number(), // lastOrder
-  count, // reviews
-  count, // lapses
-  count, // recallPasses
-  count, // writingPasses
-]);
+type DayRow = [
+  date: LocalDate,
+  reviews: number,
+  xp: number,
+  durationMs: number,
+  sessionDurationMs: number,
+  sessionKeys: readonly string[],
+];
 
-const dayRowSchema = z.tuple([
-  z.string(), // date
-  count, // reviews
-  count, // xp
-  count, // durationMs
-  count, // sessionDurationMs
-  z.array(z.string()), // sessionKeys
-]);
-
+// The version determines the row layout. Validating each field would slow every launch.
 const snapshotSchema = z.object({
   version: z.literal(SNAPSHOT_VERSION),
-  items: z.array(itemRowSchema),
-  days: z.array(dayRowSchema),
-  totals: z.object({ reviews: count, xp: count, durationMs: count }),
+  items: z.custom<ItemRow[]>(Array.isArray),
+  days: z.custom<DayRow[]>(Array.isArray),
+  totals: z.object({ reviews: z.number(), xp: z.number(), durationMs: z.number() }),
 });
-
-type ItemRow = z.infer<typeof itemRowSchema>;
-type DayRow = z.infer<typeof dayRowSchema>;
 
 export function serializeProgress({ itemStates, days, totals }: Progress): string {
   return JSON.stringify({
@@ -105,7 +101,7 @@ function decodeItem([
 }
 
 function encodeDay([date, day]: [LocalDate, DayActivity]): DayRow {
-  return [date, day.reviews, day.xp, day.durationMs, day.sessionDurationMs, [...day.sessionKeys]];
+  return [date, day.reviews, day.xp, day.durationMs, day.sessionDurationMs, day.sessionKeys];
 }
 
 function decodeDay(row: DayRow): [LocalDate, DayActivity] {

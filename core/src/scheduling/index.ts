@@ -1,5 +1,5 @@
 export * from "./known.ts";
-export * from "./lessons.ts";
+export { getMissingParts, getNextLesson } from "./lessons.ts";
 export * from "./recommendation.ts";
 export * from "./session.ts";
 export * from "./summary.ts";

@@ -1,4 +1,5 @@
-import type { CatalogueIndex, KanjiSummary } from "../catalogue/types.ts";
+import { getItems } from "../catalogue/lookup.ts";
+import type { Catalogue, KanjiSummary } from "../catalogue/types.ts";
 import { getMissingParts } from "./lessons.ts";
 import type { StudyScope } from "./types.ts";
 
@@ -12,7 +13,8 @@ export interface KnownPlan {
   alreadyKnownItems: KanjiSummary[];
 }
 
-export function planKnownItems(selection: readonly KanjiSummary[], scope: StudyScope): KnownPlan {
+export function planKnownItems(selectedIds: readonly string[], scope: StudyScope): KnownPlan {
+  const selection = getItems(scope.catalogue, [...new Set(selectedIds)]);
   const isKnown = ({ id }: KanjiSummary) => scope.itemStates.get(id)?.stage === "known";
   const unlockedItems = selection.filter((item) => !scope.isLocked(item));
   const items = unlockedItems.filter((item) => !isKnown(item));
@@ -28,11 +30,12 @@ export function planKnownItems(selection: readonly KanjiSummary[], scope: StudyS
   };
 }
 
-/** Returns the distinct jōyō kanji in `text`, in order of first appearance. */
-export function extractKanji(text: string, catalogue: CatalogueIndex): KanjiSummary[] {
+/** Returns the jōyō kanji that occur in `text`, in path order. */
+export function extractKanji(text: string, catalogue: Catalogue): KanjiSummary[] {
   // NFKC maps Kangxi radicals and compatibility ideographs, common in text copied from PDFs.
-  return [...new Set(text.normalize("NFKC"))].flatMap((character) => {
-    const item = catalogue.itemsById.get(character);
-    return item && !item.isRadical ? [item] : [];
-  });
+  const characters = new Set(text.normalize("NFKC"));
+  return catalogue.items.filter(
+    ({ id, aliases, isRadical }) =>
+      !isRadical && (characters.has(id) || aliases.some((alias) => characters.has(alias))),
+  );
 }

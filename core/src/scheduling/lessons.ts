@@ -1,39 +1,45 @@
+import { getItems } from "../catalogue/lookup.ts";
 import type { KanjiSummary } from "../catalogue/types.ts";
 import { isLearned } from "../progress/memory.ts";
+import { partitionUnlockedItems } from "./partition.ts";
 import type { StudyScope } from "./types.ts";
 
 /** Returns the unlearned parts of `item` at every depth, each after its own parts. */
 export function getMissingParts(item: KanjiSummary, scope: StudyScope): KanjiSummary[] {
-  const missingParts = item.componentIds.flatMap((id) => {
-    const part = scope.catalogue.itemsById.get(id);
-    if (!part || isLearned(scope.itemStates.get(id))) return [];
-    return [...getMissingParts(part, scope), part];
-  });
+  const missingParts = getItems(scope.catalogue, item.componentIds)
+    .filter(({ id }) => !isLearned(scope.itemStates.get(id)))
+    .flatMap((part) => [...getMissingParts(part, scope), part]);
   return [...new Set(missingParts)];
 }
 
+/** Returns undefined at the end of the unlocked path. */
+export function getNextLesson(
+  scope: StudyScope,
+  priorityIds?: readonly string[],
+): KanjiSummary | undefined {
+  return selectLessons(partitionUnlockedItems(scope).unseenItems, 1, scope, priorityIds)[0];
+}
+
 /**
- * Returns the next `count` lessons: `priorityIds` after their missing parts, then the path.
+ * Returns up to `count` lessons: `priorityIds` after their missing parts, then `unseenItems`.
  * A selected lesson makes its dependants available.
  */
 export function selectLessons(
-  scope: StudyScope,
+  unseenItems: readonly KanjiSummary[],
   count: number,
+  scope: StudyScope,
   priorityIds: readonly string[] = [],
 ): KanjiSummary[] {
-  const { catalogue, itemStates, isLocked } = scope;
-  const priorityItems = priorityIds.flatMap((id) => {
-    const item = catalogue.itemsById.get(id);
-    return item && !isLocked(item) ? [...getMissingParts(item, scope), item] : [];
-  });
+  const priorityItems = getItems(scope.catalogue, priorityIds)
+    .filter((item) => unseenItems.includes(item))
+    .flatMap((item) => [...getMissingParts(item, scope), item])
+    .filter((item) => !scope.isLocked(item));
 
   const lessons = new Map<string, KanjiSummary>();
-  const isTaught = (id: string) => isLearned(itemStates.get(id)) || lessons.has(id);
-  for (const item of priorityItems.concat(catalogue.items)) {
+  const isTaught = (id: string) => isLearned(scope.itemStates.get(id)) || lessons.has(id);
+  for (const item of priorityItems.concat(unseenItems)) {
     if (lessons.size >= count) break;
-    if (!isTaught(item.id) && !isLocked(item) && item.componentIds.every(isTaught)) {
-      lessons.set(item.id, item);
-    }
+    if (item.componentIds.every(isTaught)) lessons.set(item.id, item);
   }
   return [...lessons.values()];
 }

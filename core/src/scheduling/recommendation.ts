@@ -1,9 +1,11 @@
 import { getEpochDay } from "../progress/dates.ts";
+import { getDecay } from "../progress/memory.ts";
 import type { LocalDate } from "../progress/types.ts";
-import { getReviewCandidates } from "./candidates.ts";
+import { partitionUnlockedItems } from "./partition.ts";
 import type { SessionMode, StudyScope } from "./types.ts";
 
 const WEAK_PROBABILITY = 0.25;
+const WEAK_DECAY = -Math.log(WEAK_PROBABILITY);
 const MAX_CONSECUTIVE_STRENGTHEN_COUNT = 6;
 const LONG_ABSENCE_DAYS = 3;
 
@@ -28,8 +30,7 @@ export function getRecommendedMode(options: RecommendationOptions): SessionMode 
   if (isReturning || consecutiveStrengthenCount >= MAX_CONSECUTIVE_STRENGTHEN_COUNT) {
     return "standard";
   }
-  const weakCandidates = getReviewCandidates(options, now).filter(
-    ({ probability }) => probability < WEAK_PROBABILITY,
-  );
-  return weakCandidates.length >= dailySize ? "strengthen" : "standard";
+  const { learnedStates } = partitionUnlockedItems(options);
+  const weakStates = learnedStates.filter((state) => getDecay(state, now) > WEAK_DECAY);
+  return weakStates.length >= dailySize ? "strengthen" : "standard";
 }

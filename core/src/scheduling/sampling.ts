@@ -1,5 +1,8 @@
 import type { RandomSource } from "../random.ts";
 
+/** Bounds the expected number of rejections when every weight is near 0. */
+const MIN_WEIGHT = 0.02;
+
 /** Returns the `count` values with the lowest keys, ascending. Ties keep their input order. */
 export function selectLowest<Value>(
   values: readonly Value[],
@@ -7,22 +10,35 @@ export function selectLowest<Value>(
   getKey: (value: Value) => number,
 ): Value[] {
   // `count` is far smaller than `values`, so a bounded insertion is much faster than a full sort.
-  const lowest: { value: Value; key: number }[] = [];
-  if (count <= 0) return [];
+  const lowestValues: Value[] = [];
+  const lowestKeys: number[] = [];
+  let cutoffKey = Infinity;
   for (const value of values) {
     const key = getKey(value);
-    const cutoff = lowest[count - 1];
-    if (cutoff && key >= cutoff.key) continue;
-    const index = lowest.findIndex((entry) => key < entry.key);
-    lowest.splice(index === -1 ? lowest.length : index, 0, { value, key });
-    if (lowest.length > count) lowest.pop();
+    if (key >= cutoffKey) continue;
+    const index = findUpperBound(lowestKeys, key);
+    lowestKeys.splice(index, 0, key);
+    lowestValues.splice(index, 0, value);
+    cutoffKey = lowestKeys[count - 1] ?? Infinity;
   }
-  return lowest.map(({ value }) => value);
+  return lowestValues.slice(0, count);
+}
+
+/** Returns the index of the first of `sortedKeys` that is greater than `key`. */
+function findUpperBound(sortedKeys: readonly number[], key: number): number {
+  let low = 0;
+  let high = sortedKeys.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (key < (sortedKeys[middle] ?? Infinity)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
 }
 
 /**
- * Draws up to `count` values without replacement, in proportion to their weights. Each value gets
- * an exponentially distributed key whose rate is its weight (Efraimidis and Spirakis, 2006).
+ * Draws up to `count` values without replacement, in proportion to weights from 0 to 1. Rejection
+ * sampling evaluates `getWeight` only for the values that it tries.
  */
 export function sampleWeighted<Value>(
   values: readonly Value[],
@@ -30,15 +46,18 @@ export function sampleWeighted<Value>(
   getWeight: (value: Value) => number,
   random: RandomSource,
 ): Value[] {
-  return selectLowest(
-    values,
-    count,
-    (value) => -Math.log(1 - random()) / Math.max(getWeight(value), Number.EPSILON),
-  );
+  const pool = values.slice();
+  const sample: Value[] = [];
+  while (sample.length < count && pool.length > 0) {
+    const index = Math.floor(random() * pool.length);
+    const weight = Math.max(getWeight(pool[index] as Value), MIN_WEIGHT);
+    if (random() < weight) sample.push(...pool.splice(index, 1));
+  }
+  return sample;
 }
 
 export function shuffleValues<Value>(values: readonly Value[], random: RandomSource): Value[] {
-  return selectLowest(values, values.length, random);
+  return sampleWeighted(values, values.length, () => 1, random);
 }
 
 /** Merges two lists so that each is spread evenly over the result and keeps its own order. */

@@ -1,6 +1,12 @@
-import { DUE_PROBABILITY } from "../progress/memory.ts";
-import { getReviewCandidates, type ReviewCandidate } from "./candidates.ts";
+import {
+  DUE_PROBABILITY,
+  getDecay,
+  getRecallProbability,
+  isPracticeRecall,
+} from "../progress/memory.ts";
+import type { ItemState } from "../progress/types.ts";
 import { selectLessons } from "./lessons.ts";
+import { partitionUnlockedItems } from "./partition.ts";
 import { interleaveEvenly, sampleWeighted, selectLowest, shuffleValues } from "./sampling.ts";
 import type { SessionCard, SessionMode, SessionOptions } from "./types.ts";
 
@@ -25,55 +31,52 @@ export function buildPracticeRound(
 
 function buildStandardSession(options: SessionOptions): SessionCard[] {
   const { dailySize, priorityIds, now, random } = options;
-  const candidates = getReviewCandidates(options, now);
-  const dueCandidates = candidates.filter(isDue);
+  const { learnedStates, unseenItems } = partitionUnlockedItems(options);
+  const dueStates = learnedStates.filter((state) => !isPracticeRecall(state, now));
+  const getWeight = (state: ItemState) => 1 - getRecallProbability(state, now);
 
-  const reservedSlotCount = Math.min(dueCandidates.length, Math.floor(REVIEW_SHARE * dailySize));
-  const lessons = selectLessons(options, dailySize - reservedSlotCount, priorityIds);
+  const reservedSlotCount = Math.min(dueStates.length, Math.floor(REVIEW_SHARE * dailySize));
+  const lessons = selectLessons(unseenItems, dailySize - reservedSlotCount, options, priorityIds);
 
   // Greater than `reservedSlotCount` only when lessons have run out.
   const reviewSlotCount = dailySize - lessons.length;
-  const reviews = sampleWeighted(dueCandidates, reviewSlotCount, getWeight, random);
-  if (reviews.length < reviewSlotCount) {
-    const others = candidates.filter((candidate) => !isDue(candidate));
-    reviews.push(...sampleWeighted(others, reviewSlotCount - reviews.length, getWeight, random));
+  const reviews = sampleWeighted(dueStates, reviewSlotCount, getWeight, random);
+
+  const emptySlotCount = reviewSlotCount - reviews.length;
+  if (emptySlotCount > 0) {
+    const practiceStates = learnedStates.filter((state) => isPracticeRecall(state, now));
+    const getScaledWeight = (state: ItemState) => getWeight(state) / (1 - DUE_PROBABILITY);
+    reviews.push(...sampleWeighted(practiceStates, emptySlotCount, getScaledWeight, random));
   }
 
   return interleaveEvenly(
-    createReviewCards(reviews, getWritingSlotCount(reviews.length + lessons.length, options)),
+    createReviewCards(reviews, reviews.length + lessons.length, options),
     lessons.map(({ id }): SessionCard => ({ kanjiId: id, kind: "lesson" })),
   );
 }
 
 function buildStrengthenSession(options: SessionOptions): SessionCard[] {
   const { dailySize, now, random } = options;
-  const candidates = getReviewCandidates(options, now);
-  const weakest = selectLowest(candidates, dailySize, ({ probability }) => probability);
+  const { learnedStates } = partitionUnlockedItems(options);
+  const weakestStates = selectLowest(learnedStates, dailySize, (state) => -getDecay(state, now));
   // In their original order, items that were learned together would cue each other.
-  const reviews = shuffleValues(weakest, random);
-  return createReviewCards(reviews, getWritingSlotCount(reviews.length, options));
+  const reviews = shuffleValues(weakestStates, random);
+  return createReviewCards(reviews, reviews.length, options);
 }
 
-function isDue({ probability }: ReviewCandidate): boolean {
-  return probability < DUE_PROBABILITY;
-}
-
-function getWeight({ probability }: ReviewCandidate): number {
-  return 1 - probability;
-}
-
-function getWritingSlotCount(slotCount: number, { writingEnabled }: SessionOptions): number {
-  return writingEnabled ? Math.floor(WRITING_SHARE * slotCount) : 0;
-}
-
-function createReviewCards(reviews: ReviewCandidate[], writingSlotCount: number): SessionCard[] {
+function createReviewCards(
+  reviews: readonly ItemState[],
+  sessionSize: number,
+  { writingEnabled, now }: SessionOptions,
+): SessionCard[] {
+  const writingSlotCount = writingEnabled ? Math.floor(WRITING_SHARE * sessionSize) : 0;
   // Among equally written items the weaker ones keep their recall cards.
   const writings = [...reviews]
-    .sort((a, b) => a.state.writingPasses - b.state.writingPasses || b.probability - a.probability)
+    .sort((a, b) => a.writingPasses - b.writingPasses || getDecay(a, now) - getDecay(b, now))
     .slice(0, writingSlotCount);
-  const recalls = reviews.filter((candidate) => !writings.includes(candidate));
+  const recalls = reviews.filter((state) => !writings.includes(state));
   return interleaveEvenly<SessionCard>(
-    recalls.map(({ state }) => ({ kanjiId: state.kanjiId, kind: "recall" })),
-    writings.map(({ state }) => ({ kanjiId: state.kanjiId, kind: "writing" })),
+    recalls.map(({ kanjiId }) => ({ kanjiId, kind: "recall" })),
+    writings.map(({ kanjiId }) => ({ kanjiId, kind: "writing" })),
   );
 }

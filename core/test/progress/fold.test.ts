@@ -116,7 +116,7 @@ describe("parseProgress", () => {
   test.each([
     ["truncated text", snapshot.slice(0, -10)],
     ["another version", snapshot.replace('"version":1', '"version":99')],
-    ["a malformed row", snapshot.replace('["木",2,', '["木",null,')],
+    ["a missing table", snapshot.replace('"items"', '"other"')],
   ])("returns null for %s", (_description, text) => {
     expect(parseProgress(text)).toBeNull();
   });

@@ -10,6 +10,7 @@ export const NOW = Date.parse("2026-03-01T12:00:00Z");
 export function makeCatalogue(definitions) {
   const items = definitions.map((definition, index) => ({
     componentIds: [],
+    aliases: [],
     tier: "free",
     isRadical: false,
     pathOrder: index + 1,
@@ -26,6 +27,7 @@ export const SMALL_CATALOGUE = makeCatalogue([
   { id: "休", componentIds: ["亻", "木"] },
   { id: "体", componentIds: ["亻", "本"] },
   { id: "林", componentIds: ["木"], tier: "paid" },
+  { id: "𠮟", aliases: ["叱"], tier: "paid" },
 ]);
 
 export function makeState(kanjiId, stability, elapsedDays, overrides = {}) {
