@@ -1,10 +1,9 @@
-import { useStore } from "zustand";
-
 import type { UserServices } from "@/services/account/user-services";
 import { systemClock } from "@/services/platform/clock";
 import { createStudyService, type StudyService } from "@/services/study/study-service";
 import type { StudyState } from "@/services/study/study-store";
 
+import { useFocusedStore } from "./useFocusedStore";
 import { useServices } from "./useServices";
 import { useUserServices } from "./useUserServices";
 
@@ -24,5 +23,5 @@ export function useStudyService(): StudyService {
 }
 
 export function useStudyState<Value>(selectValue: (state: StudyState) => Value): Value {
-  return useStore(useStudyService().store, selectValue);
+  return useFocusedStore(useStudyService().store, selectValue);
 }

@@ -2,6 +2,7 @@ import {
   buildPracticeRound,
   buildSession,
   isLearned,
+  isPracticeRecall,
   type RandomSource,
   type ReviewKind,
   type SessionCard,
@@ -101,6 +102,11 @@ export function createStudyService(user: UserServices, { clock, createId, random
       const pendingAnswer = store.getState().session?.pendingAnswer;
       if (pendingAnswer) recordAnswer(pendingAnswer);
       updateSession((session) => ({ ...session, cardIndex: session.cards.length }));
+    },
+
+    isPracticeItem(kanjiId: string): boolean {
+      const state = getScope().itemStates.get(kanjiId);
+      return state !== undefined && isPracticeRecall(state, clock.now());
     },
 
     revealAnswer: () => updateSession((session) => ({ ...session, phase: "revealed" })),

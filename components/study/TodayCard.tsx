@@ -1,0 +1,74 @@
+import { MAX_DAILY_SIZE, MIN_DAILY_SIZE } from "@sumizora/core";
+import { StyleSheet, View } from "react-native";
+
+import { LearnerSky } from "@/components/sky/LearnerSky";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { EqualRow } from "@/components/ui/EqualRow";
+import { Stepper } from "@/components/ui/Stepper";
+import { GAP } from "@/constants/layout";
+import { SKY_COLORS } from "@/constants/palette";
+import { useSettings } from "@/hooks/useSettings";
+import type { StudyHome } from "@/hooks/useStudyHome";
+import { formatCount } from "@/services/format";
+
+export function TodayCard(home: StudyHome) {
+  const { mainAction, isRestoring, startSession, resumeSession } = home;
+  const { settings, updateSettings } = useSettings();
+  const message = getMessage(home);
+
+  return (
+    <Card style={styles.card}>
+      <LearnerSky />
+      <View style={styles.sizeRow}>
+        <View style={styles.size}>
+          <AppText variant="caption" color="skyMuted">
+            Today’s session
+          </AppText>
+          <AppText variant="title" color="skyText" aria-live="polite">
+            {formatCount(settings.dailySize, "item")}
+          </AppText>
+        </View>
+        <Stepper
+          surface="sky"
+          value={settings.dailySize}
+          min={MIN_DAILY_SIZE}
+          max={MAX_DAILY_SIZE}
+          decreaseLabel="Fewer items"
+          increaseLabel="More items"
+          onChange={(dailySize) => updateSettings({ dailySize })}
+        />
+      </View>
+      {message !== undefined && (
+        <AppText variant="callout" color="skyMuted">
+          {message}
+        </AppText>
+      )}
+      <EqualRow>
+        <Button
+          label="Start"
+          variant={mainAction === "standard" ? "primary" : "sky"}
+          isLoading={isRestoring}
+          onPress={() => startSession("standard")}
+        />
+        {mainAction === "strengthen" && (
+          <Button label="Strengthen" onPress={() => startSession("strengthen")} />
+        )}
+        {mainAction === "resume" && <Button label="Resume" onPress={resumeSession} />}
+      </EqualRow>
+    </Card>
+  );
+}
+
+function getMessage({ mainAction, isReturning }: StudyHome): string | undefined {
+  if (mainAction === "resume") return "Your session is just where you left it.";
+  if (mainAction === "strengthen") return "A good day to brighten the stars you already have.";
+  return isReturning ? "Welcome back. Your sky is just as you left it." : undefined;
+}
+
+const styles = StyleSheet.create({
+  card: { gap: GAP, paddingTop: 112, overflow: "hidden", backgroundColor: SKY_COLORS.skyEdge },
+  sizeRow: { flexDirection: "row", alignItems: "flex-end", gap: GAP },
+  size: { flex: 1 },
+});

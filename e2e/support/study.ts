@@ -1,0 +1,64 @@
+import { expect, type Page } from "@playwright/test";
+import type { ReviewResult, SessionCard } from "@sumizora/core";
+
+import { getButton, getHeading } from "./app.ts";
+
+const CARD_TEST_ID = /^card:/;
+
+export function getCard(page: Page, { kind, kanjiId }: SessionCard) {
+  return page.getByTestId(`card:${kind}:${kanjiId}`);
+}
+
+/** Locates a tile of Study home or the summary by its label and value, as in "XP: +10". */
+export function getTile(page: Page, name: string | RegExp) {
+  return page.getByRole("group", { name, exact: true });
+}
+
+export async function getCurrentCard(page: Page): Promise<SessionCard> {
+  const testId = await page.getByTestId(CARD_TEST_ID).getAttribute("data-testid");
+  const [, kind, kanjiId] = testId.split(":");
+  return { kind, kanjiId };
+}
+
+export async function startSession(page: Page, buttonName = "Start") {
+  await getButton(page, buttonName).click();
+  await expect(page.getByTestId(CARD_TEST_ID)).toBeVisible();
+}
+
+/** Completes a lesson, grades a recall card with `result`, or skips a writing card. */
+export async function answerCard(page: Page, result: ReviewResult = "pass") {
+  const card = await getCurrentCard(page);
+  const buttonNames = {
+    lesson: ["Got it"],
+    recall: ["Show answer", result === "pass" ? "Knew it" : "Forgot"],
+    writing: ["Skip"],
+  }[card.kind];
+  // Unlike a pointer click, a dispatched one does not wait for the double-tap guard.
+  for (const name of buttonNames) await getButton(page, name).dispatchEvent("click");
+  await expect(getCard(page, card)).toBeHidden();
+  return card;
+}
+
+export async function answerCards(page: Page, count: number) {
+  const cards: SessionCard[] = [];
+  while (cards.length < count) cards.push(await answerCard(page));
+  return cards;
+}
+
+/** Answers every remaining card, and returns those cards. */
+export async function finishSession(page: Page) {
+  const cards: SessionCard[] = [];
+  while (await getButton(page, "End session").isVisible()) cards.push(await answerCard(page));
+  await expect(getButton(page, "Done")).toBeVisible();
+  return cards;
+}
+
+export async function endSession(page: Page) {
+  await getButton(page, "End session").click();
+  await expect(getButton(page, "Done")).toBeVisible();
+}
+
+export async function closeSummary(page: Page) {
+  await getButton(page, "Done").click();
+  await expect(getHeading(page, "Study")).toBeVisible();
+}

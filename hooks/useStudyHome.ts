@@ -1,0 +1,69 @@
+import {
+  getNextLesson,
+  getRecommendedMode,
+  getStreak,
+  isLearned,
+  isLongAbsence,
+  type SessionMode,
+} from "@sumizora/core";
+import { router, useFocusEffect } from "expo-router";
+import { useCallback, useMemo } from "react";
+
+import { isInProgress } from "@/services/study/session-state";
+
+import { useProgress } from "./useProgress";
+import { useSettings } from "./useSettings";
+import { useStudyScope } from "./useStudyScope";
+import { useStudyService, useStudyState } from "./useStudyService";
+import { useSyncState } from "./useSyncState";
+import { useToday } from "./useToday";
+import { useVisitTime } from "./useVisitTime";
+
+export type StudyHome = ReturnType<typeof useStudyHome>;
+
+export function useStudyHome() {
+  const service = useStudyService();
+  const { session, consecutiveStrengthenCount, priorityIds } = useStudyState((state) => state);
+  const scope = useStudyScope();
+  const { days } = useProgress();
+  const { dailySize } = useSettings().settings;
+  const { status, lastSyncedAt } = useSyncState();
+  const today = useToday();
+  const now = useVisitTime();
+
+  const streak = useMemo(() => getStreak({ days }, today), [days, today]);
+  const isReturning = isLongAbsence(streak.lastActiveDate, today);
+
+  const resumeSession = useCallback(() => {
+    service.resumeSession();
+    router.navigate("/session");
+  }, [service]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (service.store.getState().isInterrupted) resumeSession();
+    }, [service, resumeSession]),
+  );
+
+  function startSession(mode: SessionMode): void {
+    service.startSession(mode);
+    router.navigate("/session");
+  }
+
+  return {
+    streakLength: streak.current,
+    todayXp: days.get(today)?.xp ?? 0,
+    isReturning,
+    /** A session built before the first download would repeat lessons from other devices. */
+    isRestoring: status === "syncing" && lastSyncedAt === null,
+    canStrengthen: scope.catalogue.items.some(
+      (item) => isLearned(scope.itemStates.get(item.id)) && !scope.isLocked(item),
+    ),
+    mainAction: isInProgress(session)
+      ? ("resume" as const)
+      : getRecommendedMode({ ...scope, dailySize, now, isReturning, consecutiveStrengthenCount }),
+    nextLesson: getNextLesson(scope, priorityIds),
+    startSession,
+    resumeSession,
+  };
+}
