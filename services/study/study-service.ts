@@ -60,7 +60,7 @@ export function createStudyService(user: UserServices, { clock, createId, random
     answer: Answer & { kind?: ReviewKind },
     getNextSession: (session: StudySession) => StudySession = advanceSession,
   ): void {
-    const { session } = store.getState();
+    const { session, consecutiveStrengthenCount } = store.getState();
     const card = session && getCurrentCard(session);
     if (!session || !card) return;
 
@@ -70,10 +70,11 @@ export function createStudyService(user: UserServices, { clock, createId, random
     if (!review) return;
 
     const reviews = [...session.reviews, review];
+    const previousState = { session, consecutiveStrengthenCount };
     saveState({
       session: getNextSession({ ...session, reviews, updatedOn: todayStore.getState() }),
       consecutiveStrengthenCount: getNextStrengthenCount(session),
-      undoTarget: undoable ? { reviewId: review.id, session } : null,
+      undoTarget: undoable ? { reviewId: review.id, previousState } : null,
     });
     if (undoable) clock.startTimer(() => expireUndo(review.id), UNDO_WINDOW_MS);
   }
@@ -125,9 +126,9 @@ export function createStudyService(user: UserServices, { clock, createId, random
     skipCard: () => updateSession(advanceSession),
 
     undoAnswer(): void {
-      const { undoTarget, session } = store.getState();
+      const { undoTarget } = store.getState();
       const isUndone = undoTarget !== null && reviewLog.undoReview(undoTarget.reviewId);
-      saveState({ session: isUndone ? undoTarget.session : session, undoTarget: null });
+      saveState({ ...(isUndone && undoTarget.previousState), undoTarget: null });
     },
 
     togglePriority(kanjiId: string): void {

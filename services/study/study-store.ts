@@ -32,8 +32,8 @@ type SavedState = z.infer<typeof savedStateSchema>;
 export interface StudyState extends SavedState {
   /** True from a launch in mid-session until that session is shown again. */
   isInterrupted: boolean;
-  /** The last answer and the session before it, while the undo window is open. */
-  undoTarget: { reviewId: string; session: StudySession } | null;
+  /** The last answer and the state before it, while the undo window is open. */
+  undoTarget: { reviewId: string; previousState: Partial<SavedState> } | null;
 }
 
 /** Holds the study state that is local to this device, and restores it at launch. */

@@ -1,0 +1,192 @@
+import { getCatalogueIndex, MS_PER_DAY } from "@sumizora/core";
+import { describe, expect, test } from "vitest";
+
+import { UNDO_WINDOW_MS } from "@/services/reviews/review-queue";
+import { getCurrentCard } from "@/services/study/session-state";
+import { createStudyService } from "@/services/study/study-service";
+
+import { createSignedInApp } from "./support/device";
+
+const PASS = { result: "pass", durationMs: 3000 } as const;
+const FAIL = { result: "fail", durationMs: 3000 } as const;
+
+const { items } = getCatalogueIndex();
+
+function recordLessons(app, kanjiIds) {
+  app.recordReviews(
+    kanjiIds.map((kanjiId) => ({ ...PASS, kanjiId, kind: "lesson", sessionId: null })),
+  );
+}
+
+function attachStudy({ app, device, account }) {
+  const study = createStudyService(app.user, device);
+  return {
+    ...study,
+    app,
+    device,
+    account,
+    getSavedSession: () => study.store.getState().session,
+    getCard: () => getCurrentCard(study.store.getState().session),
+    restartApp: () => attachStudy({ app: app.restart(), device, account }),
+  };
+}
+
+/** Starts a new learner's first session, which holds only lessons. */
+async function startLessons() {
+  const study = attachStudy(await createSignedInApp());
+  study.startSession("standard");
+  return study;
+}
+
+/** Starts a session of three due recall cards. */
+async function startRecalls() {
+  const study = attachStudy(await createSignedInApp());
+  recordLessons(study.app, ["木", "人", "一"]);
+  study.device.clock.shiftWallTime(MS_PER_DAY / 2);
+  study.startSession("strengthen");
+  return study;
+}
+
+describe("resuming", () => {
+  test("restores the same card and side after a restart", async () => {
+    const study = await startRecalls();
+    study.answerCard(PASS);
+    study.revealAnswer();
+    expect(study.restartApp().store.getState()).toMatchObject({
+      session: study.getSavedSession(),
+      isInterrupted: true,
+    });
+  });
+
+  test("does not reopen a session that was ended", async () => {
+    const study = await startLessons();
+    study.endSession();
+    expect(study.restartApp().store.getState().isInterrupted).toBe(false);
+  });
+
+  test("discards the session after a restart three days later", async () => {
+    const study = await startLessons();
+    study.device.clock.shiftWallTime(3 * MS_PER_DAY);
+    expect(study.restartApp().getSavedSession()).toBeNull();
+  });
+
+  test("discards the session after three days in the background", async () => {
+    const study = await startLessons();
+    study.device.clock.shiftWallTime(3 * MS_PER_DAY);
+    study.app.emitForeground();
+    expect(study.getSavedSession()).toBeNull();
+  });
+
+  test("drops a lesson that was completed elsewhere", async () => {
+    const study = await startLessons();
+    recordLessons(study.app, [items[0].id]);
+    study.resumeSession();
+    expect(study.getCard()).toEqual({ kind: "lesson", kanjiId: items[1].id });
+  });
+
+  test("drops paid cards when the subscription lapses", async () => {
+    const study = attachStudy(await createSignedInApp());
+    async function setStatus(status) {
+      const currentPeriodEnd = "2030-01-01T00:00:00.000Z";
+      Object.assign(study.account.entitlement, { status, plan: "yearly", currentPeriodEnd });
+      await study.app.user.entitlement.refresh();
+    }
+    await setStatus("active");
+    recordLessons(study.app, ["木", "鬱"]);
+    study.startSession("strengthen");
+    expect(study.getSavedSession().cards).toHaveLength(2);
+
+    await setStatus("canceled");
+    expect(study.getSavedSession().cards).toEqual([{ kind: "recall", kanjiId: "木" }]);
+  });
+});
+
+describe("answering", () => {
+  test("stays on the card when the device is full", async () => {
+    const study = await startLessons();
+    study.device.disk.setFreeSpace(-10_000);
+    study.answerCard(PASS);
+    expect(study.getSavedSession()).toMatchObject({ cardIndex: 0, reviews: [] });
+  });
+
+  test("Write it records the lesson, then the writing, in one slot", async () => {
+    const study = await startLessons();
+    study.answerLessonAndWrite(PASS);
+    study.answerCard(PASS);
+    const kanjiId = items[0].id;
+    expect(study.getSavedSession()).toMatchObject({
+      cardIndex: 1,
+      reviews: [
+        { kanjiId, kind: "lesson" },
+        { kanjiId, kind: "writing" },
+      ],
+    });
+  });
+
+  test("ending on a finished writing card records it", async () => {
+    const study = await startLessons();
+    study.answerLessonAndWrite(PASS);
+    study.setPendingAnswer(PASS);
+    study.endSession();
+    expect(study.app.getProgress().itemStates.get(items[0].id).writingPasses).toBe(1);
+  });
+});
+
+describe("undo", () => {
+  test("restores the progress and the card", async () => {
+    const study = await startRecalls();
+    const expected = [study.app.getProgress(), study.getSavedSession()];
+    study.answerCard(FAIL);
+    study.undoAnswer();
+    expect([study.app.getProgress(), study.getSavedSession()]).toEqual(expected);
+  });
+
+  test("returns to a lesson that was marked as known", async () => {
+    const study = await startLessons();
+    study.markCardKnown();
+    study.undoAnswer();
+    expect(study.getCard()).toEqual({ kind: "lesson", kanjiId: items[0].id });
+  });
+
+  test("lasts five seconds from the latest grade", async () => {
+    const study = await startRecalls();
+    study.answerCard(PASS);
+    await study.device.clock.advanceBy(1000);
+    study.answerCard(PASS);
+    await study.device.clock.advanceBy(UNDO_WINDOW_MS - 1);
+    expect(study.store.getState().undoTarget).not.toBeNull();
+    await study.device.clock.advanceBy(1);
+    expect(study.store.getState().undoTarget).toBeNull();
+  });
+});
+
+describe("consecutiveStrengthenCount", () => {
+  test("counts each answered strengthen session once", async () => {
+    const study = await startRecalls();
+    study.answerCard(PASS);
+    study.answerCard(PASS);
+    study.startSession("strengthen");
+    expect(study.store.getState().consecutiveStrengthenCount).toBe(1);
+  });
+
+  test("is not increased by an undone answer", async () => {
+    const study = await startRecalls();
+    study.answerCard(PASS);
+    study.undoAnswer();
+    expect(study.store.getState().consecutiveStrengthenCount).toBe(0);
+  });
+
+  test("is reset by a standard session", async () => {
+    const study = await startRecalls();
+    study.answerCard(PASS);
+    study.startSession("standard");
+    study.answerCard(PASS);
+    expect(study.store.getState().consecutiveStrengthenCount).toBe(0);
+  });
+});
+
+test("togglePriority puts the newest choice first and withdraws a repeated one", async () => {
+  const study = attachStudy(await createSignedInApp());
+  ["休", "聞", "時", "聞"].forEach(study.togglePriority);
+  expect(study.restartApp().store.getState().priorityIds).toEqual(["時", "休"]);
+});
