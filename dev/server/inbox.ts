@@ -21,6 +21,7 @@ export async function startInbox(ports: { smtp: number; web: number }) {
     throw new OperatorError(`Cannot listen on DEV_SMTP_PORT and DEV_INBOX_PORT: ${error.message}`);
   });
   return {
+    smtpServer: smtp,
     smtpUrl: `smtp://${LOOPBACK_IP}:${smtp.getAddress().port}`,
     webUrl: `http://${LOOPBACK_IP}:${api?.getAddress()?.port}`,
     async stop() {

@@ -7,9 +7,7 @@ const listSchema = z
   .transform((list) => list.split(/[\s,]+/).filter(Boolean))
   .default([]);
 
-const originSchema = z
-  .url({ protocol: /^https?$/, error: "must list origins such as https://app.example.com" })
-  .transform((url) => new URL(url).origin);
+const originSchema = z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin);
 
 const proxySchema = z.union(
   [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(["loopback", "linklocal", "uniquelocal"])],
@@ -30,7 +28,11 @@ export const environmentSchema = z.object({
   SMTP_FROM: z.string().includes("@", "must be a sender such as Sumizora <hello@example.com>"),
   HOST: z.string().default("0.0.0.0"),
   PORT: portSchema.default(3000),
-  CORS_ORIGINS: listSchema.pipe(z.array(z.union([z.literal("*"), originSchema]))),
+  CORS_ORIGINS: listSchema.pipe(
+    z.array(
+      z.union([z.literal("*"), originSchema], "must list origins such as https://app.example.com"),
+    ),
+  ),
   TRUSTED_PROXIES: listSchema.pipe(z.array(proxySchema)),
   IP_RATE_LIMIT: z.coerce.number("must be a positive integer").int().min(1).default(100),
   WEB_DIRECTORY: z.string().optional(),

@@ -1,0 +1,149 @@
+import { SchedulerRegistry } from "@nestjs/schedule";
+import { beforeEach, expect, it } from "vitest";
+
+import {
+  type Client,
+  createClient,
+  downloadReviews,
+  PASSWORD,
+  runInParallel,
+} from "./support/api-client.ts";
+import { createTestReviews } from "./support/reviews.ts";
+import {
+  advanceClock,
+  createEmail,
+  describeApi,
+  describeOnPostgres,
+  type TestApi,
+} from "./support/test-api.ts";
+
+async function createAccountWithData(api: TestApi) {
+  const account = await api.createAccount();
+  await account.post("/reviews/batch", createTestReviews(3)).expect(200);
+  await account
+    .post("/stories/batch", [{ kanjiId: "休", value: "Rest.", editedAt: 1 }])
+    .expect(200);
+  await account.patch("/settings", { dailySize: { value: 20, editedAt: 1 } }).expect(200);
+  await account.post("/dev/entitlement", { plan: "yearly" }).expect(200);
+  await api.guest.post("/auth/reset", { email: account.email }).expect(202);
+  return account;
+}
+
+function deleteAccount(client: Client) {
+  return client.post("/account/delete", { confirmation: "DELETE" }).expect(204);
+}
+
+function runScheduledPurge(api: TestApi) {
+  return api.app.get(SchedulerRegistry).getCronJob("purge").fireOnTick();
+}
+
+describeApi("account deletion", (api) => {
+  it("requires the typed confirmation", async () => {
+    const account = await api.createAccount();
+    await account.post("/account/delete", { confirmation: "yes" }).expect(400);
+    await account.get("/entitlement").expect(200);
+  });
+
+  it("leaves no account to sign in to", async () => {
+    const account = await api.createAccount();
+    await deleteAccount(account);
+    await api.guest.post("/auth/signin", { email: account.email, password: PASSWORD }).expect(401);
+  });
+
+  it("starts a later sign-up from nothing", async () => {
+    const account = await createAccountWithData(api);
+    await deleteAccount(account);
+    await api.guest.post("/auth/signup", { email: account.email, password: PASSWORD });
+    const newAccount = createClient(api.url, (await api.confirmCode(account.email)).body.token);
+    expect((await downloadReviews(newAccount)).reviews).toEqual([]);
+    expect((await newAccount.get("/stories")).body.stories).toEqual([]);
+    expect((await newAccount.get("/settings")).body).toEqual({});
+    expect((await newAccount.get("/entitlement")).body.status).toBe("none");
+  });
+
+  it("leaves other accounts alone", async () => {
+    const other = await createAccountWithData(api);
+    await deleteAccount(await api.createAccount());
+    expect((await downloadReviews(other)).reviews).toHaveLength(3);
+  });
+
+  it.each([
+    [28, "account_deleted"],
+    [29, "unauthorized"],
+  ])("answers another device on day %i with %s", async (days, code) => {
+    const phone = await api.createAccount();
+    const tablet = await api.signIn(phone.email);
+    await deleteAccount(phone);
+    advanceClock({ days });
+    await runScheduledPurge(api);
+    expect((await tablet.get("/reviews").expect(401)).body.code).toBe(code);
+  });
+
+  it("either applies a concurrent upload or reports the deletion", async () => {
+    const account = await api.createAccount();
+    const upload = () => account.post("/reviews/batch", createTestReviews(50));
+    const [earlier, , later] = await Promise.all([
+      runInParallel(6, upload),
+      deleteAccount(account),
+      runInParallel(6, upload),
+    ]);
+    for (const { body } of [...earlier, ...later]) {
+      expect(body.code).toBeOneOf([undefined, "account_deleted"]);
+    }
+  });
+});
+
+describeOnPostgres("stored records", (api) => {
+  /** Returns the rows of each table that has any, apart from the migration log. */
+  async function readTables() {
+    const tables = await api.database.query(
+      "SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'migrations'",
+    );
+    const entries = await Promise.all(
+      tables.map(async ({ tablename }) => [
+        tablename,
+        await api.database.query(`TABLE ${tablename}`),
+      ]),
+    );
+    return Object.fromEntries(entries.filter(([, rows]) => rows.length > 0));
+  }
+
+  beforeEach(() =>
+    api.database.query("TRUNCATE users, codes, rate_limits, deletion_requests CASCADE"),
+  );
+
+  it("keeps only the request, its token hashes and the IP counter after a deletion", async () => {
+    await deleteAccount(await createAccountWithData(api));
+    expect(await readTables()).toEqual({
+      deletion_requests: [expect.objectContaining({ token_hashes: [expect.any(String)] })],
+      rate_limits: [expect.anything()],
+    });
+  });
+
+  it("stores passwords, codes and tokens only as hashes", async () => {
+    const { token } = await createAccountWithData(api);
+    const tables = await readTables();
+    expect(tables.users[0].password_hash).toMatch(/^\$argon2id\$/);
+    expect(tables.codes[0].code_hash).toMatch(/^\$argon2id\$/);
+    expect(JSON.stringify(tables)).not.toContain(token);
+  });
+
+  it("does not store the address of an unconfirmed sign-up", async () => {
+    const email = createEmail();
+    await api.guest.post("/auth/signup", { email, password: PASSWORD }).expect(202);
+    expect(JSON.stringify(await readTables())).not.toContain(email);
+  });
+
+  it("purges expired codes, tokens and counters, and nothing else", async () => {
+    await createAccountWithData(api);
+    advanceClock({ days: 180 });
+    await runScheduledPurge(api);
+    expect(Object.keys(await readTables()).sort()).toEqual([
+      "entitlements",
+      "reviews",
+      "stories",
+      "sync_heads",
+      "users",
+    ]);
+  });
+});

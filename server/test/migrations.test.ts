@@ -1,0 +1,72 @@
+import { readdirSync, readFileSync } from "node:fs";
+import path from "node:path";
+
+import { addToDigest, EMPTY_DIGEST } from "@sumizora/core";
+import { Sequelize } from "sequelize";
+import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from "vitest";
+
+import { migrateDatabase } from "../src/database/migrate.ts";
+import { PostgresStorageModule } from "../src/database/postgres-storage.module.ts";
+import { createClient, downloadReviews, getIds, runInParallel } from "./support/api-client.ts";
+import { createTestReviews } from "./support/reviews.ts";
+import { createTemporaryDatabase, HAS_POSTGRES } from "./support/temporary-database.ts";
+import { TestApi } from "./support/test-api.ts";
+
+const FIXTURES_DIRECTORY = path.join(import.meta.dirname, "fixtures");
+
+it.runIf(HAS_POSTGRES)("migrates once when several instances start together", async () => {
+  const database = await createTemporaryDatabase();
+  onTestFinished(async () => void (await database.drop()));
+  await runInParallel(4, async () => {
+    const sequelize = new Sequelize(database.url, { logging: false });
+    await migrateDatabase(sequelize).finally(() => sequelize.close());
+  });
+  expect(await database.query("SELECT name FROM migrations")).toContainEqual({
+    name: "001-create-schema",
+  });
+});
+
+describe.runIf(HAS_POSTGRES).each(readdirSync(FIXTURES_DIRECTORY))(
+  "a database of release %s",
+  (release) => {
+    const readFixture = (name: string) =>
+      readFileSync(path.join(FIXTURES_DIRECTORY, release, name), "utf8");
+    const expected = JSON.parse(readFixture("expected.json"));
+    const api = new TestApi();
+
+    beforeAll(async () => {
+      vi.setSystemTime(expected.dumpedAt);
+      api.database = await createTemporaryDatabase();
+      await api.database.query(readFixture("dump.sql"));
+      await api.start(PostgresStorageModule.forRoot(api.database.url));
+    });
+
+    afterAll(async () => {
+      await api.stop();
+      vi.useRealTimers();
+    });
+
+    it("accepts the stored password", async () => {
+      await api.guest.post("/auth/signin", expected.credentials).expect(200);
+    });
+
+    it.each(Object.entries(expected.responses))(
+      "answers GET %s as that release did",
+      async (route, body) => {
+        expect((await createClient(api.url, expected.token).get(route)).body).toMatchObject(body);
+      },
+    );
+
+    it("recognizes a deleted account's token", async () => {
+      const { body } = await createClient(api.url, expected.deletedToken).get("/reviews");
+      expect(body.code).toBe("account_deleted");
+    });
+
+    it("extends the stored digest with new reviews", async () => {
+      const client = createClient(api.url, expected.token);
+      await client.post("/reviews/batch", createTestReviews(2)).expect(200);
+      const { reviews, digest } = await downloadReviews(client);
+      expect(digest).toEqual(addToDigest(EMPTY_DIGEST, getIds(reviews)));
+    });
+  },
+);

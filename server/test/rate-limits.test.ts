@@ -1,0 +1,102 @@
+import { expect, it } from "vitest";
+
+import { PASSWORD, runInParallel } from "./support/api-client.ts";
+import {
+  advanceClock,
+  createEmail,
+  describeApi,
+  describeInMemory,
+  type TestApi,
+} from "./support/test-api.ts";
+
+function sendFrom(api: TestApi, forwardedFor: string) {
+  return api.guest.post("/auth/signin", {}).set("X-Forwarded-For", forwardedFor);
+}
+
+describeApi("rate limits by address", (api) => {
+  const guessPassword = (email: string) =>
+    api.guest.post("/auth/signin", { email, password: "wrong" });
+  const signIn = (email: string) => api.guest.post("/auth/signin", { email, password: PASSWORD });
+  const requestCode = (email: string) => api.guest.post("/auth/reset", { email });
+
+  it("checks five of 100 parallel password guesses", async () => {
+    const { email } = await api.createAccount();
+    const statuses = (await runInParallel(100, () => guessPassword(email))).map(
+      ({ status }) => status,
+    );
+    expect(statuses.sort()).toEqual([...Array(5).fill(401), ...Array(95).fill(429)]);
+  });
+
+  it("says when to retry, and allows a sign-in then", async () => {
+    const { email } = await api.createAccount();
+    await runInParallel(5, () => guessPassword(email));
+    const { body, headers } = await signIn(email).expect(429);
+    expect(body.message).toBe("Too many tries. Please try again in 10 minutes.");
+    advanceClock({ minutes: Number(headers["retry-after"]) / 60 });
+    await signIn(email).expect(200);
+  });
+
+  it("restarts the count after a successful sign-in", async () => {
+    const { email } = await api.createAccount();
+    await runInParallel(4, () => guessPassword(email));
+    await signIn(email).expect(200);
+    await signIn(email).expect(200);
+  });
+
+  it("lets a locked-out owner in through a reset", async () => {
+    const { email } = await api.createAccount();
+    await runInParallel(6, () => guessPassword(email));
+    await requestCode(email).expect(202);
+    await api.confirmCode(email).expect(200);
+    await signIn(email).expect(200);
+  });
+
+  it("mails an address at most five times an hour", async () => {
+    const email = createEmail();
+    await runInParallel(5, () => requestCode(email).expect(202));
+    await api.guest.post("/auth/signup", { email, password: PASSWORD }).expect(429);
+  });
+
+  it("mails an address at most ten times a day", async () => {
+    const email = createEmail();
+    for (let hour = 0; hour < 2; hour++) {
+      await runInParallel(5, () => requestCode(email).expect(202));
+      advanceClock({ minutes: 60 });
+    }
+    expect((await requestCode(email).expect(429)).body.message).toContain("in 22 hours");
+  });
+});
+
+describeApi(
+  "rate limits by IP behind a trusted proxy",
+  (api) => {
+    it("counts each client separately", async () => {
+      await sendFrom(api, "192.0.2.1").expect(400);
+      await sendFrom(api, "192.0.2.1").expect(429);
+      await sendFrom(api, "192.0.2.2").expect(400);
+    });
+
+    it("ignores addresses that the client prepends", async () => {
+      await sendFrom(api, "198.51.100.1, 192.0.2.3").expect(400);
+      await sendFrom(api, "198.51.100.2, 192.0.2.3").expect(429);
+    });
+
+    it("counts an IPv6 /64 as one client", async () => {
+      await sendFrom(api, "2001:db8:0:1::1").expect(400);
+      await sendFrom(api, "2001:db8:0:1:ffff::2").expect(429);
+      await sendFrom(api, "2001:db8:0:2::1").expect(400);
+    });
+  },
+  { IP_RATE_LIMIT: 1, TRUSTED_PROXIES: ["loopback"] },
+);
+
+describeInMemory(
+  "rate limits by IP with no trusted proxy",
+  (api) => {
+    it("ignores X-Forwarded-For", async () => {
+      await sendFrom(api, "192.0.2.1").expect(400);
+      await sendFrom(api, "192.0.2.2").expect(429);
+    });
+  },
+  { IP_RATE_LIMIT: 1 },
+);

@@ -1,0 +1,175 @@
+import { randomUUID } from "node:crypto";
+
+import { addToDigest, EMPTY_DIGEST, REVIEW_PAGE_SIZE } from "@sumizora/core";
+import { expect, it } from "vitest";
+
+import { downloadReviews, getIds, runInParallel } from "./support/api-client.ts";
+import { createTestReview, createTestReviews } from "./support/reviews.ts";
+import { describeApi } from "./support/test-api.ts";
+
+describeApi("reviews", (api) => {
+  it("downloads exactly what was uploaded", async () => {
+    const account = await api.createAccount();
+    const reviews = createTestReviews(200);
+    await account
+      .post("/reviews/batch", reviews)
+      .expect(200, { acceptedIds: reviews.map(({ id }) => id), rejected: [] });
+    expect((await downloadReviews(account)).reviews).toEqual(reviews);
+  });
+
+  it("acknowledges resent and repeated ids, and counts each once", async () => {
+    const account = await api.createAccount();
+    const [first, second, third] = createTestReviews(3);
+    await account.post("/reviews/batch", [first, second]);
+    const { body } = await account.post("/reviews/batch", [second, third, third, first]);
+    expect(body.acceptedIds).toHaveLength(4);
+    expect(await downloadReviews(account)).toMatchObject({
+      reviews: [first, second, third],
+      digest: addToDigest(EMPTY_DIGEST, getIds([first, second, third])),
+    });
+  });
+
+  it("never changes a stored review, whatever the case of the resent id", async () => {
+    const account = await api.createAccount();
+    const review = createTestReview();
+    await account.post("/reviews/batch", [review]);
+    await account.post("/reviews/batch", [{ ...review, id: review.id.toUpperCase(), xp: 99 }]);
+    expect((await downloadReviews(account)).reviews).toEqual([review]);
+  });
+
+  it("takes the user from the token, not from the review", async () => {
+    const [owner, other] = await runInParallel(2, () => api.createAccount());
+    await other.post("/reviews/batch", [{ ...createTestReview(), userId: owner.id }]).expect(200);
+    expect((await downloadReviews(owner)).reviews).toEqual([]);
+  });
+
+  it("lets two users hold the same review id", async () => {
+    const [first, second] = await runInParallel(2, () => api.createAccount());
+    const review = createTestReview();
+    await first.post("/reviews/batch", [createTestReview({ id: review.id })]);
+    await second.post("/reviews/batch", [review]);
+    expect((await downloadReviews(second)).reviews).toEqual([review]);
+  });
+
+  it("derives omitted fields, with the day in the account's time zone", async () => {
+    const account = await api.createAccount();
+    await account.patch("/settings", { timeZone: { value: "Asia/Tokyo", editedAt: 1 } });
+    const fields = {
+      id: randomUUID(),
+      kanjiId: "休",
+      kind: "lesson",
+      result: "pass",
+      durationMs: 900,
+      xp: 10,
+    };
+    await account.post("/reviews/batch", [
+      { ...fields, at: "2026-03-01T21:00:00+01:00", synced: false },
+    ]);
+    expect((await downloadReviews(account)).reviews).toEqual([
+      {
+        ...fields,
+        at: "2026-03-01T20:00:00.000Z",
+        day: "2026-03-02",
+        order: Date.UTC(2026, 2, 1, 20),
+        sessionId: null,
+      },
+    ]);
+  });
+
+  it.each([
+    { id: "not-a-uuid" },
+    { kind: "quiz" },
+    { xp: 2 ** 31 },
+    { durationMs: 1.5 },
+    { at: "2026-02-30T00:00:00Z" },
+    { at: "0000-01-01T00:00:00Z" },
+    { at: "9999-12-31T23:59:59-23:00" },
+    { day: "0000-01-01" },
+  ])("refuses only the review with %j", async (overrides) => {
+    const account = await api.createAccount();
+    const [before, after] = createTestReviews(2);
+    const invalid = { ...createTestReview(), ...overrides };
+    const { body } = await account.post("/reviews/batch", [before, invalid, after]).expect(200);
+    expect(body).toEqual({
+      acceptedIds: [before.id, after.id],
+      rejected: [
+        { index: 1, id: invalid.id, reason: expect.stringContaining(Object.keys(overrides)[0]) },
+      ],
+    });
+  });
+
+  it("identifies a refused element that has no id by its index", async () => {
+    const account = await api.createAccount();
+    const { body } = await account.post("/reviews/batch", [null, "text"]).expect(200);
+    expect(body.rejected).toMatchObject([
+      { index: 0, id: null },
+      { index: 1, id: null },
+    ]);
+  });
+
+  it("stores locked kanji, unknown kanji, wrong clocks and SQL syntax unchanged", async () => {
+    const account = await api.createAccount();
+    const reviews = [
+      { kanjiId: "鬱" },
+      { kanjiId: "𩸽" },
+      { kanjiId: "NULL" },
+      { kanjiId: `"},\\'$id;--` },
+      { at: "1969-12-31T23:59:59.000Z", day: "1969-12-31", order: -1_000 },
+      { at: "1601-01-01T00:00:00.000Z", day: "1601-01-01" },
+      { at: "2569-01-01T00:00:00.000Z", day: "2569-01-01", order: Number.MAX_SAFE_INTEGER },
+    ].map(createTestReview);
+    await account.post("/reviews/batch", reviews);
+    expect((await downloadReviews(account)).reviews).toEqual(reviews);
+  });
+
+  it("refuses a batch of more than 200", async () => {
+    const account = await api.createAccount();
+    await account.post("/reviews/batch", createTestReviews(201)).expect(400);
+  });
+
+  it("splits a long download into pages", async () => {
+    const account = await api.createAccount();
+    await runInParallel(11, () => account.post("/reviews/batch", createTestReviews(200)));
+    const { body: firstPage } = await account.get("/reviews");
+    expect([firstPage.reviews.length, firstPage.hasMore]).toEqual([REVIEW_PAGE_SIZE, true]);
+    expect((await downloadReviews(account, firstPage.cursor)).reviews).toHaveLength(200);
+  });
+
+  it("answers a cursor beyond its own, as after a restore, with its own cursor", async () => {
+    const account = await api.createAccount();
+    await account.post("/reviews/batch", createTestReviews(2));
+    expect(await downloadReviews(account, 50)).toMatchObject({
+      reviews: [],
+      cursor: 2,
+      digest: { count: 2 },
+    });
+  });
+
+  it.each(["-1", "abc", "1.5", "1e30"])("refuses the cursor %s", async (after) => {
+    await (await api.createAccount()).get(`/reviews?after=${after}`).expect(400);
+  });
+
+  it("shows a reader every review once while four writers upload overlapping batches", async () => {
+    const account = await api.createAccount();
+    const sharedBatches = Array.from({ length: 15 }, () => createTestReviews(5));
+    let isUploading = true;
+    const uploads = runInParallel(4, async () => {
+      for (const shared of sharedBatches) {
+        await account.post("/reviews/batch", [...createTestReviews(10), ...shared]).expect(200);
+      }
+    }).finally(() => (isUploading = false));
+
+    const ids: string[] = [];
+    let cursor = 0;
+    async function readNewReviews() {
+      const page = await downloadReviews(account, cursor);
+      ids.push(...getIds(page.reviews));
+      cursor = page.cursor;
+      expect(page.digest).toEqual(addToDigest(EMPTY_DIGEST, ids));
+    }
+    while (isUploading) await readNewReviews();
+    await uploads;
+    await readNewReviews();
+    expect(ids).toHaveLength(15 * (4 * 10 + 5));
+  });
+});

@@ -1,0 +1,131 @@
+import { signInResponseSchema } from "@sumizora/core";
+import { expect, it, vi } from "vitest";
+
+import { CodeStore } from "../src/auth/codes/code.store.ts";
+import { createClient, PASSWORD, runInParallel } from "./support/api-client.ts";
+import { advanceClock, createEmail, describeApi } from "./support/test-api.ts";
+
+const OTHER_PASSWORD = "another persons choice";
+
+describeApi("sign-up", (api) => {
+  function signUp(email: string, password = PASSWORD) {
+    return api.guest.post("/auth/signup", { email, password });
+  }
+
+  async function startSignUp() {
+    const email = createEmail();
+    await signUp(email).expect(202);
+    const code = api.getMailedCode(email);
+    return { email, code, wrongCode: code === "000000" ? "000001" : "000000" };
+  }
+
+  it("signs in once the mailed code is confirmed", async () => {
+    const { email } = await startSignUp();
+    const { token, user } = signInResponseSchema.parse((await api.confirmCode(email)).body);
+    expect(user.email).toBe(email);
+    await createClient(api.url, token).get("/entitlement").expect(200);
+  });
+
+  it("creates no account before the confirmation", async () => {
+    const { email } = await startSignUp();
+    await api.guest.post("/auth/signin", { email, password: PASSWORD }).expect(401);
+  });
+
+  it("ignores the password of another person's later sign-up", async () => {
+    const { email } = await startSignUp();
+    await signUp(email, OTHER_PASSWORD).expect(202);
+    await api.confirmCode(email).expect(200);
+    await api.guest.post("/auth/signin", { email, password: OTHER_PASSWORD }).expect(401);
+  });
+
+  it("leaves an existing account's password and tokens alone until confirmed", async () => {
+    const account = await api.createAccount();
+    await signUp(account.email, OTHER_PASSWORD).expect(202);
+    await account.get("/entitlement").expect(200);
+    await api.guest.post("/auth/signin", { email: account.email, password: PASSWORD }).expect(200);
+  });
+
+  it("replies the same for known and unknown addresses", async () => {
+    const known = await signUp((await api.createAccount()).email);
+    await signUp(createEmail()).expect(known.status, known.body);
+  });
+
+  it("leads the owner of a known address back to the same account", async () => {
+    const { id, email } = await api.createAccount();
+    await signUp(email);
+    expect(api.latestMails.get(email).text).toContain("You already have an account");
+    expect((await api.confirmCode(email)).body.user.id).toBe(id);
+  });
+
+  it("ignores case, spaces and full-width forms in the address and the code", async () => {
+    await signUp(" Ｈana.Sato @Example.TEST\n").expect(202);
+    const code = api.getMailedCode("hana.sato@example.test");
+    const typedCode = ` ${code.slice(0, 3)} ${code.slice(3)} `;
+    await api.confirmCode("HANA.SATO@example.test", { code: typedCode }).expect(200);
+  });
+
+  it.each([
+    "short",
+    "x".repeat(129),
+    "password",
+    "Password123",
+    "12345678",
+    "aaaaaaaaa",
+    "sumizora1",
+  ])("refuses the password %s beside its field", async (password) => {
+    const { body } = await signUp(createEmail(), password).expect(400);
+    expect(Object.keys(body.fieldErrors)).toEqual(["password"]);
+  });
+
+  it.each([
+    "hana",
+    "hana@example",
+    "a@example.test,b@example.test",
+    "a@example.test\r\nBcc: b@example.test",
+  ])("refuses the address %j beside its field", async (email) => {
+    expect(Object.keys((await signUp(email).expect(400)).body.fieldErrors)).toEqual(["email"]);
+  });
+
+  it("accepts a code once, even in parallel", async () => {
+    const { email } = await startSignUp();
+    const responses = await runInParallel(3, () => api.confirmCode(email));
+    expect(responses.map((response) => response.status).sort()).toEqual([200, 400, 400]);
+  });
+
+  it.each([
+    [9, 200],
+    [10, 400],
+  ])("answers a code after %i minutes with status %i", async (minutes, status) => {
+    const { email } = await startSignUp();
+    advanceClock({ minutes });
+    await api.confirmCode(email).expect(status);
+  });
+
+  it.each([
+    [4, 200],
+    [5, 400],
+  ])("answers a code after %i wrong guesses with status %i", async (guessCount, status) => {
+    const { email, wrongCode } = await startSignUp();
+    await runInParallel(guessCount, () => api.confirmCode(email, { code: wrongCode }).expect(400));
+    await api.confirmCode(email).expect(status);
+  });
+
+  it("compares five of 100 parallel guesses", async () => {
+    const { email, wrongCode } = await startSignUp();
+    const claimAttempt = vi.spyOn(api.app.get(CodeStore), "claimAttempt");
+    await runInParallel(100, () => api.confirmCode(email, { code: wrongCode }).expect(400));
+    expect(claimAttempt.mock.settledResults.filter(({ value }) => value)).toHaveLength(5);
+  });
+
+  it("sends a working code again after the attempts are spent", async () => {
+    const { email, wrongCode } = await startSignUp();
+    await runInParallel(5, () => api.confirmCode(email, { code: wrongCode }));
+    await signUp(email).expect(202);
+    await api.confirmCode(email).expect(200);
+  });
+
+  it("refuses a code for an address that did not receive it", async () => {
+    const { code } = await startSignUp();
+    expect((await api.confirmCode(createEmail(), { code })).body.code).toBe("invalid_code");
+  });
+});
