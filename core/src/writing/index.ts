@@ -1,3 +1,7 @@
+export * from "./alignment.ts";
+export { checkStroke } from "./check-stroke.ts";
+export * from "./exercise.ts";
 export * from "./point.ts";
 export * from "./polyline.ts";
 export { flattenPath } from "./svg-path.ts";
+export type * from "./verdict.ts";

@@ -14,6 +14,19 @@ export function getDistance(a: Point, b: Point): number {
   return Math.sqrt(dx * dx + dy * dy);
 }
 
+export function getVector(from: Point, to: Point): Point {
+  return { x: to.x - from.x, y: to.y - from.y };
+}
+
+/** Returns the unsigned angle between two vectors, in radians. */
+export function getAngleBetween(a: Point, b: Point): number {
+  return Math.abs(Math.atan2(a.x * b.y - a.y * b.x, a.x * b.x + a.y * b.y));
+}
+
+export function getEndpoints(points: Polyline): [start: Point, end: Point] {
+  return [points[0]!, points[points.length - 1]!];
+}
+
 export function interpolatePoint(from: Point, to: Point, fraction: number): Point {
   return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
 }
@@ -22,6 +35,11 @@ export function getPolylineLength(points: Polyline): number {
   let length = 0;
   for (let i = 1; i < points.length; i++) length += getDistance(points[i - 1]!, points[i]!);
   return length;
+}
+
+/** Returns the length divided by the distance between the ends: 1 for a straight line. */
+export function getSinuosity(points: Polyline): number {
+  return getPolylineLength(points) / getDistance(...getEndpoints(points));
 }
 
 export function getCentroid(points: Polyline): Point {

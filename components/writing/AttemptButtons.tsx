@@ -1,0 +1,47 @@
+import { Button } from "@/components/ui/Button";
+import { EqualRow } from "@/components/ui/EqualRow";
+import type { WritingController } from "@/hooks/useWritingExercise";
+
+interface AttemptButtonsProps {
+  writing: WritingController;
+  /** The button that leaves a finished attempt. */
+  exitLabel: string;
+  onExit: () => void;
+}
+
+export function AttemptButtons({ writing, exitLabel, onExit }: AttemptButtonsProps) {
+  const { attempt, restartAttempt, startDemonstration, endDemonstration } = writing;
+  if (writing.isClean) {
+    return (
+      <EqualRow>
+        <Button label="Again" icon="refresh" variant="secondary" onPress={restartAttempt} />
+        <Button label={exitLabel} onPress={onExit} />
+      </EqualRow>
+    );
+  }
+  if (writing.isComplete) {
+    return (
+      <EqualRow>
+        <Button label={exitLabel} variant="secondary" onPress={onExit} />
+        <Button label="Try again" icon="refresh" onPress={restartAttempt} />
+      </EqualRow>
+    );
+  }
+  const isBlank = attempt.accepted.length === 0 && attempt.missCount === 0;
+  return (
+    <EqualRow>
+      <Button
+        label="Start over"
+        icon="refresh"
+        variant="secondary"
+        disabled={isBlank}
+        onPress={restartAttempt}
+      />
+      {attempt.status === "demonstrating" ? (
+        <Button label="My turn" icon="brush" variant="secondary" onPress={endDemonstration} />
+      ) : (
+        <Button label="Show me" icon="play" variant="secondary" onPress={startDemonstration} />
+      )}
+    </EqualRow>
+  );
+}

@@ -1,0 +1,47 @@
+import type { Kanji } from "@sumizora/core";
+import { useState } from "react";
+
+import { useWritingExercise } from "@/hooks/useWritingExercise";
+
+import { AttemptButtons } from "./AttemptButtons";
+import { getFeedback } from "./feedback";
+import { StrokeProgress } from "./StrokeProgress";
+import { WritingCanvas } from "./WritingCanvas";
+import { WritingLayout } from "./WritingLayout";
+
+interface WriteStepProps {
+  kanji: Kanji;
+  hasGuide: boolean;
+  /** Returns the XP that the pass earned, if any. */
+  onPass: () => number | undefined;
+  exitLabel: string;
+  onExit: () => void;
+}
+
+/** Tracing, or writing from memory. Needs a new key when `hasGuide` changes. */
+export function WriteStep({ kanji, hasGuide, onPass, ...exitProps }: WriteStepProps) {
+  const [earnedXp, setEarnedXp] = useState<number>();
+  const writing = useWritingExercise({
+    strokes: kanji.strokes,
+    hasGuide,
+    onResult: (result) => {
+      if (result === "pass") setEarnedXp(onPass());
+    },
+  });
+  const writtenCount = writing.attempt.accepted.length;
+
+  return (
+    <WritingLayout
+      kanji={kanji}
+      renderCanvas={(size) => (
+        <WritingCanvas kanji={kanji} writing={writing} size={size} showsEveryStart={hasGuide} />
+      )}
+      progress={
+        hasGuide && <StrokeProgress writtenCount={writtenCount} strokeCount={kanji.strokeCount} />
+      }
+      feedback={getFeedback(writing)}
+      earnedXp={writing.isClean ? earnedXp : undefined}
+      buttons={<AttemptButtons writing={writing} {...exitProps} />}
+    />
+  );
+}

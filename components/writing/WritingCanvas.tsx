@@ -1,0 +1,84 @@
+import { fitAlignment, type Kanji } from "@sumizora/core";
+import { View } from "react-native";
+import { G, Path } from "react-native-svg";
+
+import { AnimatedStroke } from "@/components/kanji/AnimatedStroke";
+import { KanjiFigure } from "@/components/kanji/KanjiFigure";
+import { STROKE_PROPS } from "@/components/kanji/stroke-props";
+import { useTheme } from "@/hooks/useTheme";
+import type { WritingController } from "@/hooks/useWritingExercise";
+
+import { InkCanvas } from "./InkCanvas";
+import { MissedStroke } from "./MissedStroke";
+import { StartDot } from "./StartDot";
+import { StrokeLayer } from "./StrokeLayer";
+import { WrittenStrokes } from "./WrittenStrokes";
+
+const HINT_SPEED = 0.4;
+
+interface AttemptProps {
+  kanji: Kanji;
+  writing: WritingController;
+  /** Marks the start of every stroke, not only after a miss. */
+  showsEveryStart?: boolean;
+}
+
+export function WritingCanvas({ size, ...attemptProps }: AttemptProps & { size: number }) {
+  const { kanji, writing } = attemptProps;
+  const isDemonstrating = writing.attempt.status === "demonstrating";
+  return (
+    <InkCanvas
+      size={size}
+      accessibilityLabel={`Canvas for writing “${kanji.keyword}”`}
+      // Without a guide the ink stays as drawn, since the next stroke is placed relative to it.
+      strokes={writing.hasGuide || isDemonstrating ? [] : writing.attempt.accepted}
+      onStroke={writing.drawStroke}
+    >
+      {isDemonstrating ? (
+        <View aria-hidden testID="demonstration">
+          <KanjiFigure
+            kanji={kanji}
+            size={size}
+            animation="demonstration"
+            onAnimationEnd={writing.endDemonstration}
+          />
+        </View>
+      ) : (
+        <AttemptLayer {...attemptProps} />
+      )}
+    </InkCanvas>
+  );
+}
+
+function AttemptLayer({ kanji, writing, showsEveryStart = false }: AttemptProps) {
+  const { colors } = useTheme();
+  const { hasGuide, isComplete } = writing;
+  const { accepted, miss, missCount } = writing.attempt;
+  const expectedPath = kanji.strokes[accepted.length];
+  const { scale, offset } = fitAlignment(kanji.strokes, hasGuide ? [] : accepted);
+
+  return (
+    <StrokeLayer>
+      <G transform={`translate(${offset.x} ${offset.y}) scale(${scale})`}>
+        {(hasGuide || isComplete) && (
+          <Path {...STROKE_PROPS} d={kanji.strokes.join("")} stroke={colors.guide} testID="guide" />
+        )}
+        {hasGuide && <WrittenStrokes kanji={kanji} writing={writing} />}
+        {expectedPath !== undefined && miss && (
+          <G testID="stroke-hint">
+            <AnimatedStroke
+              key={missCount}
+              path={expectedPath}
+              color={colors.accent}
+              speed={HINT_SPEED}
+            />
+          </G>
+        )}
+        {expectedPath !== undefined && (miss || showsEveryStart) && (
+          <StartDot path={expectedPath} />
+        )}
+      </G>
+      {miss && <MissedStroke key={missCount} drawn={miss.points} />}
+    </StrokeLayer>
+  );
+}

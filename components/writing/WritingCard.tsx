@@ -1,0 +1,41 @@
+import type { Kanji, ReviewResult } from "@sumizora/core";
+
+import { TextButton } from "@/components/ui/TextButton";
+import { useWritingExercise } from "@/hooks/useWritingExercise";
+
+import { AttemptButtons } from "./AttemptButtons";
+import { getFeedback } from "./feedback";
+import { StrokeProgress } from "./StrokeProgress";
+import { WritingCanvas } from "./WritingCanvas";
+import { WritingLayout } from "./WritingLayout";
+
+interface WritingCardProps {
+  kanji: Kanji;
+  /** Reports the result so far, which is what counts if the session ends on this card. */
+  onResult: (result: ReviewResult) => void;
+  onFinish: (result: ReviewResult) => void;
+  /** The learner left before there was a result. */
+  onSkip: () => void;
+}
+
+/** A session's writing card. Needs a new key for each kanji. */
+export function WritingCard({ kanji, onResult, onFinish, onSkip }: WritingCardProps) {
+  const writing = useWritingExercise({ strokes: kanji.strokes, hasGuide: true, onResult });
+  const { result, attempt, isComplete } = writing;
+  const exitLabel = result ? { pass: "Continue", fail: "Move on" }[result] : "Skip";
+  const exitCard = () => (result ? onFinish(result) : onSkip());
+
+  return (
+    <WritingLayout
+      kanji={kanji}
+      caption="Write"
+      cornerAction={!isComplete && <TextButton label={exitLabel} onPress={exitCard} />}
+      renderCanvas={(size) => <WritingCanvas kanji={kanji} writing={writing} size={size} />}
+      progress={
+        <StrokeProgress writtenCount={attempt.accepted.length} strokeCount={kanji.strokeCount} />
+      }
+      feedback={getFeedback(writing)}
+      buttons={<AttemptButtons writing={writing} exitLabel={exitLabel} onExit={exitCard} />}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import type { Kanji } from "@sumizora/core";
+import { useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { IconButton } from "@/components/ui/IconButton";
+import { Segments } from "@/components/ui/Segments";
+import { COLUMN_STYLE, GAP } from "@/constants/layout";
+import { useForegroundTimer } from "@/hooks/useForegroundTimer";
+import { useReviewLog } from "@/hooks/useReviewLog";
+import { useScreenInsets } from "@/hooks/useScreenInsets";
+import { useTheme } from "@/hooks/useTheme";
+import { navigateBack } from "@/services/navigation";
+
+import { WatchStep } from "./WatchStep";
+import { WriteStep } from "./WriteStep";
+
+const STEPS = [
+  { value: "watch", label: "Watch" },
+  { value: "trace", label: "Trace" },
+  { value: "memory", label: "From memory" },
+] as const;
+
+type Step = (typeof STEPS)[number]["value"];
+
+/** Watch, trace, then write from memory. A visit records at most one pass, and never a fail. */
+export function WritingPractice({ kanji }: { kanji: Kanji }) {
+  const { colors } = useTheme();
+  const { top, bottom, left, right } = useScreenInsets();
+  const [step, setStep] = useState<Step>("watch");
+  const { recordReviews } = useReviewLog();
+  const getElapsedMs = useForegroundTimer();
+  const hasRecordedPass = useRef(false);
+
+  function recordFirstPass(): number | undefined {
+    if (hasRecordedPass.current) return undefined;
+    const reviews = recordReviews([
+      {
+        kanjiId: kanji.id,
+        kind: "writing",
+        result: "pass",
+        durationMs: getElapsedMs(),
+        sessionId: null,
+      },
+    ]);
+    hasRecordedPass.current = reviews !== null;
+    return reviews?.[0]?.xp;
+  }
+
+  const safePadding = {
+    paddingTop: top,
+    paddingBottom: bottom,
+    paddingLeft: left,
+    paddingRight: right,
+  };
+  const stepProps = { kanji, onPass: recordFirstPass };
+  return (
+    <View style={[styles.fill, safePadding, { backgroundColor: colors.page }]}>
+      <View style={styles.header}>
+        <IconButton icon="close" label="Close" onPress={navigateBack} />
+        <View style={styles.fill}>
+          <Segments<Step>
+            label="Practise writing"
+            options={STEPS}
+            value={step}
+            onChange={setStep}
+          />
+        </View>
+      </View>
+      {step === "watch" && <WatchStep kanji={kanji} onExit={() => setStep("trace")} />}
+      {step === "trace" && (
+        <WriteStep {...stepProps} hasGuide exitLabel="Next" onExit={() => setStep("memory")} />
+      )}
+      {step === "memory" && (
+        <WriteStep {...stepProps} hasGuide={false} exitLabel="Done" onExit={navigateBack} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    ...COLUMN_STYLE,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: GAP,
+    paddingBottom: GAP,
+  },
+});

@@ -1,0 +1,27 @@
+import type { Kanji } from "@sumizora/core";
+import { Path } from "react-native-svg";
+
+import { getStrokeColor } from "@/components/kanji/part-colors";
+import { STROKE_PROPS } from "@/components/kanji/stroke-props";
+import { useTheme } from "@/hooks/useTheme";
+import type { WritingController } from "@/hooks/useWritingExercise";
+
+import { SettlingStroke } from "./SettlingStroke";
+
+/** The accepted strokes in the model's form. A clean attempt gets the parts' colours. */
+export function WrittenStrokes({ kanji, writing }: { kanji: Kanji; writing: WritingController }) {
+  const theme = useTheme();
+  const { accepted, status } = writing.attempt;
+  const settlingIndex = status === "accepted" ? accepted.length - 1 : undefined;
+
+  return kanji.strokes.map((path, index) => {
+    const drawn = accepted[index];
+    if (!drawn) return null;
+    const color = writing.isClean ? getStrokeColor(theme, kanji, index) : theme.colors.text;
+    return index === settlingIndex ? (
+      <SettlingStroke key={index} drawn={drawn} modelPath={path} color={color} />
+    ) : (
+      <Path key={index} {...STROKE_PROPS} d={path} stroke={color} testID="written-stroke" />
+    );
+  });
+}

@@ -1,0 +1,105 @@
+import { compareProfiles, type Comparison } from "./comparison.ts";
+import { collectAnchors, estimateDrift } from "./drift.ts";
+import { listMistakes } from "./mistakes.ts";
+import { getModelStrokes, type ModelStroke } from "./model-stroke.ts";
+import { STROKE_BOX_SIZE } from "./point.ts";
+import {
+  getAngleBetween,
+  getBounds,
+  getDistance,
+  getEndpoints,
+  getVector,
+  resamplePolyline,
+  type Polyline,
+} from "./polyline.ts";
+import { createDrawnProfile, type StrokeProfile } from "./stroke-profile.ts";
+import type { MissReason, StrokeVerdict } from "./verdict.ts";
+
+const TRACK_SAMPLE_COUNT = 32;
+const MAX_MEAN_DISTANCE = 0.15 * STROKE_BOX_SIZE;
+const MAX_DIRECTION_ANGLE = Math.PI / 2;
+
+const FORM_LIMITS = { detour: 0.3, shape: 0.23, minSize: -0.75, maxSize: 0.65, rotation: 0.5 };
+/** A mistake that fits worse than this is not named in the verdict. */
+const MAX_RECOGNIZABLE_COST = 22;
+/** A margin never exceeds this multiple of the mistake's cost, so that a close copy of it wins. */
+const MAX_MARGIN_PER_COST = 3;
+
+/** Sizes are diagonals of the bounding box. The smallest dot in the dataset is over 4 units. */
+const MIN_STROKE_SIZE = 1.5;
+const MIN_MISS_SIZE = 4;
+
+/**
+ * Checks `drawn` against `strokes[index]`. `accepted` holds the learner's earlier strokes, from
+ * which the hand's drift is estimated. Points are in the stroke box.
+ */
+export function checkStroke(
+  strokes: readonly string[],
+  index: number,
+  drawn: Polyline,
+  accepted: readonly Polyline[],
+): StrokeVerdict {
+  if (strokes[index] === undefined) {
+    throw new RangeError(`index ${index} is out of range for ${strokes.length} strokes`);
+  }
+  const points = drawn.filter(({ x, y }) => Number.isFinite(x + y));
+  const { width, height } = getBounds(points);
+  const size = points.length === 0 ? 0 : Math.hypot(width, height);
+  if (size < MIN_STROKE_SIZE) return { ok: false, reason: "tap" };
+
+  const reason = findMissReason(getModelStrokes(strokes), index, points, accepted);
+  if (reason === undefined) return { ok: true };
+  return { ok: false, reason: size < MIN_MISS_SIZE ? "tap" : reason };
+}
+
+function findMissReason(
+  model: readonly ModelStroke[],
+  index: number,
+  drawn: Polyline,
+  accepted: readonly Polyline[],
+): MissReason | undefined {
+  const expected = model[index]!;
+  const drawnProfile = createDrawnProfile(drawn);
+  const anchors = collectAnchors(model, accepted.slice(0, index));
+  const compareWith = (reference: StrokeProfile) =>
+    compareProfiles(drawnProfile, reference, estimateDrift(anchors, reference.centroid));
+
+  const comparison = selectCheapest(expected.forms.map(compareWith));
+  const mistake = selectCheapest(
+    listMistakes(model, index).map(({ reason, profile, margin }) => {
+      const { cost } = compareWith(profile);
+      return { reason, cost: cost + Math.min(margin, MAX_MARGIN_PER_COST * cost) };
+    }),
+  );
+
+  const isMistakeLikelier = mistake.cost < comparison.cost;
+  if (isMistakeLikelier && mistake.cost < MAX_RECOGNIZABLE_COST) return mistake.reason;
+  const isInPosition = !isMistakeLikelier && isOnTrack(drawn, expected.points);
+  return findFormFault(comparison) ?? (isInPosition ? undefined : "wrongPosition");
+}
+
+function selectCheapest<Option extends { cost: number }>(options: readonly Option[]): Option {
+  return options.reduce((cheapest, option) => (option.cost < cheapest.cost ? option : cheapest));
+}
+
+function findFormFault({ detour, shape, size, rotation }: Comparison): MissReason | undefined {
+  if (detour > FORM_LIMITS.detour || shape > FORM_LIMITS.shape) return "wrongShape";
+  if (rotation > FORM_LIMITS.rotation) return "wrongPosition";
+  if (size < FORM_LIMITS.minSize) return "tooShort";
+  if (size > FORM_LIMITS.maxSize) return "tooLong";
+  return undefined;
+}
+
+/** The fixed limits on mean distance and start-to-end direction, which drift does not relax. */
+function isOnTrack(drawn: Polyline, expected: Polyline): boolean {
+  const expectedSamples = resamplePolyline(expected, TRACK_SAMPLE_COUNT);
+  const distanceSum = resamplePolyline(drawn, TRACK_SAMPLE_COUNT).reduce(
+    (sum, sample, i) => sum + getDistance(sample, expectedSamples[i]!),
+    0,
+  );
+  const angle = getAngleBetween(
+    getVector(...getEndpoints(drawn)),
+    getVector(...getEndpoints(expected)),
+  );
+  return distanceSum / TRACK_SAMPLE_COUNT <= MAX_MEAN_DISTANCE && angle < MAX_DIRECTION_ANGLE;
+}

@@ -1,0 +1,46 @@
+import type { ModelStroke } from "./model-stroke.ts";
+import { getEndpoints, getSinuosity, resamplePolyline } from "./polyline.ts";
+import { createStrokeProfile, type StrokeProfile } from "./stroke-profile.ts";
+import type { MissReason } from "./verdict.ts";
+
+/** On a shorter stroke, half the length or a rounded-off corner is ordinary handwriting. */
+const MIN_LONG_STROKE_LENGTH = 29.5;
+const MIN_CORNER_SINUOSITY = 1.15;
+const BODY_SAMPLE_COUNT = 32;
+
+/** Skipping one stroke is the likeliest mistake, so it needs the least evidence. */
+const MARGINS = { next: 2.1, later: 6.5, repeated: 5.3, reversed: 4, half: 7.1, chord: 4.1 };
+
+/** Something that a learner may draw in place of the expected stroke. */
+export interface Mistake {
+  reason: MissReason;
+  profile: StrokeProfile;
+  /** How far its cost must be below the expected stroke's before the stroke is refused. */
+  margin: number;
+}
+
+export function listMistakes(model: readonly ModelStroke[], expectedIndex: number): Mistake[] {
+  return model.flatMap((stroke, index) => {
+    if (index === expectedIndex) return listDistortions(stroke);
+    const reason = index < expectedIndex ? "repeated" : "later";
+    const margin = index === expectedIndex + 1 ? MARGINS.next : MARGINS[reason];
+    return stroke.forms.map((profile) => ({ reason, profile, margin }));
+  });
+}
+
+function listDistortions({ points, profile, hookFraction }: ModelStroke): Mistake[] {
+  const reversed = createStrokeProfile([...points].reverse());
+  const distortions: Mistake[] = [
+    { reason: "reversed", profile: reversed, margin: MARGINS.reversed },
+  ];
+  if (profile.length < MIN_LONG_STROKE_LENGTH) return distortions;
+
+  const half = createStrokeProfile(points, 0.5);
+  distortions.push({ reason: "tooShort", profile: half, margin: MARGINS.half });
+  const body = resamplePolyline(points, BODY_SAMPLE_COUNT, 0, hookFraction);
+  if (getSinuosity(body) > MIN_CORNER_SINUOSITY) {
+    const chord = createStrokeProfile(getEndpoints(points));
+    distortions.push({ reason: "straightened", profile: chord, margin: MARGINS.chord });
+  }
+  return distortions;
+}

@@ -1,0 +1,57 @@
+import { getAngleBetween, getVector, resamplePolyline, type Polyline } from "./polyline.ts";
+import { createStrokeProfile, type StrokeProfile } from "./stroke-profile.ts";
+import { flattenPath } from "./svg-path.ts";
+
+const MIN_HOOKED_STROKE_LENGTH = 20;
+const MAX_HOOK_LENGTH = 18;
+const MAX_HOOK_FRACTION = 0.25;
+/** Turns are in radians. A downward ending is a corner (口) unless it doubles back (冖). */
+const MIN_HOOK_TURN = 1;
+const MIN_DOWNWARD_HOOK_TURN = 2.05;
+/** The tail is sampled at this fraction of the stroke's length. */
+const TAIL_STEP = 1 / 31;
+/** The direction into a turn is measured over this many samples. */
+const APPROACH_STEP_COUNT = 3;
+
+export interface ModelStroke {
+  points: Polyline;
+  profile: StrokeProfile;
+  /** The fraction of the length at which the final hook starts, or 1 without a hook. */
+  hookFraction: number;
+  /** The correct ways to write it: in full and, as many writers do, without the final hook. */
+  forms: StrokeProfile[];
+}
+
+const modelsByStrokes = new WeakMap<readonly string[], ModelStroke[]>();
+
+export function getModelStrokes(strokes: readonly string[]): ModelStroke[] {
+  const model = modelsByStrokes.get(strokes) ?? strokes.map(createModelStroke);
+  modelsByStrokes.set(strokes, model);
+  return model;
+}
+
+function createModelStroke(path: string): ModelStroke {
+  const points = flattenPath(path);
+  const profile = createStrokeProfile(points);
+  const hookFraction = findHookFraction(points, profile.length);
+  const forms = hookFraction < 1 ? [profile, createStrokeProfile(points, hookFraction)] : [profile];
+  return { points, profile, hookFraction, forms };
+}
+
+function findHookFraction(points: Polyline, length: number): number {
+  if (length < MIN_HOOKED_STROKE_LENGTH) return 1;
+
+  const maxFraction = Math.min(MAX_HOOK_FRACTION, MAX_HOOK_LENGTH / length);
+  const stepCount = Math.floor(maxFraction / TAIL_STEP) + APPROACH_STEP_COUNT;
+  const tail = resamplePolyline(points, stepCount + 1, 1 - stepCount * TAIL_STEP);
+  let sharpest = { turn: 0, fraction: 1, isDownward: false };
+  for (let i = APPROACH_STEP_COUNT; i < stepCount; i++) {
+    const ending = getVector(tail[i]!, tail[stepCount]!);
+    const turn = getAngleBetween(getVector(tail[i - APPROACH_STEP_COUNT]!, tail[i]!), ending);
+    if (turn > sharpest.turn) {
+      sharpest = { turn, fraction: 1 - (stepCount - i) * TAIL_STEP, isDownward: ending.y > 1 };
+    }
+  }
+  const minTurn = sharpest.isDownward ? MIN_DOWNWARD_HOOK_TURN : MIN_HOOK_TURN;
+  return sharpest.turn > minTurn ? sharpest.fraction : 1;
+}
