@@ -1,0 +1,52 @@
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { IconButton } from "@/components/ui/IconButton";
+import { ProgressBar } from "@/components/ui/ProgressBar";
+import { COLUMN_STYLE, GAP } from "@/constants/layout";
+import { useAndroidBack } from "@/hooks/useAndroidBack";
+import { useStudyService, useStudyState } from "@/hooks/useStudyService";
+
+interface SessionHeaderProps {
+  cardIndex: number;
+  cardCount: number;
+}
+
+export function SessionHeader({ cardIndex, cardCount }: SessionHeaderProps) {
+  const { endSession, undoAnswer } = useStudyService();
+  const canUndo = useStudyState(({ undoTarget }) => undoTarget !== null);
+  useAndroidBack(endSession);
+
+  return (
+    <View style={styles.header}>
+      <IconButton icon="close" label="End session" onPress={endSession} />
+      <ProgressBar
+        label="Session progress"
+        fraction={(cardIndex + 1) / cardCount}
+        style={styles.progress}
+      />
+      <AppText variant="callout" color="muted" aria-live="polite" style={styles.position}>
+        {`${cardIndex + 1} of ${cardCount}`}
+      </AppText>
+      <IconButton
+        icon="arrow-undo"
+        label="Undo"
+        color={canUndo ? "accent" : "muted"}
+        disabled={!canUndo}
+        onPress={undoAnswer}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    ...COLUMN_STYLE,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: GAP,
+    paddingBottom: GAP,
+  },
+  progress: { flex: 1 },
+  position: { fontVariant: ["tabular-nums"] },
+});

@@ -1,0 +1,25 @@
+import type { Kanji } from "@sumizora/core";
+import { StyleSheet } from "react-native";
+
+import { StoryText } from "@/components/kanji/StoryText";
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { useOwnStory } from "@/hooks/useOwnStory";
+
+export function StoryCard({ kanji, note }: { kanji: Kanji; note?: string }) {
+  const { story } = useOwnStory(kanji.id);
+  return (
+    <Card style={styles.card}>
+      <StoryText kanji={kanji} ownStory={story} />
+      {note !== undefined && (
+        <AppText variant="caption" color="muted">
+          {note}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8 },
+});
