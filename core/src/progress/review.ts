@@ -2,7 +2,7 @@ import type { Review, ReviewKind, ReviewResult } from "../contract/reviews.ts";
 import { getLocalDate } from "./dates.ts";
 import type { Progress } from "./types.ts";
 
-const XP: Record<ReviewKind, Record<ReviewResult, number>> = {
+export const REVIEW_XP: Record<ReviewKind, Record<ReviewResult, number>> = {
   lesson: { pass: 10, fail: 10 },
   recall: { pass: 5, fail: 1 },
   writing: { pass: 8, fail: 0 },
@@ -39,7 +39,7 @@ export function createReview(
     kind,
     result,
     durationMs: Math.min(MAX_DURATION_MS[kind], Math.max(0, Math.round(durationMs))),
-    xp: XP[kind][result],
+    xp: REVIEW_XP[kind][result],
     at: new Date(now).toISOString(),
     day: getLocalDate(now, timeZone),
     order: Math.max(Math.floor(now), lastOrder + 1),
