@@ -1,4 +1,5 @@
 import type { Kanji } from "../../core/src/catalogue/types.ts";
+import { encodeTemplates } from "../../core/src/search/drawn/templates.ts";
 import { computeStarPositions } from "../constellation/layout.ts";
 import { type CompiledItem, compileItems } from "./compile.ts";
 import type { Definitions } from "./definitions.ts";
@@ -29,6 +30,7 @@ export async function buildOutputs(
       detailsJson: JSON.stringify(items.map(encodeDetails)),
       strokesJson: JSON.stringify(items.map((item) => item.strokes)),
     }),
+    createDataModule("drawn-templates", encodeTemplates(items)),
     ...(await buildFonts(items, content.commonWords)),
   ];
 }

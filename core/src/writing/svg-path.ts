@@ -4,7 +4,7 @@ import { interpolatePoint } from "./polyline.ts";
 const COMMAND_PATTERN = /[A-Za-z][^A-Za-z]*/g;
 const NUMBER_PATTERN = /-?(?:\d+\.?\d*|\.\d+)/g;
 const POINT_COUNT_BY_COMMAND: Partial<Record<string, number>> = { M: 1, S: 2, C: 3 };
-const DEFAULT_SEGMENTS_PER_CURVE = 8;
+const SEGMENTS_PER_CURVE = 8;
 
 function evaluateCubic(start: Point, first: Point, second: Point, end: Point, t: number): Point {
   const u = 1 - t;
@@ -20,11 +20,6 @@ function evaluateCubic(start: Point, first: Point, second: Point, end: Point, t:
 
 /** Converts SVG path data to a polyline. Supports the commands of stroke paths: M, C and S. */
 export function flattenPath(d: string): Point[] {
-  return subdividePath(d, DEFAULT_SEGMENTS_PER_CURVE);
-}
-
-/** Like `flattenPath`, with each curve divided into `segmentsPerCurve` line segments. */
-export function subdividePath(d: string, segmentsPerCurve: number): Point[] {
   const points: Point[] = [];
   let current: Point = { x: 0, y: 0 };
   let lastControl = current;
@@ -53,9 +48,9 @@ export function subdividePath(d: string, segmentsPerCurve: number): Point[] {
         command === "C" ? readPoint() : interpolatePoint(lastControl, current, 2);
       lastControl = readPoint();
       const end = readPoint();
-      for (let step = 1; step <= segmentsPerCurve; step++) {
+      for (let step = 1; step <= SEGMENTS_PER_CURVE; step++) {
         points.push(
-          evaluateCubic(current, firstControl, lastControl, end, step / segmentsPerCurve),
+          evaluateCubic(current, firstControl, lastControl, end, step / SEGMENTS_PER_CURVE),
         );
       }
       current = end;

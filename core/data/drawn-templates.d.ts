@@ -1,0 +1,3 @@
+/** The output of `encodeTemplates`. `npm run content` writes the module. */
+declare const encodedTemplates: string;
+export default encodedTemplates;

@@ -1,0 +1,31 @@
+import type { Polyline } from "../../writing/polyline.ts";
+import { listCandidates } from "./candidates.ts";
+import { normalizeDrawing } from "./drawing.ts";
+import { getMatchCost } from "./match-cost.ts";
+import { selectShortlist } from "./shortlist.ts";
+import { decodeTemplates, type Template } from "./templates.ts";
+
+const MAX_RESULT_COUNT = 30;
+
+/** Returns the likeliest items first, for strokes in any order, at any size and position. */
+export type DrawnMatcher = (strokes: readonly Polyline[]) => { id: string }[];
+
+/** Loads the templates that `npm run content` built. The first match decodes them. */
+export async function loadDrawnMatcher(): Promise<DrawnMatcher> {
+  const { default: encodedTemplates } = await import("../../../data/drawn-templates.js");
+  let templates: Template[] | undefined;
+
+  return (strokes) => {
+    const drawing = normalizeDrawing(strokes);
+    if (!drawing) return [];
+    templates ??= decodeTemplates(encodedTemplates);
+    const rankedIds = selectShortlist(listCandidates(templates, drawing), drawing.strokes)
+      .map((candidate) => ({
+        id: candidate.template.id,
+        cost: getMatchCost(candidate, drawing.strokes),
+      }))
+      .sort((a, b) => a.cost - b.cost)
+      .map(({ id }) => id);
+    return [...new Set(rankedIds)].slice(0, MAX_RESULT_COUNT).map((id) => ({ id }));
+  };
+}

@@ -1,0 +1,39 @@
+import type { Candidate } from "./candidates.ts";
+import type { DrawnStroke } from "./drawing.ts";
+import { findNearestStroke } from "./nearest-stroke.ts";
+
+const SHORTLIST_LENGTH = 60;
+const SURVIVAL_RATE = 0.5;
+
+/**
+ * A beam search: compares one drawn stroke at a time with every surviving candidate, and drops the
+ * worse half. Long strokes go first because they are the most distinctive.
+ */
+export function selectShortlist(
+  candidates: readonly Candidate[],
+  strokes: readonly DrawnStroke[],
+): Candidate[] {
+  let beam = candidates.map((candidate) => ({ candidate, cost: 0 }));
+
+  function pruneBeam(length: number): void {
+    if (beam.length <= length) return;
+    const maxCost = new Float64Array(beam.map((entry) => entry.cost)).sort()[length - 1]!;
+    beam = beam.filter((entry) => entry.cost <= maxCost);
+  }
+
+  for (const stroke of [...strokes].sort((a, b) => getChordLength(b) - getChordLength(a))) {
+    if (beam.length <= SHORTLIST_LENGTH) break;
+    for (const entry of beam) {
+      entry.cost += entry.candidate.penalty + findNearestStroke(entry.candidate, stroke).distance;
+    }
+    pruneBeam(Math.ceil(beam.length * SURVIVAL_RATE) + SHORTLIST_LENGTH);
+  }
+  pruneBeam(SHORTLIST_LENGTH);
+  return beam.map((entry) => entry.candidate);
+}
+
+function getChordLength([sketch = []]: DrawnStroke): number {
+  const [startX = 0, startY = 0] = sketch;
+  const [endX = 0, endY = 0] = sketch.slice(-2);
+  return Math.hypot(endX - startX, endY - startY);
+}

@@ -1,0 +1,58 @@
+import type { Kanji } from "../../catalogue/types.ts";
+import { flattenPath } from "../../writing/svg-path.ts";
+import { measureFrame, sampleStroke, VALUES_PER_STROKE, type Frame } from "./sketch.ts";
+
+/** Maps the stroke box onto printable ASCII. */
+const CODE_OFFSET = 35;
+const CODES_PER_UNIT = 0.8;
+
+/** A record is a stroke's sketch, then the frame of all the strokes up to and including it. */
+export const RECORD_LENGTH = VALUES_PER_STROKE + 4;
+
+/** What a drawing is compared with: one record for each of an item's strokes. */
+export interface Template {
+  id: string;
+  isRadical: boolean;
+  strokeCount: number;
+  records: Uint8Array;
+}
+
+type TemplateRow = [id: string, isRadical: boolean, records: string];
+
+/** Runs in the content build: parsing every stroke path would take a phone about a second. */
+export function encodeTemplates(items: readonly Kanji[]): string {
+  const rows = items.map(({ id, isRadical, strokes }): TemplateRow => {
+    const sampled = strokes.map((path) => sampleStroke(flattenPath(path)));
+    const values = sampled.flatMap((samples, index) => {
+      const { centerX, centerY, spreadX, spreadY } = measureFrame(
+        sampled.slice(0, index + 1).flat(),
+      );
+      return [...samples.flatMap(({ x, y }) => [x, y]), centerX, centerY, spreadX, spreadY];
+    });
+    // A spread is a divisor, so no value is rounded to zero.
+    const codes = values.map(
+      (value) => CODE_OFFSET + Math.max(1, Math.round(value * CODES_PER_UNIT)),
+    );
+    return [id, isRadical, String.fromCharCode(...codes)];
+  });
+  return JSON.stringify(rows);
+}
+
+export function decodeTemplates(encoded: string): Template[] {
+  return (JSON.parse(encoded) as TemplateRow[]).map(([id, isRadical, text]) => {
+    const records = new Uint8Array(text.length);
+    for (let i = 0; i < text.length; i++) records[i] = text.charCodeAt(i) - CODE_OFFSET;
+    return { id, isRadical, strokeCount: text.length / RECORD_LENGTH, records };
+  });
+}
+
+/** Returns the frame of the template's first `strokeCount` strokes. */
+export function readFrame({ records }: Template, strokeCount: number): Frame {
+  const offset = (strokeCount - 1) * RECORD_LENGTH + VALUES_PER_STROKE;
+  return {
+    centerX: records[offset]!,
+    centerY: records[offset + 1]!,
+    spreadX: records[offset + 2]!,
+    spreadY: records[offset + 3]!,
+  };
+}
