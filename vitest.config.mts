@@ -1,17 +1,23 @@
 import { defineConfig } from "vitest/config";
 
+const SHARED_OPTIONS = {
+  testTimeout: 60_000,
+  // Node imports the generated dataset directly; transforming its megabytes takes seconds.
+  server: { deps: { external: [/\/core\/data\//] } },
+};
+
 export default defineConfig({
   test: {
     projects: [
       "server",
-      { test: { name: "core", include: ["core/test/**/*.test.ts"], testTimeout: 60_000 } },
-      { test: { name: "scripts", include: ["scripts/test/**/*.test.ts"], testTimeout: 60_000 } },
+      { test: { name: "core", include: ["core/test/**/*.test.ts"], ...SHARED_OPTIONS } },
+      { test: { name: "scripts", include: ["scripts/test/**/*.test.ts"], ...SHARED_OPTIONS } },
       {
         resolve: { alias: { "@": import.meta.dirname } },
         test: {
           name: "services",
           include: ["__tests__/services/**/*.test.ts"],
-          testTimeout: 60_000,
+          ...SHARED_OPTIONS,
         },
       },
     ],

@@ -23,6 +23,8 @@ const JAPANESE_RANGES: readonly CodePointRange[] = [
 
 /** Other OpenType features would keep alternate glyphs that the app never selects. */
 const LAYOUT_FEATURES = ["ccmp", "kern", "mark", "mkmk", "tnum"];
+/** The name table's licence text and URL, which the OFL requires each copy to carry. */
+const LICENSE_NAME_IDS = [13, 14];
 
 function expandRanges(ranges: readonly CodePointRange[]): string {
   return ranges
@@ -33,11 +35,15 @@ function expandRanges(ranges: readonly CodePointRange[]): string {
 }
 
 async function buildFont(name: FontName, text: string): Promise<OutputFile> {
-  const options = { targetFormat: "sfnt" as const, keepFeatures: LAYOUT_FEATURES, noHinting: true };
-  const characters = [...new Set(text)].join("");
+  const options = {
+    targetFormat: "sfnt" as const,
+    keepFeatures: LAYOUT_FEATURES,
+    preserveNameIds: LICENSE_NAME_IDS,
+    noHinting: true,
+  };
   return {
     file: `assets/fonts/${name}.ttf`,
-    bytes: await subsetFont(readSourceFont(name), characters, options),
+    bytes: await subsetFont(readSourceFont(name), text, options),
   };
 }
 
@@ -46,7 +52,8 @@ export function buildFonts(
   items: readonly CompiledItem[],
   commonWords: readonly CommonWord[],
 ): Promise<OutputFile[]> {
-  const contentText = JSON.stringify([items, commonWords]);
+  const nonAsciiCharacters = JSON.stringify([items, commonWords]).match(/\P{ASCII}/gu);
+  const contentText = [...new Set(nonAsciiCharacters)].join("");
   const latinText = expandRanges([...LATIN_RANGES, ...SYMBOL_RANGES]) + SYMBOLS + contentText;
   return Promise.all([
     buildFont("Inter-Regular", latinText),

@@ -49,5 +49,6 @@ export function readLookAlikePairs(): string[][] {
 /** Returns a jōyō kanji's readings in KANJIDIC's notation: やす.む, なま-, -び. */
 export function readReadings(id: string): Readings {
   const { on, kun } = kanjidic.readings(COMMON_FORMS.get(id) ?? id);
-  return { on, kun };
+  // A katakana kun-reading is an obsolete unit name, such as シリング for 志.
+  return { on, kun: kun.filter((reading) => !/[ァ-ヶ]/.test(reading)) };
 }

@@ -25,7 +25,7 @@ export function listContinuativeForms(reading: string): string[] {
   if (!reading.includes(".") || endingIndex === -1) return [];
   const stem = reading.slice(0, -1);
   const godanForm = stem + CONTINUATIVE_ENDINGS.charAt(endingIndex);
-  return reading.endsWith("る") ? [godanForm, stem] : [godanForm];
+  return reading.endsWith("る") ? [godanForm, stem.replace(/\.$/, "")] : [godanForm];
 }
 
 /** Returns `sound` with its first kana voiced, as inside a compound: ひ → び, ぴ. */

@@ -6,6 +6,7 @@ import type { AlignedWord } from "./vocabulary.ts";
 
 export const MAX_EXAMPLE_COUNT = 3;
 const MAX_GLOSS_LENGTH = 32;
+const MAX_GLOSS_PAIR_LENGTH = 26;
 
 /** Added to the natural logarithm of a word's rank: 0.7 counts as twice as rare. */
 const PENALTIES = {
@@ -41,7 +42,12 @@ function removeParentheses(gloss: string): string {
   return shorter === gloss ? gloss.trim() : removeParentheses(shorter);
 }
 
-/** Returns the first of a sense's `glosses` that is short, without its usage notes. */
+/** True when both glosses have a word with the same stem: "colour" and "color". */
+function isRewording(first: string, second: string): boolean {
+  return first.match(/\b[a-z]{3}/gi)?.some((stem) => second.includes(stem)) ?? false;
+}
+
+/** Returns the first one or two short `glosses` of a sense, without their usage notes. */
 export function shortenGloss(glosses: readonly string[]): string {
   const candidates = glosses
     .map((gloss) =>
@@ -50,7 +56,13 @@ export function shortenGloss(glosses: readonly string[]): string {
         : gloss,
     )
     .filter(Boolean);
-  return candidates.find((gloss) => gloss.length <= MAX_GLOSS_LENGTH) ?? candidates[0] ?? "";
+  const [first, second] = new Set(candidates.filter((gloss) => gloss.length <= MAX_GLOSS_LENGTH));
+  if (!first) return candidates[0] ?? "";
+  // One gloss can mislead: the first of 予算 is "estimate", and the second "budget".
+  const pair = `${first}, ${second}`;
+  return second && pair.length <= MAX_GLOSS_PAIR_LENGTH && !isRewording(first, second)
+    ? pair
+    : first;
 }
 
 function createCandidate(word: AlignedWord, item: Definition, definitions: Definitions) {

@@ -1,3 +1,4 @@
+import { stripReadingMarks } from "../../../core/src/catalogue/readings.ts";
 import type { Kanji } from "../../../core/src/catalogue/types.ts";
 import type { Readings } from "../sources/kanjidic.ts";
 import { listContinuativeForms, listVoicedForms } from "./align-reading.ts";
@@ -12,7 +13,7 @@ type RankedReadings = Pick<
 function cleanReadings(readings: readonly string[]): string[] {
   const readingsBySound = new Map<string, string>();
   for (const reading of readings) {
-    const sound = reading.replace(/[-.]/g, "");
+    const sound = stripReadingMarks(reading);
     if (!readingsBySound.has(sound)) readingsBySound.set(sound, reading.replaceAll("-", ""));
   }
   return [...readingsBySound.values()];
@@ -32,7 +33,9 @@ export function rankReadings(
   readings: Readings,
   words: readonly AlignedWord[],
 ): RankedReadings {
-  const usedReadings = new Set(words.map((word) => word.alignment?.get(id)));
+  const usedReadings = new Set(
+    words.filter((word) => !word.isUsuallyKana).map((word) => word.alignment?.get(id)),
+  );
   const mainOn = cleanReadings(
     readings.on.filter((reading, index) => index === 0 || usedReadings.has(reading)),
   );
