@@ -20,6 +20,11 @@ export const CREDIT_SECTIONS = [
         url: "https://github.com/mifunetoshiro/kanjium",
       },
       {
+        name: "WordNet",
+        description: "Irregular English forms for search. © Princeton University, WordNet licence.",
+        url: "https://wordnet.princeton.edu/license-and-commercial-use",
+      },
+      {
         name: "JLPT levels",
         description:
           "From lists by Jonathan Waller and Peter van der Woude. No official list exists.",

@@ -1,6 +1,7 @@
 import type { Kanji } from "../../core/src/catalogue/types.ts";
 import { encodeTemplates } from "../../core/src/search/drawn/templates.ts";
 import { computeStarPositions } from "../constellation/layout.ts";
+import { buildSearchIndex } from "../search/build-index.ts";
 import { type CompiledItem, compileItems } from "./compile.ts";
 import type { Definitions } from "./definitions.ts";
 import { encodeDetails, encodeSummary } from "./encode.ts";
@@ -30,6 +31,7 @@ export async function buildOutputs(
       detailsJson: JSON.stringify(items.map(encodeDetails)),
       strokesJson: JSON.stringify(items.map((item) => item.strokes)),
     }),
+    createDataModule("search-index", buildSearchIndex(items, content.commonWords)),
     createDataModule("drawn-templates", encodeTemplates(items)),
     ...(await buildFonts(items, content.commonWords)),
   ];

@@ -1,1 +1,3 @@
-export {};
+export { isQueryTooLong, SEARCH_LENGTH_LIMIT } from "./find.ts";
+export { createFinder } from "./finder.ts";
+export type { Finder, SearchResult } from "./types.ts";

@@ -1,0 +1,5 @@
+import type { IndexData } from "../src/search/search-index.ts";
+
+/** `npm run content` writes the module. */
+declare const searchIndex: IndexData;
+export default searchIndex;

@@ -1,0 +1,112 @@
+import { readInteger } from "./packed-integers.ts";
+import { assignNodes, combineMasks, type PartTreeLookup } from "./part-tree.ts";
+import type { ResultList } from "./result-list.ts";
+import { getOwnValue, type PartChoice, type PartGroup, type SearchIndex } from "./search-index.ts";
+
+/** Caps the backtracking in `assignNodes`. No learner names more parts of one kanji. */
+const MAX_PART_COUNT = 8;
+const MAX_NAME_WORD_COUNT = 3;
+const CONJUNCTIONS = new Set(["and", "plus", "with"]);
+const SINGLE_WORD = /^[a-zぁ-ゖ]+$/;
+/** A Latin word, or any other single character. */
+const TOKEN = /[a-z0-9']+|[^ ]/gu;
+
+export function getPartGroup(index: SearchIndex, name: string): PartGroup | undefined {
+  const groupIndex = getOwnValue(index.partGroupIndexesByName, name);
+  return groupIndex === undefined ? undefined : index.partGroups[groupIndex];
+}
+
+/** Prefers long names: "fire rice field" is 火 and 田, not 火, 米 and 田. */
+function parseTokens(index: SearchIndex, tokens: readonly string[]): PartGroup[] | undefined {
+  if (tokens.length === 0) return [];
+  if (CONJUNCTIONS.has(tokens[0]!)) return parseTokens(index, tokens.slice(1));
+  for (let length = Math.min(MAX_NAME_WORD_COUNT, tokens.length); length > 0; length--) {
+    const group = getPartGroup(index, tokens.slice(0, length).join(" "));
+    const otherGroups = group && parseTokens(index, tokens.slice(length));
+    if (otherGroups) return [group, ...otherGroups];
+  }
+  return undefined;
+}
+
+/** Returns the parts that normalized `text` lists, or none when it holds anything else. */
+export function parsePartList(index: SearchIndex, text: string): PartGroup[] {
+  const group = getPartGroup(index, text);
+  if (group) return [group];
+  if (SINGLE_WORD.test(text)) return [];
+  const tokens = text.match(TOKEN) ?? [];
+  if (tokens.length > MAX_PART_COUNT * MAX_NAME_WORD_COUNT) return [];
+  const groups = parseTokens(index, tokens) ?? [];
+  return groups.length > MAX_PART_COUNT ? [] : groups;
+}
+
+export interface HostMatch {
+  hostIndex: number;
+  /** The host's part for each choice. */
+  partIndexes: number[];
+  /** The host's direct parts that the choices do not fully account for. */
+  extraPartCount: number;
+  /** The choices that matched through another form or a look-alike. */
+  substitutionCount: number;
+}
+
+/** Returns the hosts that contain all of `choices`: fewest extra parts first, then commonest. */
+export function rankHosts(
+  getPartTree: PartTreeLookup,
+  hostIndexes: readonly number[],
+  choices: readonly PartChoice[],
+): HostMatch[] {
+  const matches: HostMatch[] = [];
+  for (const hostIndex of hostIndexes) {
+    const tree = getPartTree(hostIndex);
+    const nodes = assignNodes(tree, choices);
+    if (!nodes) continue;
+    const partIndexes = nodes.map((node) => tree.partIndexes[node]!);
+    const coveredMask = combineMasks(nodes.map((node) => tree.masks[node]!));
+    const extraPieces = tree.pieceMasks.filter((mask) => (mask & ~coveredMask) !== 0);
+    const substitutions = choices.filter(
+      (choice, index) => choice.partIndexes.indexOf(partIndexes[index]!) >= choice.literalCount,
+    );
+    matches.push({
+      hostIndex,
+      partIndexes,
+      extraPartCount: extraPieces.length,
+      substitutionCount: substitutions.length,
+    });
+  }
+  return matches.sort(
+    (a, b) =>
+      a.extraPartCount - b.extraPartCount ||
+      a.substitutionCount - b.substitutionCount ||
+      a.hostIndex - b.hostIndex,
+  );
+}
+
+/** Returns the items that are hosts of every group. */
+export function intersectHosts(groups: readonly PartGroup[]): number[] {
+  const [shortest = "", ...others] = groups
+    .map((group) => group.hosts)
+    .sort((a, b) => a.length - b.length);
+  return others
+    .reduce((shared, hosts) => shared.filter((host) => hosts.includes(host)), shortest.split(""))
+    .map((host) => readInteger(host, 0));
+}
+
+export function addHostMatches(list: ResultList, index: SearchIndex, matches: HostMatch[]): void {
+  for (const { hostIndex, partIndexes } of matches) {
+    const text = partIndexes.map((partIndex) => index.itemIds[partIndex]).join(" ");
+    list.addItem(hostIndex, hostIndex === partIndexes[0] ? "character" : "parts", text);
+  }
+}
+
+/** Adds the items that contain every one of `groups`. */
+export function addHosts(list: ResultList, index: SearchIndex, groups: readonly PartGroup[]): void {
+  if (groups.length > 1) {
+    addHostMatches(list, index, rankHosts(index.getPartTree, intersectHosts(groups), groups));
+  } else if (groups[0]) {
+    // The build has already ranked the hosts of a single group.
+    const { hosts, hostParts } = groups[0];
+    for (let rank = 0; rank < hosts.length; rank++) {
+      list.addItem(readInteger(hosts, rank), "parts", index.itemIds[readInteger(hostParts, rank)]!);
+    }
+  }
+}

@@ -1,0 +1,101 @@
+/**
+ * A reading key is the one spelling that kana and every romaji system reduce to. It is Kunrei
+ * romaji with three changes, so that the key of a half-typed reading is a prefix of the full key:
+ *
+ * - し, ち and じ are syi, tyi and zyi, so "sh", "ch" and "j" each have a single key.
+ * - ん is always n'.
+ * - っ is an underscore, not a doubled consonant.
+ *
+ * おお and おう sound the same, and both are ou.
+ */
+
+const VOWELS = "aiueo";
+
+/** Each row is in the order of VOWELS. A space is a syllable that does not exist. */
+const HIRAGANA_ROWS = {
+  "": "あいうえお",
+  k: "かきくけこ",
+  g: "がぎぐげご",
+  s: "さしすせそ",
+  z: "ざじずぜぞ",
+  t: "たちつてと",
+  d: "だぢづでど",
+  n: "なにぬねの",
+  h: "はひふへほ",
+  b: "ばびぶべぼ",
+  p: "ぱぴぷぺぽ",
+  m: "まみむめも",
+  y: "や ゆ よ",
+  r: "らりるれろ",
+  w: "わゐ ゑを",
+  x: "ぁぃぅぇぉ",
+  Y: "ゃ ゅ ょ",
+};
+
+const OTHER_CHARACTERS = {
+  "n'": "んン",
+  _: "っッ",
+  aa: "āâ",
+  ii: "īî",
+  uu: "ūû",
+  ei: "ēê",
+  ou: "ōô",
+  "": " ",
+};
+
+const KATAKANA_OFFSET = "ア".charCodeAt(0) - "あ".charCodeAt(0);
+
+const ROMAJI_BY_CHARACTER = new Map<string, string>();
+for (const [consonant, row] of Object.entries(HIRAGANA_ROWS)) {
+  [...row].forEach((hiragana, column) => {
+    if (hiragana === " ") return;
+    const katakana = String.fromCharCode(hiragana.charCodeAt(0) + KATAKANA_OFFSET);
+    const romaji = consonant + VOWELS.charAt(column);
+    ROMAJI_BY_CHARACTER.set(hiragana, romaji).set(katakana, romaji);
+  });
+}
+for (const [romaji, characters] of Object.entries(OTHER_CHARACTERS)) {
+  for (const character of characters) ROMAJI_BY_CHARACTER.set(character, romaji);
+}
+
+/** A spelling followed by `$` is a syllable whose vowel is not typed yet. */
+const OTHER_SPELLING = /s[hi]|t(?:i|su|s$)|zi|c(?:ch|[hy]|c?$)|jy?|d(?:[iuy]|zu|z$)|f(?:u|$)/g;
+
+// prettier-ignore
+const KEY_SPELLINGS: Record<string, string> = {
+  sh: "sy", si: "syi",
+  c: "ty", ch: "ty", cy: "ty", cc: "tty", cch: "tty", ti: "tyi",
+  j: "zy", jy: "zy", dy: "zy", zi: "zyi", di: "zyi",
+  ts: "tu", tsu: "tu",
+  du: "zu", dz: "zu", dzu: "zu",
+  f: "hu", fu: "hu",
+};
+
+const SMALL_Y = /y?iY/g;
+const DOUBLED_CONSONANT = /[xl]tu|([kgsztdhbp])(?=\1)/g;
+const SYLLABIC_N = /nn(?![aiueoy])'?|n(?=[^aiueoy'])|m(?=[bpm])/g;
+const LONG_O = /o(?:o|h(?![aiueoy]))/g;
+
+function transliterate(text: string): string {
+  let romaji = "";
+  for (let index = 0; index < text.length; index++) {
+    const character = text[index]!;
+    romaji +=
+      ROMAJI_BY_CHARACTER.get(character) ?? (character === "ー" ? romaji.slice(-1) : character);
+  }
+  return romaji.replace(SMALL_Y, "y");
+}
+
+/** Returns the reading key of normalized `text`, which may mix kana and romaji. */
+export function toReadingKey(text: string): string {
+  return (/[^a-z]/.test(text) ? transliterate(text) : text)
+    .replace(OTHER_SPELLING, (spelling) => KEY_SPELLINGS[spelling]!)
+    .replace(DOUBLED_CONSONANT, "_")
+    .replace(SYLLABIC_N, "n'")
+    .replace(LONG_O, "ou");
+}
+
+/** Reads a final n as ん. Until the reading is complete it may also begin な, に, ぬ, ね or の. */
+export function closeReadingKey(key: string): string {
+  return key.endsWith("n") ? `${key}'` : key;
+}

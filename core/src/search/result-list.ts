@@ -1,0 +1,39 @@
+import { readInteger } from "./packed-integers.ts";
+import { ENTRY_KINDS, type SearchIndex } from "./search-index.ts";
+import { COST_UNIT } from "./term-table.ts";
+import type { SearchResult } from "./types.ts";
+
+/** Collects results from best to worst, and keeps only the first match of each item. */
+export class ResultList {
+  readonly results: SearchResult[] = [];
+  private readonly index: SearchIndex;
+  /** One bit for each item. It is cheaper to allocate than a Set or a typed array. */
+  private readonly listedBits: number[];
+
+  constructor(index: SearchIndex) {
+    this.index = index;
+    this.listedBits = new Array<number>((index.itemIds.length >> 5) + 1).fill(0);
+  }
+
+  addItem(itemIndex: number, kind: SearchResult["kind"], text: string): void {
+    const bit = 1 << (itemIndex & 31);
+    if (this.listedBits[itemIndex >> 5]! & bit) return;
+    this.listedBits[itemIndex >> 5]! |= bit;
+    this.results.push({ id: this.index.itemIds[itemIndex]!, kind, text });
+  }
+
+  /** Adds the items of `postings` in order of ascending cost. */
+  addPostings(postings: readonly number[]): void {
+    const { entries } = this.index;
+    const ranked = postings.length > 1 ? new Int32Array(postings).sort() : postings;
+    for (let rank = 0; rank < postings.length; rank++) {
+      const start = ranked[rank]! % COST_UNIT;
+      const kind = ENTRY_KINDS[readInteger(entries, start)]!;
+      const itemsEnd = entries.indexOf("\t", start);
+      const text = entries.slice(itemsEnd + 1, entries.indexOf("\n", itemsEnd));
+      for (let offset = start + 1; offset < itemsEnd; offset++) {
+        this.addItem(readInteger(entries, offset), kind, text);
+      }
+    }
+  }
+}

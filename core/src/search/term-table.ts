@@ -1,0 +1,57 @@
+import { readWideInteger } from "./packed-integers.ts";
+
+/**
+ * An inverted index that is searched as text. It maps the first letters of a key to a bucket of
+ * sorted lines, and a line is a line feed, the rest of the key, a tab and packed postings.
+ *
+ * A line has the postings of its own key, then those of its best completions. A prefix that has
+ * many completions gets a line too, so no lookup reads more than a few lines.
+ */
+export type TermTable = Record<string, string>;
+
+export const BUCKET_KEY_LENGTH = 3;
+
+/** A posting is `cost * COST_UNIT + entryOffset`, so a native numeric sort does the ranking. */
+export const COST_UNIT = 2 ** 20;
+
+/** Added to a stored posting that belongs to a longer key. */
+export const COMPLETION_FLAG = 2 ** 29;
+
+export interface Postings {
+  /** The query is the whole reading or meaning. */
+  exact: number[];
+  /** The query is unfinished, conjugated or mistyped. */
+  approximate: number[];
+}
+
+/** Appends the postings of `key`, and the best postings of the keys that start with it. */
+export function collectPrefix(
+  table: TermTable,
+  key: string,
+  { exact, approximate }: Postings,
+): void {
+  const bucket = table[key.slice(0, BUCKET_KEY_LENGTH)];
+  if (bucket === undefined) return;
+  const linePrefix = "\n" + key.slice(BUCKET_KEY_LENGTH);
+  let lineStart = bucket.indexOf(linePrefix);
+  if (lineStart === -1) return;
+  do {
+    const keyEnd = bucket.indexOf("\t", lineStart);
+    const lineEnd = bucket.indexOf("\n", keyEnd);
+    const isOwnLine = keyEnd === lineStart + linePrefix.length;
+    for (let offset = keyEnd + 1; offset < lineEnd; offset += 2) {
+      const posting = readWideInteger(bucket, offset);
+      if (isOwnLine && posting < COMPLETION_FLAG) exact.push(posting);
+      else approximate.push(posting % COMPLETION_FLAG);
+    }
+    if (isOwnLine) return;
+    lineStart = lineEnd;
+  } while (lineStart < bucket.length - 1 && bucket.startsWith(linePrefix, lineStart));
+}
+
+/** Returns the postings of `keys`, without completions, with `penalty` added to each cost. */
+export function lookUpKeys(table: TermTable, keys: readonly string[], penalty: number): number[] {
+  const postings: Postings = { exact: [], approximate: [] };
+  for (const key of keys) collectPrefix(table, key, postings);
+  return postings.exact.map((posting) => posting + penalty * COST_UNIT);
+}

@@ -1,0 +1,38 @@
+import type { Kanji } from "../../core/src/catalogue/types.ts";
+import type { IndexData } from "../../core/src/search/search-index.ts";
+import { createVocabulary } from "../../core/src/search/typos.ts";
+import type { CommonWord } from "../content/words/common-words.ts";
+import { formatEntries, selectBestTermsPerKey } from "./entries.ts";
+import { listItemMeaningTerms } from "./meaning-terms.ts";
+import { buildPartIndex } from "./part-index.ts";
+import { sortByRarity } from "./rarity.ts";
+import { listItemReadingTerms } from "./reading-terms.ts";
+import { buildTermTable } from "./term-table.ts";
+import { mapCharacters } from "./variants.ts";
+import { listWordTerms } from "./word-terms.ts";
+
+/** Does at build time whatever a query would otherwise repeat: spellings, costs and part trees. */
+export function buildSearchIndex(
+  catalogueItems: readonly Kanji[],
+  commonWords: readonly CommonWord[],
+): IndexData {
+  const items = sortByRarity(catalogueItems);
+  const itemIndexesByCharacter = mapCharacters(items);
+  const wordTerms = listWordTerms(commonWords, (character) => itemIndexesByCharacter[character]);
+  const itemMeaningTerms = items.flatMap(listItemMeaningTerms);
+  const meaningTerms = selectBestTermsPerKey([...itemMeaningTerms, ...wordTerms.meaningTerms]);
+  const readingTerms = selectBestTermsPerKey([
+    ...items.flatMap(listItemReadingTerms),
+    ...wordTerms.readingTerms,
+  ]);
+  const { entries, entryOffsets } = formatEntries([...meaningTerms, ...readingTerms]);
+  return {
+    itemIds: items.map((item) => item.id),
+    itemIndexesByCharacter,
+    entries,
+    meanings: buildTermTable(meaningTerms, entryOffsets),
+    readings: buildTermTable(readingTerms, entryOffsets),
+    vocabulary: createVocabulary([...new Set(itemMeaningTerms.map((term) => term.key))]),
+    ...buildPartIndex(items, itemIndexesByCharacter),
+  };
+}

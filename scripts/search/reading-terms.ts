@@ -1,0 +1,70 @@
+import type { Kanji } from "../../core/src/catalogue/types.ts";
+import { PENALTIES } from "../../core/src/search/costs.ts";
+import { normalizeText } from "../../core/src/search/normalize.ts";
+import { toReadingKey } from "../../core/src/search/reading-key.ts";
+import type { Entry, Term } from "./entries.ts";
+import { getCost, type WithRarity } from "./rarity.ts";
+
+/** Matches a long vowel, or a ん that would read as な, に, … without its apostrophe. */
+const AMBIGUOUS_SOUND = /(o[ou]|aa|ii|uu|e[ei]|n'(?=[aiueoy]))/;
+
+const LOOSE_SPELLINGS = new Map([
+  ["ou", ["oo", "o"]],
+  ["oo", ["ou", "o"]],
+  ["aa", ["a"]],
+  ["ii", ["i"]],
+  ["uu", ["u"]],
+  ["ee", ["ei", "e"]],
+  ["ei", ["ee"]],
+  // An input method's "nn" before a vowel has the key n'n.
+  ["n'", ["n", "n'n"]],
+]);
+
+/** Returns `key` with each ambiguous sound spelled in every way: toukyou, tookyo, tokyo, … */
+function listSpellings(key: string): string[] {
+  return key.split(AMBIGUOUS_SOUND).reduce(
+    (prefixes, segment, index) => {
+      // `split` puts the captured sounds at the odd indexes.
+      const spellings = index % 2 === 1 ? [segment, ...LOOSE_SPELLINGS.get(segment)!] : [segment];
+      return prefixes.flatMap((prefix) => spellings.map((spelling) => prefix + spelling));
+    },
+    [""],
+  );
+}
+
+export function createReadingTerms(reading: string, cost: number, entry: Entry): Term[] {
+  const strictKey = toReadingKey(normalizeText(reading));
+  return listSpellings(strictKey).map((key) => ({
+    key,
+    cost: key === strictKey ? cost : cost + PENALTIES.looseReading,
+    entry,
+  }));
+}
+
+export function listItemReadingTerms(item: WithRarity<Kanji>, itemIndex: number): Term[] {
+  function listTerms(reading: string, isMain: boolean): Term[] {
+    const entry: Entry = { kind: "reading", text: reading, itemIndexes: [itemIndex] };
+    const stem = reading.replace(/\..*/, "");
+    return [
+      ...createReadingTerms(
+        reading,
+        getCost(isMain ? "mainReading" : "rareReading", item.rarity),
+        entry,
+      ),
+      ...createReadingTerms(
+        stem,
+        getCost(isMain ? "readingStem" : "rareReading", item.rarity),
+        entry,
+      ),
+    ];
+  }
+
+  return [
+    ...item.onReadings.flatMap((reading, index) =>
+      listTerms(reading, index < item.mainOnReadingCount),
+    ),
+    ...item.kunReadings.flatMap((reading, index) =>
+      listTerms(reading, index < item.mainKunReadingCount),
+    ),
+  ];
+}

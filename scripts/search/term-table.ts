@@ -1,0 +1,59 @@
+import { packWideIntegers } from "../../core/src/search/packed-integers.ts";
+import {
+  BUCKET_KEY_LENGTH,
+  COMPLETION_FLAG,
+  COST_UNIT,
+  type TermTable,
+} from "../../core/src/search/term-table.ts";
+import { groupByKeys } from "../content/group-by.ts";
+import { type Entry, selectBestTerms, type Term } from "./entries.ts";
+
+/** Bounds the work of a query, and keeps "k" from listing half the dictionary. */
+const MAX_COMPLETION_COUNT = 12;
+/** A query that already is a key is probably finished. */
+const MAX_COMPLETION_COUNT_OF_KEY = 4;
+
+function listPrefixes(key: string): string[] {
+  return Array.from({ length: key.length }, (_, index) => key.slice(0, index + 1));
+}
+
+export function buildTermTable(
+  terms: readonly Term[],
+  entryOffsets: ReadonlyMap<Entry, number>,
+): TermTable {
+  function createPosting({ cost, entry }: Term): number {
+    return Math.round(cost) * COST_UNIT + entryOffsets.get(entry)!;
+  }
+
+  /** `group` has the terms that start with `prefix`. Returns no line if a query can scan them. */
+  function formatLine(prefix: string, group: readonly Term[]): string {
+    const ownTerms = group.filter((term) => term.key === prefix);
+    const longerTerms = group.filter((term) => term.key !== prefix);
+    const isKey = ownTerms.length > 0;
+    if (!isKey && prefix.length >= BUCKET_KEY_LENGTH && group.length <= MAX_COMPLETION_COUNT)
+      return "";
+    const completions = isKey
+      ? selectBestTerms(
+          longerTerms.filter((term) => term.entry.kind !== "word"),
+          MAX_COMPLETION_COUNT_OF_KEY,
+          ownTerms,
+        )
+      : selectBestTerms(longerTerms, MAX_COMPLETION_COUNT);
+    const postings = [
+      ...ownTerms.map(createPosting),
+      ...completions.map((term) => createPosting(term) + COMPLETION_FLAG),
+    ];
+    return `\n${prefix.slice(BUCKET_KEY_LENGTH)}\t${packWideIntegers(postings)}`;
+  }
+
+  const termsByPrefix = groupByKeys(terms, (term) => listPrefixes(term.key));
+  const buckets = groupByKeys([...termsByPrefix.keys()].sort(), (prefix) => [
+    prefix.slice(0, BUCKET_KEY_LENGTH),
+  ]);
+  return Object.fromEntries(
+    [...buckets].map(([bucketKey, prefixes]) => {
+      const lines = prefixes.map((prefix) => formatLine(prefix, termsByPrefix.get(prefix)!));
+      return [bucketKey, `${lines.join("")}\n`];
+    }),
+  );
+}
