@@ -1,4 +1,4 @@
-import type { Kanji, ReviewResult } from "@sumizora/core";
+import { REVIEW_XP, type Kanji, type ReviewResult } from "@sumizora/core";
 
 import { TextButton } from "@/components/ui/TextButton";
 import { useWritingExercise } from "@/hooks/useWritingExercise";
@@ -21,7 +21,7 @@ interface WritingCardProps {
 /** A session's writing card. Needs a new key for each kanji. */
 export function WritingCard({ kanji, onResult, onFinish, onSkip }: WritingCardProps) {
   const writing = useWritingExercise({ strokes: kanji.strokes, hasGuide: true, onResult });
-  const { result, attempt, isComplete } = writing;
+  const { result, attempt, isComplete, isClean } = writing;
   const exitLabel = result ? { pass: "Continue", fail: "Move on" }[result] : "Skip";
   const exitCard = () => (result ? onFinish(result) : onSkip());
 
@@ -35,6 +35,7 @@ export function WritingCard({ kanji, onResult, onFinish, onSkip }: WritingCardPr
         <StrokeProgress writtenCount={attempt.accepted.length} strokeCount={kanji.strokeCount} />
       }
       feedback={getFeedback(writing)}
+      earnedXp={isClean ? REVIEW_XP.writing.pass : undefined}
       buttons={<AttemptButtons writing={writing} exitLabel={exitLabel} onExit={exitCard} />}
     />
   );

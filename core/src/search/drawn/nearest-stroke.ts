@@ -1,44 +1,57 @@
 import type { Candidate } from "./candidates.ts";
 import type { DrawnStroke } from "./drawing.ts";
-import { POINTS_PER_STROKE, VALUES_PER_STROKE } from "./sketch.ts";
+import { POINTS_PER_STROKE } from "./sketch.ts";
 import { RECORD_LENGTH } from "./templates.ts";
 
-/** A stroke with no counterpart costs this much, so that one slip cannot sink a candidate. */
-const MAX_DISTANCE = 1;
-
 export interface NearestStroke {
-  /** -1 if no stroke is within MAX_DISTANCE. */
+  /** -1 if no stroke is near. */
   index: number;
-  /** Root-mean-square distance between corresponding points, relative to the frame's spread. */
+  /**
+   * Root-mean-square distance between corresponding points, relative to the frame's spread. It is
+   * capped at 1, which limits the cost of one stray stroke.
+   */
   distance: number;
 }
 
-/** The matcher's inner loop, which runs some 50,000 times for one drawing. */
+/**
+ * The matcher's inner loop, over tens of thousands of stroke pairs for one drawing. It is unrolled
+ * and uses the template's integer coordinates, which matters on an engine without a JIT.
+ */
 export function findNearestStroke(
-  { template, strokeCount, frame }: Candidate,
+  { template: { records }, strokeCount, frame }: Candidate,
   stroke: DrawnStroke,
   excludedIndexes?: ReadonlySet<number>,
 ): NearestStroke {
-  const { records } = template;
   const { centerX, centerY, spreadX, spreadY } = frame;
+  const maxSquareSum = POINTS_PER_STROKE * spreadX * spreadY;
+  let minSquareSum = maxSquareSum;
   let nearestIndex = -1;
-  let minSquareSum = POINTS_PER_STROKE * MAX_DISTANCE * MAX_DISTANCE;
 
   for (let direction = 0; direction < stroke.length; direction++) {
     const sketch = stroke[direction]!;
-    for (let index = 0; index < strokeCount; index++) {
-      const offset = index * RECORD_LENGTH;
-      let squareSum = 0;
-      for (let i = 0; i < VALUES_PER_STROKE && squareSum < minSquareSum; i += 2) {
-        const dx = (records[offset + i]! - centerX) / spreadX - sketch[i]!;
-        const dy = (records[offset + i + 1]! - centerY) / spreadY - sketch[i + 1]!;
-        squareSum += dx * dx + dy * dy;
-      }
+    const x0 = Math.round(centerX + spreadX * sketch[0]!.x);
+    const y0 = Math.round(centerY + spreadY * sketch[0]!.y);
+    const x1 = Math.round(centerX + spreadX * sketch[1]!.x);
+    const y1 = Math.round(centerY + spreadY * sketch[1]!.y);
+    const x2 = Math.round(centerX + spreadX * sketch[2]!.x);
+    const y2 = Math.round(centerY + spreadY * sketch[2]!.y);
+
+    for (let index = 0, offset = 0; index < strokeCount; index++, offset += RECORD_LENGTH) {
+      const dx0 = records[offset]! - x0;
+      const dy0 = records[offset + 1]! - y0;
+      const startSquare = dx0 * dx0 + dy0 * dy0;
+      if (startSquare >= minSquareSum) continue;
+
+      const dx1 = records[offset + 2]! - x1;
+      const dy1 = records[offset + 3]! - y1;
+      const dx2 = records[offset + 4]! - x2;
+      const dy2 = records[offset + 5]! - y2;
+      const squareSum = startSquare + dx1 * dx1 + dy1 * dy1 + dx2 * dx2 + dy2 * dy2;
       if (squareSum < minSquareSum && !excludedIndexes?.has(index)) {
         minSquareSum = squareSum;
         nearestIndex = index;
       }
     }
   }
-  return { index: nearestIndex, distance: Math.sqrt(minSquareSum / POINTS_PER_STROKE) };
+  return { index: nearestIndex, distance: Math.sqrt(minSquareSum / maxSquareSum) };
 }

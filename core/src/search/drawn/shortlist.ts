@@ -3,11 +3,10 @@ import type { DrawnStroke } from "./drawing.ts";
 import { findNearestStroke } from "./nearest-stroke.ts";
 
 const SHORTLIST_LENGTH = 60;
-const SURVIVAL_RATE = 0.5;
 
 /**
- * A beam search: compares one drawn stroke at a time with every surviving candidate, and drops the
- * worse half. Long strokes go first because they are the most distinctive.
+ * A beam search: compares one drawn stroke at a time with every surviving candidate, and drops
+ * nearly half. `strokes` start with the longest, which are the most distinctive.
  */
 export function selectShortlist(
   candidates: readonly Candidate[],
@@ -21,19 +20,13 @@ export function selectShortlist(
     beam = beam.filter((entry) => entry.cost <= maxCost);
   }
 
-  for (const stroke of [...strokes].sort((a, b) => getChordLength(b) - getChordLength(a))) {
+  for (const stroke of strokes) {
     if (beam.length <= SHORTLIST_LENGTH) break;
     for (const entry of beam) {
       entry.cost += entry.candidate.penalty + findNearestStroke(entry.candidate, stroke).distance;
     }
-    pruneBeam(Math.ceil(beam.length * SURVIVAL_RATE) + SHORTLIST_LENGTH);
+    pruneBeam(Math.floor((beam.length + SHORTLIST_LENGTH) / 2));
   }
   pruneBeam(SHORTLIST_LENGTH);
   return beam.map((entry) => entry.candidate);
-}
-
-function getChordLength([sketch = []]: DrawnStroke): number {
-  const [startX = 0, startY = 0] = sketch;
-  const [endX = 0, endY = 0] = sketch.slice(-2);
-  return Math.hypot(endX - startX, endY - startY);
 }

@@ -1,12 +1,11 @@
 import { getCentroid, resamplePolyline, type Polyline } from "../../writing/polyline.ts";
 
-export const POINTS_PER_STROKE = 4;
-export const VALUES_PER_STROKE = 2 * POINTS_PER_STROKE;
+export const POINTS_PER_STROKE = 3;
 /** Each axis borrows this share of the other's variance, so that 一 is not stretched to a square. */
 const VARIANCE_BLEND = 0.12;
 
-/** A stroke reduced to evenly spaced points: x0, y0, x1, y1 and so on. */
-export type StrokeSketch = readonly number[];
+/** A stroke reduced to its start, middle and end. */
+export type StrokeSketch = Polyline;
 
 /** The position and size of a group of strokes. */
 export interface Frame {
@@ -16,7 +15,7 @@ export interface Frame {
   spreadY: number;
 }
 
-export function sampleStroke(points: Polyline): Polyline {
+export function sketchStroke(points: Polyline): StrokeSketch {
   return resamplePolyline(points, POINTS_PER_STROKE);
 }
 
@@ -32,12 +31,4 @@ export function measureFrame(points: Polyline): Frame {
     spreadX: Math.sqrt(variance.x + VARIANCE_BLEND * variance.y),
     spreadY: Math.sqrt(variance.y + VARIANCE_BLEND * variance.x),
   };
-}
-
-/** Returns the sketch of `samples` relative to `frame`, in units of its spread. */
-export function normalizeStroke(samples: Polyline, frame: Frame): StrokeSketch {
-  return samples.flatMap(({ x, y }) => [
-    (x - frame.centerX) / frame.spreadX,
-    (y - frame.centerY) / frame.spreadY,
-  ]);
 }

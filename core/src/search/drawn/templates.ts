@@ -1,13 +1,15 @@
 import type { Kanji } from "../../catalogue/types.ts";
 import { flattenPath } from "../../writing/svg-path.ts";
-import { measureFrame, sampleStroke, VALUES_PER_STROKE, type Frame } from "./sketch.ts";
+import { measureFrame, POINTS_PER_STROKE, sketchStroke, type Frame } from "./sketch.ts";
 
 /** Maps the stroke box onto printable ASCII. */
 const CODE_OFFSET = 35;
 const CODES_PER_UNIT = 0.8;
 
+const SKETCH_LENGTH = 2 * POINTS_PER_STROKE;
+const FRAME_LENGTH = 4;
 /** A record is a stroke's sketch, then the frame of all the strokes up to and including it. */
-export const RECORD_LENGTH = VALUES_PER_STROKE + 4;
+export const RECORD_LENGTH = SKETCH_LENGTH + FRAME_LENGTH;
 
 /** What a drawing is compared with: one record for each of an item's strokes. */
 export interface Template {
@@ -22,12 +24,12 @@ type TemplateRow = [id: string, isRadical: boolean, records: string];
 /** Runs in the content build: parsing every stroke path would take a phone about a second. */
 export function encodeTemplates(items: readonly Kanji[]): string {
   const rows = items.map(({ id, isRadical, strokes }): TemplateRow => {
-    const sampled = strokes.map((path) => sampleStroke(flattenPath(path)));
-    const values = sampled.flatMap((samples, index) => {
+    const sketches = strokes.map((path) => sketchStroke(flattenPath(path)));
+    const values = sketches.flatMap((sketch, index) => {
       const { centerX, centerY, spreadX, spreadY } = measureFrame(
-        sampled.slice(0, index + 1).flat(),
+        sketches.slice(0, index + 1).flat(),
       );
-      return [...samples.flatMap(({ x, y }) => [x, y]), centerX, centerY, spreadX, spreadY];
+      return [...sketch.flatMap(({ x, y }) => [x, y]), centerX, centerY, spreadX, spreadY];
     });
     // A spread is a divisor, so no value is rounded to zero.
     const codes = values.map(
@@ -48,7 +50,7 @@ export function decodeTemplates(encoded: string): Template[] {
 
 /** Returns the frame of the template's first `strokeCount` strokes. */
 export function readFrame({ records }: Template, strokeCount: number): Frame {
-  const offset = (strokeCount - 1) * RECORD_LENGTH + VALUES_PER_STROKE;
+  const offset = (strokeCount - 1) * RECORD_LENGTH + SKETCH_LENGTH;
   return {
     centerX: records[offset]!,
     centerY: records[offset + 1]!,
