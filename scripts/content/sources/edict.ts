@@ -1,9 +1,5 @@
 import type { CommonWord } from "../words/common-words.ts";
-
-interface Sense {
-  tags: string[];
-  glosses: string[];
-}
+import { filterSenses, type Sense } from "./sense-filter.ts";
 
 const MAX_SENSE_COUNT = 3;
 const MAX_GLOSSES_PER_SENSE = 4;
@@ -13,20 +9,6 @@ const COMMON_ENTRY_PATTERN = /^(\S+) \[(\S+)\] \/(.+)\/\(P\)\/$/;
 /** Leading tags such as "(v5m,vi) (2) (uk) ". */
 const LEADING_TAGS_PATTERN = /^(?:[({][\w,:-]+[)}] )+/;
 const SENSE_NUMBER_PATTERN = /\(\d+\)/;
-/** Archaic, obsolete, obscure, slang and offensive senses. */
-const EXCLUDED_TAGS = new Set([
-  "arch",
-  "obs",
-  "obsc",
-  "rare",
-  "sl",
-  "m-sl",
-  "net-sl",
-  "vulg",
-  "derog",
-  "sens",
-  "X",
-]);
 /** A FreeDict headword: "[ichi1]  [nf20]  休む /phonetics/". */
 const HEADWORD_PATTERN = /((?:\[\w+\]\s+)*)([^\s,/[\]]+) \/[^/]*\//g;
 
@@ -88,9 +70,7 @@ export function extractCommonWords(edictText: string, freedictText: string): Com
     const [, text = "", reading = "", body = ""] = COMMON_ENTRY_PATTERN.exec(line) ?? [];
     const key = `${text} ${reading}`;
     if (!KANJI_PATTERN.test(text) || wordsByKey.has(key)) continue;
-    const senses = parseSenses(body).filter(
-      ({ tags }) => !tags.some((tag) => EXCLUDED_TAGS.has(tag)),
-    );
+    const senses = filterSenses(parseSenses(body));
     if (!senses[0]) continue;
     wordsByKey.set(key, {
       text,

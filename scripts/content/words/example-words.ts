@@ -23,9 +23,8 @@ const PENALTIES = {
 /** Added to a rank, because the order among the commonest words is mostly arbitrary. */
 const RANK_OFFSET = 500;
 
-/** Subjects that the dictionary does not tag, but that make poor examples. */
-const UNSUITABLE_GLOSS_PATTERN =
-  /\b(sex(ual\w*)?|intercourse|rape|porn\w*|erotic\w*|obscen\w+|lewd\w*|prostitut\w+|brothel|genitals?|penis|semen|molest\w*|suicide|idiot|concubine|mistress|nipple|nude)\b/i;
+/** Ordinary words that search should find, but that a lesson should not volunteer. */
+const UNSUITABLE_GLOSS_PATTERN = /\b(suicide|idiot|virgin)\b/i;
 /** Parentheses that hold a usage note or a Latin name. */
 const VERBOSE_NOTE_PATTERN = /\((?:[A-Z]|[^)]*(?:e\.g\.|i\.e\.|etc\.|esp\.|usu\.|orig\.|:))/;
 

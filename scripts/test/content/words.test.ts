@@ -98,7 +98,7 @@ describe("chooseExampleWords", () => {
   });
 
   test("skips a word on an unsuitable subject", () => {
-    expect(chooseTexts("人", "愛人 あいじん mistress")).toEqual([]);
+    expect(chooseTexts("人", "愚人 ぐじん idiot")).toEqual([]);
   });
 
   test("respells a word with the official form", () => {
@@ -130,6 +130,18 @@ describe("extractCommonWords", () => {
     expect(extractCommonWords(edict, "")).toMatchObject([
       { isUsuallyKana: true, senses: [["thing", "object"], ["property"]] },
     ]);
+  });
+
+  test.each([
+    "盲 [めくら] /(n) (1) (sens) blindness/(n) (2) illiteracy/(P)/",
+    "醜女 [しゅうじょ] /(n) homely woman/plain-looking woman/(P)/",
+  ])("drops the whole word when its main sense offends: %s", (edict) => {
+    expect(extractCommonWords(edict, "")).toEqual([]);
+  });
+
+  test("keeps an ordinary word without its untagged crude glosses", () => {
+    const edict = "女 [おんな] /(n) (1) woman/female sex/(n) (2) lover/mistress/(P)/";
+    expect(extractCommonWords(edict, "")).toMatchObject([{ senses: [["woman"]] }]);
   });
 
   test("ranks an everyday word above a newspaper word", () => {
