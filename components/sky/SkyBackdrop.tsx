@@ -22,13 +22,14 @@ interface SkyBackdropProps {
 export function SkyBackdrop({ sky, overlaySky, getCamera }: SkyBackdropProps) {
   const [size, handleLayout] = useLayoutSize();
   const view = useMemo(() => size && { size, camera: getCamera(size) }, [getCamera, size]);
+  const familySky = useMemo(() => ({ ...sky, crossLinks: [] }), [sky]);
 
   return (
     <View onLayout={handleLayout} style={[StyleSheet.absoluteFill, styles.backdrop]}>
       <SkyGround />
       {view && (
         <SkyCanvas {...view}>
-          <SkyDrawing sky={sky} {...view} />
+          <SkyDrawing sky={familySky} {...view} />
         </SkyCanvas>
       )}
       {view && overlaySky && (

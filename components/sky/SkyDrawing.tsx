@@ -39,7 +39,7 @@ export const SkyDrawing = memo(function SkyDrawing({ sky, camera, size }: SkyVie
         links={crossLinks}
         stroke={SKY_COLORS.starUnseen}
         // More links get fainter, or they would fog the sky.
-        strokeOpacity={Math.min(0.35, 2.5 / Math.sqrt(crossLinks.length))}
+        strokeOpacity={Math.min(0.3, 1.8 / Math.sqrt(crossLinks.length))}
         strokeWidth={1 / PixelRatio.get() / scale}
       />
       <Links

@@ -1,0 +1,22 @@
+import { expect, test } from "vitest";
+
+import { formatCount, formatDuration } from "@/services/format";
+
+test.each([
+  [0, "0 s"],
+  [59_600, "1 min"],
+  [150_000, "2.5 min"],
+  [3_599_000, "1 h"],
+  [5_400_000, "1.5 h"],
+  [4_320_000_000, "1,200 h"],
+])("formatDuration(%i) is %s", (durationMs, expected) => {
+  expect(formatDuration(durationMs)).toBe(expected);
+});
+
+test.each([
+  [0, "0 days"],
+  [1, "1 day"],
+  [1_234_567, "1,234,567 days"],
+])("formatCount(%i) is %s", (count, expected) => {
+  expect(formatCount(count, "day")).toBe(expected);
+});

@@ -1,0 +1,12 @@
+import path from "node:path";
+
+import { ROOT_DIRECTORY } from "../../scripts/content/files.ts";
+import { exportWebApp } from "../../scripts/release/export-web.ts";
+import { startTestServer } from "./server.ts";
+
+/** Serves a production-mode export of the dev entry point. Returns the teardown function. */
+export default async function setUpServer() {
+  const outputDirectory = path.join(ROOT_DIRECTORY, ".cache/e2e-web");
+  await exportWebApp({ projectDirectory: path.join(ROOT_DIRECTORY, "dev"), outputDirectory });
+  return startTestServer(outputDirectory);
+}

@@ -1,0 +1,3 @@
+const { createMetroConfig } = require("./scripts/metro-config.cjs");
+
+module.exports = createMetroConfig(__dirname);
