@@ -9,7 +9,7 @@ import { type Action, ActionBar } from "./ActionBar";
 export function CardLayout({ actions, children }: PropsWithChildren<{ actions: Action[] }>) {
   return (
     <>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.column}>
+      <ScrollView tabIndex={0} contentContainerStyle={[styles.column, styles.content]}>
         {children}
       </ScrollView>
       <View style={[styles.column, styles.footer]}>
@@ -21,5 +21,6 @@ export function CardLayout({ actions, children }: PropsWithChildren<{ actions: A
 
 const styles = StyleSheet.create({
   column: { ...COLUMN_STYLE, gap: GAP },
+  content: { flexGrow: 1 },
   footer: { paddingTop: GAP },
 });

@@ -15,12 +15,20 @@ interface FigureCardProps
   kanji: Kanji;
   caption: string;
   badge?: string;
+  /** Fills the free height, with the content in its middle. */
+  isExpanded?: boolean;
 }
 
 /** A captioned card with a large kanji. Children are centred below the kanji. */
-export function FigureCard({ caption, badge, children, ...figureProps }: FigureCardProps) {
+export function FigureCard({
+  caption,
+  badge,
+  isExpanded,
+  children,
+  ...figureProps
+}: FigureCardProps) {
   return (
-    <Card style={styles.card}>
+    <Card style={isExpanded && styles.expanded}>
       <View style={styles.header}>
         <AppText variant="caption" color="muted" role="heading" style={styles.caption}>
           {caption}
@@ -28,14 +36,17 @@ export function FigureCard({ caption, badge, children, ...figureProps }: FigureC
         {badge !== undefined && <Badge label={badge} />}
         <LevelBadge item={figureProps.kanji} />
       </View>
-      <KanjiFigure {...figureProps} />
-      {children}
+      <View style={styles.content}>
+        <KanjiFigure {...figureProps} />
+        {children}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: "center", gap: 4 },
+  expanded: { flexGrow: 1 },
+  content: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 4 },
   header: { alignSelf: "stretch", flexDirection: "row", alignItems: "center", gap: 6 },
   caption: { flex: 1 },
 });

@@ -58,6 +58,7 @@ export function RecallCard({ kanji, isRevealed, onOpenItem }: RecallCardProps) {
         badge={isPractice ? "Practice" : undefined}
         size={Math.min(MAX_FIGURE_SIZE, FIGURE_HEIGHT_SHARE * height)}
         isPlain={!isRevealed}
+        isExpanded={!isRevealed}
       >
         {isRevealed ? (
           <MeaningBlock kanji={kanji} onPressPart={onOpenItem}>
@@ -66,8 +67,8 @@ export function RecallCard({ kanji, isRevealed, onOpenItem }: RecallCardProps) {
         ) : (
           <AppText variant="callout" color="muted" align="center">
             {kanji.componentIds.length > 0
-              ? "Find its parts, and let the story come back."
-              : "Look at its shape, and let the story come back."}
+              ? "Find its parts, then recall the story."
+              : "Let its shape bring back the story."}
           </AppText>
         )}
       </FigureCard>

@@ -20,7 +20,9 @@ export function TodayCard(home: StudyHome) {
 
   return (
     <Card style={styles.card}>
-      <LearnerSky />
+      <View style={styles.sky}>
+        <LearnerSky />
+      </View>
       <View style={styles.sizeRow}>
         <View style={styles.size}>
           <AppText variant="caption" color="skyMuted">
@@ -61,14 +63,17 @@ export function TodayCard(home: StudyHome) {
   );
 }
 
-function getMessage({ mainAction, isReturning }: StudyHome): string | undefined {
+function getMessage({ mainAction, isReturning, canStrengthen }: StudyHome): string | undefined {
   if (mainAction === "resume") return "Your session is just where you left it.";
-  if (mainAction === "strengthen") return "A good day to brighten the stars you already have.";
-  return isReturning ? "Welcome back. Your sky is just as you left it." : undefined;
+  if (mainAction === "strengthen") return "A good day to brighten your stars.";
+  if (isReturning) return "Welcome back. Your sky is just as you left it.";
+  return canStrengthen ? undefined : "Simple shapes first. They build all the rest.";
 }
 
 const styles = StyleSheet.create({
   card: { gap: GAP, paddingTop: 112, overflow: "hidden", backgroundColor: SKY_COLORS.skyEdge },
+  // A fixed height keeps the stars from showing behind a message or enlarged text.
+  sky: { position: "absolute", top: 0, left: 0, right: 0, height: 200 },
   sizeRow: { flexDirection: "row", alignItems: "flex-end", gap: GAP },
   size: { flex: 1 },
 });
