@@ -8,8 +8,18 @@ import { catalogueStore, requestCatalogue } from "@/services/catalogue";
 
 /** Shown in place of content while `useCatalogue` returns undefined. */
 export function CataloguePending() {
-  const { colors } = useTheme();
   const hasFailed = useStore(catalogueStore, (state) => state.hasFailed);
+  return <DatasetPending hasFailed={hasFailed} onRetry={requestCatalogue} />;
+}
+
+export function DatasetPending({
+  hasFailed,
+  onRetry,
+}: {
+  hasFailed: boolean;
+  onRetry: () => void;
+}) {
+  const { colors } = useTheme();
   if (!hasFailed) {
     return (
       <ActivityIndicator aria-label="Loading kanji" color={colors.muted} style={styles.spinner} />
@@ -21,7 +31,7 @@ export function CataloguePending() {
       title="The kanji haven’t arrived yet"
       message="Connect once to download them. After that, everything works offline."
     >
-      <Button label="Try again" onPress={requestCatalogue} />
+      <Button label="Try again" onPress={onRetry} />
     </EmptyState>
   );
 }

@@ -18,7 +18,7 @@ interface KanjiRowProps {
 export function KanjiRow({ item, isLocked = false, detail, onPress }: KanjiRowProps) {
   return (
     <ListRow
-      aria-label={`${item.id}, ${item.keyword}, ${formatLevel(item)}${isLocked ? ", locked" : ""}`}
+      aria-label={formatItemLabel(item, isLocked)}
       leading={<Glyph item={item} size={34} />}
       label={item.keyword}
       detail={detail ?? (isLocked ? undefined : formatPartNames(item))}
@@ -31,6 +31,10 @@ export function KanjiRow({ item, isLocked = false, detail, onPress }: KanjiRowPr
       onPress={() => onPress(item.id)}
     />
   );
+}
+
+export function formatItemLabel(item: KanjiSummary, isLocked: boolean): string {
+  return `${item.id}, ${item.keyword}, ${formatLevel(item)}${isLocked ? ", locked" : ""}`;
 }
 
 function formatPartNames(item: KanjiSummary): string {

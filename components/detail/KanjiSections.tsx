@@ -1,0 +1,41 @@
+import { useDeferredValue } from "react";
+
+import { CataloguePending } from "@/components/kanji/CataloguePending";
+import { ReadingsCard, WordRow } from "@/components/kanji/ReadingsCard";
+import { ListCard } from "@/components/ui/ListCard";
+import { Section } from "@/components/ui/Section";
+import { useKanji } from "@/hooks/useCatalogue";
+
+import { OverviewCard } from "./OverviewCard";
+import { RelatedSections } from "./RelatedSections";
+import { StorySection } from "./StorySection";
+import { StrokeOrderSection } from "./StrokeOrderSection";
+
+export function KanjiSections({ id }: { id: string }) {
+  const kanji = useKanji(id);
+  // The sections below the fold render in the background, after the page has appeared.
+  const hasAppeared = useDeferredValue(true, false);
+  if (!kanji) return <CataloguePending />;
+  return (
+    <>
+      <OverviewCard kanji={kanji} />
+      <StorySection kanji={kanji} />
+      {!kanji.isRadical && (
+        <Section title="Readings">
+          <ReadingsCard kanji={kanji} />
+        </Section>
+      )}
+      {hasAppeared && kanji.words.length > 0 && (
+        <Section title="Words">
+          <ListCard>
+            {kanji.words.map((word) => (
+              <WordRow key={word.text + word.reading} word={word} />
+            ))}
+          </ListCard>
+        </Section>
+      )}
+      {hasAppeared && <StrokeOrderSection kanji={kanji} />}
+      {hasAppeared && <RelatedSections kanji={kanji} />}
+    </>
+  );
+}

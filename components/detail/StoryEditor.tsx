@@ -1,0 +1,125 @@
+import { MAX_OWN_STORY_LENGTH, type Kanji } from "@sumizora/core";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useEffect, useState } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+
+import { KanjiFigure } from "@/components/kanji/KanjiFigure";
+import { PartChips } from "@/components/kanji/PartChips";
+import { StoryText } from "@/components/kanji/StoryText";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { Screen } from "@/components/ui/Screen";
+import { Section } from "@/components/ui/Section";
+import { TextField } from "@/components/ui/TextField";
+import { GAP, GUTTER, MIN_TOUCH_SIZE } from "@/constants/layout";
+import { useStoryDraft } from "@/hooks/useStoryDraft";
+import { navigateBack } from "@/services/navigation";
+
+export function StoryEditor({ kanji }: { kanji: Kanji }) {
+  const draft = useStoryDraft(kanji.id);
+  const [phase, setPhase] = useState<"editing" | "confirmDiscard" | "confirmRestore" | "closing">(
+    "editing",
+  );
+
+  function askQuestion(question: "confirmDiscard" | "confirmRestore"): void {
+    Keyboard.dismiss();
+    setPhase(question);
+  }
+
+  usePreventRemove(draft.hasChanges && phase !== "closing", () => askQuestion("confirmDiscard"));
+  // In an effect, so that the guard above is released first.
+  useEffect(() => {
+    if (phase === "closing") navigateBack();
+  }, [phase]);
+
+  function discardAndClose(): void {
+    draft.discardDraft();
+    setPhase("closing");
+  }
+
+  function closeIfSaved(isSaved: boolean): void {
+    setPhase(isSaved ? "closing" : "editing");
+  }
+
+  const saveButton = (
+    <Button
+      label="Save"
+      onPress={() => closeIfSaved(draft.saveDraft())}
+      style={styles.saveButton}
+    />
+  );
+  return (
+    <Screen title="Your story" exit="close" layout="form" trailing={saveButton}>
+      <Card style={styles.prompt}>
+        <KanjiFigure kanji={kanji} size={72} />
+        <View style={styles.names}>
+          <AppText variant="heading">{kanji.keyword}</AppText>
+          <PartChips item={kanji} />
+        </View>
+      </Card>
+      <Card style={styles.field}>
+        <TextField
+          label="Your story"
+          placeholder={`Picture one scene that ends in “${kanji.keyword}”.`}
+          acceptsJapanese
+          autoFocus
+          multiline
+          value={draft.text}
+          error={draft.error}
+          onChangeText={draft.updateDraft}
+          style={styles.input}
+        />
+        <AppText
+          variant="caption"
+          color={draft.text.length > MAX_OWN_STORY_LENGTH ? "danger" : "muted"}
+          align="right"
+          style={styles.counter}
+        >
+          {draft.text.length} / {MAX_OWN_STORY_LENGTH}
+        </AppText>
+      </Card>
+      <Section title="Our story">
+        <Card>
+          <StoryText kanji={kanji} />
+        </Card>
+        {draft.hasOwnStory && (
+          <Button
+            label="Use our story again"
+            variant="danger"
+            onPress={() => askQuestion("confirmRestore")}
+          />
+        )}
+      </Section>
+      {phase === "confirmDiscard" && (
+        <ConfirmSheet
+          title="Discard your changes?"
+          message="What you typed hasn’t been saved."
+          confirmLabel="Discard"
+          cancelLabel="Keep writing"
+          onConfirm={discardAndClose}
+          onCancel={() => setPhase("editing")}
+        />
+      )}
+      {phase === "confirmRestore" && (
+        <ConfirmSheet
+          title="Delete your story?"
+          message="Ours takes its place on all your devices."
+          confirmLabel="Delete my story"
+          onConfirm={() => closeIfSaved(draft.restoreBundledStory())}
+          onCancel={() => setPhase("editing")}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  saveButton: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 20 },
+  prompt: { flexDirection: "row", alignItems: "center", gap: GAP },
+  names: { flex: 1, gap: 6 },
+  field: { padding: 0 },
+  input: { minHeight: 140, paddingTop: GUTTER, textAlignVertical: "top" },
+  counter: { paddingHorizontal: GUTTER, paddingBottom: GAP },
+});

@@ -1,0 +1,48 @@
+import { FlashList } from "@shopify/flash-list";
+import { getCatalogueIndex, getItems, type KanjiSummary } from "@sumizora/core";
+import { useMemo } from "react";
+import { StyleSheet } from "react-native";
+
+import { KanjiTile } from "@/components/kanji/KanjiTile";
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { useAccess } from "@/hooks/useAccess";
+import { useRankedList } from "@/hooks/useRankedList";
+
+interface CandidateStripProps {
+  results: readonly { id: string }[];
+  emptyMessage: string;
+}
+
+/** Results in one row of fixed height, so that the picker or canvas below never moves. */
+export function CandidateStrip({ results, emptyMessage }: CandidateStripProps) {
+  const { isLocked } = useAccess();
+  const items = useMemo(
+    () =>
+      getItems(
+        getCatalogueIndex(),
+        results.map(({ id }) => id),
+      ),
+    [results],
+  );
+  const listProps = useRankedList<KanjiSummary>(items);
+  return (
+    <Card role="group" aria-label="Results" style={styles.card}>
+      {items.length === 0 ? (
+        <AppText variant="callout" color="muted" align="center">
+          {emptyMessage}
+        </AppText>
+      ) : (
+        <FlashList
+          {...listProps}
+          horizontal
+          renderItem={({ item }) => <KanjiTile item={item} isLocked={isLocked(item)} />}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { height: 90, padding: 0, justifyContent: "center", overflow: "hidden" },
+});

@@ -1,0 +1,130 @@
+import { FlashList } from "@shopify/flash-list";
+import { getCatalogueIndex, getItems, getPartName, type KanjiSummary } from "@sumizora/core";
+import { memo, useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Glyph } from "@/components/kanji/Glyph";
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { Touchable } from "@/components/ui/Touchable";
+import { GUTTER, MIN_TOUCH_SIZE } from "@/constants/layout";
+import { useCardContentWidth } from "@/hooks/useCardContentWidth";
+import { useScreenInsets } from "@/hooks/useScreenInsets";
+import { useTheme } from "@/hooks/useTheme";
+import { formatCount } from "@/services/format";
+
+const GRID_PADDING = 8;
+
+/** A number is the stroke count that heads the parts after it. */
+type Cell = KanjiSummary | number;
+
+interface PartPickerProps {
+  /** In order of stroke count. */
+  partIds: readonly string[];
+  selectedIds: readonly string[];
+  combinableIds: ReadonlySet<string>;
+  onToggle: (partId: string) => void;
+}
+
+export function PartPicker({ partIds, selectedIds, combinableIds, onToggle }: PartPickerProps) {
+  const { bottom } = useScreenInsets();
+  const gridWidth = useCardContentWidth() + 2 * (GUTTER - GRID_PADDING);
+  const cells = useMemo(() => listCells(partIds), [partIds]);
+
+  function renderCell({ item: cell }: { item: Cell }) {
+    if (typeof cell === "number") return <StrokeCountCell strokeCount={cell} />;
+    const isSelected = selectedIds.includes(cell.id);
+    return (
+      <PartCell
+        part={cell}
+        isSelected={isSelected}
+        isDisabled={!isSelected && !combinableIds.has(cell.id)}
+        onToggle={onToggle}
+      />
+    );
+  }
+
+  return (
+    <Card
+      role="group"
+      aria-label="Parts by stroke count"
+      style={[styles.card, { marginBottom: bottom }]}
+    >
+      <FlashList
+        data={cells}
+        numColumns={Math.floor(gridWidth / MIN_TOUCH_SIZE)}
+        getItemType={(cell) => typeof cell}
+        drawDistance={2 * MIN_TOUCH_SIZE}
+        renderItem={renderCell}
+        contentContainerStyle={styles.grid}
+      />
+    </Card>
+  );
+}
+
+function listCells(partIds: readonly string[]): Cell[] {
+  return getItems(getCatalogueIndex(), partIds).flatMap((part, index, parts) =>
+    part.strokeCount === parts[index - 1]?.strokeCount ? [part] : [part.strokeCount, part],
+  );
+}
+
+function StrokeCountCell({ strokeCount }: { strokeCount: number }) {
+  const { colors } = useTheme();
+  return (
+    <View
+      accessible
+      role="heading"
+      aria-level={2}
+      aria-label={formatCount(strokeCount, "stroke")}
+      style={styles.cell}
+    >
+      <View style={[styles.strokeCount, { backgroundColor: colors.fill }]}>
+        <AppText variant="captionStrong" color="accent" maxFontSizeMultiplier={1.5}>
+          {strokeCount}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+interface PartCellProps {
+  part: KanjiSummary;
+  isSelected: boolean;
+  isDisabled: boolean;
+  onToggle: (partId: string) => void;
+}
+
+const PartCell = memo(function PartCell({ part, isSelected, isDisabled, onToggle }: PartCellProps) {
+  const { colors } = useTheme();
+  const inkColor = isDisabled ? colors.muted : colors.text;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={`${part.id}, ${getPartName(part)}`}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={() => onToggle(part.id)}
+      style={[styles.cell, isSelected && { backgroundColor: colors.button }]}
+    >
+      <Glyph item={part} size={26} color={isSelected ? colors.onButton : inkColor} />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flex: 1, padding: 0, overflow: "hidden" },
+  grid: { padding: GRID_PADDING },
+  cell: {
+    height: MIN_TOUCH_SIZE,
+    borderRadius: 14,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  strokeCount: {
+    width: 30,
+    height: 30,
+    borderRadius: 15,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});

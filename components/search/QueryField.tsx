@@ -1,0 +1,49 @@
+import { useRef } from "react";
+import type { TextInput } from "react-native";
+
+import { ListCard } from "@/components/ui/ListCard";
+import { TextField } from "@/components/ui/TextField";
+
+import { ClearButton } from "./ClearButton";
+import { PasteButton } from "./PasteButton";
+
+interface QueryFieldProps {
+  query: string;
+  onChange: (query: string) => void;
+}
+
+/** Never rewrites the text, because that would end an input method's composition. */
+export function QueryField({ query, onChange }: QueryFieldProps) {
+  const inputRef = useRef<TextInput>(null);
+
+  function clearQuery(): void {
+    onChange("");
+    inputRef.current?.focus();
+  }
+
+  return (
+    <ListCard>
+      <TextField
+        ref={inputRef}
+        role="searchbox"
+        label="Search kanji"
+        placeholder="Kanji, reading or meaning"
+        icon="search"
+        acceptsJapanese
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        value={query}
+        onChangeText={onChange}
+        trailing={
+          query === "" ? (
+            <PasteButton onPaste={onChange} />
+          ) : (
+            <ClearButton label="Clear search" onPress={clearQuery} />
+          )
+        }
+      />
+    </ListCard>
+  );
+}

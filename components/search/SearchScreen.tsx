@@ -1,0 +1,53 @@
+import type { Point } from "@sumizora/core";
+import { useState } from "react";
+
+import { Screen } from "@/components/ui/Screen";
+import { Segments } from "@/components/ui/Segments";
+import { useFinder } from "@/hooks/useFinder";
+
+import { DrawingField } from "./DrawingField";
+import { DrawPanel } from "./DrawPanel";
+import { FinderPending } from "./FinderPending";
+import { PartsField } from "./PartsField";
+import { PartsPanel } from "./PartsPanel";
+import { QueryField } from "./QueryField";
+import { QueryResults } from "./QueryResults";
+import { RecentKanji } from "./RecentKanji";
+
+const MODES = [
+  { value: "type", label: "Type" },
+  { value: "parts", label: "Parts" },
+  { value: "draw", label: "Draw" },
+] as const;
+
+/** Holds the input of all three modes, so that switching between them loses nothing. */
+export function SearchScreen() {
+  const finder = useFinder();
+  const [mode, setMode] = useState<(typeof MODES)[number]["value"]>("type");
+  const [query, setQuery] = useState("");
+  const [partIds, setPartIds] = useState<string[]>([]);
+  const [strokes, setStrokes] = useState<Point[][]>([]);
+
+  function renderPanel() {
+    if (mode === "type" && query.trim() === "") return <RecentKanji onPickExample={setQuery} />;
+    if (!finder) return <FinderPending />;
+    switch (mode) {
+      case "type":
+        return <QueryResults finder={finder} query={query} />;
+      case "parts":
+        return <PartsPanel finder={finder} partIds={partIds} onChange={setPartIds} />;
+      case "draw":
+        return <DrawPanel finder={finder} strokes={strokes} onChange={setStrokes} />;
+    }
+  }
+
+  return (
+    <Screen title="Search" layout="fixed">
+      {mode === "type" && <QueryField query={query} onChange={setQuery} />}
+      {mode === "parts" && <PartsField partIds={partIds} onChange={setPartIds} />}
+      {mode === "draw" && <DrawingField strokes={strokes} onChange={setStrokes} />}
+      <Segments label="Search by" options={MODES} value={mode} onChange={setMode} />
+      {renderPanel()}
+    </Screen>
+  );
+}
