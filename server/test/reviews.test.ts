@@ -3,9 +3,10 @@ import { randomUUID } from "node:crypto";
 import { addToDigest, EMPTY_DIGEST, REVIEW_PAGE_SIZE } from "@sumizora/core";
 import { expect, it } from "vitest";
 
+import { MAX_REVIEW_COUNT } from "../src/reviews/review.store.ts";
 import { downloadReviews, getIds, runInParallel } from "./support/api-client.ts";
 import { createTestReview, createTestReviews } from "./support/reviews.ts";
-import { describeApi } from "./support/test-api.ts";
+import { describeApi, describeOnPostgres } from "./support/test-api.ts";
 
 describeApi("reviews", (api) => {
   it("downloads exactly what was uploaded", async () => {
@@ -171,5 +172,15 @@ describeApi("reviews", (api) => {
     await uploads;
     await readNewReviews();
     expect(ids).toHaveLength(15 * (4 * 10 + 5));
+  });
+});
+
+describeOnPostgres("the review count limit", (api) => {
+  it("acknowledges and stores nothing once it is reached", async () => {
+    const account = await api.createAccount();
+    await api.database.query(`UPDATE sync_heads SET count = ${MAX_REVIEW_COUNT - 1}`);
+    await account.post("/reviews/batch", createTestReviews(1)).expect(200);
+    await account.post("/reviews/batch", createTestReviews(1)).expect(413);
+    expect((await downloadReviews(account)).reviews).toHaveLength(1);
   });
 });

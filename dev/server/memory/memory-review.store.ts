@@ -1,6 +1,6 @@
 import { Injectable } from "@nestjs/common";
 import { addToDigest, type Review } from "@sumizora/core";
-import type { ReviewStore } from "@sumizora/server/reviews/review.store.ts";
+import { MAX_REVIEW_COUNT, type ReviewStore } from "@sumizora/server/reviews/review.store.ts";
 import type { SequenceRange } from "@sumizora/server/sync/sync-store.ts";
 
 import { listRange } from "./memory-collection.ts";
@@ -12,6 +12,7 @@ export class MemoryReviewStore implements ReviewStore {
 
   async appendReviews(userId: string, reviews: Review[]) {
     const collection = this.database.getUser(userId).reviews;
+    if (collection.head.count >= MAX_REVIEW_COUNT) return false;
     for (const review of reviews) {
       if (collection.entries.has(review.id)) continue;
       const sequence = collection.head.cursor + 1;
@@ -19,6 +20,7 @@ export class MemoryReviewStore implements ReviewStore {
       collection.head = { cursor: sequence, ...addToDigest(collection.head, [review.id]) };
     }
     this.database.scheduleSave();
+    return true;
   }
 
   async getHead(userId: string) {

@@ -10,9 +10,13 @@ import { z } from "zod";
 // PostgreSQL has no year 0, and an offset can move a date in year 1 or 9999 out of range.
 const UNSTORABLE_YEAR_PATTERN = /^(0000|0001|9999)/;
 
-const storableUploadSchema = reviewUploadSchema.refine(
-  ({ at, day = at }) => !UNSTORABLE_YEAR_PATTERN.test(at) && !UNSTORABLE_YEAR_PATTERN.test(day),
-  { path: ["at"], error: "at and day must be in the years 2 to 9998" },
+const CANONICAL_TIME_PATTERN = /\.\d{3}Z$/;
+
+const storableUploadSchema = z.compile(
+  reviewUploadSchema.refine(
+    ({ at, day = at }) => !UNSTORABLE_YEAR_PATTERN.test(at) && !UNSTORABLE_YEAR_PATTERN.test(day),
+    { path: ["at"], error: "at and day must be in the years 2 to 9998" },
+  ),
 );
 
 const identifiedSchema = z.object({ id: z.string() });
@@ -39,13 +43,13 @@ function formatIssues({ issues }: z.ZodError): string {
 
 /** Returns `upload` as it will be downloaded. `timeZone` determines an omitted `day`. */
 export function normalizeReview(upload: ReviewUpload, timeZone = "UTC"): Review {
-  const at = new Date(upload.at);
+  const { at } = upload;
   return {
     ...upload,
     id: upload.id.toLowerCase(),
-    at: at.toISOString(),
-    day: upload.day ?? getLocalDate(at.getTime(), timeZone),
-    order: upload.order ?? at.getTime(),
+    at: CANONICAL_TIME_PATTERN.test(at) ? at : new Date(at).toISOString(),
+    day: upload.day ?? getLocalDate(Date.parse(at), timeZone),
+    order: upload.order ?? Date.parse(at),
     sessionId: upload.sessionId?.toLowerCase() ?? null,
   };
 }

@@ -1,6 +1,7 @@
 import { Injectable } from "@nestjs/common";
 import { REVIEW_PAGE_SIZE, type ReviewBatchResponse, type ReviewPage } from "@sumizora/core";
 
+import { ApiError } from "../http/api-error.ts";
 import { SettingsStore } from "../settings/settings.store.ts";
 import { readPage } from "../sync/sync-store.ts";
 import { normalizeReview, validateBatch } from "./review-upload.ts";
@@ -18,7 +19,8 @@ export class ReviewsService {
     const needsTimeZone = uploads.some((upload) => upload.day === undefined);
     const settings = needsTimeZone ? await this.settingsStore.getSettings(userId) : {};
     const reviews = uploads.map((upload) => normalizeReview(upload, settings.timeZone?.value));
-    await this.reviewStore.appendReviews(userId, reviews);
+    const isStored = await this.reviewStore.appendReviews(userId, reviews);
+    if (!isStored) throw new ApiError("payload_too_large", { message: "This account is full." });
     return { acceptedIds: reviews.map((review) => review.id), rejected };
   }
 

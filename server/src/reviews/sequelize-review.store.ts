@@ -8,13 +8,14 @@ import { createRangeQuery } from "../sync/range-query.ts";
 import { readSyncHead } from "../sync/sync-head.model.ts";
 import type { Sequenced, SequenceRange, SyncHead } from "../sync/sync-store.ts";
 import { ReviewModel } from "./review.model.ts";
-import type { ReviewStore } from "./review.store.ts";
+import { MAX_REVIEW_COUNT, type ReviewStore } from "./review.store.ts";
 
 // One statement, so one transaction and one round trip. The head's row lock is held until the
 // commit, which makes sequence order equal commit order: a download never skips a slower writer.
 const APPEND_REVIEWS_SQL = `
   WITH head AS (
-    SELECT cursor FROM sync_heads WHERE user_id = $userId AND collection = 'reviews' FOR UPDATE
+    SELECT cursor, count < ${MAX_REVIEW_COUNT} AS has_capacity FROM sync_heads
+    WHERE user_id = $userId AND collection = 'reviews' FOR UPDATE
   ), inserted AS (
     INSERT INTO reviews (
       user_id, sequence, id, kanji_id, kind, result, duration_ms, xp, at, day, "order", session_id
@@ -27,6 +28,7 @@ const APPEND_REVIEWS_SQL = `
     ) WITH ORDINALITY AS batch (
       id, kanji_id, kind, result, duration_ms, xp, at, day, "order", session_id, position
     )
+    WHERE head.has_capacity
     ON CONFLICT (user_id, id) DO NOTHING
     RETURNING sequence
   ), added AS (
@@ -40,18 +42,19 @@ const APPEND_REVIEWS_SQL = `
       checksum = (sync_heads.checksum + added.checksum) % ${CHECKSUM_MODULUS}
     FROM added WHERE user_id = $userId AND collection = 'reviews' AND added.count > 0
   )
-  SELECT cursor FROM head`;
+  SELECT has_capacity AS "hasCapacity" FROM head`;
 
 @Injectable()
 export class SequelizeReviewStore implements ReviewStore {
   constructor(private readonly sequelize: Sequelize) {}
 
-  async appendReviews(userId: string, reviews: Review[]): Promise<void> {
-    const [head] = await this.sequelize.query(APPEND_REVIEWS_SQL, {
+  async appendReviews(userId: string, reviews: Review[]): Promise<boolean> {
+    const [head] = await this.sequelize.query<{ hasCapacity: boolean }>(APPEND_REVIEWS_SQL, {
       bind: { userId, ...toColumnArrays(reviews) },
       type: QueryTypes.SELECT,
     });
     if (!head) throw new AccountNotFoundError();
+    return head.hasCapacity;
   }
 
   getHead(userId: string): Promise<SyncHead> {
@@ -64,19 +67,23 @@ export class SequelizeReviewStore implements ReviewStore {
   }
 }
 
-function toColumnArrays(reviews: Review[]): Record<keyof Review | "idHash", unknown[]> {
+function toColumnArrays(reviews: Review[]): Record<keyof Review | "idHash", string | string[]> {
+  // pg escapes every element of an array, a sixth of an upload's CPU time. The schema allows no
+  // special character outside kanjiId, so the other columns are bound as ready-made literals.
+  const toLiteral = (getValue: (review: Review) => string | number) =>
+    `{${reviews.map(getValue).join()}}`;
   return {
-    id: reviews.map((review) => review.id),
-    idHash: reviews.map((review) => hashId(review.id)),
     kanjiId: reviews.map((review) => review.kanjiId),
-    kind: reviews.map((review) => review.kind),
-    result: reviews.map((review) => review.result),
-    durationMs: reviews.map((review) => review.durationMs),
-    xp: reviews.map((review) => review.xp),
-    at: reviews.map((review) => review.at),
-    day: reviews.map((review) => review.day),
-    order: reviews.map((review) => review.order),
-    sessionId: reviews.map((review) => review.sessionId),
+    id: toLiteral((review) => review.id),
+    idHash: toLiteral((review) => hashId(review.id)),
+    kind: toLiteral((review) => review.kind),
+    result: toLiteral((review) => review.result),
+    durationMs: toLiteral((review) => review.durationMs),
+    xp: toLiteral((review) => review.xp),
+    at: toLiteral((review) => review.at),
+    day: toLiteral((review) => review.day),
+    order: toLiteral((review) => review.order),
+    sessionId: toLiteral((review) => review.sessionId ?? "NULL"),
   };
 }
 

@@ -39,8 +39,8 @@ async function postJson(url: string, body: object): Promise<unknown> {
 
 /** The production bundle as child processes, with an empty database and a real SMTP server. */
 export async function createDeployment() {
-  // Inside the checkout, so that the bundle resolves its dependencies.
-  const directory = path.join(ROOT_DIRECTORY, ".cache", `server-${randomUUID()}`);
+  // Inside the workspace, so that the bundle resolves its dependencies.
+  const directory = path.join(ROOT_DIRECTORY, "server/dist", randomUUID());
   const [database, inbox] = await Promise.all([
     createTemporaryDatabase(),
     startInbox({ smtp: 0, web: 0 }),
