@@ -8,7 +8,7 @@ import { buildPartIndex } from "./part-index.ts";
 import { sortByRarity } from "./rarity.ts";
 import { listItemReadingTerms } from "./reading-terms.ts";
 import { buildTermTable } from "./term-table.ts";
-import { mapCharacters } from "./variants.ts";
+import { mapCharacters, mapVariantComponents } from "./variants.ts";
 import { listWordTerms } from "./word-terms.ts";
 
 /** Does at build time whatever a query would otherwise repeat: spellings, costs and part trees. */
@@ -29,6 +29,7 @@ export function buildSearchIndex(
   return {
     itemIds: items.map((item) => item.id),
     itemIndexesByCharacter,
+    standardIndexesByComponent: mapVariantComponents(items),
     entries,
     meanings: buildTermTable(meaningTerms, entryOffsets),
     readings: buildTermTable(readingTerms, entryOffsets),

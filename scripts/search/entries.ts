@@ -40,14 +40,15 @@ export function selectBestTermsPerKey(terms: readonly Term[], limit = Infinity):
   return [...termsByKey.values()].flatMap((group) => selectBestTerms(group, limit));
 }
 
-/** Returns the entries of `terms` as lines, and the offset of each line. */
+/** Returns the entries of `terms` as one string, and the offset of each. */
 export function formatEntries(terms: readonly Term[]) {
   const entryOffsets = new Map<Entry, number>();
   let entries = "";
   for (const entry of new Set(terms.map((term) => term.entry))) {
     entryOffsets.set(entry, entries.length);
-    const header = packIntegers([ENTRY_KINDS.indexOf(entry.kind), ...entry.itemIndexes]);
-    entries += `${header}\t${entry.text}\n`;
+    const { kind, itemIndexes, text } = entry;
+    const header = [ENTRY_KINDS.indexOf(kind), itemIndexes.length, text.length, ...itemIndexes];
+    entries += packIntegers(header) + text;
   }
   if (entries.length > COST_UNIT) {
     throw new RangeError(`entries has ${entries.length} units; a posting can address ${COST_UNIT}`);

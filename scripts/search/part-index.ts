@@ -7,12 +7,11 @@ import { createPartTreeLookup } from "../../core/src/search/part-tree.ts";
 import type { IndexData, PartGroup } from "../../core/src/search/search-index.ts";
 import { groupByKeys } from "../content/group-by.ts";
 
-/** A katakana, then the parts that learners type it for. */
-const KATAKANA_SHAPES =
-  "イ亻 ウ宀 エ工 オ才扌 カ力 ク勹⺈ サ艹 シ氵 ソ丷 タ夕 チ千 ツ⺍⺌ ト卜 ナ𠂇 ニ二 ヌ又 ネ礻衤 ノ丿 ハ八 ヒ匕 ホ木 マ龴 ミ彡 ム厶 メ乂 ヨ彐⺕ リ刂 ル儿 ロ口囗 ワ冖 ン冫";
+/** A katakana, then the parts that learners type it for, beyond the components' aliases. */
+const KATAKANA_SHAPES = "エ工 オ才扌 カ力 ク勹 タ夕 チ千 ツ⺌ ニ二 ヌ又 ネ衤 ハ八 ホ木 ロ口囗";
 
-/** Parts that are hard to tell apart inside a kanji. */
-const SIMILAR_PARTS = "口囗 土士 日曰 礻衤 夂攵 人𠆢 八丷 匕七";
+/** Parts that look the same inside a kanji. */
+const SIMILAR_PARTS = "口囗 土士 月肉 王玉 礻衤 夂攵 ⻖⻏ ⺌⺍ 匕七";
 
 /** A divisible part with fewer hosts is left out of the picker: its own parts find them. */
 const MIN_PICKER_HOST_COUNT = 8;

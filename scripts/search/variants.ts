@@ -7,9 +7,12 @@ import { KANA } from "../../core/src/search/match-terms.ts";
 const NAME_FORMS =
   "高髙 崎﨑 吉𠮷 浜濵 清淸 青靑 歳歲 内內 説說 絶絕 姫姬 呉吳 娯娛 悦悅 税稅 鋭銳 閲閱 脱脫 尚尙 強强 柳栁 桑桒 隆隆 間閒 教敎 飲飮 即卽 既旣 産產 顔顏 毎每 併倂 郎郞 郷鄕 鎮鎭 温溫 告吿 舎舍";
 
-/** The CJK Radicals Supplement and CJK Strokes blocks, which NFKC does not fold. */
+/** Radical and stroke characters that NFKC does not fold, beyond the components' aliases. */
 const RADICAL_FORMS =
-  "亻⺅ 刂⺉ 卜⺊ 㔾⺋ ⺌⺍ 忄⺖ ⺗㣺心 扌⺘ 攵⺙ 日⺜ 月⺝⺼ 歹⺞ 氵⺡ 氺⺢ 灬⺣ 爫⺤⺥爪 丬⺦ 牜⺧牛 犭⺨ 王⺩ 罒⺫⺲ 礻⺭ ⺮𥫗竹 糸⺯糹 ⺷⺶羊 耂⺹ ⺻肀聿 艹⺾⺿⻀ 衤⻂ 覀⻃西 西⻄ ⻊𧾷足 辶⻌⻍⻎ 阝⻏⻖ 長⻑镸 ⻗雨 青⻘ 飠⻞⻟𩙿食 言訁 金釒 彐⺕ 乚⺃ 丿㇒㇓ 丨㇑ 丶㇔ 亅㇚ 一㇐";
+  "日⺜ 月⺝⺼ 歹⺞ 牛牜 王⺩ 糸⺯糹 ⺶⺷ 西⻄ ⻌⻎ 長⻑镸 雨⻗ 青⻘ 言訁 金釒 民⺠ 母⺟ 鬼⻤ 麦⻨ 黄⻩ 斉⻫ 歯⻭ 竜⻯ 亀⻲ 丿㇒㇓ 丨㇑ 丶㇔ 一㇐";
+
+/** Components that are also written on their own, for a jōyō kanji. */
+const VARIANT_COMPONENTS = { 龍: "竜", 丗: "世", 卆: "卒" };
 
 /** Maps each item's character, and each variant that is not an item itself, to the item's index. */
 export function mapCharacters(items: readonly Kanji[]): Record<string, number> {
@@ -30,4 +33,13 @@ export function mapCharacters(items: readonly Kanji[]): Record<string, number> {
     }
   }
   return Object.fromEntries(itemIndexes);
+}
+
+export function mapVariantComponents(items: readonly Kanji[]): Record<string, number> {
+  return Object.fromEntries(
+    Object.entries(VARIANT_COMPONENTS).map(([componentId, standardId]) => [
+      componentId,
+      items.findIndex((item) => item.id === standardId),
+    ]),
+  );
 }

@@ -12,6 +12,9 @@ const CONJUGATIONS = [
   { pattern: /desu$|suru$|syimas(?:u|en'|yita|you)$/, endings: [""] },
 ];
 
+/** These endings are tried even when the query is a word: かいて is 買い手, but mostly 書いて. */
+export const COMMON_CONJUGATION = /(?:it|id|_t|n'd)[ae]$/;
+
 /** Returns the keys that a conjugated verb or adjective may have in a dictionary. */
 export function getDictionaryForms(readingKey: string): string[] {
   return CONJUGATIONS.filter(({ pattern }) => pattern.test(readingKey)).flatMap(

@@ -28,6 +28,8 @@ function findByCharacters(index: SearchIndex, text: string): SearchResult[] {
   for (const character of text) {
     const itemIndex = index.itemIndexesByCharacter[character];
     if (itemIndex === undefined) continue;
+    const standardIndex = index.standardIndexesByComponent[character];
+    if (standardIndex !== undefined) list.addItem(standardIndex, "variant", character);
     const kind = index.itemIds[itemIndex] === character ? "character" : "variant";
     list.addItem(itemIndex, kind, character);
   }

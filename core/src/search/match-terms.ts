@@ -1,4 +1,4 @@
-import { getDictionaryForms } from "./conjugation.ts";
+import { COMMON_CONJUGATION, getDictionaryForms } from "./conjugation.ts";
 import { PENALTIES } from "./costs.ts";
 import { DEGREE_SUFFIX, getBaseForms, INFLECTION_SUFFIX, toMeaningKey } from "./english.ts";
 import { closeReadingKey, toReadingKey } from "./reading-key.ts";
@@ -28,13 +28,17 @@ export function matchTerms(index: SearchIndex, text: string): Postings {
   const meaningKey = KANA.test(text) ? "" : toMeaningKey(text);
   collectReading(index, readingKey, postings);
   if (meaningKey !== "") collectMeaning(index, meaningKey, postings);
-  if (postings.exact.length > 0) return postings;
 
-  const { readings, meanings, vocabulary } = index;
-  postings.approximate.push(
-    ...lookUpKeys(readings, getDictionaryForms(closeReadingKey(readingKey)), PENALTIES.inflection),
-    ...lookUpKeys(meanings, getBaseForms(meaningKey, DEGREE_SUFFIX), PENALTIES.inflection),
-    ...lookUpKeys(meanings, findCorrections(vocabulary, meaningKey), PENALTIES.typo),
-  );
+  const hasExactMatch = postings.exact.length > 0;
+  if (!hasExactMatch || COMMON_CONJUGATION.test(readingKey)) {
+    const dictionaryForms = getDictionaryForms(closeReadingKey(readingKey));
+    postings.approximate.push(...lookUpKeys(index.readings, dictionaryForms, PENALTIES.inflection));
+  }
+  if (!hasExactMatch) {
+    postings.approximate.push(
+      ...lookUpKeys(index.meanings, getBaseForms(meaningKey, DEGREE_SUFFIX), PENALTIES.inflection),
+      ...lookUpKeys(index.meanings, findCorrections(index.vocabulary, meaningKey), PENALTIES.typo),
+    );
+  }
   return postings;
 }

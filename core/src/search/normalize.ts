@@ -9,7 +9,8 @@ const SEPARATORS =
 /** An apostrophe is significant only inside a word (one's) or after n (kin'). */
 const QUOTES = /(^| )'+|([^n])'+(?= |$)/g;
 
-const ALREADY_NORMALIZED = /^[a-zぁ-ゖァ-ヺ\u4e00-\u9fff]*$/;
+/** Most queries. */
+const ALREADY_NORMALIZED = /^[a-zぁ-ゖァ-ヺ\u4e00-\u9fff]+(?: [a-zァ-ヺ\u4e00-\u9fff]+)*$/;
 
 /**
  * Returns `text` in lower case, with words separated by single spaces. NFKC folds full-width and

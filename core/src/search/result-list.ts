@@ -29,9 +29,10 @@ export class ResultList {
     for (let rank = 0; rank < postings.length; rank++) {
       const start = ranked[rank]! % COST_UNIT;
       const kind = ENTRY_KINDS[readInteger(entries, start)]!;
-      const itemsEnd = entries.indexOf("\t", start);
-      const text = entries.slice(itemsEnd + 1, entries.indexOf("\n", itemsEnd));
-      for (let offset = start + 1; offset < itemsEnd; offset++) {
+      const itemsStart = start + 3;
+      const itemsEnd = itemsStart + readInteger(entries, start + 1);
+      const text = entries.slice(itemsEnd, itemsEnd + readInteger(entries, start + 2));
+      for (let offset = itemsStart; offset < itemsEnd; offset++) {
         this.addItem(readInteger(entries, offset), kind, text);
       }
     }

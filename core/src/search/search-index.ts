@@ -27,9 +27,11 @@ export interface IndexData {
   itemIds: string[];
   /** Has each item's own character and its variants. */
   itemIndexesByCharacter: Record<string, number>;
+  /** For a component that is also a variant: 龍 is a part of 襲, but in text it is 竜. */
+  standardIndexesByComponent: Record<string, number>;
   /**
-   * The meanings, readings and words that postings point into, one a line: a packed index into
-   * ENTRY_KINDS, the packed indexes of the items, a tab, and the result's `text`.
+   * The meanings, readings and words that postings point into. An entry is packed integers (an
+   * index into ENTRY_KINDS, the item count, the text length, the item indexes) and then its text.
    */
   entries: string;
   meanings: TermTable;

@@ -1,0 +1,184 @@
+import fc from "fast-check";
+import { describe, expect, test } from "vitest";
+import { toRomaji } from "wanakana";
+
+import {
+  createFinder,
+  getItems,
+  getPartName,
+  isQueryTooLong,
+  loadCatalogue,
+  SEARCH_LENGTH_LIMIT,
+  stripReadingMarks,
+} from "../../src/index.ts";
+import { isCasePassed, readQueryCases } from "./query-cases.ts";
+
+fc.configureGlobal({ seed: 5 });
+
+const catalogue = await loadCatalogue();
+const finder = await createFinder(catalogue);
+const joyo = catalogue.items.filter((item) => !item.isRadical);
+const dividedItems = catalogue.items.filter((item) => item.parts.length > 1);
+
+const listIds = (results: readonly { id: string }[]) => results.map(({ id }) => id);
+const findIds = (query: string) => listIds(finder.find(query));
+
+test.each(["queries", "more-queries"] as const)("passes every case in %s.jsonl", (name) => {
+  const failures = readQueryCases(name).filter(
+    (queryCase) => !isCasePassed(queryCase, findIds(queryCase.query)),
+  );
+  expect(failures).toEqual([]);
+});
+
+describe("the whole catalogue", () => {
+  test("each kanji is first for its character", () => {
+    expect(listIds(joyo).filter((id) => findIds(id)[0] !== id)).toEqual([]);
+  });
+
+  test("each component is found by its character", () => {
+    const components = catalogue.items.filter((item) => item.isRadical);
+    expect(listIds(components).filter((id) => !findIds(id).slice(0, 2).includes(id))).toEqual([]);
+  });
+
+  test("each kanji is in the first three for its keyword", () => {
+    const missed = joyo.filter(({ id, keyword }) => !findIds(keyword).slice(0, 3).includes(id));
+    expect(listIds(missed)).toEqual([]);
+  });
+
+  test("each kanji is found by each meaning, and by each reading in kana and romaji", () => {
+    const missedQueries = joyo.flatMap(({ id, meanings, onReadings, kunReadings }) => {
+      const readings = [...onReadings, ...kunReadings].map(stripReadingMarks);
+      // A final っ has no romaji.
+      const romaji = readings.filter((kana) => !/[っッ]$/.test(kana)).map((kana) => toRomaji(kana));
+      const queries = [...meanings, ...readings, ...romaji];
+      return queries.filter((query) => !findIds(query).includes(id));
+    });
+    expect(missedQueries).toEqual([]);
+  });
+
+  test("each item is in the first ten for its parts", () => {
+    const missed = dividedItems.filter(
+      ({ id, parts }) => !findIds(listIds(parts).join(" ")).slice(0, 10).includes(id),
+    );
+    expect(listIds(missed)).toEqual([]);
+  });
+
+  test("each item is found by the names of its parts", () => {
+    const missed = dividedItems.filter(({ id, parts }) => {
+      const names = getItems(catalogue, listIds(parts)).map(getPartName);
+      return !findIds(names.join(" + ")).includes(id);
+    });
+    expect(listIds(missed)).toEqual([]);
+  });
+});
+
+describe("find", () => {
+  test.each([
+    ["水", { id: "水", kind: "character", text: "水" }],
+    ["學", { id: "学", kind: "variant", text: "學" }],
+    ["mountian", { id: "山", kind: "meaning", text: "mountain" }],
+    ["tabe", { id: "食", kind: "reading", text: "た.べる" }],
+    ["gakkou", { id: "学", kind: "word", text: "学校 がっこう school" }],
+    ["イ 木", { id: "休", kind: "parts", text: "亻 木" }],
+  ])("says why %s matched", (query, expected) => {
+    expect(finder.find(query)[0]).toEqual(expected);
+  });
+
+  test("lists the kanji of a sentence once each, in order", () => {
+    expect(findIds("日曜日にタイの學校へ行く。")).toEqual(["日", "曜", "学", "校", "行"]);
+  });
+
+  test.each(["stork", "mizuq", "street"])("never reads %s as partly romaji", (query) => {
+    expect(finder.find(query).filter(({ kind }) => kind === "reading")).toEqual([]);
+  });
+
+  test("ranks a short vowel before a long one that was typed short", () => {
+    const ids = findIds("ko");
+    expect(ids.slice(0, ids.indexOf("高"))).toEqual(expect.arrayContaining(["子", "古", "庫"]));
+  });
+
+  test("ranks the host with the fewest extra parts first", () => {
+    expect(findIds("木 目").filter((id) => "相想".includes(id))).toEqual(["相", "想"]);
+  });
+
+  test("needs a part twice when it is typed twice", () => {
+    expect(findIds("木 木").filter((id) => "林休森".includes(id))).toEqual(["林", "森"]);
+  });
+
+  test("does not read inherited properties", () => {
+    expect(finder.find("constructor").filter(({ kind }) => kind === "parts")).toEqual([]);
+  });
+
+  test("returns distinct catalogue items for any text", () => {
+    const fragment = fc.oneof(
+      fc.constantFrom(..."aknsy' 木氵イんっー+|\t\n\ud842"),
+      fc.string({ unit: "binary", maxLength: 1 }),
+    );
+    fc.assert(
+      fc.property(fc.string({ unit: fragment, maxLength: 6 }), (query) => {
+        const ids = findIds(query);
+        expect(listIds(getItems(catalogue, [...new Set(ids)]))).toEqual(ids);
+      }),
+      { numRuns: 2000 },
+    );
+  });
+
+  test("ignores case, width and surrounding punctuation", () => {
+    const toFullWidth = (text: string) =>
+      text.replace(/[A-Z]/g, (letter) => String.fromCharCode(letter.charCodeAt(0) + 0xfee0));
+    fc.assert(
+      fc.property(fc.constantFrom(...joyo.map((item) => item.keyword)), (keyword) => {
+        expect(finder.find(`\u3000「${toFullWidth(keyword.toUpperCase())}」\n`)).toEqual(
+          finder.find(keyword),
+        );
+      }),
+    );
+  });
+
+  test("counts the length limit in characters, not UTF-16 units", () => {
+    expect(findIds("𠮟".repeat(SEARCH_LENGTH_LIMIT))).toEqual(["𠮟"]);
+    expect(isQueryTooLong("水".repeat(SEARCH_LENGTH_LIMIT + 1))).toBe(true);
+  });
+});
+
+describe("findByParts", () => {
+  test("returns the host of the selected parts", () => {
+    expect(finder.findByParts(["亻", "木"]).results[0]?.id).toBe("休");
+  });
+
+  test("a part is combinable exactly when adding it leaves a result", () => {
+    fc.assert(
+      fc.property(fc.constantFrom(...finder.pickerPartIds), (selectedId) => {
+        const { combinablePartIds } = finder.findByParts([selectedId]);
+        expect(finder.pickerPartIds.filter((id) => combinablePartIds.has(id))).toEqual(
+          finder.pickerPartIds.filter(
+            (id) => finder.findByParts([selectedId, id]).results.length > 0,
+          ),
+        );
+      }),
+      { numRuns: 30 },
+    );
+  });
+
+  test("the picker reaches every divided item", () => {
+    const reachedIds = new Set(
+      finder.pickerPartIds.flatMap((id) => listIds(finder.findByParts([id]).results)),
+    );
+    expect(listIds(dividedItems).filter((id) => !reachedIds.has(id))).toEqual([]);
+  });
+
+  test("rejects an id that is not a part", () => {
+    expect(() => finder.findByParts(["x"])).toThrow(RangeError);
+  });
+});
+
+test.each([
+  ["學", "学"],
+  ["叱", "𠮟"],
+  ["\u2f54", "水"],
+  ["water", undefined],
+  ["学校", undefined],
+  ["constructor", undefined],
+])("resolveId maps %s to %s", (text, expected) => {
+  expect(finder.resolveId(text)).toBe(expected);
+});
