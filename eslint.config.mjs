@@ -30,8 +30,12 @@ export default defineConfig(
   expoConfig,
   {
     files: ["**/*.{ts,tsx,mts}"],
+    extends: [tseslint.configs.recommended],
+    // Metro resolves assets through require.
+    rules: { "@typescript-eslint/no-require-imports": ["error", { allow: ["\\.ttf$"] }] },
+  },
+  {
     rules: {
-      ...Object.assign({}, ...tseslint.configs.recommended.map((config) => config.rules)),
       // tsc checks imports; these rules would parse every dependency again.
       "import/namespace": "off",
       "import/no-named-as-default": "off",

@@ -17,7 +17,6 @@ import { GestureDetector } from "react-native-gesture-handler";
 
 import { formatLevel } from "@/components/kanji/LevelBadge";
 import { COLUMN_STYLE, GAP, MIN_TOUCH_SIZE } from "@/constants/layout";
-import { SKY_COLORS } from "@/constants/palette";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
 import type { SkyFilter } from "@/hooks/useSky";
 import { useSkyCamera } from "@/hooks/useSkyCamera";
@@ -28,7 +27,7 @@ import { describeStar } from "./describe-star";
 import { MovingSky } from "./MovingSky";
 import { SkyControls } from "./SkyControls";
 import { StarCard } from "./StarCard";
-import { StarFocus, StarRings } from "./StarFocus";
+import { FirstStarMarker, StarFocus } from "./StarFocus";
 import { StarListSheet } from "./StarListSheet";
 import { WheelZoomView } from "./WheelZoomView";
 
@@ -90,8 +89,7 @@ export function SkyExplorer({ sky, size, target, onReturnHome }: SkyExplorerProp
 
   function renderOverlay(scale: number) {
     if (focusedStar) return <StarFocus sky={sky} star={focusedStar} scale={scale} />;
-    if (!firstStar) return null;
-    return <StarRings stars={[firstStar]} color={SKY_COLORS.starGlow} scale={scale} gap={4} />;
+    return firstStar && <FirstStarMarker star={firstStar} scale={scale} />;
   }
 
   return (
@@ -119,7 +117,7 @@ export function SkyExplorer({ sky, size, target, onReturnHome }: SkyExplorerProp
           />
         )}
         {!focusedStar && firstStar && (
-          <StarCard star={firstStar} caption="Your first star. One lesson lights it." />
+          <StarCard star={firstStar} caption="Your first star to light" />
         )}
         <SkyControls
           onZoom={camera.animateZoom}

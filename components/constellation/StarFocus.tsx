@@ -2,8 +2,8 @@ import type { Sky, Star } from "@sumizora/core";
 import { Path } from "react-native-svg";
 
 import { Links } from "@/components/sky/Links";
-import { getDrawnRadius, groupStarsByStyle } from "@/components/sky/star-style";
-import { StarBodies } from "@/components/sky/StarLayers";
+import { BRIGHTEST_STYLE, getDrawnRadius, groupStarsByStyle } from "@/components/sky/star-style";
+import { StarBodies, StarGlow } from "@/components/sky/StarLayers";
 import { SKY_COLORS } from "@/constants/palette";
 import { useKanji } from "@/hooks/useCatalogue";
 
@@ -48,6 +48,18 @@ export function StarFocus({ sky, star, scale }: StarFocusProps) {
   );
 }
 
+/** Shows a new learner where their sky begins. */
+export function FirstStarMarker({ star, scale }: Omit<StarFocusProps, "sky">) {
+  const group = { ...BRIGHTEST_STYLE, stars: [star] };
+  return (
+    <>
+      <StarGlow group={group} scale={scale} />
+      <StarBodies group={{ ...group, brightness: 0 }} scale={scale} />
+      <StarRings stars={[star]} color={SKY_COLORS.starGlow} scale={scale} gap={5} />
+    </>
+  );
+}
+
 interface StarRingsProps {
   stars: readonly Star[];
   color: string;
@@ -56,9 +68,9 @@ interface StarRingsProps {
   gap?: number;
 }
 
-export function StarRings({ stars, color, scale, gap = 0 }: StarRingsProps) {
+function StarRings({ stars, color, scale, gap = 0 }: StarRingsProps) {
   if (stars.length === 0) return null;
-  const radius = getDrawnRadius(1, scale) + gap / scale;
+  const radius = getDrawnRadius(BRIGHTEST_STYLE, scale) + gap / scale;
   const formatHalfCircle = (direction: number) =>
     `a${radius} ${radius} 0 0 1 ${2 * radius * direction} 0`;
   const circle = formatHalfCircle(1) + formatHalfCircle(-1);

@@ -14,13 +14,13 @@ export const LearnerSky = memo(function LearnerSky() {
     ({ width, height }: ViewSize) => {
       const camera = fitCamera(
         getHomeStars(sky),
-        { width: 1.5 * width, height: Infinity },
+        { width: 2 * width, height: Infinity },
         MAX_SCALE,
       );
       // Raises the stars above the faded part of the backdrop.
-      return { ...camera, y: camera.y + (0.2 * height) / camera.scale };
+      return { ...camera, y: camera.y + (0.28 * height) / camera.scale };
     },
     [sky],
   );
-  return <SkyBackdrop sky={sky} getCamera={getCamera} />;
+  return <SkyBackdrop sky={sky} getCamera={getCamera} darkAt={0.54} />;
 });

@@ -16,10 +16,12 @@ interface SkyBackdropProps {
   /** Fades in over `sky`. */
   overlaySky?: Sky;
   getCamera: (size: ViewSize) => Camera;
+  /** The fraction of the height, from the top, at which the stars have faded out. */
+  darkAt?: number;
 }
 
 /** A still sky that fills its parent and darkens towards the bottom, where text goes. */
-export function SkyBackdrop({ sky, overlaySky, getCamera }: SkyBackdropProps) {
+export function SkyBackdrop({ sky, overlaySky, getCamera, darkAt = 0.78 }: SkyBackdropProps) {
   const [size, handleLayout] = useLayoutSize();
   const view = useMemo(() => size && { size, camera: getCamera(size) }, [getCamera, size]);
   const familySky = useMemo(() => ({ ...sky, crossLinks: [] }), [sky]);
@@ -39,7 +41,7 @@ export function SkyBackdrop({ sky, overlaySky, getCamera }: SkyBackdropProps) {
           </SkyCanvas>
         </Animated.View>
       )}
-      <SkyFade clearAt={0.4} darkAt={0.8} />
+      <SkyFade clearAt={darkAt - 0.35} darkAt={darkAt} />
     </View>
   );
 }

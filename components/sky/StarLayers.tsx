@@ -15,11 +15,12 @@ interface StarLayerProps {
 }
 
 /** Stacked translucent dots: a real gradient would need an element for each star. */
-export function StarGlow({ group: { brightness, stars }, scale }: StarLayerProps) {
+export function StarGlow({ group, scale }: StarLayerProps) {
+  const { brightness, stars } = group;
   if (brightness === 0) return null;
   const path = formatDotsPath(stars);
-  const radius = getDrawnRadius(brightness, scale);
-  const extent = radius * (isCloseUp(scale) ? 0.6 + 0.7 * brightness : 1.2 + 4 * scale);
+  const radius = getDrawnRadius(group, scale);
+  const extent = radius * (isCloseUp(scale) ? 0.6 + 0.7 * brightness : 2.2 + 2.5 * scale);
   const bandCount = Math.min(Math.ceil((extent * scale) / GLOW_BAND_WIDTH), MAX_GLOW_BAND_COUNT);
 
   return Array.from({ length: bandCount }, (_, index) => {
@@ -30,7 +31,7 @@ export function StarGlow({ group: { brightness, stars }, scale }: StarLayerProps
         path={path}
         radius={radius + extent * distance}
         color={SKY_COLORS.starGlow}
-        opacity={((0.45 + 0.6 * brightness) * (1.12 - distance)) / bandCount}
+        opacity={((0.45 + 0.45 * brightness) * (1.12 - distance)) / bandCount}
       />
     );
   });
@@ -40,7 +41,7 @@ export function StarGlow({ group: { brightness, stars }, scale }: StarLayerProps
 export function StarBodies({ group, scale }: StarLayerProps) {
   const { brightness, stars } = group;
   const path = formatDotsPath(stars);
-  const radius = getDrawnRadius(brightness, scale);
+  const radius = getDrawnRadius(group, scale);
   const color = getStarColor(group);
   const opacity = brightness > 0 ? 0.7 + 0.3 * brightness : 0.5;
 

@@ -65,11 +65,15 @@ export interface PastAnswer {
 }
 
 /** Uploads `answers`, oldest first, as the account's history. Browser tests run in UTC. */
-export async function seedHistory(account: TestAccount, answers: readonly PastAnswer[]) {
+export async function seedHistory(
+  account: TestAccount,
+  answers: readonly PastAnswer[],
+  today = Date.now(),
+) {
   const sessionId = randomUUID();
   let progress = createEmptyProgress();
   const reviews = answers.map(({ kanjiId, kind, result = "pass", daysAgo = 0 }) => {
-    const now = Math.round(Date.now() - daysAgo * MS_PER_DAY);
+    const now = Math.round(today - daysAgo * MS_PER_DAY);
     const input = { kanjiId, kind, result, durationMs: 9000, sessionId };
     const review = createReview({ ...input, id: randomUUID(), now, timeZone: "UTC" }, progress);
     progress = applyReviews(progress, [review]) ?? progress;

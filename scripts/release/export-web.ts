@@ -12,15 +12,7 @@ interface WebExportOptions {
 
 /** Exports a web app that calls the API on its own origin, with a service worker. */
 export async function exportWebApp({ projectDirectory, outputDirectory }: WebExportOptions) {
-  // Metro's cache would keep the EXPO_PUBLIC_* values of an earlier build.
-  const exportArguments = [
-    "export",
-    "--platform",
-    "web",
-    "--clear",
-    "--output-dir",
-    outputDirectory,
-  ];
+  const exportArguments = ["export", "--platform", "web", "--output-dir", outputDirectory];
   execFileSync(process.execPath, [EXPO_CLI_PATH, ...exportArguments], {
     cwd: projectDirectory,
     stdio: "inherit",

@@ -29,12 +29,13 @@ export function createSky(items: readonly KanjiSummary[], appearance: StarAppear
   for (const item of items) {
     const isLocked = appearance.isLocked(item);
     const brightness = isLocked ? 0 : appearance.getBrightness(item);
-    const user: Star = { item, x: item.star.x, y: item.star.y, isLocked, brightness };
+    const user: Star = { item, x: item.star.x, y: item.star.y, isLocked, brightness, userCount: 0 };
     starsById.set(item.id, user);
 
     for (const componentId of item.componentIds) {
       const part = starsById.get(componentId);
       if (!part) continue;
+      part.userCount += 1;
       const link = { part, user };
       if (part.item.star.familyIndex === item.star.familyIndex) familyLinks.push(link);
       else if (isLinkLit(link)) crossLinks.push(link);

@@ -13,6 +13,8 @@ export interface Star extends Point {
   isLocked: boolean;
   /** From 0 (unseen or locked) to 1 (mastered). */
   brightness: number;
+  /** How many stars in the same sky have this one as a part. */
+  userCount: number;
 }
 
 export function getStarBrightness(state: Pick<ItemState, "stage" | "mastery"> | undefined): number {

@@ -1,0 +1,129 @@
+import { PNG } from "pngjs";
+
+import { listPathLessons, seedHistory } from "./support/api.ts";
+import { expectAccessible, getButton, getHeading, openTab, signIn } from "./support/app.ts";
+import { expect, test } from "./support/fixtures.ts";
+import { locateStar, waitUntilSkySettles } from "./support/sky.ts";
+import { answerCard, closeSummary, endSession, startSession } from "./support/study.ts";
+
+test.use({ hasTouch: true });
+
+async function openSky(page, account) {
+  await signIn(page, account);
+  await openTab(page, "Constellation");
+  await waitUntilSkySettles(page);
+}
+
+/** Returns the mean of the red and green channels in a square around the star. */
+async function measureBrightness(page, id) {
+  const { x, y } = await locateStar(page, id);
+  const clip = { x: x - 18, y: y - 18, width: 36, height: 36 };
+  const { data } = PNG.sync.read(await page.screenshot({ clip }));
+  const channels = data.filter((_, index) => index % 4 < 2);
+  return channels.reduce((sum, value) => sum + value, 0) / channels.length;
+}
+
+test("acceptance 10: a learned star is brighter than unseen ones, and opens its page", async ({
+  page,
+  account,
+}) => {
+  await signIn(page, account);
+  await startSession(page);
+  const { kanjiId } = await answerCard(page);
+  await endSession(page);
+  await closeSummary(page);
+  await openTab(page, "Constellation");
+  await waitUntilSkySettles(page);
+
+  const unseenBrightness = await measureBrightness(page, "花");
+  expect(await measureBrightness(page, kanjiId)).toBeGreaterThan(1.5 * unseenBrightness);
+
+  const { x, y } = await locateStar(page, kanjiId);
+  await page.touchscreen.tap(x, y);
+  await expect(getHeading(page, "tree")).toBeVisible();
+});
+
+test("a pinch zooms about the fingers", async ({ page, account }) => {
+  await openSky(page, account);
+  const before = await locateStar(page, "亻");
+  const client = await page.context().newCDPSession(page);
+  for (let spread = 30; spread <= 80; spread += 5) {
+    await client.send("Input.dispatchTouchEvent", {
+      type: spread === 30 ? "touchStart" : "touchMove",
+      touchPoints: [-spread, spread].map((offset, id) => ({
+        id,
+        x: before.x + offset,
+        y: before.y,
+      })),
+    });
+  }
+
+  const after = await locateStar(page, "亻");
+  expect(after.scale).toBeGreaterThan(1.4 * before.scale);
+  expect(Math.hypot(after.x - before.x, after.y - before.y)).toBeLessThan(12);
+});
+
+test("going back restores a view that was dragged and zoomed by wheel", async ({
+  page,
+  account,
+}) => {
+  await openSky(page, account);
+  const home = await locateStar(page, "木");
+  await page.mouse.move(home.x, home.y);
+  await page.mouse.wheel(0, -200);
+  await page.mouse.down();
+  await page.mouse.move(home.x - 40, home.y, { steps: 20 });
+  await page.mouse.up();
+  await waitUntilSkySettles(page);
+  const moved = await locateStar(page, "木");
+  expect(moved.x).toBeLessThan(home.x - 20);
+  expect(moved.scale).toBeGreaterThan(home.scale);
+
+  await page.mouse.click(moved.x, moved.y);
+  await getButton(page, "Back").click();
+  await expect.poll(() => locateStar(page, "木")).toEqual(moved);
+});
+
+test("the home button returns to the learner's stars", async ({ page, account }) => {
+  await openSky(page, account);
+  const home = await locateStar(page, "休");
+  await getButton(page, "Zoom out").click();
+  await expect.poll(() => locateStar(page, "休")).not.toEqual(home);
+
+  await getButton(page, "Go to my stars").click();
+  await expect.poll(() => locateStar(page, "休")).toEqual(home);
+});
+
+test("the Learned filter fits exactly the learned stars, which a list offers too", async ({
+  page,
+  account,
+}) => {
+  await seedHistory(account, listPathLessons(15));
+  await openSky(page, account);
+  await page.getByRole("radio", { name: "Learned" }).click();
+  await waitUntilSkySettles(page);
+  await expectAccessible(page);
+
+  await getButton(page, "List the stars in view").press("Enter");
+  await expect(getHeading(page, "Stars in view (15)")).toBeVisible();
+  await getButton(page, "休, rest, N5").press("Enter");
+  await expect(getHeading(page, "rest")).toBeVisible();
+});
+
+test("a long press puts a star in focus", async ({ page, account }) => {
+  await openSky(page, account);
+  const { x, y } = await locateStar(page, "休");
+  const client = await page.context().newCDPSession(page);
+  await client.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [{ x, y }] });
+  await expect(getButton(page, /rest N5 · Not learned yet/)).toBeVisible();
+  await client.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  await expect(getButton(page, "Clear focus")).toBeVisible();
+});
+
+test("the kanji page's link centres its star", async ({ page, account }) => {
+  await signIn(page, account);
+  await page.goto("/kanji/時");
+  await getButton(page, /constellation/i).click();
+  await expect(getButton(page, /time N5 · Not learned yet/)).toBeVisible();
+  await expect.poll(() => locateStar(page, "時")).toMatchObject({ x: 195, y: 422 });
+});

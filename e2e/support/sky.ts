@@ -1,0 +1,38 @@
+import { expect, type Page } from "@playwright/test";
+import { getCatalogueIndex, type Point } from "@sumizora/core";
+
+export function getSkyDrawing(page: Page) {
+  return page.getByTestId("sky").locator("svg");
+}
+
+/** Returns where a star is on the screen, and the screen pixels per layout unit. */
+export async function locateStar(page: Page, id: string): Promise<Point & { scale: number }> {
+  return getSkyDrawing(page).evaluate((svg: SVGSVGElement, star) => {
+    const matrix = svg.getScreenCTM()!;
+    const { x, y } = DOMPoint.fromPoint(star).matrixTransform(matrix);
+    return { x: Math.round(x), y: Math.round(y), scale: Number(matrix.a.toFixed(3)) };
+  }, getCatalogueIndex().itemsById.get(id)?.star);
+}
+
+/** Waits until the camera has stopped and the sky has been drawn again for it. */
+export async function waitUntilSkySettles(page: Page) {
+  let previousBox = "";
+  await expect
+    .poll(
+      async () => {
+        const box = (await getSkyDrawing(page).boundingBox())!;
+        const viewport = page.viewportSize()!;
+        const drawnWidth = Number(await getSkyDrawing(page).getAttribute("width"));
+        const isStill = JSON.stringify(box) === previousBox;
+        previousBox = JSON.stringify(box);
+        const offsets = [
+          2 * box.x + box.width - viewport.width,
+          2 * box.y + box.height - viewport.height,
+          box.width - drawnWidth,
+        ];
+        return isStill && Math.hypot(...offsets) < 0.5;
+      },
+      { intervals: [150] },
+    )
+    .toBe(true);
+}
