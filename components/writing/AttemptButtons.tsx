@@ -1,3 +1,5 @@
+import { StyleSheet } from "react-native";
+
 import { Button } from "@/components/ui/Button";
 import { EqualRow } from "@/components/ui/EqualRow";
 import type { WritingController } from "@/hooks/useWritingExercise";
@@ -23,7 +25,12 @@ export function AttemptButtons({ writing, exitLabel, onExit }: AttemptButtonsPro
     return (
       <EqualRow>
         <Button label={exitLabel} variant="secondary" onPress={onExit} />
-        <Button label="Try again" icon="refresh" onPress={restartAttempt} />
+        <Button
+          label="Try again"
+          style={styles.longLabel}
+          icon="refresh"
+          onPress={restartAttempt}
+        />
       </EqualRow>
     );
   }
@@ -32,6 +39,7 @@ export function AttemptButtons({ writing, exitLabel, onExit }: AttemptButtonsPro
     <EqualRow>
       <Button
         label="Start over"
+        style={styles.longLabel}
         icon="refresh"
         variant="secondary"
         disabled={isBlank}
@@ -40,8 +48,18 @@ export function AttemptButtons({ writing, exitLabel, onExit }: AttemptButtonsPro
       {attempt.status === "demonstrating" ? (
         <Button label="My turn" icon="brush" variant="secondary" onPress={endDemonstration} />
       ) : (
-        <Button label="Show me" icon="play" variant="secondary" onPress={startDemonstration} />
+        <Button
+          label="Show me"
+          style={styles.longLabel}
+          icon="play"
+          variant="secondary"
+          onPress={startDemonstration}
+        />
       )}
     </EqualRow>
   );
 }
+
+const styles = StyleSheet.create({
+  longLabel: { paddingHorizontal: 4 },
+});

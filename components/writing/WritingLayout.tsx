@@ -85,14 +85,14 @@ const styles = StyleSheet.create({
   column: { ...COLUMN_STYLE, flex: 1 },
   columns: {
     ...COLUMN_STYLE,
-    maxWidth: 1.5 * MAX_COLUMN_WIDTH,
+    maxWidth: 1.2 * MAX_COLUMN_WIDTH,
     flex: 1,
     flexDirection: "row",
     gap: GUTTER,
   },
-  promptRow: { flexDirection: "row", alignItems: "center" },
+  promptRow: { flexGrow: 1, flexDirection: "row", alignItems: "center" },
   corner: { width: CORNER_WIDTH, alignItems: "flex-end" },
   canvasArea: { flexShrink: 1, alignItems: "center" },
   progress: { height: 16, justifyContent: "center" },
-  buttons: { marginTop: "auto" },
+  buttons: { flexGrow: 1, justifyContent: "flex-end" },
 });

@@ -17,7 +17,7 @@ import { WriteStep } from "./WriteStep";
 const STEPS = [
   { value: "watch", label: "Watch" },
   { value: "trace", label: "Trace" },
-  { value: "memory", label: "From memory" },
+  { value: "memory", label: "Memory" },
 ] as const;
 
 type Step = (typeof STEPS)[number]["value"];

@@ -6,12 +6,14 @@ import { getCentroid, getVector, type Polyline } from "./polyline.ts";
 import type { StrokeVerdict } from "./verdict.ts";
 
 const TYPICAL_SCALE = 0.9;
-/** The weight of TYPICAL_SCALE, in squared units: about that of one stroke 35 units long. */
-const SCALE_PRIOR_WEIGHT = 500;
+/** The weight of TYPICAL_SCALE, in squared units: about that of one stroke 80 units long. */
+const SCALE_PRIOR_WEIGHT = 3000;
 const MIN_SCALE = 0.45;
-const MAX_SCALE = 1.2;
-/** How far the drawing's box may extend beyond the canvas. */
-const MAX_OVERHANG = 14;
+const BOX_CENTER = { x: STROKE_BOX_SIZE / 2, y: STROKE_BOX_SIZE / 2 };
+/** People write near the middle. Without this, a first stroke would fit anywhere. */
+const CENTER_PRIOR = { model: BOX_CENTER, drawn: BOX_CENTER };
+/** The prior counts as this many anchors, less one for each stroke written. */
+const CENTER_PRIOR_COUNT = 4;
 
 /** Where the learner is writing: a model point `p` appears at `p * scale + offset`. */
 export interface Alignment {
@@ -21,9 +23,12 @@ export interface Alignment {
 
 /** Fits the model to `written`, its first strokes as drawn, by regularised least squares. */
 export function fitAlignment(strokes: readonly string[], written: readonly Polyline[]): Alignment {
-  const anchors = collectAnchors(getModelStrokes(strokes), written, written.length);
-  if (anchors.length === 0) return { scale: 1, offset: { x: 0, y: 0 } };
+  if (written.length === 0) return { scale: 1, offset: { x: 0, y: 0 } };
 
+  const anchors = [
+    ...Array.from({ length: CENTER_PRIOR_COUNT - written.length }, () => CENTER_PRIOR),
+    ...collectAnchors(getModelStrokes(strokes), written, written.length),
+  ];
   const modelCenter = getCentroid(anchors.map(({ model }) => model));
   const drawnCenter = getCentroid(anchors.map(({ drawn }) => drawn));
   let covariance = SCALE_PRIOR_WEIGHT * TYPICAL_SCALE;
@@ -35,14 +40,10 @@ export function fitAlignment(strokes: readonly string[], written: readonly Polyl
     variance += model.x * model.x + model.y * model.y;
   }
 
-  const scale = clamp(covariance / variance, MIN_SCALE, MAX_SCALE);
-  const maxOffset = STROKE_BOX_SIZE * (1 - scale) + MAX_OVERHANG;
+  const scale = Math.max(MIN_SCALE, covariance / variance);
   return {
     scale,
-    offset: {
-      x: clamp(drawnCenter.x - modelCenter.x * scale, -MAX_OVERHANG, maxOffset),
-      y: clamp(drawnCenter.y - modelCenter.y * scale, -MAX_OVERHANG, maxOffset),
-    },
+    offset: { x: drawnCenter.x - modelCenter.x * scale, y: drawnCenter.y - modelCenter.y * scale },
   };
 }
 
@@ -58,8 +59,4 @@ export function checkUnguidedStroke(
   const toModelSpace = (stroke: Polyline) =>
     stroke.map(({ x, y }) => ({ x: (x - offset.x) / scale, y: (y - offset.y) / scale }));
   return checkStroke(strokes, index, toModelSpace(drawn), accepted.map(toModelSpace));
-}
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
 }

@@ -19,11 +19,12 @@ const TRACK_SAMPLE_COUNT = 32;
 const MAX_MEAN_DISTANCE = 0.15 * STROKE_BOX_SIZE;
 const MAX_DIRECTION_ANGLE = Math.PI / 2;
 
-const FORM_LIMITS = { detour: 0.3, shape: 0.23, minSize: -0.75, maxSize: 0.65, rotation: 0.5 };
+const FORM_LIMITS = { detour: 0.3, shape: 0.25, minSize: -0.75, maxSize: 0.65, rotation: 0.5 };
+const MAX_MISTAKE_DISTANCE = 25;
 /** A mistake that fits worse than this is not named in the verdict. */
 const MAX_RECOGNIZABLE_COST = 22;
 /** A margin never exceeds this multiple of the mistake's cost, so that a close copy of it wins. */
-const MAX_MARGIN_PER_COST = 3;
+const MAX_MARGIN_PER_COST = 5;
 
 /** Sizes are diagonals of the bounding box. The smallest dot in the dataset is over 4 units. */
 const MIN_STROKE_SIZE = 1.5;
@@ -64,22 +65,21 @@ function findMissReason(
   const compareWith = (reference: StrokeProfile) =>
     compareProfiles(drawnProfile, reference, estimateDrift(anchors, reference.centroid));
 
-  const comparison = selectCheapest(expected.forms.map(compareWith));
-  const mistake = selectCheapest(
-    listMistakes(model, index).map(({ reason, profile, margin }) => {
-      const { cost } = compareWith(profile);
-      return { reason, cost: cost + Math.min(margin, MAX_MARGIN_PER_COST * cost) };
-    }),
-  );
+  const comparison = expected.forms.map(compareWith).reduce((a, b) => (a.cost <= b.cost ? a : b));
+  let mistakeReason: MissReason | undefined;
+  let lowestCost = comparison.cost;
+  for (const { reason, profile, margin } of listMistakes(model, index)) {
+    if (getDistance(profile.centroid, drawnProfile.centroid) > MAX_MISTAKE_DISTANCE) continue;
+    const { cost } = compareWith(profile);
+    const totalCost = cost + Math.min(margin, MAX_MARGIN_PER_COST * cost);
+    if (totalCost >= lowestCost) continue;
+    mistakeReason = reason;
+    lowestCost = totalCost;
+  }
 
-  const isMistakeLikelier = mistake.cost < comparison.cost;
-  if (isMistakeLikelier && mistake.cost < MAX_RECOGNIZABLE_COST) return mistake.reason;
-  const isInPosition = !isMistakeLikelier && isOnTrack(drawn, expected.points);
+  if (mistakeReason && lowestCost < MAX_RECOGNIZABLE_COST) return mistakeReason;
+  const isInPosition = !mistakeReason && isOnTrack(drawn, expected.points);
   return findFormFault(comparison) ?? (isInPosition ? undefined : "wrongPosition");
-}
-
-function selectCheapest<Option extends { cost: number }>(options: readonly Option[]): Option {
-  return options.reduce((cheapest, option) => (option.cost < cheapest.cost ? option : cheapest));
 }
 
 function findFormFault({ detour, shape, size, rotation }: Comparison): MissReason | undefined {

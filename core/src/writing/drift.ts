@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from "./memoize.ts";
 import type { ModelStroke } from "./model-stroke.ts";
 import type { Point } from "./point.ts";
 import type { Polyline } from "./polyline.ts";
@@ -21,6 +22,8 @@ export interface Anchor {
   weight: number;
 }
 
+const getAcceptedProfile = memoizeByIdentity(createDrawnProfile);
+
 /** Pairs the start, middle and end of the latest `accepted` strokes with the model's. */
 export function collectAnchors(
   model: readonly ModelStroke[],
@@ -31,7 +34,7 @@ export function collectAnchors(
     const stroke = accepted[index];
     const age = accepted.length - 1 - index;
     if (!stroke?.length || age >= maxStrokeCount) return [];
-    const { samples } = createDrawnProfile(stroke);
+    const { samples } = getAcceptedProfile(stroke);
     return ANCHOR_FRACTIONS.map((fraction) => {
       const sampleIndex = Math.round(fraction * (samples.length - 1));
       return {

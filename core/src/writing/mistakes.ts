@@ -1,15 +1,26 @@
+import { memoizeByIdentity } from "./memoize.ts";
 import type { ModelStroke } from "./model-stroke.ts";
 import { getEndpoints, getSinuosity, resamplePolyline } from "./polyline.ts";
 import { createStrokeProfile, type StrokeProfile } from "./stroke-profile.ts";
 import type { MissReason } from "./verdict.ts";
 
 /** On a shorter stroke, half the length or a rounded-off corner is ordinary handwriting. */
-const MIN_LONG_STROKE_LENGTH = 29.5;
+const MIN_LONG_STROKE_LENGTH = 29.9;
 const MIN_CORNER_SINUOSITY = 1.15;
+const MIN_SWEEP_HEADING = 0.58 * Math.PI;
 const BODY_SAMPLE_COUNT = 32;
 
 /** Skipping one stroke is the likeliest mistake, so it needs the least evidence. */
-const MARGINS = { next: 2.1, later: 6.5, repeated: 5.3, reversed: 4, half: 7.1, chord: 4.1 };
+const MARGINS = {
+  next: 2.1,
+  later: 6.5,
+  repeated: 5.3,
+  reversed: 4,
+  firstHalf: 7.4,
+  firstHalfOfSweep: 10,
+  lastHalf: 10,
+  chord: 4.1,
+};
 
 /** Something that a learner may draw in place of the expected stroke. */
 export interface Mistake {
@@ -19,9 +30,11 @@ export interface Mistake {
   margin: number;
 }
 
+const getDistortions = memoizeByIdentity(listDistortions);
+
 export function listMistakes(model: readonly ModelStroke[], expectedIndex: number): Mistake[] {
   return model.flatMap((stroke, index) => {
-    if (index === expectedIndex) return listDistortions(stroke);
+    if (index === expectedIndex) return getDistortions(stroke);
     const reason = index < expectedIndex ? "repeated" : "later";
     const margin = index === expectedIndex + 1 ? MARGINS.next : MARGINS[reason];
     return stroke.forms.map((profile) => ({ reason, profile, margin }));
@@ -35,8 +48,13 @@ function listDistortions({ points, profile, hookFraction }: ModelStroke): Mistak
   ];
   if (profile.length < MIN_LONG_STROKE_LENGTH) return distortions;
 
-  const half = createStrokeProfile(points, 0.5);
-  distortions.push({ reason: "tooShort", profile: half, margin: MARGINS.half });
+  // A leftward sweep tapers to nothing, and many writers lift early.
+  const isLeftwardSweep = profile.heading > MIN_SWEEP_HEADING;
+  const firstHalfMargin = isLeftwardSweep ? MARGINS.firstHalfOfSweep : MARGINS.firstHalf;
+  distortions.push(
+    { reason: "tooShort", profile: createStrokeProfile(points, 0, 0.5), margin: firstHalfMargin },
+    { reason: "tooShort", profile: createStrokeProfile(points, 0.5, 1), margin: MARGINS.lastHalf },
+  );
   const body = resamplePolyline(points, BODY_SAMPLE_COUNT, 0, hookFraction);
   if (getSinuosity(body) > MIN_CORNER_SINUOSITY) {
     const chord = createStrokeProfile(getEndpoints(points));

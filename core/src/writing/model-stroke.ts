@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from "./memoize.ts";
 import { getAngleBetween, getVector, resamplePolyline, type Polyline } from "./polyline.ts";
 import { createStrokeProfile, type StrokeProfile } from "./stroke-profile.ts";
 import { flattenPath } from "./svg-path.ts";
@@ -22,19 +23,16 @@ export interface ModelStroke {
   forms: StrokeProfile[];
 }
 
-const modelsByStrokes = new WeakMap<readonly string[], ModelStroke[]>();
-
-export function getModelStrokes(strokes: readonly string[]): ModelStroke[] {
-  const model = modelsByStrokes.get(strokes) ?? strokes.map(createModelStroke);
-  modelsByStrokes.set(strokes, model);
-  return model;
-}
+export const getModelStrokes = memoizeByIdentity((strokes: readonly string[]) =>
+  strokes.map(createModelStroke),
+);
 
 function createModelStroke(path: string): ModelStroke {
   const points = flattenPath(path);
   const profile = createStrokeProfile(points);
   const hookFraction = findHookFraction(points, profile.length);
-  const forms = hookFraction < 1 ? [profile, createStrokeProfile(points, hookFraction)] : [profile];
+  const forms =
+    hookFraction < 1 ? [profile, createStrokeProfile(points, 0, hookFraction)] : [profile];
   return { points, profile, hookFraction, forms };
 }
 

@@ -26,11 +26,16 @@ export interface StrokeProfile {
   heading: number;
 }
 
-/** Profiles `points` from its start to `endFraction` of its length. */
-export function createStrokeProfile(points: Polyline, endFraction = 1): StrokeProfile {
-  const length = getPolylineLength(points) * endFraction;
-  const trimFraction = Math.min(TRIM_LENGTH / length, MAX_TRIM_FRACTION) * endFraction;
-  const samples = resamplePolyline(points, SAMPLE_COUNT, trimFraction, endFraction - trimFraction);
+/** Profiles `points` from `startFraction` to `endFraction` of its length. */
+export function createStrokeProfile(
+  points: Polyline,
+  startFraction = 0,
+  endFraction = 1,
+): StrokeProfile {
+  const span = endFraction - startFraction;
+  const length = getPolylineLength(points) * span;
+  const trim = Math.min(TRIM_LENGTH / length, MAX_TRIM_FRACTION) * span;
+  const samples = resamplePolyline(points, SAMPLE_COUNT, startFraction + trim, endFraction - trim);
   const centroid = getCentroid(samples);
   let squareSum = 0;
   for (const { x, y } of samples) squareSum += (x - centroid.x) ** 2 + (y - centroid.y) ** 2;
