@@ -1,0 +1,139 @@
+import type { Page } from "@playwright/test";
+import { getCatalogueIndex, getPartName } from "@sumizora/core";
+
+import { downloadReviews, listPathLessons, seedHistory } from "./support/api.ts";
+import { expectAccessible, getButton, getHeading, signIn } from "./support/app.ts";
+import { expect, test } from "./support/fixtures.ts";
+import {
+  answerCard,
+  answerCards,
+  endSession,
+  getCard,
+  getCurrentCard,
+  getTile,
+  startSession,
+} from "./support/study.ts";
+
+const { items, itemsById } = getCatalogueIndex();
+
+async function expectPosition(page: Page, position: string) {
+  await expect(page.getByText(position, { exact: true })).toBeVisible();
+}
+
+async function setPageVisibility(page: Page, visibilityState: DocumentVisibilityState) {
+  await page.evaluate((value) => {
+    Object.defineProperty(document, "visibilityState", { value, configurable: true });
+    document.dispatchEvent(new Event("visibilitychange"));
+  }, visibilityState);
+}
+
+test("a tapped part opens in a sheet over the lesson", async ({ page, account }) => {
+  const compound = items.find(({ componentIds }) => componentIds.length > 0);
+  const part = itemsById.get(compound.componentIds[0]);
+  await seedHistory(account, listPathLessons(compound.pathOrder - 1));
+  await signIn(page, account);
+  await startSession(page);
+  await expectAccessible(page);
+
+  await getButton(page, `Part: ${getPartName(part)}`).click();
+  await expect(page.getByRole("dialog").getByRole("img", { name: part.id })).toBeVisible();
+  await getButton(page, "Close").click();
+  await expect(getHeading(page, compound.keyword)).toBeVisible();
+});
+
+test("a relaunched app returns to the same card", async ({ page, account }) => {
+  await signIn(page, account);
+  await startSession(page);
+  await answerCards(page, 2);
+  const card = await getCurrentCard(page);
+
+  await page.goto("/");
+  await expect(getCard(page, card)).toBeVisible();
+  await expectPosition(page, "3 of 15");
+  await endSession(page);
+  await expect(getTile(page, "XP: +20")).toBeVisible();
+});
+
+test("ending a session before any answer returns to Study", async ({ page, account }) => {
+  await signIn(page, account);
+  await startSession(page);
+  await getButton(page, "End session").click();
+  await expect(getHeading(page, "Study")).toBeVisible();
+});
+
+test("Undo takes a grade back, even from the summary", async ({ page, account }) => {
+  await seedHistory(account, listPathLessons(1, 1));
+  await signIn(page, account);
+  await startSession(page, "Strengthen");
+  await answerCard(page, "fail");
+
+  await getButton(page, "Undo").click();
+  await expectAccessible(page);
+  await getButton(page, "Knew it").click();
+  await expect(getTile(page, "XP: +5")).toBeVisible();
+});
+
+test("a double tap answers one card", async ({ page, account }) => {
+  await page.clock.install();
+  await signIn(page, account);
+  await startSession(page);
+  await getButton(page, "Got it").hover();
+  // A paused clock keeps both taps inside the guard's window on a slow machine.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await getButton(page, "Got it").dblclick();
+  await expectPosition(page, "2 of 15");
+});
+
+test("Space reveals a card, and 1 and 2 grade it", async ({ page, account }) => {
+  await seedHistory(account, listPathLessons(3, 1));
+  await signIn(page, account);
+  await startSession(page, "Strengthen");
+  for (const gradeKey of ["1", "2", "2"]) {
+    // Hovering waits for the double-tap guard.
+    await getButton(page, "Show answer").hover();
+    await page.keyboard.press("Space");
+    await expect(getButton(page, "Knew it")).toBeVisible();
+    await page.keyboard.press(gradeKey);
+  }
+  await expect(getTile(page, "XP: +11")).toBeVisible();
+});
+
+test("Practise these gives a practice card and a writing card for each new item", async ({
+  page,
+  account,
+}) => {
+  await signIn(page, account);
+  await startSession(page);
+  const { kanjiId } = await answerCard(page);
+  await endSession(page);
+
+  await startSession(page, "Practise these");
+  await expect(page.getByText("Practice", { exact: true })).toBeVisible();
+  expect(await answerCards(page, 2)).toEqual([
+    { kanjiId, kind: "recall" },
+    { kanjiId, kind: "writing" },
+  ]);
+});
+
+test("I already know this skips a lesson without XP", async ({ page, account }) => {
+  await signIn(page, account);
+  await startSession(page);
+  await getButton(page, "I already know this").click();
+  await expectPosition(page, "2 of 15");
+  await expect.poll(() => downloadReviews(account)).toMatchObject([{ kind: "known", xp: 0 }]);
+});
+
+test("time in the background is not counted", async ({ page, account }) => {
+  await page.clock.install();
+  await signIn(page, account);
+  await startSession(page);
+  await getButton(page, "Got it").hover();
+
+  await page.clock.fastForward("01:00");
+  await setPageVisibility(page, "hidden");
+  await page.clock.fastForward("01:00");
+  await setPageVisibility(page, "visible");
+  await answerCard(page);
+  await endSession(page);
+  await expect(getTile(page, /^Time: 1:\d\d$/)).toBeVisible();
+});

@@ -1,0 +1,145 @@
+import { foldReviews, getCatalogueIndex } from "@sumizora/core";
+
+import { downloadReviews, grantSubscription, listPathLessons, seedHistory } from "./support/api.ts";
+import { expectAccessible, getButton, getHeading, signIn } from "./support/app.ts";
+import { expect, test } from "./support/fixtures.ts";
+import {
+  answerCards,
+  closeSummary,
+  finishSession,
+  getTile,
+  startSession,
+} from "./support/study.ts";
+
+const { items, itemsById } = getCatalogueIndex();
+const FREE_ITEM_COUNT = items.filter(({ tier }) => tier === "free").length;
+const BACKLOG_WORDS = /overdue|\bdue\b|backlog|behind/i;
+
+test("acceptance 1: a new account learns parts before the kanji built from them", async ({
+  page,
+  account,
+}) => {
+  await signIn(page, account);
+  await expect(getButton(page, "Strengthen")).toBeHidden();
+  await startSession(page);
+  const cards = await finishSession(page);
+
+  expect(cards.map(({ kind }) => kind)).toEqual(Array(15).fill("lesson"));
+  const lessonIds = cards.map(({ kanjiId }) => kanjiId);
+  const partLists = lessonIds.map((id) => itemsById.get(id).componentIds);
+  expect(partLists.slice(0, 6).flat()).toEqual([]);
+  expect(partLists.flat()).not.toEqual([]);
+  for (const [index, partIds] of partLists.entries()) {
+    expect(lessonIds.slice(0, index)).toEqual(expect.arrayContaining(partIds));
+  }
+
+  await expect(getHeading(page, "15 new stars")).toBeVisible();
+  await closeSummary(page);
+  await expect(getTile(page, "Streak: 1 day")).toBeVisible();
+  await expect.poll(() => downloadReviews(account)).toHaveLength(15);
+});
+
+test("acceptance 2: a session after a 10-day gap holds dailySize items, with no overdue count", async ({
+  page,
+  account,
+}) => {
+  await seedHistory(account, listPathLessons(20, 10));
+  await signIn(page, account);
+  await expect(page.getByText("Welcome back")).toBeVisible();
+  await expect(page.locator("#root")).not.toContainText(BACKLOG_WORDS);
+  await expectAccessible(page);
+
+  await startSession(page);
+  const kinds = (await finishSession(page)).map(({ kind }) => kind);
+  expect(kinds).toHaveLength(15);
+  expect(kinds.filter((kind) => kind === "lesson")).toHaveLength(6);
+  expect(kinds.filter((kind) => kind === "writing")).toHaveLength(3);
+});
+
+test("acceptance 3: Forgot multiplies stability by 0.4, adds a lapse and earns 1 XP", async ({
+  page,
+  account,
+}) => {
+  await seedHistory(account, [
+    { kanjiId: "木", kind: "lesson", daysAgo: 9 },
+    { kanjiId: "木", kind: "recall", daysAgo: 8 },
+    { kanjiId: "木", kind: "recall", daysAgo: 5 },
+  ]);
+  const loadItemState = async () =>
+    foldReviews(await downloadReviews(account)).itemStates.get("木");
+  expect(await loadItemState()).toMatchObject({ stability: expect.closeTo(9.68), lapses: 0 });
+
+  await signIn(page, account);
+  await startSession(page, "Strengthen");
+  await getButton(page, "Show answer").click();
+  await getButton(page, "Forgot").click();
+  await expect(getTile(page, "XP: +1")).toBeVisible();
+  await expect(getHeading(page, "Worth another look")).toBeVisible();
+  await expectAccessible(page);
+
+  await expect.poll(loadItemState).toMatchObject({ stability: expect.closeTo(3.872), lapses: 1 });
+});
+
+test("Strengthen leads when a session's worth of items is weak", async ({ page, account }) => {
+  await seedHistory(account, [...listPathLessons(14, 5), { kanjiId: "木", kind: "writing" }]);
+  await signIn(page, account);
+  const suggestion = page.getByText("brighten your stars");
+  await expect(getButton(page, "Strengthen")).toBeVisible();
+  await expect(suggestion).toBeHidden();
+
+  await getButton(page, "Fewer items").click();
+  await expect(suggestion).toBeVisible();
+  await expect(getButton(page, "Start")).toBeVisible();
+  await startSession(page, "Strengthen");
+  await expect(page.getByText("1 of 14", { exact: true })).toBeVisible();
+});
+
+test("Learn this next teaches a kanji's parts, then the kanji", async ({ page, account }) => {
+  await signIn(page, account);
+  await page.goto("/kanji/聞");
+  await getButton(page, "Learn this next").click();
+  await page.goto("/");
+  await startSession(page);
+  const cards = await answerCards(page, 3);
+  expect(cards.map(({ kanjiId }) => kanjiId)).toEqual(["門", "耳", "聞"]);
+});
+
+test("pasted kanji are previewed, then marked with their parts", async ({ page, account }) => {
+  await signIn(page, account);
+  await getButton(page, /^I already know some kanji/).click();
+  await page.getByLabel("Text with kanji you know").fill("休みです。鬱, rest\n休");
+  await expect(page.getByText("1 kanji left out")).toBeVisible();
+  await expectAccessible(page);
+
+  await getButton(page, "Mark 1 kanji as known").click();
+  await expect(getTile(page, "Today: 0 XP")).toBeVisible();
+  const listUploads = async () =>
+    (await downloadReviews(account)).map(({ kind, kanjiId }) => `${kind} ${kanjiId}`).sort();
+  await expect.poll(listUploads).toEqual(["known 亻", "known 休", "known 木"]);
+});
+
+test("the last free lesson ends with an invitation to upgrade", async ({ page, account }) => {
+  await seedHistory(account, listPathLessons(FREE_ITEM_COUNT - 1));
+  await signIn(page, account);
+  await startSession(page);
+  await finishSession(page);
+  await expect(getHeading(page, "You’ve finished the N5 path")).toBeVisible();
+
+  await closeSummary(page);
+  await getButton(page, "Upgrade").click();
+  await expect(page).toHaveURL("/upgrade");
+});
+
+test("marking every level as known reaches the end of the whole path", async ({
+  page,
+  account,
+}) => {
+  await grantSubscription(account);
+  await signIn(page, account);
+  await getButton(page, /^I already know some kanji/).click();
+  for (const name of ["N5", "N4", "N3", "N2", "N1"]) {
+    await page.getByRole("checkbox", { name }).check();
+  }
+  await getButton(page, "Mark 2,136 kanji as known").click();
+  await expect(getHeading(page, "Your whole sky is lit")).toBeVisible();
+});
