@@ -1,5 +1,5 @@
 import {
-  CONNECTION_TIMEOUT_MS,
+  POSTGRES_CONNECT_TIMEOUT_MS,
   createConnectionError,
 } from "@sumizora/server/database/connection-error.ts";
 import pg from "pg";
@@ -10,7 +10,7 @@ const UNKNOWN_DATABASE_SQLSTATE = "3D000";
 export async function runSql(databaseUrl: string, sql: string): Promise<pg.QueryResult> {
   const client = new pg.Client({
     connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    connectionTimeoutMillis: POSTGRES_CONNECT_TIMEOUT_MS,
   });
   await client.connect();
   try {

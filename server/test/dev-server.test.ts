@@ -15,22 +15,22 @@ import { advanceClock, describeInMemory, TestApi } from "./support/test-api.ts";
 describeInMemory("test logins", (api) => {
   const [newLearner, returningLearner, subscriber] = readLogins();
   const signIn = ({ email, password }: Login) => api.signIn(email, password);
-  const getHistory = async (login: Login) => (await downloadReviews(await signIn(login))).reviews;
+  const listReviews = async (login: Login) => (await downloadReviews(await signIn(login))).reviews;
 
   beforeAll(() => seedLogins(api.app));
 
   it("has a new learner", async () => {
-    expect(await getHistory(newLearner)).toEqual([]);
+    expect(await listReviews(newLearner)).toEqual([]);
   });
 
   it("has a learner with 20 items and a 10-day gap", async () => {
-    const reviews = await getHistory(returningLearner);
+    const reviews = await listReviews(returningLearner);
     expect(foldReviews(reviews).itemStates.size).toBe(20);
     expect(Math.floor((Date.now() - Date.parse(reviews.at(-1).at)) / MS_PER_DAY)).toBe(10);
   });
 
   it("has a subscriber with a year of history", async () => {
-    expect(foldReviews(await getHistory(subscriber)).days.size).toBeGreaterThan(300);
+    expect(foldReviews(await listReviews(subscriber)).days.size).toBeGreaterThan(300);
     expect((await (await signIn(subscriber)).get("/entitlement")).body.status).toBe("active");
   });
 

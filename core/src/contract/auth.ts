@@ -34,7 +34,7 @@ export const newPasswordSchema = passwordSchema.min(
   `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
 );
 
-export const codeSchema = z
+const codeSchema = z
   .string(INVALID_CODE_MESSAGE)
   .overwrite((code) => normalizeTypedText(code).replace(/-/g, ""))
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), INVALID_CODE_MESSAGE);
@@ -53,7 +53,7 @@ export const confirmRequestSchema = signUpRequestSchema.extend({ code: codeSchem
 
 export const codeSentResponseSchema = z.object({ expiresInSeconds: z.int() });
 
-export const accountSchema = z.object({
+const accountSchema = z.object({
   id: z.guid(),
   email: z.string(),
   createdAt: z.iso.datetime(),

@@ -1,6 +1,6 @@
 import { OperatorError } from "../config/operator-error.ts";
 
-export const CONNECTION_TIMEOUT_MS = 5_000;
+export const POSTGRES_CONNECT_TIMEOUT_MS = 5_000;
 
 /** The message omits the URL, which may hold a password. */
 export function createConnectionError(cause: NodeJS.ErrnoException): OperatorError {

@@ -30,7 +30,7 @@ import { SequelizeStoryStore } from "../stories/sequelize-story.store.ts";
 import { StoryModel } from "../stories/story.model.ts";
 import { StoryStore } from "../stories/story.store.ts";
 import { SyncHeadModel } from "../sync/sync-head.model.ts";
-import { CONNECTION_TIMEOUT_MS, createConnectionError } from "./connection-error.ts";
+import { POSTGRES_CONNECT_TIMEOUT_MS, createConnectionError } from "./connection-error.ts";
 import { migrateDatabase } from "./migrate.ts";
 
 const MODELS = [
@@ -65,7 +65,7 @@ export class PostgresStorageModule implements OnModuleInit {
       models: MODELS,
       define: { underscored: true, timestamps: false },
       pool: { max: 10, acquire: 15_000 },
-      dialectOptions: { connectionTimeoutMillis: CONNECTION_TIMEOUT_MS, keepAlive: true },
+      dialectOptions: { connectionTimeoutMillis: POSTGRES_CONNECT_TIMEOUT_MS, keepAlive: true },
       // Logged statements would hold email addresses.
       logging: false,
     });

@@ -37,7 +37,7 @@ export function configureHttp(app: NestExpressApplication, config: ServerConfig)
     maxAge: PREFLIGHT_MAX_AGE_SECONDS,
   });
   app.use(disableCaching);
-  app.use(["/reviews", "/stories"], compression({ filter: ({ method }) => method === "GET" }));
+  app.getHttpAdapter().getInstance().get(["/reviews", "/stories"], compression());
   app.useBodyParser("json", { limit: MAX_BODY_SIZE });
   app.useGlobalPipes(validationPipe);
   app.useGlobalFilters(new ApiErrorFilter());

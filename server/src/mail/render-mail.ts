@@ -1,7 +1,7 @@
 import type { Mail } from "./mailer.ts";
 
 /** These values are inserted into HTML unescaped, so none may come from a request. */
-export interface MailContent {
+interface MailContent {
   subject: string;
   heading: string;
   introduction: string;

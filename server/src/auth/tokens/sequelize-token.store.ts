@@ -1,10 +1,15 @@
 import { Injectable } from "@nestjs/common";
-import { Op } from "sequelize";
+import { Op, QueryTypes } from "sequelize";
 import { Sequelize } from "sequelize-typescript";
 
 import { UserModel } from "../../accounts/user.model.ts";
 import { TokenModel } from "./token.model.ts";
 import type { StoredToken, TokenStore } from "./token.store.ts";
+
+// Every authenticated request runs this, so it skips the model's query generation.
+const FIND_TOKEN_SQL = `
+  SELECT token_hash AS "tokenHash", user_id AS "userId", expires_at AS "expiresAt"
+  FROM tokens WHERE token_hash = $tokenHash`;
 
 @Injectable()
 export class SequelizeTokenStore implements TokenStore {
@@ -23,7 +28,11 @@ export class SequelizeTokenStore implements TokenStore {
   }
 
   findToken(tokenHash: string): Promise<StoredToken | null> {
-    return TokenModel.findByPk(tokenHash, { raw: true });
+    return this.sequelize.query<StoredToken>(FIND_TOKEN_SQL, {
+      bind: { tokenHash },
+      type: QueryTypes.SELECT,
+      plain: true,
+    });
   }
 
   async extendToken(tokenHash: string, expiresAt: Date): Promise<void> {
