@@ -3,7 +3,7 @@ import { useUserServices } from "@/hooks/useUserServices";
 
 export function useSyncState() {
   const { sync, reviewLog } = useUserServices();
-  const { status, lastSyncedAt } = useFocusedStore(sync.store);
+  const { status, lastSyncedAt } = useFocusedStore(sync.store, (state) => state);
   const unsentCount = useFocusedStore(reviewLog.store, (state) => state.unsentCount);
   const rejectedCount = useFocusedStore(reviewLog.store, (state) => state.rejectedCount);
   return {

@@ -30,7 +30,7 @@ export function DeleteAccountScreen() {
     <Screen title="Delete account" exit="back" layout="form">
       <FormIntro>
         This erases <AppText variant="bodyStrong">{account.email}</AppText> from our server and your
-        devices. It can’t be undone.
+        devices. It can’t be undone, so we ask you to type {DELETION_CONFIRMATION}.
       </FormIntro>
       <ListCard>
         <ListRow
@@ -43,7 +43,7 @@ export function DeleteAccountScreen() {
           icon="create-outline"
           iconColor="danger"
           label="Your stories and settings"
-          detail="To keep a copy, export your data from Profile first"
+          detail="You can export a copy from Profile"
         />
         {access !== "free" && (
           <ListRow

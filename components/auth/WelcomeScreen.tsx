@@ -5,12 +5,14 @@ import { ShowcaseSky } from "@/components/sky/ShowcaseSky";
 import { SkyStatusBar } from "@/components/sky/SkyStatusBar";
 import { AppText } from "@/components/ui/AppText";
 import { COLUMN_STYLE, GUTTER, MAX_COLUMN_WIDTH } from "@/constants/layout";
+import { SKY_COLORS } from "@/constants/palette";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
 import { useTheme } from "@/hooks/useTheme";
 
 import { WelcomeForm } from "./WelcomeForm";
 
 const SHEET_RADIUS = 32;
+const MIN_SKY_HEIGHT = 40;
 /** Keeps the password field and the submit button visible while the email field has focus. */
 const KEYBOARD_CLEARANCE = 150;
 
@@ -22,22 +24,22 @@ export function WelcomeScreen() {
   return (
     <View style={styles.screen}>
       <SkyStatusBar />
-      <ShowcaseSky learnedFraction={0.12} />
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_CLEARANCE}
         bounces={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <View style={[styles.hero, { paddingTop: top }]}>
-          <View style={styles.spaceAboveTitle} />
+        <View style={[styles.sky, { minHeight: top + MIN_SKY_HEIGHT }]}>
+          <ShowcaseSky learnedFraction={0.12} />
+        </View>
+        <View style={styles.title}>
           <AppText variant="largeTitle" color="skyText" align="center" role="heading">
             Sumizora
           </AppText>
           <AppText color="skyMuted" align="center">
             Learn kanji part by part.{"\n"}Watch your sky light up.
           </AppText>
-          <View style={styles.spaceBelowTitle} />
         </View>
         <View
           style={[
@@ -54,11 +56,11 @@ export function WelcomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
+  screen: { flex: 1, backgroundColor: SKY_COLORS.skyEdge },
   content: { flexGrow: 1 },
-  hero: { ...COLUMN_STYLE, flexGrow: 1 },
-  spaceAboveTitle: { flexGrow: 6, minHeight: GUTTER },
-  spaceBelowTitle: { flexGrow: 1, minHeight: 24 },
+  // The title overlaps the end of the sky's fade.
+  sky: { flexGrow: 12, marginBottom: -GUTTER },
+  title: { ...COLUMN_STYLE, flexGrow: 1, paddingBottom: 24 },
   sheet: {
     ...COLUMN_STYLE,
     paddingTop: 24,

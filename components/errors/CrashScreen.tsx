@@ -18,7 +18,8 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   }, [crashReporter, error]);
 
   function navigateToStart() {
-    router.dismissTo(account ? "/" : "/welcome");
+    if (router.canDismiss()) router.dismissAll();
+    router.replace(account ? "/" : "/welcome");
     void retry();
   }
 

@@ -5,6 +5,7 @@ import { hashId, type Review, type ReviewKind } from "@sumizora/core";
 
 const RADIX = 36;
 const NO_SESSION = "-";
+const HEX_BY_BYTE = Array.from({ length: 256 }, (_, byte) => byte.toString(16).padStart(2, "0"));
 
 /** Positions are stored, so new kinds go at the end. */
 const KINDS: readonly ReviewKind[] = ["lesson", "recall", "writing", "known"];
@@ -84,12 +85,18 @@ function decodeSessionId(text: string): string | null {
 
 /** Shortens 36 characters to 22 of unpadded base64. */
 function encodeUuid(uuid: string): string {
-  const bytes = uuid.replace(/-?(..)/g, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
+  const hex = uuid.replaceAll("-", "");
+  let bytes = "";
+  for (let index = 0; index < hex.length; index += 4) {
+    const word = parseInt(hex.slice(index, index + 4), 16);
+    bytes += String.fromCharCode(word >> 8, word & 0xff);
+  }
   return btoa(bytes).slice(0, -2);
 }
 
 function decodeUuid(text: string): string {
-  return Array.from(atob(`${text}==`), (byte) => byte.charCodeAt(0).toString(16).padStart(2, "0"))
-    .join("")
-    .replace(/^(.{8})(.{4})(.{4})(.{4})/, "$1-$2-$3-$4-");
+  const bytes = atob(`${text}==`);
+  let hex = "";
+  for (let index = 0; index < bytes.length; index++) hex += HEX_BY_BYTE[bytes.charCodeAt(index)];
+  return hex.replace(/^(.{8})(.{4})(.{4})(.{4})/, "$1-$2-$3-$4-");
 }

@@ -1,6 +1,8 @@
 import { expect } from "vitest";
 
-import { createDevice, EMAIL } from "./device";
+import { REQUEST_TIMEOUT_MS } from "@/services/api/http-client";
+
+import { createDevice, EMAIL, SYNC_DELAY_MS } from "./device";
 import { createErrorReply, createFakeServer } from "./fake-server";
 import { createAnswer } from "./reviews";
 
@@ -8,8 +10,6 @@ import { createAnswer } from "./reviews";
 const DEVICE_INDEX_BY_APP = [0, 1, 2, 2];
 const BROWSER_INDEX = 2;
 const MAX_LATENCY_MS = 500;
-/** Longer than a request timeout followed by the longest retry delay. */
-const SETTLE_TIME_MS = 330_000;
 
 export const APP_COUNT = DEVICE_INDEX_BY_APP.length;
 
@@ -116,9 +116,11 @@ export async function createSimulation(seed: number) {
       device.transport = async (request) => server.handleRequest(request);
       device.setOnline(true);
     }
-    await advanceAllClocks(SETTLE_TIME_MS);
+    // A kill during sign-out leaves a revoked token, which the restarted app must first discard.
+    for (const appIndex of apps.keys()) resumeApp(appIndex);
+    await advanceAllClocks(REQUEST_TIMEOUT_MS);
     await signInAllApps();
-    await advanceAllClocks(SETTLE_TIME_MS);
+    await advanceAllClocks(SYNC_DELAY_MS);
     for (const app of [...apps, ...apps]) await app.syncNow();
     expect(apps.map((app) => app.getSyncStatus())).toEqual(apps.map(() => "synced"));
     return apps;

@@ -1,0 +1,113 @@
+import type { Page } from "@playwright/test";
+import { randomUUID } from "node:crypto";
+
+import { callApi, listPathLessons, seedHistory } from "./support/api.ts";
+import { expectAccessible, getButton, getHeading, openTab, signIn } from "./support/app.ts";
+import { expect, test } from "./support/fixtures.ts";
+import { readMailedCode } from "./support/mail.ts";
+import { getTile } from "./support/study.ts";
+
+const NEW_PASSWORD = "plum rain lantern";
+
+function getField(page: Page, name: string) {
+  return page.getByRole("textbox", { name, exact: true });
+}
+
+async function submitSignUp(page: Page, email: string, password = NEW_PASSWORD) {
+  await getField(page, "Email").fill(email);
+  await getField(page, "Password").fill(password);
+  await getButton(page, "Create account").click();
+}
+
+async function submitCode(page: Page, code: string) {
+  await getField(page, "6-digit code").fill(code);
+  await page.keyboard.press("Enter");
+}
+
+test("a new learner creates an account with a mailed code", async ({ page, context }) => {
+  const email = `${randomUUID()}@example.com`;
+  await page.goto("/");
+  await expect(getHeading(page, "Sumizora")).toBeVisible();
+
+  await test.step("offline, Welcome asks for a connection", async () => {
+    await context.setOffline(true);
+    await expect(page.getByText("Connect to create your account.")).toBeVisible();
+    await context.setOffline(false);
+  });
+
+  await test.step("a common password is refused beside its field", async () => {
+    await submitSignUp(page, email, "password123");
+    await expect(getField(page, "Password")).toHaveAttribute("aria-invalid", "true");
+    await expectAccessible(page);
+  });
+
+  await test.step("a wrong code is refused", async () => {
+    await submitSignUp(page, ` ${email.toUpperCase()} `);
+    const code = await readMailedCode(email);
+    await submitCode(page, code === "000000" ? "111111" : "000000");
+    await expect(getField(page, "6-digit code")).toHaveAttribute("aria-invalid", "true");
+    await expectAccessible(page);
+  });
+
+  await test.step("a resent code, typed with a space, opens Study", async () => {
+    await getButton(page, "Send a new code").click();
+    const code = await readMailedCode(email, 2);
+    await submitCode(page, `${code.slice(0, 3)} ${code.slice(3)}`);
+    await expect(getHeading(page, "Study")).toBeVisible();
+  });
+});
+
+test("a forgotten password is reset with a mailed code", async ({ page, account }) => {
+  await page.goto("/");
+  await page.getByRole("tab", { name: "Sign in" }).click();
+  await getField(page, "Email").fill(account.email);
+  await getButton(page, "Forgot your password?").click();
+  await expect(getHeading(page, "Reset your password")).toBeVisible();
+  await expectAccessible(page);
+
+  await getButton(page, "Send code").click();
+  await getField(page, "6-digit code").fill(await readMailedCode(account.email));
+  await getField(page, "New password").fill(NEW_PASSWORD);
+  await getButton(page, "Save and sign in").click();
+  await expect(getHeading(page, "Study")).toBeVisible();
+
+  await openTab(page, "Profile");
+  await getButton(page, "Sign out").click();
+  await page.waitForURL("/welcome");
+  await signIn(page, { email: account.email, password: NEW_PASSWORD });
+});
+
+test("acceptance 11: a deleted account is signed out and cannot sign in", async ({
+  page,
+  account,
+}) => {
+  await seedHistory(account, listPathLessons(3));
+  await signIn(page, account);
+  await openTab(page, "Profile");
+  await getButton(page, "Delete account").click();
+
+  await getField(page, "Type DELETE to confirm").fill("DELET");
+  await expect(getButton(page, "Delete my account")).toBeDisabled();
+  await getField(page, "Type DELETE to confirm").fill("DELETE");
+  await expectAccessible(page);
+  await getButton(page, "Delete my account").click();
+
+  await expect(page.getByText("Your account has been deleted.")).toBeVisible();
+  await getButton(page, "Dismiss").click();
+  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+  await expect(callApi("/reviews", account.token)).rejects.toThrow("account_deleted");
+
+  await page.getByRole("tab", { name: "Sign in" }).click();
+  await getField(page, "Email").fill(account.email);
+  await getField(page, "Password").fill(account.password);
+  await page.keyboard.press("Enter");
+  await expect(page.getByRole("alert")).toContainText("No account matches");
+
+  await test.step("signing up again starts from nothing", async () => {
+    await page.getByRole("tab", { name: "Create account" }).click();
+    await submitSignUp(page, account.email);
+    await submitCode(page, await readMailedCode(account.email));
+    await openTab(page, "Stats");
+    await expect(getTile(page, "Reviews: 0")).toBeVisible();
+  });
+});

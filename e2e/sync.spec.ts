@@ -1,0 +1,199 @@
+import type { Page } from "@playwright/test";
+
+import { callApi, downloadReviews, listPathLessons, seedHistory } from "./support/api.ts";
+import { getButton, getHeading, openTab, signIn } from "./support/app.ts";
+import { IS_DEV_TARGET } from "./support/environment.ts";
+import { expect, test } from "./support/fixtures.ts";
+import {
+  answerCard,
+  answerCards,
+  closeSummary,
+  endSession,
+  getCard,
+  getCurrentCard,
+  getTile,
+  startSession,
+} from "./support/study.ts";
+
+const REQUEST_TIMEOUT_MS = 20_000;
+
+function setFault(account, fault: string | null) {
+  return callApi("/dev/faults", account.token, { fault });
+}
+
+async function expectServerReviewCount(account, expectedCount: number) {
+  await expect.poll(() => downloadReviews(account)).toHaveLength(expectedCount);
+}
+
+function fillLocalStorage(page: Page) {
+  return page.evaluate(() => {
+    for (let length = 2 ** 23; length >= 1; length /= 2) {
+      try {
+        localStorage.filler = (localStorage.filler ?? "") + "x".repeat(length);
+      } catch {
+        // Over the quota: the next iteration appends half as much.
+      }
+    }
+  });
+}
+
+test("acceptance 9: ten offline reviews reach the server exactly once", async ({
+  page,
+  context,
+  account,
+}) => {
+  await signIn(page, account);
+  await startSession(page);
+  await context.setOffline(true);
+  const cards = await answerCards(page, 10);
+  await endSession(page);
+  await closeSummary(page);
+  await openTab(page, "Profile");
+  await expect(page.getByText("Offline · 10 reviews to send")).toBeVisible();
+  await expect(page.getByRole("alert")).toHaveCount(0);
+  expect(await downloadReviews(account)).toEqual([]);
+
+  await context.setOffline(false);
+  await expect(page.getByText("Everything is synced")).toBeVisible();
+  const listKanjiIds = (rows) => rows.map(({ kanjiId }) => kanjiId).sort();
+  expect(listKanjiIds(await downloadReviews(account))).toEqual(listKanjiIds(cards));
+});
+
+test("a second browser shows identical progress", async ({ page, browser, account }) => {
+  await signIn(page, account);
+  await startSession(page);
+  await answerCards(page, 3);
+  await endSession(page);
+  await closeSummary(page);
+  await expectServerReviewCount(account, 3);
+
+  const secondPage = await browser.newPage();
+  await signIn(secondPage, account);
+  for (const eachPage of [page, secondPage]) {
+    await openTab(eachPage, "Stats");
+    await expect(getTile(eachPage, "Reviews: 3")).toBeVisible();
+  }
+  await expect(async () => {
+    expect(await secondPage.innerText("body")).toBe(await page.innerText("body"));
+  }).toPass();
+  await secondPage.close();
+});
+
+test("a 500 shows a toast, and the upload is retried", async ({ page, account }) => {
+  await signIn(page, account);
+  await startSession(page);
+  await setFault(account, "500");
+  await answerCard(page);
+  await expect(page.getByRole("alert")).toContainText("Couldn’t sync");
+
+  await setFault(account, null);
+  await expectServerReviewCount(account, 1);
+});
+
+test("a timeout shows a toast, and the upload is retried", async ({ page, account }) => {
+  await page.clock.install();
+  await signIn(page, account);
+  await startSession(page);
+  await setFault(account, "timeout");
+  await Promise.all([page.waitForRequest("**/reviews/batch"), answerCard(page)]);
+  await page.clock.fastForward(REQUEST_TIMEOUT_MS);
+  await expect(page.getByRole("alert")).toContainText("Couldn’t sync");
+
+  await setFault(account, null);
+  await expectServerReviewCount(account, 1);
+});
+
+test("a 401 signs out, and the next sign-in uploads the unsent review", async ({
+  page,
+  context,
+  account,
+}) => {
+  await signIn(page, account);
+  await startSession(page);
+  await context.setOffline(true);
+  await answerCard(page);
+  await endSession(page);
+  await closeSummary(page);
+  await setFault(account, "401");
+  await context.setOffline(false);
+  await expect(page.getByRole("alert")).toContainText("Please sign in again");
+  await page.waitForURL("/welcome");
+
+  await setFault(account, null);
+  expect(await downloadReviews(account)).toEqual([]);
+  await signIn(page, account);
+  await expectServerReviewCount(account, 1);
+});
+
+test("a second tab shows the answers of the first, and uploads them after it closes", async ({
+  page,
+  context,
+  account,
+}) => {
+  await signIn(page, account);
+  const secondTab = await context.newPage();
+  await secondTab.goto("/stats");
+  await expect(getTile(secondTab, "Reviews: 0")).toBeVisible();
+
+  await startSession(page);
+  await context.setOffline(true);
+  await answerCards(page, 2);
+  await expect(getTile(secondTab, "Reviews: 2")).toBeVisible();
+
+  await page.close();
+  await context.setOffline(false);
+  await expectServerReviewCount(account, 2);
+});
+
+test("a full store loses no answer silently", async ({ page, context, account }) => {
+  await seedHistory(account, listPathLessons(20));
+  await signIn(page, account);
+  await startSession(page);
+  await context.setOffline(true);
+
+  await test.step("cached reviews give way to an answer", async () => {
+    await fillLocalStorage(page);
+    await answerCard(page);
+  });
+
+  await test.step("with nothing left to evict, the card stays and a toast explains why", async () => {
+    await fillLocalStorage(page);
+    const card = await getCurrentCard(page);
+    await getButton(page, "Got it").click();
+    await expect(page.getByRole("alert")).toContainText("out of space");
+    await expect(getCard(page, card)).toBeVisible();
+  });
+
+  await page.evaluate(() => localStorage.removeItem("filler"));
+  await answerCard(page);
+  await context.setOffline(false);
+  await expectServerReviewCount(account, 22);
+});
+
+test.describe("with the service worker", () => {
+  test.skip(IS_DEV_TARGET, "Only a web export has a service worker.");
+  test.use({ serviceWorkers: "allow" });
+
+  test("after one visit, the app reloads and studies offline", async ({
+    page,
+    context,
+    account,
+  }) => {
+    await signIn(page, account);
+    await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+    await (await context.newCDPSession(page)).send("Network.clearBrowserCache");
+    await context.setOffline(true);
+
+    await page.goto("/search");
+    await page.getByRole("searchbox").or(page.getByRole("textbox")).fill("tree");
+    await expect(page.getByText("木").first()).toBeVisible();
+
+    await openTab(page, "Study");
+    await expect(getHeading(page, "Study")).toBeVisible();
+    await startSession(page);
+    await answerCard(page);
+    const fontStatuses = await page.evaluate(() => [...document.fonts].map(({ status }) => status));
+    expect(fontStatuses).toContain("loaded");
+    expect(fontStatuses).not.toContain("error");
+  });
+});
