@@ -36,10 +36,8 @@ function isWithin(radius: number, a: Point, b: Point): boolean {
 
 export function addTrace(traces: PointerTrace[], pointerId: number, point: Point): PointerTrace[] {
   "worklet";
-  return [
-    ...traces,
-    { pointerId, points: [clampToBox(point)], hasMoved: false, isMultiTouch: false },
-  ];
+  const trace = { pointerId, points: [clampToBox(point)], hasMoved: false, isMultiTouch: false };
+  return [...traces.filter((other) => other.pointerId !== pointerId), trace];
 }
 
 /** Adds `position` to its pointer's trace. The first pointer to move becomes `traces[0]`, the ink. */

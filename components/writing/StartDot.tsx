@@ -1,4 +1,4 @@
-import { flattenPath, getEndpoints } from "@sumizora/core";
+import { getPathStart } from "@sumizora/core";
 import { Circle } from "react-native-svg";
 
 import { useTheme } from "@/hooks/useTheme";
@@ -6,7 +6,7 @@ import { useTheme } from "@/hooks/useTheme";
 /** Marks where the stroke `path` starts. */
 export function StartDot({ path }: { path: string }) {
   const { colors } = useTheme();
-  const [start] = getEndpoints(flattenPath(path));
+  const start = getPathStart(path);
   return (
     <Circle
       cx={start.x}

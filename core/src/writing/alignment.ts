@@ -1,6 +1,6 @@
 import { checkStroke } from "./check-stroke.ts";
 import { collectAnchors } from "./drift.ts";
-import { getModelStrokes } from "./model-stroke.ts";
+import { getModel } from "./model.ts";
 import { STROKE_BOX_SIZE, type Point } from "./point.ts";
 import { getCentroid, getVector, type Polyline } from "./polyline.ts";
 import type { StrokeVerdict } from "./verdict.ts";
@@ -27,7 +27,7 @@ export function fitAlignment(strokes: readonly string[], written: readonly Polyl
 
   const anchors = [
     ...Array.from({ length: CENTER_PRIOR_COUNT - written.length }, () => CENTER_PRIOR),
-    ...collectAnchors(getModelStrokes(strokes), written, written.length),
+    ...collectAnchors(getModel(strokes), written, written.length),
   ];
   const modelCenter = getCentroid(anchors.map(({ model }) => model));
   const drawnCenter = getCentroid(anchors.map(({ drawn }) => drawn));
@@ -58,5 +58,7 @@ export function checkUnguidedStroke(
   const { scale, offset } = fitAlignment(strokes, index === 0 ? [drawn] : accepted);
   const toModelSpace = (stroke: Polyline) =>
     stroke.map(({ x, y }) => ({ x: (x - offset.x) / scale, y: (y - offset.y) / scale }));
-  return checkStroke(strokes, index, toModelSpace(drawn), accepted.map(toModelSpace));
+  const verdict = checkStroke(strokes, index, toModelSpace(drawn), accepted.map(toModelSpace));
+  // A frame fitted to a wrong first stroke is meaningless, so the reason comes from the canvas's.
+  return index === 0 && !verdict.ok ? checkStroke(strokes, index, drawn, accepted) : verdict;
 }

@@ -1,7 +1,7 @@
 import { compareProfiles, type Comparison } from "./comparison.ts";
 import { collectAnchors, estimateDrift } from "./drift.ts";
 import { listMistakes } from "./mistakes.ts";
-import { getModelStrokes, type ModelStroke } from "./model-stroke.ts";
+import { getModel, type Model } from "./model.ts";
 import { STROKE_BOX_SIZE } from "./point.ts";
 import {
   getAngleBetween,
@@ -20,7 +20,6 @@ const MAX_MEAN_DISTANCE = 0.15 * STROKE_BOX_SIZE;
 const MAX_DIRECTION_ANGLE = Math.PI / 2;
 
 const FORM_LIMITS = { detour: 0.3, shape: 0.25, minSize: -0.75, maxSize: 0.65, rotation: 0.5 };
-const MAX_MISTAKE_DISTANCE = 25;
 /** A mistake that fits worse than this is not named in the verdict. */
 const MAX_RECOGNIZABLE_COST = 22;
 /** A margin never exceeds this multiple of the mistake's cost, so that a close copy of it wins. */
@@ -48,18 +47,18 @@ export function checkStroke(
   const size = points.length === 0 ? 0 : Math.hypot(width, height);
   if (size < MIN_STROKE_SIZE) return { ok: false, reason: "tap" };
 
-  const reason = findMissReason(getModelStrokes(strokes), index, points, accepted);
+  const reason = findMissReason(getModel(strokes), index, points, accepted);
   if (reason === undefined) return { ok: true };
   return { ok: false, reason: size < MIN_MISS_SIZE ? "tap" : reason };
 }
 
 function findMissReason(
-  model: readonly ModelStroke[],
+  model: Model,
   index: number,
   drawn: Polyline,
   accepted: readonly Polyline[],
 ): MissReason | undefined {
-  const expected = model[index]!;
+  const expected = model.getStroke(index);
   const drawnProfile = createDrawnProfile(drawn);
   const anchors = collectAnchors(model, accepted.slice(0, index));
   const compareWith = (reference: StrokeProfile) =>
@@ -68,8 +67,7 @@ function findMissReason(
   const comparison = expected.forms.map(compareWith).reduce((a, b) => (a.cost <= b.cost ? a : b));
   let mistakeReason: MissReason | undefined;
   let lowestCost = comparison.cost;
-  for (const { reason, profile, margin } of listMistakes(model, index)) {
-    if (getDistance(profile.centroid, drawnProfile.centroid) > MAX_MISTAKE_DISTANCE) continue;
+  for (const { reason, profile, margin } of listMistakes(model, index, drawn[0]!)) {
     const { cost } = compareWith(profile);
     const totalCost = cost + Math.min(margin, MAX_MARGIN_PER_COST * cost);
     if (totalCost >= lowestCost) continue;

@@ -1,5 +1,5 @@
 import { memoizeByIdentity } from "./memoize.ts";
-import type { ModelStroke } from "./model-stroke.ts";
+import type { Model } from "./model.ts";
 import type { Point } from "./point.ts";
 import type { Polyline } from "./polyline.ts";
 import { createDrawnProfile } from "./stroke-profile.ts";
@@ -26,14 +26,14 @@ const getAcceptedProfile = memoizeByIdentity(createDrawnProfile);
 
 /** Pairs the start, middle and end of the latest `accepted` strokes with the model's. */
 export function collectAnchors(
-  model: readonly ModelStroke[],
+  model: Model,
   accepted: readonly Polyline[],
   maxStrokeCount = DRIFT_STROKE_COUNT,
 ): Anchor[] {
-  return model.flatMap(({ profile }, index) => {
-    const stroke = accepted[index];
+  return accepted.flatMap((stroke, index) => {
     const age = accepted.length - 1 - index;
-    if (!stroke?.length || age >= maxStrokeCount) return [];
+    if (stroke.length === 0 || age >= maxStrokeCount) return [];
+    const { profile } = model.getStroke(index);
     const { samples } = getAcceptedProfile(stroke);
     return ANCHOR_FRACTIONS.map((fraction) => {
       const sampleIndex = Math.round(fraction * (samples.length - 1));

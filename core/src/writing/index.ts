@@ -3,5 +3,5 @@ export { checkStroke } from "./check-stroke.ts";
 export * from "./exercise.ts";
 export * from "./point.ts";
 export * from "./polyline.ts";
-export { flattenPath } from "./svg-path.ts";
+export { flattenPath, getPathStart } from "./svg-path.ts";
 export type * from "./verdict.ts";

@@ -1,6 +1,7 @@
 import { memoizeByIdentity } from "./memoize.ts";
-import type { ModelStroke } from "./model-stroke.ts";
-import { getEndpoints, getSinuosity, resamplePolyline } from "./polyline.ts";
+import type { Model, ModelStroke } from "./model.ts";
+import type { Point } from "./point.ts";
+import { getDistance, getEndpoints, getSinuosity, resamplePolyline } from "./polyline.ts";
 import { createStrokeProfile, type StrokeProfile } from "./stroke-profile.ts";
 import type { MissReason } from "./verdict.ts";
 
@@ -9,6 +10,8 @@ const MIN_LONG_STROKE_LENGTH = 29.9;
 const MIN_CORNER_SINUOSITY = 1.15;
 const MIN_SWEEP_HEADING = 0.58 * Math.PI;
 const BODY_SAMPLE_COUNT = 32;
+/** A model stroke that starts further away is not what the learner meant. */
+const MAX_START_DISTANCE = 24;
 
 /** Skipping one stroke is the likeliest mistake, so it needs the least evidence. */
 const MARGINS = {
@@ -32,12 +35,13 @@ export interface Mistake {
 
 const getDistortions = memoizeByIdentity(listDistortions);
 
-export function listMistakes(model: readonly ModelStroke[], expectedIndex: number): Mistake[] {
-  return model.flatMap((stroke, index) => {
-    if (index === expectedIndex) return getDistortions(stroke);
+export function listMistakes(model: Model, expectedIndex: number, drawnStart: Point): Mistake[] {
+  return model.starts.flatMap((start, index) => {
+    if (index === expectedIndex) return getDistortions(model.getStroke(index));
+    if (getDistance(start, drawnStart) > MAX_START_DISTANCE) return [];
     const reason = index < expectedIndex ? "repeated" : "later";
     const margin = index === expectedIndex + 1 ? MARGINS.next : MARGINS[reason];
-    return stroke.forms.map((profile) => ({ reason, profile, margin }));
+    return model.getStroke(index).forms.map((profile) => ({ reason, profile, margin }));
   });
 }
 
@@ -55,7 +59,8 @@ function listDistortions({ points, profile, hookFraction }: ModelStroke): Mistak
     { reason: "tooShort", profile: createStrokeProfile(points, 0, 0.5), margin: firstHalfMargin },
     { reason: "tooShort", profile: createStrokeProfile(points, 0.5, 1), margin: MARGINS.lastHalf },
   );
-  const body = resamplePolyline(points, BODY_SAMPLE_COUNT, 0, hookFraction);
+  const body =
+    hookFraction < 1 ? resamplePolyline(points, BODY_SAMPLE_COUNT, 0, hookFraction) : points;
   if (getSinuosity(body) > MIN_CORNER_SINUOSITY) {
     const chord = createStrokeProfile(getEndpoints(points));
     distortions.push({ reason: "straightened", profile: chord, margin: MARGINS.chord });

@@ -58,3 +58,8 @@ export function flattenPath(d: string): Point[] {
   }
   return points;
 }
+
+/** Returns the first point of the path without parsing its curves. */
+export function getPathStart(d: string): Point {
+  return flattenPath(d.slice(0, d.search(/[CS]|$/i)))[0]!;
+}

@@ -68,6 +68,16 @@ describe("the drawn matcher", () => {
     ]);
   });
 
+  it("finds 口 drawn as four lines", () => {
+    const lines = [
+      createPolyline([20, 25], [20, 80]),
+      createPolyline([20, 25], [85, 25]),
+      createPolyline([85, 26], [85, 80]),
+      createPolyline([20, 80], [85, 80]),
+    ];
+    expect(findIds(lines, 1)).toEqual(["口"]);
+  });
+
   it("suggests a kanji that is half drawn", () => {
     expect(findIds(getStrokes("漢").traced.slice(0, 8), 5)).toContain("漢");
   });

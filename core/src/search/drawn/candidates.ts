@@ -13,7 +13,7 @@ const PENALTIES = {
   unfinished: 0.14,
   remainingStroke: 0.002,
   aspectRatio: 0.1,
-  radical: 0.03,
+  radical: 0.08,
   /** For the last item of the path; earlier, more common items get less. */
   rarity: 0.02,
 };

@@ -18,7 +18,6 @@ export interface Drawing {
 /** Removes the drawing's position, size and stroke order. Returns undefined if it has no extent. */
 export function normalizeDrawing(strokes: readonly Polyline[]): Drawing | undefined {
   const sketches = strokes
-    .filter((points) => points.length > 0)
     .map(sketchStroke)
     .sort((a, b) => getPolylineLength(b) - getPolylineLength(a));
   const frame = measureFrame(sketches.flat());

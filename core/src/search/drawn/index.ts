@@ -3,6 +3,7 @@ import { listCandidates } from "./candidates.ts";
 import { normalizeDrawing } from "./drawing.ts";
 import { getMatchCost } from "./match-cost.ts";
 import { selectShortlist } from "./shortlist.ts";
+import { joinSplitCorners } from "./split-corners.ts";
 import { decodeTemplates, type Template } from "./templates.ts";
 
 const MAX_RESULT_COUNT = 30;
@@ -16,16 +17,23 @@ export async function loadDrawnMatcher(): Promise<DrawnMatcher> {
   let templates: Template[] | undefined;
 
   return (strokes) => {
-    const drawing = normalizeDrawing(strokes);
-    if (!drawing) return [];
+    const asDrawn = strokes.filter((points) => points.length > 0);
+    if (asDrawn.length === 0) return [];
     templates ??= decodeTemplates(encodedTemplates);
-    const rankedIds = selectShortlist(listCandidates(templates, drawing), drawing.strokes)
-      .map((candidate) => ({
-        id: candidate.template.id,
-        cost: getMatchCost(candidate, drawing.strokes),
-      }))
-      .sort((a, b) => a.cost - b.cost)
-      .map(({ id }) => id);
+
+    const matches = matchTemplates(templates, asDrawn);
+    const joined = joinSplitCorners(asDrawn);
+    if (joined.length < asDrawn.length) matches.push(...matchTemplates(templates, joined));
+    const rankedIds = matches.sort((a, b) => a.cost - b.cost).map(({ id }) => id);
     return [...new Set(rankedIds)].slice(0, MAX_RESULT_COUNT).map((id) => ({ id }));
   };
+}
+
+function matchTemplates(templates: readonly Template[], strokes: readonly Polyline[]) {
+  const drawing = normalizeDrawing(strokes);
+  if (!drawing) return [];
+  return selectShortlist(listCandidates(templates, drawing), drawing.strokes).map((candidate) => ({
+    id: candidate.template.id,
+    cost: getMatchCost(candidate, drawing.strokes),
+  }));
 }

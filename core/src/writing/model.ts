@@ -1,7 +1,8 @@
 import { memoizeByIdentity } from "./memoize.ts";
+import type { Point } from "./point.ts";
 import { getAngleBetween, getVector, resamplePolyline, type Polyline } from "./polyline.ts";
 import { createStrokeProfile, type StrokeProfile } from "./stroke-profile.ts";
-import { flattenPath } from "./svg-path.ts";
+import { flattenPath, getPathStart } from "./svg-path.ts";
 
 const MIN_HOOKED_STROKE_LENGTH = 20;
 const MAX_HOOK_LENGTH = 18;
@@ -23,9 +24,19 @@ export interface ModelStroke {
   forms: StrokeProfile[];
 }
 
-export const getModelStrokes = memoizeByIdentity((strokes: readonly string[]) =>
-  strokes.map(createModelStroke),
-);
+/** A kanji's strokes. Each is analysed on first use, since one check needs only those nearby. */
+export interface Model {
+  starts: Point[];
+  getStroke: (index: number) => ModelStroke;
+}
+
+export const getModel = memoizeByIdentity((paths: readonly string[]): Model => {
+  const strokes: ModelStroke[] = [];
+  return {
+    starts: paths.map(getPathStart),
+    getStroke: (index) => (strokes[index] ??= createModelStroke(paths[index]!)),
+  };
+});
 
 function createModelStroke(path: string): ModelStroke {
   const points = flattenPath(path);
