@@ -5,13 +5,16 @@ import type { CommonWord } from "../content/words/common-words.ts";
 import { formatEntries, selectBestTermsPerKey } from "./entries.ts";
 import { listItemMeaningTerms } from "./meaning-terms.ts";
 import { buildPartIndex } from "./part-index.ts";
-import { sortByRarity } from "./rarity.ts";
+import { getCost, sortByRarity } from "./rarity.ts";
 import { listItemReadingTerms } from "./reading-terms.ts";
 import { buildTermTable } from "./term-table.ts";
 import { mapCharacters, mapVariantComponents } from "./variants.ts";
 import { listWordTerms } from "./word-terms.ts";
 
-/** Does at build time whatever a query would otherwise repeat: spellings, costs and part trees. */
+/** A typo is corrected to a gloss only when the word is common. */
+const MAX_CORRECTABLE_GLOSS_COST = getCost("compoundGloss", 0.35);
+
+/** Does at build time whatever a query would otherwise repeat: spellings, costs and rankings. */
 export function buildSearchIndex(
   catalogueItems: readonly Kanji[],
   commonWords: readonly CommonWord[],
@@ -25,6 +28,10 @@ export function buildSearchIndex(
     ...items.flatMap(listItemReadingTerms),
     ...wordTerms.readingTerms,
   ]);
+  const correctableTerms = [
+    ...itemMeaningTerms,
+    ...wordTerms.meaningTerms.filter((term) => term.cost <= MAX_CORRECTABLE_GLOSS_COST),
+  ];
   const { entries, entryOffsets } = formatEntries([...meaningTerms, ...readingTerms]);
   return {
     itemIds: items.map((item) => item.id),
@@ -33,7 +40,7 @@ export function buildSearchIndex(
     entries,
     meanings: buildTermTable(meaningTerms, entryOffsets),
     readings: buildTermTable(readingTerms, entryOffsets),
-    vocabulary: createVocabulary([...new Set(itemMeaningTerms.map((term) => term.key))]),
+    vocabulary: createVocabulary([...new Set(correctableTerms.map((term) => term.key))]),
     ...buildPartIndex(items, itemIndexesByCharacter),
   };
 }

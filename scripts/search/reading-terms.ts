@@ -34,11 +34,11 @@ function listSpellings(key: string): string[] {
 
 export function createReadingTerms(reading: string, cost: number, entry: Entry): Term[] {
   const strictKey = toReadingKey(normalizeText(reading));
-  return listSpellings(strictKey).map((key) => ({
-    key,
-    cost: key === strictKey ? cost : cost + PENALTIES.looseReading,
-    entry,
-  }));
+  return listSpellings(strictKey).flatMap((key) => {
+    const term = { key, cost: key === strictKey ? cost : cost + PENALTIES.looseReading, entry };
+    // In romaji a final ん is a bare n.
+    return key.endsWith("n'") ? [term, { ...term, key: key.slice(0, -1) }] : [term];
+  });
 }
 
 export function listItemReadingTerms(item: WithRarity<Kanji>, itemIndex: number): Term[] {

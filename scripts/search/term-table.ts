@@ -10,8 +10,16 @@ import { type Entry, selectBestTerms, type Term } from "./entries.ts";
 
 /** Bounds the work of a query, and keeps "k" from listing half the dictionary. */
 const MAX_COMPLETION_COUNT = 12;
-/** A query that already is a key is probably finished. */
-const MAX_COMPLETION_COUNT_OF_KEY = 4;
+/** A query that is a key is probably finished: it gets a few completions, if nearly as cheap. */
+const MAX_RIVAL_COUNT = 3;
+const MAX_RIVAL_EXTRA_COST = 40;
+
+function selectCompletions(longerTerms: readonly Term[], ownTerms: readonly Term[]): Term[] {
+  if (ownTerms.length === 0) return selectBestTerms(longerTerms, MAX_COMPLETION_COUNT);
+  const maxCost = Math.min(...ownTerms.map((term) => term.cost)) + MAX_RIVAL_EXTRA_COST;
+  const rivals = longerTerms.filter((term) => term.cost <= maxCost);
+  return selectBestTerms(rivals, MAX_RIVAL_COUNT, ownTerms);
+}
 
 function listPrefixes(key: string): string[] {
   return Array.from({ length: key.length }, (_, index) => key.slice(0, index + 1));
@@ -29,16 +37,9 @@ export function buildTermTable(
   function formatLine(prefix: string, group: readonly Term[]): string {
     const ownTerms = group.filter((term) => term.key === prefix);
     const longerTerms = group.filter((term) => term.key !== prefix);
-    const isKey = ownTerms.length > 0;
-    if (!isKey && prefix.length >= BUCKET_KEY_LENGTH && group.length <= MAX_COMPLETION_COUNT)
-      return "";
-    const completions = isKey
-      ? selectBestTerms(
-          longerTerms.filter((term) => term.entry.kind !== "word"),
-          MAX_COMPLETION_COUNT_OF_KEY,
-          ownTerms,
-        )
-      : selectBestTerms(longerTerms, MAX_COMPLETION_COUNT);
+    const isScannable = prefix.length >= BUCKET_KEY_LENGTH && group.length <= MAX_COMPLETION_COUNT;
+    if (ownTerms.length === 0 && isScannable) return "";
+    const completions = selectCompletions(longerTerms, ownTerms);
     const postings = [
       ...ownTerms.map(createPosting),
       ...completions.map((term) => createPosting(term) + COMPLETION_FLAG),

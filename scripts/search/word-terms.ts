@@ -42,7 +42,13 @@ function createWordTerms(word: CommonWord, rarity: number, itemIndexes: number[]
   const mainGlosses = listGlosses(word.senses[0] ?? [], glossCount);
   const text = `${word.text} ${word.reading} ${mainGlosses.join(", ")}`.trim();
   const entry: Entry = { kind: "word", text, itemIndexes };
-  const readingTerms = createReadingTerms(word.reading, getCost("wordReading", rarity), entry);
+  // The particle は is pronounced wa, as in konbanwa.
+  const readings = word.text.endsWith("は")
+    ? [word.reading, word.reading.replace(/は$/, "わ")]
+    : [word.reading];
+  const readingTerms = readings.flatMap((reading) =>
+    createReadingTerms(reading, getCost("wordReading", rarity), entry),
+  );
   if (word.isUsuallyKana) return { readingTerms, meaningTerms: [] };
 
   const meaningTerms = SINGLE_KANJI_WORD.test(word.text)

@@ -20,6 +20,7 @@ const SHORT_SYLLABLE = /^[^aeiou]*[aeiou][^aeiouwxy]$/;
 function getBaseWords(stem: string, suffix: string): string[] {
   if (stem.length < 2 || !VOWEL.test(stem)) return [];
   if (suffix === "s") {
+    if (stem.endsWith("s")) return [];
     if (stem.endsWith("ie")) return [stem, `${stem.slice(0, -2)}y`];
     return SIBILANT_PLURAL_STEM.test(stem) ? [stem, stem.slice(0, -1)] : [stem];
   }

@@ -7,9 +7,10 @@ import { getOwnValue, type PartChoice, type PartGroup, type SearchIndex } from "
 const MAX_PART_COUNT = 8;
 const MAX_NAME_WORD_COUNT = 3;
 const CONJUNCTIONS = new Set(["and", "plus", "with"]);
-const SINGLE_WORD = /^[a-zぁ-ゖ]+$/;
+/** A single Latin word, or any text with hiragana. */
+const NOT_A_LIST = /^[a-zà-ž]+$|[ぁ-ゖ]/;
 /** A Latin word, or any other single character. */
-const TOKEN = /[a-z0-9']+|[^ ]/gu;
+const TOKEN = /[a-z0-9']+|[^ ][\udc00-\udfff]?/g;
 
 export function getPartGroup(index: SearchIndex, name: string): PartGroup | undefined {
   const groupIndex = getOwnValue(index.partGroupIndexesByName, name);
@@ -32,7 +33,7 @@ function parseTokens(index: SearchIndex, tokens: readonly string[]): PartGroup[]
 export function parsePartList(index: SearchIndex, text: string): PartGroup[] {
   const group = getPartGroup(index, text);
   if (group) return [group];
-  if (SINGLE_WORD.test(text)) return [];
+  if (NOT_A_LIST.test(text)) return [];
   const tokens = text.match(TOKEN) ?? [];
   if (tokens.length > MAX_PART_COUNT * MAX_NAME_WORD_COUNT) return [];
   const groups = parseTokens(index, tokens) ?? [];
@@ -104,9 +105,6 @@ export function addHosts(list: ResultList, index: SearchIndex, groups: readonly 
     addHostMatches(list, index, rankHosts(index.getPartTree, intersectHosts(groups), groups));
   } else if (groups[0]) {
     // The build has already ranked the hosts of a single group.
-    const { hosts, hostParts } = groups[0];
-    for (let rank = 0; rank < hosts.length; rank++) {
-      list.addItem(readInteger(hosts, rank), "parts", index.itemIds[readInteger(hostParts, rank)]!);
-    }
+    list.addHosts(groups[0]);
   }
 }

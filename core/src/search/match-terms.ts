@@ -1,24 +1,16 @@
 import { COMMON_CONJUGATION, getDictionaryForms } from "./conjugation.ts";
 import { PENALTIES } from "./costs.ts";
 import { DEGREE_SUFFIX, getBaseForms, INFLECTION_SUFFIX, toMeaningKey } from "./english.ts";
-import { closeReadingKey, toReadingKey } from "./reading-key.ts";
+import { toReadingKey } from "./reading-key.ts";
 import type { SearchIndex } from "./search-index.ts";
-import { collectPrefix, lookUpKeys, type Postings } from "./term-table.ts";
+import { collectKeys, collectPrefix, type Postings } from "./term-table.ts";
 import { findCorrections } from "./typos.ts";
 
 export const KANA = /[ぁ-ー]/;
 
-function collectReading({ readings }: SearchIndex, key: string, postings: Postings): void {
-  const closedKey = closeReadingKey(key);
-  collectPrefix(readings, closedKey, postings);
-  if (closedKey !== key) collectPrefix(readings, key, postings);
-}
-
 export function collectMeaning({ meanings }: SearchIndex, key: string, postings: Postings): void {
   collectPrefix(meanings, key, postings);
-  const baseForms = getBaseForms(key, INFLECTION_SUFFIX);
-  if (baseForms.length > 0)
-    postings.exact.push(...lookUpKeys(meanings, baseForms, PENALTIES.inflection));
+  collectKeys(meanings, getBaseForms(key, INFLECTION_SUFFIX), PENALTIES.inflection, postings.exact);
 }
 
 /** Reads normalized `text` as both a Japanese reading and an English meaning. */
@@ -26,19 +18,18 @@ export function matchTerms(index: SearchIndex, text: string): Postings {
   const postings: Postings = { exact: [], approximate: [] };
   const readingKey = toReadingKey(text);
   const meaningKey = KANA.test(text) ? "" : toMeaningKey(text);
-  collectReading(index, readingKey, postings);
+  collectPrefix(index.readings, readingKey, postings);
   if (meaningKey !== "") collectMeaning(index, meaningKey, postings);
 
-  const hasExactMatch = postings.exact.length > 0;
-  if (!hasExactMatch || COMMON_CONJUGATION.test(readingKey)) {
-    const dictionaryForms = getDictionaryForms(closeReadingKey(readingKey));
-    postings.approximate.push(...lookUpKeys(index.readings, dictionaryForms, PENALTIES.inflection));
+  const { exact, approximate } = postings;
+  if (exact.length === 0 || COMMON_CONJUGATION.test(readingKey)) {
+    collectKeys(index.readings, getDictionaryForms(readingKey), PENALTIES.inflection, approximate);
   }
-  if (!hasExactMatch) {
-    postings.approximate.push(
-      ...lookUpKeys(index.meanings, getBaseForms(meaningKey, DEGREE_SUFFIX), PENALTIES.inflection),
-      ...lookUpKeys(index.meanings, findCorrections(index.vocabulary, meaningKey), PENALTIES.typo),
-    );
-  }
+  if (exact.length > 0) return postings;
+
+  const baseForms = getBaseForms(meaningKey, DEGREE_SUFFIX);
+  const corrections = findCorrections(index.vocabulary, meaningKey);
+  collectKeys(index.meanings, baseForms, PENALTIES.inflection, approximate);
+  collectKeys(index.meanings, corrections, PENALTIES.typo, approximate);
   return postings;
 }

@@ -3,7 +3,7 @@
  * romaji with three changes, so that the key of a half-typed reading is a prefix of the full key:
  *
  * - し, ち and じ are syi, tyi and zyi, so "sh", "ch" and "j" each have a single key.
- * - ん is always n'.
+ * - ん is n'. A final n stays bare, because it may also be the start of な, に, ぬ, ね or の.
  * - っ is an underscore, not a doubled consonant.
  *
  * おお and おう sound the same, and both are ou.
@@ -40,7 +40,6 @@ const OTHER_CHARACTERS = {
   uu: "ūû",
   ei: "ēê",
   ou: "ōô",
-  "": " ",
 };
 
 const KATAKANA_OFFSET = "ア".charCodeAt(0) - "あ".charCodeAt(0);
@@ -88,14 +87,10 @@ function transliterate(text: string): string {
 
 /** Returns the reading key of normalized `text`, which may mix kana and romaji. */
 export function toReadingKey(text: string): string {
-  return (/[^a-z]/.test(text) ? transliterate(text) : text)
+  return (/[^ -z]/.test(text) ? transliterate(text) : text)
+    .replaceAll(" ", "")
     .replace(OTHER_SPELLING, (spelling) => KEY_SPELLINGS[spelling]!)
     .replace(DOUBLED_CONSONANT, "_")
     .replace(SYLLABIC_N, "n'")
     .replace(LONG_O, "ou");
-}
-
-/** Reads a final n as ん. Until the reading is complete it may also begin な, に, ぬ, ね or の. */
-export function closeReadingKey(key: string): string {
-  return key.endsWith("n") ? `${key}'` : key;
 }

@@ -1,5 +1,5 @@
 import { readInteger } from "./packed-integers.ts";
-import { ENTRY_KINDS, type SearchIndex } from "./search-index.ts";
+import { ENTRY_KINDS, type PartGroup, type SearchIndex } from "./search-index.ts";
 import { COST_UNIT } from "./term-table.ts";
 import type { SearchResult } from "./types.ts";
 
@@ -22,8 +22,16 @@ export class ResultList {
     this.results.push({ id: this.index.itemIds[itemIndex]!, kind, text });
   }
 
+  addHosts({ hosts, hostParts }: PartGroup): void {
+    const { itemIds } = this.index;
+    for (let rank = 0; rank < hosts.length; rank++) {
+      this.addItem(readInteger(hosts, rank), "parts", itemIds[readInteger(hostParts, rank)]!);
+    }
+  }
+
   /** Adds the items of `postings` in order of ascending cost. */
   addPostings(postings: readonly number[]): void {
+    if (postings.length === 0) return;
     const { entries } = this.index;
     const ranked = postings.length > 1 ? new Int32Array(postings).sort() : postings;
     for (let rank = 0; rank < postings.length; rank++) {

@@ -49,9 +49,22 @@ export function collectPrefix(
   } while (lineStart < bucket.length - 1 && bucket.startsWith(linePrefix, lineStart));
 }
 
-/** Returns the postings of `keys`, without completions, with `penalty` added to each cost. */
-export function lookUpKeys(table: TermTable, keys: readonly string[], penalty: number): number[] {
-  const postings: Postings = { exact: [], approximate: [] };
-  for (const key of keys) collectPrefix(table, key, postings);
-  return postings.exact.map((posting) => posting + penalty * COST_UNIT);
+/** Appends the postings of each of `keys`, without completions, adding `penalty` to each cost. */
+export function collectKeys(
+  table: TermTable,
+  keys: readonly string[],
+  penalty: number,
+  postings: number[],
+): void {
+  keys.forEach((key) => {
+    const bucket = table[key.slice(0, BUCKET_KEY_LENGTH)] ?? "";
+    const lineHead = "\n" + key.slice(BUCKET_KEY_LENGTH) + "\t";
+    const lineStart = bucket.indexOf(lineHead);
+    if (lineStart === -1) return;
+    for (let offset = lineStart + lineHead.length; bucket[offset] !== "\n"; offset += 2) {
+      const posting = readWideInteger(bucket, offset);
+      if (posting >= COMPLETION_FLAG) return;
+      postings.push(posting + penalty * COST_UNIT);
+    }
+  });
 }

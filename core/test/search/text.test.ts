@@ -10,12 +10,13 @@ import {
   packWideIntegers,
   readWideInteger,
 } from "../../src/search/packed-integers.ts";
-import { closeReadingKey, toReadingKey } from "../../src/search/reading-key.ts";
+import { toReadingKey } from "../../src/search/reading-key.ts";
 import { createVocabulary, findCorrections } from "../../src/search/typos.ts";
 
 fc.configureGlobal({ seed: 5, numRuns: 300 });
 
-const getKey = (text: string) => closeReadingKey(toReadingKey(normalizeText(text)));
+/** The index has a final ん both with and without its apostrophe. */
+const getKey = (text: string) => toReadingKey(normalizeText(text)).replace(/'$/, "");
 
 describe("normalizeText", () => {
   test.each([
