@@ -11,6 +11,9 @@ import { buildTermTable } from "./term-table.ts";
 import { mapCharacters, mapVariantComponents } from "./variants.ts";
 import { listWordTerms } from "./word-terms.ts";
 
+/** Romaji has fewer distinct beginnings than English, so it needs longer keys for short buckets. */
+const BUCKET_KEY_LENGTHS = { meanings: 3, readings: 4 };
+
 /** A typo is corrected to a gloss only when the word is common. */
 const MAX_CORRECTABLE_GLOSS_COST = getCost("compoundGloss", 0.35);
 
@@ -38,8 +41,8 @@ export function buildSearchIndex(
     itemIndexesByCharacter,
     standardIndexesByComponent: mapVariantComponents(items),
     entries,
-    meanings: buildTermTable(meaningTerms, entryOffsets),
-    readings: buildTermTable(readingTerms, entryOffsets),
+    meanings: buildTermTable(meaningTerms, entryOffsets, BUCKET_KEY_LENGTHS.meanings),
+    readings: buildTermTable(readingTerms, entryOffsets, BUCKET_KEY_LENGTHS.readings),
     vocabulary: createVocabulary([...new Set(correctableTerms.map((term) => term.key))]),
     ...buildPartIndex(items, itemIndexesByCharacter),
   };

@@ -40,15 +40,20 @@ export function selectBestTermsPerKey(terms: readonly Term[], limit = Infinity):
   return [...termsByKey.values()].flatMap((group) => selectBestTerms(group, limit));
 }
 
+function formatEntry({ kind, itemIndexes, text }: Entry): string {
+  if (itemIndexes.length > 0b1111)
+    throw new RangeError(`"${text}" has more than 15 distinct kanji`);
+  const header = ENTRY_KINDS.indexOf(kind) | (itemIndexes.length << 2) | (text.length << 6);
+  return packIntegers([header, ...itemIndexes]) + text;
+}
+
 /** Returns the entries of `terms` as one string, and the offset of each. */
 export function formatEntries(terms: readonly Term[]) {
   const entryOffsets = new Map<Entry, number>();
   let entries = "";
   for (const entry of new Set(terms.map((term) => term.entry))) {
     entryOffsets.set(entry, entries.length);
-    const { kind, itemIndexes, text } = entry;
-    const header = [ENTRY_KINDS.indexOf(kind), itemIndexes.length, text.length, ...itemIndexes];
-    entries += packIntegers(header) + text;
+    entries += formatEntry(entry);
   }
   if (entries.length > COST_UNIT) {
     throw new RangeError(`entries has ${entries.length} units; a posting can address ${COST_UNIT}`);

@@ -1,10 +1,5 @@
 import { packWideIntegers } from "../../core/src/search/packed-integers.ts";
-import {
-  BUCKET_KEY_LENGTH,
-  COMPLETION_FLAG,
-  COST_UNIT,
-  type TermTable,
-} from "../../core/src/search/term-table.ts";
+import { COMPLETION_FLAG, COST_UNIT, type TermTable } from "../../core/src/search/term-table.ts";
 import { groupByKeys } from "../content/group-by.ts";
 import { type Entry, selectBestTerms, type Term } from "./entries.ts";
 
@@ -28,6 +23,7 @@ function listPrefixes(key: string): string[] {
 export function buildTermTable(
   terms: readonly Term[],
   entryOffsets: ReadonlyMap<Entry, number>,
+  bucketKeyLength: number,
 ): TermTable {
   function createPosting({ cost, entry }: Term): number {
     return Math.round(cost) * COST_UNIT + entryOffsets.get(entry)!;
@@ -37,24 +33,23 @@ export function buildTermTable(
   function formatLine(prefix: string, group: readonly Term[]): string {
     const ownTerms = group.filter((term) => term.key === prefix);
     const longerTerms = group.filter((term) => term.key !== prefix);
-    const isScannable = prefix.length >= BUCKET_KEY_LENGTH && group.length <= MAX_COMPLETION_COUNT;
+    const isScannable = prefix.length >= bucketKeyLength && group.length <= MAX_COMPLETION_COUNT;
     if (ownTerms.length === 0 && isScannable) return "";
     const completions = selectCompletions(longerTerms, ownTerms);
     const postings = [
       ...ownTerms.map(createPosting),
       ...completions.map((term) => createPosting(term) + COMPLETION_FLAG),
     ];
-    return `\n${prefix.slice(BUCKET_KEY_LENGTH)}\t${packWideIntegers(postings)}`;
+    return `\n${prefix.slice(bucketKeyLength)}\t${packWideIntegers(postings.sort((a, b) => a - b))}`;
   }
 
   const termsByPrefix = groupByKeys(terms, (term) => listPrefixes(term.key));
   const buckets = groupByKeys([...termsByPrefix.keys()].sort(), (prefix) => [
-    prefix.slice(0, BUCKET_KEY_LENGTH),
+    prefix.slice(0, bucketKeyLength),
   ]);
-  return Object.fromEntries(
-    [...buckets].map(([bucketKey, prefixes]) => {
-      const lines = prefixes.map((prefix) => formatLine(prefix, termsByPrefix.get(prefix)!));
-      return [bucketKey, `${lines.join("")}\n`];
-    }),
-  );
+  const formattedBuckets = [...buckets].map(([bucketKey, prefixes]) => {
+    const lines = prefixes.map((prefix) => formatLine(prefix, termsByPrefix.get(prefix)!));
+    return [bucketKey, `${lines.join("")}\n`];
+  });
+  return { bucketKeyLength, buckets: Object.fromEntries(formattedBuckets) };
 }

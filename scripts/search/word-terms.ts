@@ -1,5 +1,4 @@
 import { PENALTIES } from "../../core/src/search/costs.ts";
-import { groupByKeys } from "../content/group-by.ts";
 import type { CommonWord } from "../content/words/common-words.ts";
 import { type Entry, selectBestTermsPerKey, type Term } from "./entries.ts";
 import { createMeaningKey, createMeaningTerms, removeRemarks } from "./meaning-terms.ts";

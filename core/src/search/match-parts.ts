@@ -103,8 +103,8 @@ export function addHostMatches(list: ResultList, index: SearchIndex, matches: Ho
 export function addHosts(list: ResultList, index: SearchIndex, groups: readonly PartGroup[]): void {
   if (groups.length > 1) {
     addHostMatches(list, index, rankHosts(index.getPartTree, intersectHosts(groups), groups));
-  } else if (groups[0]) {
+  } else if (groups.length === 1) {
     // The build has already ranked the hosts of a single group.
-    list.addHosts(groups[0]);
+    list.addHosts(groups[0]!);
   }
 }

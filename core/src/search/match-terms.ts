@@ -7,6 +7,8 @@ import { collectKeys, collectPrefix, type Postings } from "./term-table.ts";
 import { findCorrections } from "./typos.ts";
 
 export const KANA = /[ぁ-ー]/;
+/** Spellings that are common in English and occur in no reading. */
+const NOT_ROMAJI = /l(?!t)|[qv]|c[aeiou]|r[b-df-hj-np-t]|[b-df-hkpt]r|st|th/;
 
 export function collectMeaning({ meanings }: SearchIndex, key: string, postings: Postings): void {
   collectPrefix(meanings, key, postings);
@@ -16,9 +18,9 @@ export function collectMeaning({ meanings }: SearchIndex, key: string, postings:
 /** Reads normalized `text` as both a Japanese reading and an English meaning. */
 export function matchTerms(index: SearchIndex, text: string): Postings {
   const postings: Postings = { exact: [], approximate: [] };
-  const readingKey = toReadingKey(text);
+  const readingKey = NOT_ROMAJI.test(text) ? "" : toReadingKey(text);
   const meaningKey = KANA.test(text) ? "" : toMeaningKey(text);
-  collectPrefix(index.readings, readingKey, postings);
+  if (readingKey !== "") collectPrefix(index.readings, readingKey, postings);
   if (meaningKey !== "") collectMeaning(index, meaningKey, postings);
 
   const { exact, approximate } = postings;

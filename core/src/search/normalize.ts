@@ -9,7 +9,7 @@ const SEPARATORS =
 /** An apostrophe is significant only inside a word (one's) or after n (kin'). */
 const QUOTES = /(^| )'+|([^n])'+(?= |$)/g;
 
-/** Most queries, once their case and width are folded. */
+/** Most queries are this, at the latest once their case and width are folded. */
 const PLAIN_WORDS = /^[a-zā-ūぁ-ゖァ-ヺ\u4e00-\u9fff]+(?: [a-zァ-ヺ\u4e00-\u9fff]+)*$/;
 
 /**
@@ -17,6 +17,7 @@ const PLAIN_WORDS = /^[a-zā-ūぁ-ゖァ-ヺ\u4e00-\u9fff]+(?: [a-zァ-ヺ\u4e0
  * half-width forms, compatibility ideographs and Kangxi radicals.
  */
 export function normalizeText(text: string): string {
+  if (PLAIN_WORDS.test(text)) return text;
   const folded = text.normalize("NFKC").toLowerCase();
   if (PLAIN_WORDS.test(folded)) return folded;
   const words = folded.replace(INVISIBLE, "").replace(APOSTROPHES, "'").replace(SEPARATORS, " ");

@@ -70,6 +70,9 @@ const KEY_SPELLINGS: Record<string, string> = {
   f: "hu", fu: "hu",
 };
 
+/** Romaji that none of the replacements would change. */
+const PLAIN_SYLLABLES = /^[aiueo]?(?:[kgnhbpmrwy][aiueo]|[stz][aueo]|d[aeo]|[aiue])*$/;
+
 const SMALL_Y = /y?iY/g;
 const DOUBLED_CONSONANT = /[xl]tu|([kgsztdhbp])(?=\1)/g;
 const SYLLABIC_N = /nn(?![aiueoy])'?|n(?=[^aiueoy'])|m(?=[bpm])/g;
@@ -87,7 +90,9 @@ function transliterate(text: string): string {
 
 /** Returns the reading key of normalized `text`, which may mix kana and romaji. */
 export function toReadingKey(text: string): string {
-  return (/[^ -z]/.test(text) ? transliterate(text) : text)
+  const romaji = /[^ -z]/.test(text) ? transliterate(text) : text;
+  if (PLAIN_SYLLABLES.test(romaji)) return romaji;
+  return romaji
     .replaceAll(" ", "")
     .replace(OTHER_SPELLING, (spelling) => KEY_SPELLINGS[spelling]!)
     .replace(DOUBLED_CONSONANT, "_")

@@ -3,6 +3,14 @@ import { ENTRY_KINDS, type PartGroup, type SearchIndex } from "./search-index.ts
 import { COST_UNIT } from "./term-table.ts";
 import type { SearchResult } from "./types.ts";
 
+/** The postings of a single line, which is the usual case, are already in order. */
+function sortPostings(postings: readonly number[]): ArrayLike<number> {
+  for (let index = 1; index < postings.length; index++) {
+    if (postings[index]! < postings[index - 1]!) return new Int32Array(postings).sort();
+  }
+  return postings;
+}
+
 /** Collects results from best to worst, and keeps only the first match of each item. */
 export class ResultList {
   readonly results: SearchResult[] = [];
@@ -33,14 +41,14 @@ export class ResultList {
   addPostings(postings: readonly number[]): void {
     if (postings.length === 0) return;
     const { entries } = this.index;
-    const ranked = postings.length > 1 ? new Int32Array(postings).sort() : postings;
+    const ranked = sortPostings(postings);
     for (let rank = 0; rank < postings.length; rank++) {
       const start = ranked[rank]! % COST_UNIT;
-      const kind = ENTRY_KINDS[readInteger(entries, start)]!;
-      const itemsStart = start + 3;
-      const itemsEnd = itemsStart + readInteger(entries, start + 1);
-      const text = entries.slice(itemsEnd, itemsEnd + readInteger(entries, start + 2));
-      for (let offset = itemsStart; offset < itemsEnd; offset++) {
+      const header = readInteger(entries, start);
+      const kind = ENTRY_KINDS[header & 0b11]!;
+      const itemsEnd = start + 1 + ((header >> 2) & 0b1111);
+      const text = entries.slice(itemsEnd, itemsEnd + (header >> 6));
+      for (let offset = start + 1; offset < itemsEnd; offset++) {
         this.addItem(readInteger(entries, offset), kind, text);
       }
     }

@@ -30,8 +30,9 @@ export interface IndexData {
   /** For a component that is also a variant: 龍 is a part of 襲, but in text it is 竜. */
   standardIndexesByComponent: Record<string, number>;
   /**
-   * The meanings, readings and words that postings point into. An entry is packed integers (an
-   * index into ENTRY_KINDS, the item count, the text length, the item indexes) and then its text.
+   * The meanings, readings and words that postings point into. An entry is a packed header, the
+   * packed indexes of its items, and its text. From the lowest bit, the header has an index into
+   * ENTRY_KINDS (2 bits), the item count (4 bits) and the text length.
    */
   entries: string;
   meanings: TermTable;

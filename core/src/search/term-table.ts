@@ -7,9 +7,10 @@ import { readWideInteger } from "./packed-integers.ts";
  * A line has the postings of its own key, then those of its best completions. A prefix that has
  * many completions gets a line too, so no lookup reads more than a few lines.
  */
-export type TermTable = Record<string, string>;
-
-export const BUCKET_KEY_LENGTH = 3;
+export interface TermTable {
+  bucketKeyLength: number;
+  buckets: Record<string, string>;
+}
 
 /** A posting is `cost * COST_UNIT + entryOffset`, so a native numeric sort does the ranking. */
 export const COST_UNIT = 2 ** 20;
@@ -30,9 +31,9 @@ export function collectPrefix(
   key: string,
   { exact, approximate }: Postings,
 ): void {
-  const bucket = table[key.slice(0, BUCKET_KEY_LENGTH)];
+  const bucket = table.buckets[key.slice(0, table.bucketKeyLength)];
   if (bucket === undefined) return;
-  const linePrefix = "\n" + key.slice(BUCKET_KEY_LENGTH);
+  const linePrefix = "\n" + key.slice(table.bucketKeyLength);
   let lineStart = bucket.indexOf(linePrefix);
   if (lineStart === -1) return;
   do {
@@ -57,8 +58,8 @@ export function collectKeys(
   postings: number[],
 ): void {
   keys.forEach((key) => {
-    const bucket = table[key.slice(0, BUCKET_KEY_LENGTH)] ?? "";
-    const lineHead = "\n" + key.slice(BUCKET_KEY_LENGTH) + "\t";
+    const bucket = table.buckets[key.slice(0, table.bucketKeyLength)] ?? "";
+    const lineHead = "\n" + key.slice(table.bucketKeyLength) + "\t";
     const lineStart = bucket.indexOf(lineHead);
     if (lineStart === -1) return;
     for (let offset = lineStart + lineHead.length; bucket[offset] !== "\n"; offset += 2) {
