@@ -11,7 +11,7 @@ import { RecallCard } from "./RecallCard";
 import { SessionWritingCard } from "./SessionWritingCard";
 
 /** Only a writing card's buttons are guarded: its canvas accepts a stroke at once. */
-const WRITING_GUARD_HEIGHT = 64;
+const WRITING_GUARD_HEIGHT = 96;
 
 interface CurrentCardProps extends SessionCard {
   isRevealed: boolean;

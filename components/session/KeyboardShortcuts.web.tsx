@@ -1,14 +1,18 @@
 import { useEffect, useEffectEvent } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
+import { MAX_COLUMN_WIDTH } from "@/constants/layout";
 
 import { DOUBLE_TAP_WINDOW_MS } from "./DoubleTapGuard";
 import type { KeyboardShortcutsProps } from "./KeyboardShortcuts";
 
-const DESKTOP_QUERY = window.matchMedia("(pointer: fine) and (min-width: 700px)");
+const HAS_MOUSE = window.matchMedia("(pointer: fine)").matches;
 
 /** Binds `shortcuts` while mounted, and lists them on a desktop. */
 export function KeyboardShortcuts({ shortcuts }: KeyboardShortcutsProps) {
+  const { width } = useWindowDimensions();
+
   const handleKeyDown = useEffectEvent((event: KeyboardEvent, mountedAt: number) => {
     const keyName = event.key === " " ? "Space" : event.key;
     const shortcut = shortcuts.find((candidate) => candidate.keyName === keyName);
@@ -26,7 +30,7 @@ export function KeyboardShortcuts({ shortcuts }: KeyboardShortcutsProps) {
     return () => document.removeEventListener("keydown", listener);
   }, []);
 
-  if (!DESKTOP_QUERY.matches) return null;
+  if (!HAS_MOUSE || width <= MAX_COLUMN_WIDTH) return null;
   return (
     <AppText variant="caption" color="muted" align="center">
       {shortcuts.map(({ keyName, label }) => `${keyName}: ${label}`).join("  ·  ")}
