@@ -4,6 +4,10 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Terms of use · Sumizora</title>
+    <link
+      rel="icon"
+      href="data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='-8 -8 16 16'%3E%3Ccircle r='8' fill='%231a2254'/%3E%3Ccircle r='3' fill='%23fff1cc'/%3E%3C/svg%3E"
+    />
     <link rel="stylesheet" href="/pages.css" />
   </head>
   <body>

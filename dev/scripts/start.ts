@@ -6,11 +6,12 @@ import { parseArgs } from "node:util";
 import { EXPO_CLI_PATH, EXPO_OFFLINE_VARIABLES } from "../../scripts/expo-cli.ts";
 
 const DEV_DIRECTORY = path.resolve(import.meta.dirname, "..");
+const PARENT_POLL_INTERVAL_MS = 500;
 
 const children = new Set<ChildProcess>();
 
 function stopChildren(): void {
-  for (const child of children) child.kill();
+  for (const child of children) if (!child.killed) child.kill();
 }
 
 /** Stops every process when `child` exits, and passes on a failure's exit code. */
@@ -21,6 +22,14 @@ function superviseChild(child: ChildProcess): ChildProcess {
     if (exitCode) process.exitCode = exitCode;
     stopChildren();
   });
+}
+
+/** npm passes a signal only to the shell that runs this script, and dash does not pass it on. */
+function stopWhenOrphaned(): void {
+  const parentPid = process.ppid;
+  setInterval(() => {
+    if (process.ppid !== parentPid) stopChildren();
+  }, PARENT_POLL_INTERVAL_MS).unref();
 }
 
 function startApi(): ChildProcess {
@@ -50,6 +59,7 @@ function startExpo(apiPort: number): ChildProcess {
 const { values: options } = parseArgs({ options: { "api-only": { type: "boolean" } } });
 if (existsSync(".env")) process.loadEnvFile();
 for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, stopChildren);
+stopWhenOrphaned();
 
 superviseChild(startApi()).once("message", (apiPort) => {
   if (!options["api-only"]) superviseChild(startExpo(Number(apiPort)));

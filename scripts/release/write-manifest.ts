@@ -14,7 +14,8 @@ export async function writeManifest(outputDirectory: string): Promise<void> {
     version,
     private: true,
     engines,
-    scripts: { start: "node server.mjs", entitlement: "node entitlement.mjs" },
+    // exec lets the SIGTERM that npm forwards reach the server.
+    scripts: { start: "exec node server.mjs", entitlement: "node entitlement.mjs" },
     dependencies: RUNTIME_DEPENDENCIES,
     scarfSettings,
   };
