@@ -1,3 +1,6 @@
+// Installs the loader behind `import()`, which inline requires would otherwise delay.
+import "expo";
+
 import type { CrashReporter } from "@/services/ports";
 
 /** Loads the SDK as a separate script, so that the first screen does not wait for it. */
