@@ -1,3 +1,4 @@
+import { usePathname } from "expo-router";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import { StyleSheet, View } from "react-native";
 
@@ -23,7 +24,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { colors } = useTheme();
   const { bottom } = useScreenInsets();
   const activeRouteName = state.routes[state.index]?.name;
-  const scheme = activeRouteName === "(constellation)" ? SKY_SCHEME : PAGE_SCHEME;
+  const scheme = usePathname() === "/constellation" ? SKY_SCHEME : PAGE_SCHEME;
 
   function selectTab(routeName: string): void {
     const route = state.routes.find(({ name }) => name === routeName);

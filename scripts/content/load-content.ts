@@ -6,7 +6,7 @@ import { checkNames } from "./checks/names.ts";
 import { checkOpening } from "./checks/opening.ts";
 import { checkParts } from "./checks/parts.ts";
 import { checkReferences } from "./checks/references.ts";
-import { checkStories } from "./checks/stories.ts";
+import { checkMissingStories, checkStories } from "./checks/stories.ts";
 import { defineItems, type Definitions } from "./definitions.ts";
 import { type ContentError, createErrorLog } from "./errors.ts";
 import { type Content, readContent } from "./read-content.ts";
@@ -35,6 +35,7 @@ export function loadContent(rootDirectory: string): LoadedContent {
   checkNames(definitions, reportError);
   checkExamples(content.examples, definitions, reportError);
   checkGlyphs(content, definitions, reportError);
+  checkMissingStories(content.stories, definitions, reportError);
   checkStories(content.stories, definitions, reportError);
   checkFormulas(content.stories, definitions, reportError);
   return { content, definitions, errors };
