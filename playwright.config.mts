@@ -4,6 +4,7 @@ import { APP_URL, findChromium, IS_DEV_TARGET } from "./e2e/support/environment.
 
 export default defineConfig({
   testDir: "e2e",
+  testIgnore: "release/**",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,

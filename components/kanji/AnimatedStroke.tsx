@@ -13,7 +13,7 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import { STROKE_PROPS } from "./stroke-props";
 
-const AnimatedPath = Animated.createAnimatedComponent(Path);
+export const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 const BASE_DURATION_MS = 90;
 const DURATION_MS_PER_UNIT = 2.5;
