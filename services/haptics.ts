@@ -1,9 +1,12 @@
 import * as Haptics from "expo-haptics";
 import { Platform } from "react-native";
 
+/** Outside iOS, `impactAsync` is a coarse vibration, which is too strong for every tap. */
 export function playTapHaptic(): void {
-  // A browser has only a coarse vibration, which is too strong for every tap.
-  if (Platform.OS !== "web") void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+  if (Platform.OS === "ios") void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+  if (Platform.OS === "android") {
+    void Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Virtual_Key);
+  }
 }
 
 export function playSuccessHaptic(): void {

@@ -17,5 +17,6 @@ export function detectJapaneseVoice(): void {
 
 export async function speakJapanese(text: string): Promise<void> {
   await Speech.stop();
-  Speech.speak(text, { language: "ja-JP", rate: 0.85 });
+  // In the app's own audio session, an iPhone's silent switch would mute the voice.
+  Speech.speak(text, { language: "ja-JP", rate: 0.85, useApplicationAudioSession: false });
 }

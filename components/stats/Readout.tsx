@@ -14,6 +14,8 @@ interface ReadoutProps {
 
 /** The figures of a chart's selected point, with buttons that step to its neighbours. */
 export function Readout({ chartName, value, caption, index, count, onSelect }: ReadoutProps) {
+  // VoiceOver ignores the live region.
+  const accessibilityValue = { text: `${caption}: ${value}` };
   return (
     <View style={styles.row}>
       <View aria-live="polite" style={styles.text}>
@@ -26,6 +28,7 @@ export function Readout({ chartName, value, caption, index, count, onSelect }: R
         icon="chevron-back"
         label={`${chartName}: earlier`}
         color="accent"
+        accessibilityValue={accessibilityValue}
         disabled={index === 0}
         onPress={() => onSelect(index - 1)}
       />
@@ -33,6 +36,7 @@ export function Readout({ chartName, value, caption, index, count, onSelect }: R
         icon="chevron-forward"
         label={`${chartName}: later`}
         color="accent"
+        accessibilityValue={accessibilityValue}
         disabled={index === count - 1}
         onPress={() => onSelect(index + 1)}
       />

@@ -25,7 +25,12 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
-      style={[styles[variant], { color: colors[color], textAlign: align }, style]}
+      style={[
+        styles[variant],
+        { color: colors[color], textAlign: align },
+        textProps.adjustsFontSizeToFit && styles.fitted,
+        style,
+      ]}
       {...textProps}
     >
       {Children.map(children, applyJapaneseFont)}
@@ -49,5 +54,7 @@ function applyJapaneseFont(child: ReactNode): ReactNode {
 
 const styles = StyleSheet.create({
   ...TEXT_STYLES,
+  // With a fixed line height, a rounding error in the frame makes iOS shrink the text to 4 points.
+  fitted: { lineHeight: undefined, includeFontPadding: false },
   japanese: { fontFamily: FONT_FAMILIES.japanese },
 });

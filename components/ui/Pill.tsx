@@ -40,6 +40,12 @@ export function Pill({ label, isSelected, surface = "page", onPress }: PillProps
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: "center" },
+  // Without a radius, Android gives the view no drawable, and a touch also reaches the sky below.
+  target: {
+    borderRadius: 16,
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    justifyContent: "center",
+  },
   pill: { minHeight: 32, borderRadius: 16, paddingHorizontal: 11, justifyContent: "center" },
 });

@@ -27,7 +27,10 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View style={[styles.scrim, { backgroundColor: colors.scrim }]}>
+      <View
+        onAccessibilityEscape={onClose}
+        style={[styles.scrim, { backgroundColor: colors.scrim }]}
+      >
         <View style={[styles.panel, { backgroundColor: colors.page, borderColor: colors.fill }]}>
           <View style={styles.header}>
             <AppText variant="heading" role="heading" aria-level={2} style={styles.fill}>
@@ -35,9 +38,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
             </AppText>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
-          <ScrollView
-            contentContainerStyle={{ gap: GAP, paddingBottom: Math.max(insets.bottom, GUTTER) }}
-          >
+          <ScrollView contentContainerStyle={{ gap: GAP, paddingBottom: insets.bottom + GUTTER }}>
             {children}
           </ScrollView>
         </View>

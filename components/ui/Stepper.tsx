@@ -18,17 +18,19 @@ interface StepperProps {
 }
 
 export function Stepper({ value, min, max, surface, onChange, ...labels }: StepperProps) {
+  // VoiceOver has no live regions, but it reads a button's value again after a press.
+  const buttonProps = { ...SURFACES[surface], accessibilityValue: { text: String(value) } };
   return (
     <View style={styles.row}>
       <IconButton
-        {...SURFACES[surface]}
+        {...buttonProps}
         icon="remove"
         label={labels.decreaseLabel}
         disabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
       <IconButton
-        {...SURFACES[surface]}
+        {...buttonProps}
         icon="add"
         label={labels.increaseLabel}
         disabled={value >= max}

@@ -1,4 +1,4 @@
-import { Switch } from "react-native";
+import { StyleSheet, Switch } from "react-native";
 
 import { useTheme } from "@/hooks/useTheme";
 
@@ -28,6 +28,7 @@ export function SwitchRow({ label, detail, value, onChange }: SwitchRowProps) {
             value={value}
             onValueChange={onChange}
             trackColor={{ true: colors.success, false: colors.hairline }}
+            style={styles.control}
             {...thumbColors}
           />
         }
@@ -35,3 +36,8 @@ export function SwitchRow({ label, detail, value, onChange }: SwitchRowProps) {
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  // On iOS, a Switch aligns itself to the top of its row by default.
+  control: { alignSelf: "center" },
+});

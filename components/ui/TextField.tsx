@@ -62,6 +62,9 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: 52,
     fontSize: TEXT_STYLES.body.fontSize,
+    // Android would pad to the font's tallest glyph, which is almost 3 em in the Japanese font.
+    includeFontPadding: false,
+    paddingHorizontal: 0,
     // The caret shows focus; the browser's square ring would cut across the rounded card.
     outlineStyle: "solid",
     outlineWidth: 0,
