@@ -127,3 +127,10 @@ test("the kanji page's link centres its star", async ({ page, account }) => {
   await expect(getButton(page, /time N5 · Not learned yet/)).toBeVisible();
   await expect.poll(() => locateStar(page, "時")).toMatchObject({ x: 195, y: 422 });
 });
+
+test("hovering with a mouse puts a star in focus", async ({ page, account }) => {
+  await openSky(page, account);
+  const { x, y } = await locateStar(page, "休");
+  await page.mouse.move(x, y, { steps: 4 });
+  await expect(getButton(page, /rest N5 · Not learned yet/)).toBeVisible();
+});

@@ -1,5 +1,5 @@
 import type { Point } from "@sumizora/core";
-import { Gesture } from "react-native-gesture-handler";
+import { Gesture, PointerType } from "react-native-gesture-handler";
 
 import type { SkyCamera } from "./useSkyCamera";
 
@@ -34,8 +34,8 @@ export function useSkyGestures(camera: SkyCamera, handlers: SkyGestureHandlers) 
     .onStart(onLongPress);
   const hover = Gesture.Hover()
     .runOnJS(true)
-    .onBegin(onHover)
-    .onUpdate(onHover)
+    // A browser reports a finger as hovering too.
+    .onUpdate((event) => event.pointerType !== PointerType.TOUCH && onHover(event))
     .onFinalize(() => onHover(undefined));
 
   return Gesture.Simultaneous(
