@@ -1,21 +1,17 @@
 import type { KanjiSummary } from "@sumizora/core";
 import { router, useSegments } from "expo-router";
-import { useEffect, useEffectEvent } from "react";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { useAccess } from "@/hooks/useAccess";
-import { useRecentKanji } from "@/hooks/useRecentKanji";
+import { useRecordRecentKanji } from "@/hooks/useRecentKanji";
 
 import { KanjiSections } from "./KanjiSections";
 import { LockedKanji } from "./LockedKanji";
 
 export function KanjiPage({ item }: { item: KanjiSummary }) {
   const { isLocked } = useAccess();
-  const { addRecent } = useRecentKanji();
-  const recordVisit = useEffectEvent(addRecent);
-  useEffect(() => void recordVisit(item.id), [item.id]);
-
+  useRecordRecentKanji(item.id);
   return (
     <Screen exit="back" trailing={<ConstellationButton id={item.id} />}>
       {isLocked(item) ? <LockedKanji item={item} /> : <KanjiSections id={item.id} />}

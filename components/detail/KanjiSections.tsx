@@ -20,7 +20,7 @@ export function KanjiSections({ id }: { id: string }) {
     <>
       <OverviewCard kanji={kanji} />
       <StorySection kanji={kanji} />
-      {!kanji.isRadical && (
+      {hasAppeared && !kanji.isRadical && (
         <Section title="Readings">
           <ReadingsCard kanji={kanji} />
         </Section>

@@ -29,13 +29,18 @@ interface PartPickerProps {
 export function PartPicker({ partIds, selectedIds, combinableIds, onToggle }: PartPickerProps) {
   const { bottom } = useScreenInsets();
   const gridWidth = useCardContentWidth() + 2 * (GUTTER - GRID_PADDING);
-  const cells = useMemo(() => listCells(partIds), [partIds]);
+  const columnCount = Math.max(1, Math.floor(gridWidth / MIN_TOUCH_SIZE));
+  const cellWidth = gridWidth / columnCount;
+  const rows = useMemo(() => createRows(partIds, columnCount), [partIds, columnCount]);
 
-  function renderCell({ item: cell }: { item: Cell }) {
-    if (typeof cell === "number") return <StrokeCountCell strokeCount={cell} />;
+  function renderCell(cell: Cell, column: number) {
+    if (typeof cell === "number")
+      return <StrokeCountCell key={column} width={cellWidth} strokeCount={cell} />;
     const isSelected = selectedIds.includes(cell.id);
     return (
       <PartCell
+        key={column}
+        width={cellWidth}
         part={cell}
         isSelected={isSelected}
         isDisabled={!isSelected && !combinableIds.has(cell.id)}
@@ -51,24 +56,25 @@ export function PartPicker({ partIds, selectedIds, combinableIds, onToggle }: Pa
       style={[styles.card, { marginBottom: bottom }]}
     >
       <FlashList
-        data={cells}
-        numColumns={Math.floor(gridWidth / MIN_TOUCH_SIZE)}
-        getItemType={(cell) => typeof cell}
+        data={rows}
         drawDistance={2 * MIN_TOUCH_SIZE}
-        renderItem={renderCell}
+        renderItem={({ item: cells }) => <View style={styles.row}>{cells.map(renderCell)}</View>}
         contentContainerStyle={styles.grid}
       />
     </Card>
   );
 }
 
-function listCells(partIds: readonly string[]): Cell[] {
-  return getItems(getCatalogueIndex(), partIds).flatMap((part, index, parts) =>
+function createRows(partIds: readonly string[], columnCount: number): Cell[][] {
+  const cells = getItems(getCatalogueIndex(), partIds).flatMap((part, index, parts): Cell[] =>
     part.strokeCount === parts[index - 1]?.strokeCount ? [part] : [part.strokeCount, part],
+  );
+  return Array.from({ length: Math.ceil(cells.length / columnCount) }, (_, row) =>
+    cells.slice(row * columnCount, (row + 1) * columnCount),
   );
 }
 
-function StrokeCountCell({ strokeCount }: { strokeCount: number }) {
+function StrokeCountCell({ strokeCount, width }: { strokeCount: number; width: number }) {
   const { colors } = useTheme();
   return (
     <View
@@ -76,7 +82,7 @@ function StrokeCountCell({ strokeCount }: { strokeCount: number }) {
       role="heading"
       aria-level={2}
       aria-label={formatCount(strokeCount, "stroke")}
-      style={styles.cell}
+      style={[styles.cell, { width }]}
     >
       <View style={[styles.strokeCount, { backgroundColor: colors.fill }]}>
         <AppText variant="captionStrong" color="accent" maxFontSizeMultiplier={1.5}>
@@ -89,12 +95,19 @@ function StrokeCountCell({ strokeCount }: { strokeCount: number }) {
 
 interface PartCellProps {
   part: KanjiSummary;
+  width: number;
   isSelected: boolean;
   isDisabled: boolean;
   onToggle: (partId: string) => void;
 }
 
-const PartCell = memo(function PartCell({ part, isSelected, isDisabled, onToggle }: PartCellProps) {
+const PartCell = memo(function PartCell({
+  part,
+  width,
+  isSelected,
+  isDisabled,
+  onToggle,
+}: PartCellProps) {
   const { colors } = useTheme();
   const inkColor = isDisabled ? colors.muted : colors.text;
   return (
@@ -104,7 +117,7 @@ const PartCell = memo(function PartCell({ part, isSelected, isDisabled, onToggle
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onToggle(part.id)}
-      style={[styles.cell, isSelected && { backgroundColor: colors.button }]}
+      style={[styles.cell, { width }, isSelected && { backgroundColor: colors.button }]}
     >
       <Glyph item={part} size={26} color={isSelected ? colors.onButton : inkColor} />
     </Touchable>
@@ -113,6 +126,7 @@ const PartCell = memo(function PartCell({ part, isSelected, isDisabled, onToggle
 
 const styles = StyleSheet.create({
   card: { flex: 1, padding: 0, overflow: "hidden" },
+  row: { flexDirection: "row" },
   grid: { padding: GRID_PADDING },
   cell: {
     height: MIN_TOUCH_SIZE,

@@ -27,7 +27,7 @@ export function QueryField({ query, onChange }: QueryFieldProps) {
         ref={inputRef}
         role="searchbox"
         label="Search kanji"
-        placeholder="Kanji, reading or meaning"
+        placeholder="Kanji, kana or English"
         icon="search"
         acceptsJapanese
         autoCapitalize="none"

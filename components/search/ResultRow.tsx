@@ -1,44 +1,41 @@
-import type { KanjiSummary, SearchResult } from "@sumizora/core";
+import { getCatalogueIndex, type SearchResult } from "@sumizora/core";
 import { memo } from "react";
 
 import { KanjiRow } from "@/components/kanji/KanjiRow";
 import { AppText } from "@/components/ui/AppText";
 import { GroupedRow } from "@/components/ui/GroupedRow";
+import { useAccess } from "@/hooks/useAccess";
+import { useSettings } from "@/hooks/useSettings";
 import { openKanjiPage } from "@/services/navigation";
 
 import { describeMatch } from "./describe-match";
 
-interface ResultRowProps extends Omit<SearchResult, "id"> {
-  item: KanjiSummary;
-  isLocked: boolean;
-  romajiEnabled: boolean;
+/** A recent kanji has no match to describe. */
+export type ListedResult = Pick<SearchResult, "id"> & Partial<SearchResult>;
+
+interface ResultRowProps extends ListedResult {
   isFirst: boolean;
   isLast: boolean;
 }
 
 /** Takes only primitives, so a row that a keystroke leaves unchanged is not rendered again. */
-export const ResultRow = memo(function ResultRow({
-  item,
-  kind,
-  text,
-  isLocked,
-  romajiEnabled,
-  isFirst,
-  isLast,
-}: ResultRowProps) {
-  const { prefix, highlight, suffix } = describeMatch(item, { kind, text }, romajiEnabled);
-  const detail = (
+export const ResultRow = memo(function ResultRow({ id, kind, text, ...position }: ResultRowProps) {
+  const { isLocked } = useAccess();
+  const { romajiEnabled } = useSettings().settings;
+  const item = getCatalogueIndex().itemsById.get(id)!;
+  const match = kind && text ? describeMatch(item, { kind, text }, romajiEnabled) : undefined;
+  const detail = match && (
     <>
-      {prefix}
+      {match.prefix}
       <AppText variant="caption" color="accent">
-        {highlight}
+        {match.highlight}
       </AppText>
-      {suffix}
+      {match.suffix}
     </>
   );
   return (
-    <GroupedRow isFirst={isFirst} isLast={isLast}>
-      <KanjiRow item={item} isLocked={isLocked} detail={detail} onPress={openKanjiPage} />
+    <GroupedRow {...position}>
+      <KanjiRow item={item} isLocked={isLocked(item)} detail={detail} onPress={openKanjiPage} />
     </GroupedRow>
   );
 });

@@ -1,5 +1,5 @@
 import type { Point } from "@sumizora/core";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 
 import { Screen } from "@/components/ui/Screen";
 import { Segments } from "@/components/ui/Segments";
@@ -8,11 +8,11 @@ import { useFinder } from "@/hooks/useFinder";
 import { DrawingField } from "./DrawingField";
 import { DrawPanel } from "./DrawPanel";
 import { FinderPending } from "./FinderPending";
+import { FreezeWhileCovered } from "./FreezeWhileCovered";
 import { PartsField } from "./PartsField";
 import { PartsPanel } from "./PartsPanel";
 import { QueryField } from "./QueryField";
-import { QueryResults } from "./QueryResults";
-import { RecentKanji } from "./RecentKanji";
+import { TypePanel } from "./TypePanel";
 
 const MODES = [
   { value: "type", label: "Type" },
@@ -27,18 +27,18 @@ export function SearchScreen() {
   const [query, setQuery] = useState("");
   const [partIds, setPartIds] = useState<string[]>([]);
   const [strokes, setStrokes] = useState<Point[][]>([]);
+  const modeSwitch = useMemo(
+    () => <Segments label="Search by" options={MODES} value={mode} onChange={setMode} />,
+    [mode],
+  );
 
   function renderPanel() {
-    if (mode === "type" && query.trim() === "") return <RecentKanji onPickExample={setQuery} />;
+    if (mode === "type")
+      return <TypePanel finder={finder} query={query} onPickExample={setQuery} />;
     if (!finder) return <FinderPending />;
-    switch (mode) {
-      case "type":
-        return <QueryResults finder={finder} query={query} />;
-      case "parts":
-        return <PartsPanel finder={finder} partIds={partIds} onChange={setPartIds} />;
-      case "draw":
-        return <DrawPanel finder={finder} strokes={strokes} onChange={setStrokes} />;
-    }
+    if (mode === "parts")
+      return <PartsPanel finder={finder} partIds={partIds} onChange={setPartIds} />;
+    return <DrawPanel finder={finder} strokes={strokes} onChange={setStrokes} />;
   }
 
   return (
@@ -46,8 +46,8 @@ export function SearchScreen() {
       {mode === "type" && <QueryField query={query} onChange={setQuery} />}
       {mode === "parts" && <PartsField partIds={partIds} onChange={setPartIds} />}
       {mode === "draw" && <DrawingField strokes={strokes} onChange={setStrokes} />}
-      <Segments label="Search by" options={MODES} value={mode} onChange={setMode} />
-      {renderPanel()}
+      {modeSwitch}
+      <FreezeWhileCovered>{renderPanel()}</FreezeWhileCovered>
     </Screen>
   );
 }

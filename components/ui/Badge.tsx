@@ -1,10 +1,11 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 
 import { useTheme } from "@/hooks/useTheme";
 
 import { AppText } from "./AppText";
 
-export function Badge({ label }: { label: string }) {
+export const Badge = memo(function Badge({ label }: { label: string }) {
   const { colors } = useTheme();
   return (
     <AppText
@@ -15,7 +16,7 @@ export function Badge({ label }: { label: string }) {
       {label}
     </AppText>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: { borderRadius: 8, paddingHorizontal: 8, paddingVertical: 2, overflow: "hidden" },

@@ -1,4 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
+import { memo } from "react";
 
 import type { ColorName } from "@/constants/palette";
 import { useTheme } from "@/hooks/useTheme";
@@ -12,7 +13,7 @@ interface IconProps {
 }
 
 /** Decorative: the enclosing control carries the label. */
-export function Icon({ name, size = 20, color = "text" }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, color = "text" }: IconProps) {
   const { colors } = useTheme();
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

@@ -1,0 +1,10 @@
+import { useIsFocused } from "expo-router";
+import type { PropsWithChildren } from "react";
+import { Freeze } from "react-freeze";
+import { Platform } from "react-native";
+
+/** On the web a covered screen has no size, so its FlashList would mount every row to fill it. */
+export function FreezeWhileCovered({ children }: PropsWithChildren) {
+  const isFocused = useIsFocused();
+  return <Freeze freeze={Platform.OS === "web" && !isFocused}>{children}</Freeze>;
+}
