@@ -12,7 +12,7 @@ const entrySchema = z.object({ review: reviewSchema, undoableUntil: z.number().o
 
 type Entry = z.infer<typeof entrySchema>;
 
-export interface Rejection {
+interface Rejection {
   id: string;
   reason: string;
 }

@@ -10,7 +10,7 @@ const DEBOUNCE_MS = 800;
 const LAST_SYNCED_KEY = "last-synced-at";
 const FAILURE_MESSAGE = "Couldn’t sync. Your progress is safe on this device, and we’ll try again.";
 
-export type SyncStatus = "synced" | "syncing" | "offline" | "failed";
+type SyncStatus = "synced" | "syncing" | "offline" | "failed";
 export type SyncTaskName = "reviews" | "settings" | "stories" | "entitlement";
 
 interface SyncState {

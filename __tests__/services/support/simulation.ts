@@ -116,9 +116,10 @@ export async function createSimulation(seed: number) {
       device.transport = async (request) => server.handleRequest(request);
       device.setOnline(true);
     }
-    // A kill during sign-out leaves a revoked token, which the restarted app must first discard.
-    for (const appIndex of apps.keys()) resumeApp(appIndex);
     await advanceAllClocks(REQUEST_TIMEOUT_MS);
+    // A kill during sign-out leaves a revoked token, which this sync discovers.
+    for (const appIndex of apps.keys()) resumeApp(appIndex).emitForeground();
+    await advanceAllClocks(0);
     await signInAllApps();
     await advanceAllClocks(SYNC_DELAY_MS);
     for (const app of [...apps, ...apps]) await app.syncNow();
