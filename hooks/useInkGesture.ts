@@ -1,7 +1,7 @@
 import { STROKE_BOX_SIZE, type Point } from "@sumizora/core";
-import { useEffect, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { Gesture, type GestureTouchEvent } from "react-native-gesture-handler";
-import { useSharedValue } from "react-native-reanimated";
+import { useSharedValue, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { addTrace, extendTrace, type PointerTrace } from "./pointer-traces";
@@ -9,20 +9,38 @@ import { addTrace, extendTrace, type PointerTrace } from "./pointer-traces";
 /** `points` are in the stroke box. `isMultiTouch` is true if a second finger also moved. */
 export type StrokeHandler = (points: Point[], isMultiTouch: boolean) => void;
 
+export interface InkValues {
+  /** The first trace is the stroke being drawn. */
+  traces: SharedValue<PointerTrace[]>;
+  /** A finished stroke, which stays visible until React has rendered whatever replaces it. */
+  liftedPoints: SharedValue<Point[]>;
+}
+
 /** Collects a stroke on the UI thread, and involves React only when the pointer lifts. */
 export function useInkGesture(canvasSize: number, onStroke: StrokeHandler) {
   const traces = useSharedValue<PointerTrace[]>([]);
   const liftedPoints = useSharedValue<Point[]>([]);
   const [strokeCount, setStrokeCount] = useState(0);
-  const scale = STROKE_BOX_SIZE / canvasSize;
 
-  // A lifted stroke stays visible until React has rendered whatever replaces it.
   useEffect(() => liftedPoints.set([]), [liftedPoints, strokeCount]);
 
-  function deliverStroke(points: Point[], isMultiTouch: boolean): void {
-    onStroke(points, isMultiTouch);
-    setStrokeCount((count) => count + 1);
-  }
+  const gesture = useMemo(
+    () =>
+      createInkGesture({ traces, liftedPoints }, canvasSize, (points, isMultiTouch) => {
+        onStroke(points, isMultiTouch);
+        setStrokeCount((count) => count + 1);
+      }),
+    [traces, liftedPoints, canvasSize, onStroke],
+  );
+  return { gesture, traces, liftedPoints };
+}
+
+function createInkGesture(
+  { traces, liftedPoints }: InkValues,
+  canvasSize: number,
+  onStroke: StrokeHandler,
+) {
+  const scale = STROKE_BOX_SIZE / canvasSize;
 
   function applyTouches(event: GestureTouchEvent, updateTraces: typeof addTrace): void {
     "worklet";
@@ -32,7 +50,7 @@ export function useInkGesture(canvasSize: number, onStroke: StrokeHandler) {
   }
 
   // The pan claims the touch at once, so that no enclosing view scrolls or swipes back.
-  const gesture = Gesture.Pan()
+  return Gesture.Pan()
     .minDistance(0)
     .shouldCancelWhenOutside(false)
     .onTouchesDown((event) => applyTouches(event, addTrace))
@@ -46,12 +64,10 @@ export function useInkGesture(canvasSize: number, onStroke: StrokeHandler) {
       if (isInkLifted && (ink.hasMoved || remaining.length === 0)) {
         liftedPoints.set(ink.points);
         traces.set([]);
-        scheduleOnRN(deliverStroke, ink.points, ink.isMultiTouch);
+        scheduleOnRN(onStroke, ink.points, ink.isMultiTouch);
       } else {
         traces.set(remaining);
       }
     })
     .onTouchesCancelled(() => traces.set([]));
-
-  return { gesture, traces, liftedPoints };
 }

@@ -4,8 +4,16 @@ import {
   reduceExercise,
   type Point,
   type ReviewResult,
+  type WritingAction,
 } from "@sumizora/core";
-import { useEffect, useEffectEvent, useReducer } from "react";
+import {
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useReducer,
+  type Dispatch,
+} from "react";
 
 import { playMissHaptic, playSuccessHaptic } from "@/services/haptics";
 
@@ -34,14 +42,19 @@ export function useWritingExercise({ onResult, ...options }: WritingExerciseOpti
     if (isClean) playSuccessHaptic();
   }, [isClean]);
 
+  // The verdict is painted before the result is saved.
+  const paintedResult = useDeferredValue(result);
   useEffect(() => {
-    if (result) reportResult(result);
-  }, [result]);
+    if (paintedResult) reportResult(paintedResult);
+  }, [paintedResult]);
 
+  // Stable, so that a verdict renders neither the buttons nor the gesture again.
+  const actions = useMemo(() => createActions(dispatch), []);
+  return { ...exercise, isComplete, isClean, actions };
+}
+
+function createActions(dispatch: Dispatch<WritingAction>) {
   return {
-    ...exercise,
-    isComplete,
-    isClean,
     drawStroke: (points: Point[], isMultiTouch: boolean) =>
       dispatch({ type: "draw", points, isMultiTouch }),
     restartAttempt: () => dispatch({ type: "restart" }),

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
@@ -12,11 +13,11 @@ interface AttemptButtonsProps {
 }
 
 export function AttemptButtons({ writing, exitLabel, onExit }: AttemptButtonsProps) {
-  const { attempt, restartAttempt, startDemonstration, endDemonstration } = writing;
+  const { attempt, actions } = writing;
   if (writing.isClean) {
     return (
       <EqualRow>
-        <Button label="Again" icon="refresh" variant="secondary" onPress={restartAttempt} />
+        <Button label="Again" icon="refresh" variant="secondary" onPress={actions.restartAttempt} />
         <Button label={exitLabel} onPress={onExit} />
       </EqualRow>
     );
@@ -29,12 +30,30 @@ export function AttemptButtons({ writing, exitLabel, onExit }: AttemptButtonsPro
           label="Try again"
           style={styles.longLabel}
           icon="refresh"
-          onPress={restartAttempt}
+          onPress={actions.restartAttempt}
         />
       </EqualRow>
     );
   }
-  const isBlank = attempt.accepted.length === 0 && attempt.missCount === 0;
+  return (
+    <InProgressButtons
+      actions={actions}
+      isBlank={attempt.accepted.length === 0 && attempt.missCount === 0}
+      isDemonstrating={attempt.status === "demonstrating"}
+    />
+  );
+}
+
+interface InProgressButtonsProps extends Pick<WritingController, "actions"> {
+  isBlank: boolean;
+  isDemonstrating: boolean;
+}
+
+const InProgressButtons = memo(function InProgressButtons({
+  actions,
+  isBlank,
+  isDemonstrating,
+}: InProgressButtonsProps) {
   return (
     <EqualRow>
       <Button
@@ -43,22 +62,27 @@ export function AttemptButtons({ writing, exitLabel, onExit }: AttemptButtonsPro
         icon="refresh"
         variant="secondary"
         disabled={isBlank}
-        onPress={restartAttempt}
+        onPress={actions.restartAttempt}
       />
-      {attempt.status === "demonstrating" ? (
-        <Button label="My turn" icon="brush" variant="secondary" onPress={endDemonstration} />
+      {isDemonstrating ? (
+        <Button
+          label="My turn"
+          icon="brush"
+          variant="secondary"
+          onPress={actions.endDemonstration}
+        />
       ) : (
         <Button
           label="Show me"
           style={styles.longLabel}
           icon="play"
           variant="secondary"
-          onPress={startDemonstration}
+          onPress={actions.startDemonstration}
         />
       )}
     </EqualRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   longLabel: { paddingHorizontal: 4 },

@@ -2,16 +2,14 @@ import type { Polyline } from "@sumizora/core";
 import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import { useAnimatedProps } from "react-native-reanimated";
-import { Path } from "react-native-svg";
 
-import { STROKE_PROPS } from "@/components/kanji/stroke-props";
 import { useInkGesture, type StrokeHandler } from "@/hooks/useInkGesture";
 import { useTheme } from "@/hooks/useTheme";
 
-import { AnimatedPath } from "./AnimatedPath";
 import { createInkPath } from "./ink-path";
+import { LiveInk } from "./LiveInk";
 import { Paper } from "./Paper";
+import { StaticStroke } from "./StaticStroke";
 import { StrokeLayer } from "./StrokeLayer";
 
 interface InkCanvasProps extends PropsWithChildren {
@@ -31,10 +29,7 @@ export function InkCanvas({
   children,
 }: InkCanvasProps) {
   const { colors } = useTheme();
-  const { gesture, traces, liftedPoints } = useInkGesture(size, onStroke);
-  const liveInkProps = useAnimatedProps(() => ({
-    d: createInkPath(liftedPoints.get()) + createInkPath(traces.get()[0]?.points ?? []),
-  }));
+  const { gesture, ...inkValues } = useInkGesture(size, onStroke);
 
   return (
     <GestureDetector gesture={gesture}>
@@ -43,21 +38,10 @@ export function InkCanvas({
           {children}
           {strokes.length > 0 && (
             <StrokeLayer>
-              <Path
-                {...STROKE_PROPS}
-                d={strokes.map(createInkPath).join("")}
-                stroke={colors.text}
-              />
+              <StaticStroke path={strokes.map(createInkPath).join("")} color={colors.text} />
             </StrokeLayer>
           )}
-          <StrokeLayer>
-            <AnimatedPath
-              {...STROKE_PROPS}
-              stroke={colors.text}
-              animatedProps={liveInkProps}
-              testID="live-ink"
-            />
-          </StrokeLayer>
+          <LiveInk {...inkValues} />
         </Paper>
       </View>
     </GestureDetector>

@@ -8,10 +8,10 @@ import {
   withTiming,
 } from "react-native-reanimated";
 
+import { AnimatedPath } from "@/components/kanji/AnimatedStroke";
 import { STROKE_PROPS } from "@/components/kanji/stroke-props";
 import { useTheme } from "@/hooks/useTheme";
 
-import { AnimatedPath } from "./AnimatedPath";
 import { createInkPath } from "./ink-path";
 
 const INITIAL_OPACITY = 0.55;

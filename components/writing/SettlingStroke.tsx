@@ -2,9 +2,9 @@ import { flattenPath, resamplePolyline, type Polyline } from "@sumizora/core";
 import { useEffect, useMemo } from "react";
 import { Easing, useAnimatedProps, useSharedValue, withTiming } from "react-native-reanimated";
 
+import { AnimatedPath } from "@/components/kanji/AnimatedStroke";
 import { STROKE_PROPS } from "@/components/kanji/stroke-props";
 
-import { AnimatedPath } from "./AnimatedPath";
 import { createInkPath } from "./ink-path";
 
 const SAMPLE_COUNT = 40;
@@ -37,12 +37,5 @@ export function SettlingStroke({ drawn, modelPath, color }: SettlingStrokeProps)
     return { d: createInkPath(points) };
   });
 
-  return (
-    <AnimatedPath
-      {...STROKE_PROPS}
-      stroke={color}
-      animatedProps={animatedProps}
-      testID="written-stroke"
-    />
-  );
+  return <AnimatedPath {...STROKE_PROPS} stroke={color} animatedProps={animatedProps} />;
 }

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "@/hooks/useTheme";
@@ -12,7 +13,6 @@ interface StrokeProgressProps {
 
 /** One dot for each stroke; the next stroke's is a pill. */
 export function StrokeProgress({ writtenCount, strokeCount }: StrokeProgressProps) {
-  const { colors } = useTheme();
   return (
     <View
       accessible
@@ -25,22 +25,28 @@ export function StrokeProgress({ writtenCount, strokeCount }: StrokeProgressProp
       style={[styles.row, strokeCount > MAX_SPACIOUS_COUNT && styles.tightRow]}
     >
       {Array.from({ length: strokeCount }, (_, index) => (
-        <View
-          key={index}
-          style={[
-            styles.dot,
-            { backgroundColor: index < writtenCount ? colors.text : colors.hairline },
-            index === writtenCount && [styles.currentDot, { backgroundColor: colors.accent }],
-          ]}
-        />
+        <Dot key={index} isWritten={index < writtenCount} isNext={index === writtenCount} />
       ))}
     </View>
   );
 }
 
+const Dot = memo(function Dot({ isWritten, isNext }: { isWritten: boolean; isNext: boolean }) {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[
+        styles.dot,
+        { backgroundColor: isWritten ? colors.text : colors.hairline },
+        isNext && [styles.nextDot, { backgroundColor: colors.accent }],
+      ]}
+    />
+  );
+});
+
 const styles = StyleSheet.create({
   row: { flexDirection: "row", justifyContent: "center", gap: 6 },
   tightRow: { gap: 3 },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2, flexShrink: 1 },
-  currentDot: { width: 22 },
+  nextDot: { width: 22 },
 });

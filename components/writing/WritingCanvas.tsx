@@ -1,16 +1,17 @@
-import { fitAlignment, type Kanji } from "@sumizora/core";
+import { fitAlignment, warmUpStrokeCheck, type Kanji } from "@sumizora/core";
+import { useEffect } from "react";
 import { View } from "react-native";
-import { G, Path } from "react-native-svg";
+import { G } from "react-native-svg";
 
 import { AnimatedStroke } from "@/components/kanji/AnimatedStroke";
 import { KanjiFigure } from "@/components/kanji/KanjiFigure";
-import { STROKE_PROPS } from "@/components/kanji/stroke-props";
 import { useTheme } from "@/hooks/useTheme";
 import type { WritingController } from "@/hooks/useWritingExercise";
 
 import { InkCanvas } from "./InkCanvas";
 import { MissedStroke } from "./MissedStroke";
 import { StartDot } from "./StartDot";
+import { StaticStroke } from "./StaticStroke";
 import { StrokeLayer } from "./StrokeLayer";
 import { WrittenStrokes } from "./WrittenStrokes";
 
@@ -26,13 +27,15 @@ interface AttemptProps {
 export function WritingCanvas({ size, ...attemptProps }: AttemptProps & { size: number }) {
   const { kanji, writing } = attemptProps;
   const isDemonstrating = writing.attempt.status === "demonstrating";
+  useEffect(() => warmUpStrokeCheck(kanji.strokes), [kanji.strokes]);
+
   return (
     <InkCanvas
       size={size}
       accessibilityLabel={`Canvas for writing “${kanji.keyword}”`}
       // Without a guide the ink stays as drawn, since the next stroke is placed relative to it.
       strokes={writing.hasGuide || isDemonstrating ? [] : writing.attempt.accepted}
-      onStroke={writing.drawStroke}
+      onStroke={writing.actions.drawStroke}
     >
       {isDemonstrating ? (
         <View aria-hidden testID="demonstration">
@@ -40,7 +43,7 @@ export function WritingCanvas({ size, ...attemptProps }: AttemptProps & { size: 
             kanji={kanji}
             size={size}
             animation="demonstration"
-            onAnimationEnd={writing.endDemonstration}
+            onAnimationEnd={writing.actions.endDemonstration}
           />
         </View>
       ) : (
@@ -61,7 +64,7 @@ function AttemptLayer({ kanji, writing, showsEveryStart = false }: AttemptProps)
     <StrokeLayer>
       <G transform={`translate(${offset.x} ${offset.y}) scale(${scale})`}>
         {(hasGuide || isComplete) && (
-          <Path {...STROKE_PROPS} d={kanji.strokes.join("")} stroke={colors.guide} testID="guide" />
+          <StaticStroke path={kanji.strokes.join("")} color={colors.guide} testID="guide" />
         )}
         {hasGuide && <WrittenStrokes kanji={kanji} writing={writing} />}
         {expectedPath !== undefined && miss && (

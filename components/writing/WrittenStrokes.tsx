@@ -1,12 +1,11 @@
 import type { Kanji } from "@sumizora/core";
-import { Path } from "react-native-svg";
 
 import { getStrokeColor } from "@/components/kanji/part-colors";
-import { STROKE_PROPS } from "@/components/kanji/stroke-props";
 import { useTheme } from "@/hooks/useTheme";
 import type { WritingController } from "@/hooks/useWritingExercise";
 
 import { SettlingStroke } from "./SettlingStroke";
+import { StaticStroke } from "./StaticStroke";
 
 /** The accepted strokes in the model's form. A clean attempt gets the parts' colours. */
 export function WrittenStrokes({ kanji, writing }: { kanji: Kanji; writing: WritingController }) {
@@ -21,7 +20,7 @@ export function WrittenStrokes({ kanji, writing }: { kanji: Kanji; writing: Writ
     return index === settlingIndex ? (
       <SettlingStroke key={index} drawn={drawn} modelPath={path} color={color} />
     ) : (
-      <Path key={index} {...STROKE_PROPS} d={path} stroke={color} testID="written-stroke" />
+      <StaticStroke key={index} path={path} color={color} />
     );
   });
 }

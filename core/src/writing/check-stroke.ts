@@ -52,6 +52,11 @@ export function checkStroke(
   return { ok: false, reason: size < MIN_MISS_SIZE ? "tap" : reason };
 }
 
+/** Fills the model's caches, so that the first verdict is as quick as the later ones. */
+export function warmUpStrokeCheck(strokes: readonly string[]): void {
+  checkStroke(strokes, 0, getModel(strokes).getStroke(0).points, []);
+}
+
 function findMissReason(
   model: Model,
   index: number,

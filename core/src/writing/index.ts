@@ -1,5 +1,5 @@
 export * from "./alignment.ts";
-export { checkStroke } from "./check-stroke.ts";
+export * from "./check-stroke.ts";
 export * from "./exercise.ts";
 export * from "./point.ts";
 export * from "./polyline.ts";

@@ -6,7 +6,7 @@ import { createStrokeProfile, type StrokeProfile } from "./stroke-profile.ts";
 import type { MissReason } from "./verdict.ts";
 
 /** On a shorter stroke, half the length or a rounded-off corner is ordinary handwriting. */
-const MIN_LONG_STROKE_LENGTH = 29.9;
+const MIN_LONG_STROKE_LENGTH = 29.9; // 30, less what flattening a curve loses.
 const MIN_CORNER_SINUOSITY = 1.15;
 const MIN_SWEEP_HEADING = 0.58 * Math.PI;
 const BODY_SAMPLE_COUNT = 32;

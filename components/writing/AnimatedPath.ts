@@ -1,4 +1,0 @@
-import Animated from "react-native-reanimated";
-import { Path } from "react-native-svg";
-
-export const AnimatedPath = Animated.createAnimatedComponent(Path);

@@ -1,0 +1,28 @@
+import { memo } from "react";
+import { useAnimatedProps } from "react-native-reanimated";
+
+import { AnimatedPath } from "@/components/kanji/AnimatedStroke";
+import { STROKE_PROPS } from "@/components/kanji/stroke-props";
+import type { InkValues } from "@/hooks/useInkGesture";
+import { useTheme } from "@/hooks/useTheme";
+
+import { createInkPath } from "./ink-path";
+import { StrokeLayer } from "./StrokeLayer";
+
+/** The stroke under the pointer, drawn without a React render. */
+export const LiveInk = memo(function LiveInk({ traces, liftedPoints }: InkValues) {
+  const { colors } = useTheme();
+  const animatedProps = useAnimatedProps(() => ({
+    d: createInkPath(liftedPoints.get()) + createInkPath(traces.get()[0]?.points ?? []),
+  }));
+  return (
+    <StrokeLayer>
+      <AnimatedPath
+        {...STROKE_PROPS}
+        stroke={colors.text}
+        animatedProps={animatedProps}
+        testID="live-ink"
+      />
+    </StrokeLayer>
+  );
+});
