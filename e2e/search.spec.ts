@@ -41,7 +41,7 @@ test("a typed query finds kanji and says why they matched", async ({ page, conte
 
   await test.step("a long list scrolls to its end, and a new query starts at the top", async () => {
     await searchBox.fill("一二三四五六七八九十百千万円年月火水木金土曜春夏秋冬東西南北");
-    await getResult(page, "一").hover();
+    await getResult(page, "六").hover();
     await page.mouse.wheel(0, 5000);
     await expect(getResult(page, "北")).toBeInViewport();
     await searchBox.fill("sun");

@@ -7,6 +7,7 @@ import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
 
 import { CandidateStrip } from "./CandidateStrip";
+import { ResponsiveStack } from "./ResponsiveStack";
 
 interface DrawPanelProps {
   finder: Finder;
@@ -27,7 +28,7 @@ export function DrawPanel({ finder, strokes, onChange }: DrawPanelProps) {
   }
 
   return (
-    <>
+    <ResponsiveStack fillsParent>
       <CandidateStrip
         results={results}
         emptyMessage={matchedStrokes.length === 0 ? "Matches appear as you draw" : "No kanji match"}
@@ -42,7 +43,7 @@ export function DrawPanel({ finder, strokes, onChange }: DrawPanelProps) {
           />
         )}
       </View>
-    </>
+    </ResponsiveStack>
   );
 }
 

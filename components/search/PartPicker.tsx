@@ -7,8 +7,8 @@ import { Glyph } from "@/components/kanji/Glyph";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Touchable } from "@/components/ui/Touchable";
-import { GUTTER, MIN_TOUCH_SIZE } from "@/constants/layout";
-import { useCardContentWidth } from "@/hooks/useCardContentWidth";
+import { MIN_TOUCH_SIZE } from "@/constants/layout";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
 import { useTheme } from "@/hooks/useTheme";
 import { formatCount } from "@/services/format";
@@ -28,7 +28,8 @@ interface PartPickerProps {
 
 export function PartPicker({ partIds, selectedIds, combinableIds, onToggle }: PartPickerProps) {
   const { bottom } = useScreenInsets();
-  const gridWidth = useCardContentWidth() + 2 * (GUTTER - GRID_PADDING);
+  const [cardSize, handleLayout] = useLayoutSize();
+  const gridWidth = (cardSize?.width ?? 0) - 2 * GRID_PADDING;
   const columnCount = Math.max(1, Math.floor(gridWidth / MIN_TOUCH_SIZE));
   const cellWidth = gridWidth / columnCount;
   const rows = useMemo(() => createRows(partIds, columnCount), [partIds, columnCount]);
@@ -53,14 +54,17 @@ export function PartPicker({ partIds, selectedIds, combinableIds, onToggle }: Pa
     <Card
       role="group"
       aria-label="Parts by stroke count"
+      onLayout={handleLayout}
       style={[styles.card, { marginBottom: bottom }]}
     >
-      <FlashList
-        data={rows}
-        drawDistance={2 * MIN_TOUCH_SIZE}
-        renderItem={({ item: cells }) => <View style={styles.row}>{cells.map(renderCell)}</View>}
-        contentContainerStyle={styles.grid}
-      />
+      {cardSize && (
+        <FlashList
+          data={rows}
+          drawDistance={2 * MIN_TOUCH_SIZE}
+          renderItem={({ item: cells }) => <View style={styles.row}>{cells.map(renderCell)}</View>}
+          contentContainerStyle={styles.grid}
+        />
+      )}
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { useCallback, useMemo, type Dispatch, type SetStateAction } from "react"
 
 import { CandidateStrip } from "./CandidateStrip";
 import { PartPicker } from "./PartPicker";
+import { ResponsiveStack } from "./ResponsiveStack";
 
 interface PartsPanelProps {
   finder: Finder;
@@ -23,7 +24,7 @@ export function PartsPanel({ finder, partIds, onChange }: PartsPanelProps) {
     [onChange],
   );
   return (
-    <>
+    <ResponsiveStack fillsParent>
       <CandidateStrip results={results} emptyMessage="Kanji with those parts appear here" />
       <PartPicker
         partIds={finder.pickerPartIds}
@@ -31,6 +32,6 @@ export function PartsPanel({ finder, partIds, onChange }: PartsPanelProps) {
         combinableIds={combinablePartIds}
         onToggle={togglePart}
       />
-    </>
+    </ResponsiveStack>
   );
 }

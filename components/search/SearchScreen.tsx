@@ -12,6 +12,7 @@ import { FreezeWhileCovered } from "./FreezeWhileCovered";
 import { PartsField } from "./PartsField";
 import { PartsPanel } from "./PartsPanel";
 import { QueryField } from "./QueryField";
+import { ResponsiveStack } from "./ResponsiveStack";
 import { TypePanel } from "./TypePanel";
 
 const MODES = [
@@ -43,10 +44,12 @@ export function SearchScreen() {
 
   return (
     <Screen title="Search" layout="fixed">
-      {mode === "type" && <QueryField query={query} onChange={setQuery} />}
-      {mode === "parts" && <PartsField partIds={partIds} onChange={setPartIds} />}
-      {mode === "draw" && <DrawingField strokes={strokes} onChange={setStrokes} />}
-      {modeSwitch}
+      <ResponsiveStack>
+        {mode === "type" && <QueryField query={query} onChange={setQuery} />}
+        {mode === "parts" && <PartsField partIds={partIds} onChange={setPartIds} />}
+        {mode === "draw" && <DrawingField strokes={strokes} onChange={setStrokes} />}
+        {modeSwitch}
+      </ResponsiveStack>
       <FreezeWhileCovered>{renderPanel()}</FreezeWhileCovered>
     </Screen>
   );
