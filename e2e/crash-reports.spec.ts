@@ -1,17 +1,9 @@
 import { callApi } from "./support/api.ts";
 import { expectAccessible, getButton, getHeading, openTab, signIn } from "./support/app.ts";
 import { IS_DEV_TARGET } from "./support/environment.ts";
-import { expect, test as base } from "./support/fixtures.ts";
-import { startSentryListener } from "./support/sentry.ts";
+import { expect } from "./support/fixtures.ts";
+import { test } from "./support/sentry-listener.ts";
 import { answerCard, startSession } from "./support/study.ts";
-
-const test = base.extend<{ envelopes: string[] }>({
-  envelopes: async ({}, provide) => {
-    const listener = await startSentryListener();
-    await provide(listener.envelopes);
-    listener.close();
-  },
-});
 
 test("Sentry receives errors with the user id and version, and no address", async ({
   page,

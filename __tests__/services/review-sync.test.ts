@@ -86,6 +86,22 @@ describe("when the server is restored from a backup", () => {
     expect(account.reviews).toEqual(reviews);
   });
 
+  test("keeps the reviews that it loses again during the repair", async () => {
+    const { app, device, account } = await createSignedInApp();
+    const reviews = app.recordReviews(createAnswers(3));
+    await app.syncNow();
+
+    const { transport } = device;
+    device.transport = (request) => {
+      account.reviews.length = 0;
+      return transport(request);
+    };
+    await app.syncNow();
+    device.transport = transport;
+    await app.syncNow();
+    expect(account.reviews).toEqual(reviews);
+  });
+
   test("detects different reviews under an equal count", async () => {
     const [first, second] = await createSignedInPair();
     const lostReviews = first.app.recordReviews(createAnswers(3));

@@ -20,13 +20,16 @@ export function createReviewSync({ api, queue, history, reload }: ReviewSyncOpti
     return downloadPages(api.fetchReviewPage, (page) => page.reviews, cursor);
   }
 
-  async function uploadReviews(reviews: readonly Review[]) {
+  /** Returns the ids that the server refused. */
+  async function uploadReviews(reviews: readonly Review[]): Promise<string[]> {
+    const refusedIds: string[] = [];
     for (const batch of splitIntoBatches(reviews, MAX_REVIEW_BATCH_SIZE)) {
       const { rejected } = await api.uploadReviews(batch);
-      queue.rejectReviews(
-        rejected.flatMap(({ id, reason }) => (id && queue.hasReview(id) ? { id, reason } : [])),
-      );
+      const rejections = rejected.flatMap(({ id, reason }) => (id ? { id, reason } : []));
+      queue.rejectReviews(rejections.filter(({ id }) => queue.hasReview(id)));
+      refusedIds.push(...rejections.map(({ id }) => id));
     }
+    return refusedIds;
   }
 
   /** Returns false when the history cannot be extended and needs a full sync. */
@@ -43,7 +46,7 @@ export function createReviewSync({ api, queue, history, reload }: ReviewSyncOpti
     const serverLog = await downloadReviews(0);
     const serverIds = new Set(getReviewIds(serverLog.rows));
     const localReviews = [...history.readCachedReviews(), ...queue.listUploadable()];
-    await uploadReviews(localReviews.filter(({ id }) => !serverIds.has(id)));
+    const refusedIds = await uploadReviews(localReviews.filter(({ id }) => !serverIds.has(id)));
 
     const remainder = await downloadReviews(serverLog.cursor);
     const rows = [...serverLog.rows, ...remainder.rows];
@@ -51,6 +54,11 @@ export function createReviewSync({ api, queue, history, reload }: ReviewSyncOpti
       throw new Error(
         `Digest mismatch after a full sync: ${rows.length} reviews, expected ${remainder.digest.count}`,
       );
+    }
+    // After another restore during this sync, the cache may hold a review's only copy.
+    const settledIds = new Set([...getReviewIds(rows), ...refusedIds]);
+    if (history.readCachedReviews().some(({ id }) => !settledIds.has(id))) {
+      throw new Error("A cached review is missing from the server's log after a full sync");
     }
     reload();
     history.replace({ ...remainder, rows });
