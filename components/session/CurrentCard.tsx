@@ -1,46 +1,53 @@
 import type { SessionCard } from "@sumizora/core";
-import { memo } from "react";
+import { Activity, Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { CataloguePending } from "@/components/kanji/CataloguePending";
-import { useKanji } from "@/hooks/useCatalogue";
+import { useCatalogue } from "@/hooks/useCatalogue";
 
+import { AnswerBar } from "./AnswerBar";
+import { CardContent } from "./CardContent";
 import { DoubleTapGuard } from "./DoubleTapGuard";
-import { LessonCard } from "./LessonCard";
-import { RecallCard } from "./RecallCard";
-import { SessionWritingCard } from "./SessionWritingCard";
 
 /** Only a writing card's buttons are guarded: its canvas accepts a stroke at once. */
 const WRITING_GUARD_HEIGHT = 96;
 
-interface CurrentCardProps extends SessionCard {
+interface CurrentCardProps {
+  card: SessionCard;
+  /** Rendered hidden in idle time, so that an answer only has to show it. */
+  nextCard: SessionCard | undefined;
   isRevealed: boolean;
   onOpenItem: (id: string) => void;
 }
 
-/** Needs a new key for each card, which restarts its timer and its double-tap guard. */
-export const CurrentCard = memo(function CurrentCard({
-  kanjiId,
-  kind,
-  isRevealed,
-  onOpenItem,
-}: CurrentCardProps) {
-  const kanji = useKanji(kanjiId);
-  if (!kanji) return <CataloguePending />;
+export function CurrentCard({ card, nextCard, isRevealed, onOpenItem }: CurrentCardProps) {
+  if (!useCatalogue()) return <CataloguePending />;
+
   return (
-    <View testID={`card:${kind}:${kanjiId}`} style={styles.card}>
-      {kind === "lesson" && <LessonCard kanji={kanji} onOpenItem={onOpenItem} />}
-      {kind === "recall" && (
-        <RecallCard kanji={kanji} isRevealed={isRevealed} onOpenItem={onOpenItem} />
+    <View testID={getCardKey(card)} style={styles.card}>
+      <Activity key={getCardKey(card)} mode="visible">
+        <CardContent {...card} isRevealed={isRevealed} onOpenItem={onOpenItem} />
+      </Activity>
+      {nextCard && (
+        <Activity key={getCardKey(nextCard)} mode="hidden">
+          <CardContent {...nextCard} isRevealed={false} onOpenItem={onOpenItem} />
+        </Activity>
       )}
-      {kind === "writing" && <SessionWritingCard kanji={kanji} />}
-      <DoubleTapGuard
-        key={String(isRevealed)}
-        height={kind === "writing" ? WRITING_GUARD_HEIGHT : undefined}
-      />
+      {/* A new key restarts the card's timer and its double-tap guard. */}
+      <Fragment key={`controls:${getCardKey(card)}`}>
+        {card.kind !== "writing" && <AnswerBar kind={card.kind} isRevealed={isRevealed} />}
+        <DoubleTapGuard
+          key={String(isRevealed)}
+          height={card.kind === "writing" ? WRITING_GUARD_HEIGHT : undefined}
+        />
+      </Fragment>
     </View>
   );
-});
+}
+
+function getCardKey({ kind, kanjiId }: SessionCard): string {
+  return `card:${kind}:${kanjiId}`;
+}
 
 const styles = StyleSheet.create({
   card: { flex: 1 },

@@ -1,19 +1,14 @@
-import { useEffect, useState } from "react";
 import { type DimensionValue, StyleSheet, View } from "react-native";
+
+import { useHasElapsed } from "@/hooks/useHasElapsed";
 
 export const DOUBLE_TAP_WINDOW_MS = 300;
 
 /** Covers the bottom `height` of its parent just after mount, to absorb a double tap's second tap. */
 export function DoubleTapGuard({ height = "100%" }: { height?: DimensionValue }) {
-  const [isActive, setIsActive] = useState(true);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_WINDOW_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
+  if (useHasElapsed(DOUBLE_TAP_WINDOW_MS)) return null;
   // An empty view is flattened away on phones unless it is marked as not collapsable.
-  return isActive ? <View collapsable={false} style={[styles.guard, { height }]} /> : null;
+  return <View collapsable={false} style={[styles.guard, { height }]} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,17 +1,13 @@
 import type { Kanji } from "@sumizora/core";
-import type { ComponentProps, PropsWithChildren } from "react";
+import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { KanjiFigure } from "@/components/kanji/KanjiFigure";
 import { LevelBadge } from "@/components/kanji/LevelBadge";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { Card } from "@/components/ui/Card";
 
-interface FigureCardProps
-  extends
-    PropsWithChildren,
-    Pick<ComponentProps<typeof KanjiFigure>, "size" | "isPlain" | "animation"> {
+interface FigureCardProps extends PropsWithChildren {
   kanji: Kanji;
   caption: string;
   badge?: string;
@@ -19,14 +15,8 @@ interface FigureCardProps
   isExpanded?: boolean;
 }
 
-/** A captioned card with a large kanji. Children are centred below the kanji. */
-export function FigureCard({
-  caption,
-  badge,
-  isExpanded,
-  children,
-  ...figureProps
-}: FigureCardProps) {
+/** A captioned card for a large kanji and its names. */
+export function FigureCard({ kanji, caption, badge, isExpanded, children }: FigureCardProps) {
   return (
     <Card style={isExpanded && styles.expanded}>
       <View style={styles.header}>
@@ -34,12 +24,9 @@ export function FigureCard({
           {caption}
         </AppText>
         {badge !== undefined && <Badge label={badge} />}
-        <LevelBadge item={figureProps.kanji} />
+        <LevelBadge item={kanji} />
       </View>
-      <View style={styles.content}>
-        <KanjiFigure {...figureProps} />
-        {children}
-      </View>
+      <View style={styles.content}>{children}</View>
     </Card>
   );
 }

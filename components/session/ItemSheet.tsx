@@ -3,6 +3,7 @@ import { useKanji } from "@/hooks/useCatalogue";
 import { formatCount } from "@/services/format";
 
 import { FigureCard } from "./FigureCard";
+import { IntroFigure } from "./IntroFigure";
 import { MeaningBlock } from "./MeaningBlock";
 import { StoryCard } from "./StoryCard";
 
@@ -18,13 +19,8 @@ export function ItemSheet({ kanjiId, onOpenItem, onClose }: ItemSheetProps) {
   if (!kanji) return null;
   return (
     <Sheet title="A reminder" onClose={onClose}>
-      <FigureCard
-        key={kanji.id}
-        kanji={kanji}
-        caption={formatCount(kanji.strokeCount, "stroke")}
-        size={112}
-        animation="intro"
-      >
+      <FigureCard key={kanji.id} kanji={kanji} caption={formatCount(kanji.strokeCount, "stroke")}>
+        <IntroFigure kanji={kanji} size={112} />
         <MeaningBlock kanji={kanji} onPressPart={onOpenItem} />
       </FigureCard>
       <StoryCard kanji={kanji} note={kanji.formNote} />

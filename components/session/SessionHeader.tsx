@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -13,13 +14,9 @@ interface SessionHeaderProps {
 }
 
 export function SessionHeader({ cardIndex, cardCount }: SessionHeaderProps) {
-  const { endSession, undoAnswer } = useStudyService();
-  const canUndo = useStudyState(({ undoTarget }) => undoTarget !== null);
-  useAndroidBack(endSession);
-
   return (
     <View style={styles.header}>
-      <IconButton icon="close" label="End session" onPress={endSession} />
+      <EndButton />
       <ProgressBar
         label="Session progress"
         fraction={(cardIndex + 1) / cardCount}
@@ -28,16 +25,30 @@ export function SessionHeader({ cardIndex, cardCount }: SessionHeaderProps) {
       <AppText variant="callout" color="muted" aria-live="polite" style={styles.position}>
         {`${cardIndex + 1} of ${cardCount}`}
       </AppText>
-      <IconButton
-        icon="arrow-undo"
-        label="Undo"
-        color={canUndo ? "accent" : "muted"}
-        disabled={!canUndo}
-        onPress={undoAnswer}
-      />
+      <UndoButton />
     </View>
   );
 }
+
+const EndButton = memo(function EndButton() {
+  const { endSession } = useStudyService();
+  useAndroidBack(endSession);
+  return <IconButton icon="close" label="End session" onPress={endSession} />;
+});
+
+const UndoButton = memo(function UndoButton() {
+  const { undoAnswer } = useStudyService();
+  const canUndo = useStudyState(({ undoTarget }) => undoTarget !== null);
+  return (
+    <IconButton
+      icon="arrow-undo"
+      label="Undo"
+      color={canUndo ? "accent" : "muted"}
+      disabled={!canUndo}
+      onPress={undoAnswer}
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   header: {

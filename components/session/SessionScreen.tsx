@@ -44,8 +44,8 @@ export function SessionScreen() {
         <View style={[styles.fill, safePadding]}>
           <SessionHeader cardIndex={session.cardIndex} cardCount={session.cards.length} />
           <CurrentCard
-            key={card.kind + card.kanjiId}
-            {...card}
+            card={card}
+            nextCard={session.cards[session.cardIndex + 1]}
             isRevealed={session.phase === "revealed"}
             onOpenItem={setSheetItemId}
           />

@@ -1,0 +1,40 @@
+import type { SessionCard } from "@sumizora/core";
+import { memo } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+
+import { COLUMN_STYLE, GAP } from "@/constants/layout";
+import { useKanji } from "@/hooks/useCatalogue";
+
+import { LessonContent } from "./LessonContent";
+import { RecallContent } from "./RecallContent";
+import { SessionWritingCard } from "./SessionWritingCard";
+
+interface CardContentProps extends SessionCard {
+  isRevealed: boolean;
+  onOpenItem: (id: string) => void;
+}
+
+/** Memoised, so that showing a prerendered card does not render it again. */
+export const CardContent = memo(function CardContent({
+  kanjiId,
+  kind,
+  isRevealed,
+  onOpenItem,
+}: CardContentProps) {
+  const kanji = useKanji(kanjiId);
+  if (!kanji) return null;
+  if (kind === "writing") return <SessionWritingCard kanji={kanji} />;
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      {kind === "lesson" ? (
+        <LessonContent kanji={kanji} onOpenItem={onOpenItem} />
+      ) : (
+        <RecallContent kanji={kanji} isRevealed={isRevealed} onOpenItem={onOpenItem} />
+      )}
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { ...COLUMN_STYLE, flexGrow: 1, gap: GAP },
+});
