@@ -1,5 +1,7 @@
 import { Path } from "react-native-svg";
 
+import { UNFILLED } from "./sky-paths";
+
 interface DotsProps {
   /** From `formatDotsPath`. */
   path: string;
@@ -12,7 +14,7 @@ export function Dots({ path, radius, color, opacity = 1 }: DotsProps) {
   return (
     <Path
       d={path}
-      fill="none"
+      fill={UNFILLED}
       stroke={color}
       strokeOpacity={opacity}
       strokeWidth={2 * radius}

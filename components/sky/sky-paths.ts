@@ -1,4 +1,8 @@
 import type { Point, StarLink } from "@sumizora/core";
+import { Platform } from "react-native";
+
+/** With "none", iOS also clips to the stroke's outline, which doubles the work and fades thin lines. */
+export const UNFILLED = Platform.OS === "ios" ? "transparent" : "none";
 
 // Thousands of SVG elements mount slowly, so stars and links of one style share one Path.
 
