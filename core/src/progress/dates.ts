@@ -7,8 +7,18 @@ export const MS_PER_DAY = 86_400_000;
 
 const DATE_FORMAT = "yyyy-MM-dd";
 
+// Intl is slow on Hermes, and marking a level as known creates a thousand reviews with one `now`.
+let lastResult: { now: number; timeZone: string; date: LocalDate } | undefined;
+
 /** Returns the date at epoch milliseconds `now` in the IANA zone `timeZone`. */
 export function getLocalDate(now: number, timeZone: string): LocalDate {
+  if (lastResult?.now !== now || lastResult.timeZone !== timeZone) {
+    lastResult = { now, timeZone, date: formatLocalDate(now, timeZone) };
+  }
+  return lastResult.date;
+}
+
+function formatLocalDate(now: number, timeZone: string): LocalDate {
   try {
     return formatInTimeZone(now, timeZone, DATE_FORMAT);
   } catch {
