@@ -26,7 +26,8 @@ export function AppFrame({ children }: PropsWithChildren) {
   return (
     <AppThemeProvider>
       <GestureHandlerRootView>
-        <KeyboardProvider>
+        {/* Preloading flashes the iOS keyboard at launch. */}
+        <KeyboardProvider preload={false}>
           <StatusBar style="auto" />
           {children}
           <ToastHost />

@@ -10,7 +10,7 @@ export function RootStack() {
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Protected guard={isSignedIn}>
-        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="(tabs)" options={CANVAS_SCREEN_OPTIONS} />
         <Stack.Screen name="session" options={CANVAS_SCREEN_OPTIONS} />
         <Stack.Screen name="write/[id]" options={CANVAS_SCREEN_OPTIONS} />
         <Stack.Screen name="known" />

@@ -8,6 +8,14 @@ import { useTheme } from "@/hooks/useTheme";
 // CJK blocks, surrogates of the ideographic planes, and full-width forms.
 const JAPANESE_RUN = /((?:[\u2E80-\u9FFF\uF900-\uFAFF\uFF00-\uFFEF]|[\uD840-\uD8BF].)+)/;
 
+/** iOS scales text by up to 3.6, at which one word of a title is wider than the screen. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  largeTitle: 2,
+  title: 2,
+  figure: 2.5,
+  heading: 2.75,
+};
+
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -31,6 +39,7 @@ export function AppText({
         textProps.adjustsFontSizeToFit && styles.fitted,
         style,
       ]}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
     >
       {Children.map(children, applyJapaneseFont)}
