@@ -16,8 +16,8 @@ export function getTile(page: Page, name: string | RegExp) {
 
 export async function getCurrentCard(page: Page): Promise<SessionCard> {
   const testId = await page.getByTestId(CARD_TEST_ID).getAttribute("data-testid");
-  const [, kind, kanjiId] = testId.split(":");
-  return { kind, kanjiId };
+  const [, kind, kanjiId] = String(testId).split(":");
+  return { kind, kanjiId } as SessionCard;
 }
 
 export async function startSession(page: Page, buttonName = "Start") {
