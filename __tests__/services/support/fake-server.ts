@@ -95,6 +95,7 @@ export function createFakeServer({ pageSize = 500 } = {}) {
     const [route, after] = path.split("?after=");
     if (route === "/auth/signin") return { status: 200, body: signIn(body) };
 
+    if (route === "/auth/reset") return { status: 202, body: { expiresInSeconds: 600 } };
     const account = accountsByToken.get(token);
     if (!account) return createErrorReply("unauthorized");
     if (account.isDeleted) return createErrorReply("account_deleted");

@@ -1,0 +1,28 @@
+import { screen } from "expo-router/testing-library";
+
+import { pressButtons } from "./app";
+import { writeKanji } from "./gestures";
+
+const CARD_TEST_ID = /^card:/;
+const BUTTON_NAMES = {
+  lesson: ["Got it"],
+  recall: ["Show answer", "Knew it"],
+  writing: ["Continue"],
+};
+
+/** Passes the current card, and returns it. */
+export async function passCard() {
+  const { testID } = screen.getByTestId(CARD_TEST_ID).props;
+  const [, kind, kanjiId] = testID.split(":");
+  if (kind === "writing") await writeKanji(kanjiId);
+  await pressButtons(...BUTTON_NAMES[kind]);
+  expect(screen.queryByTestId(testID)).toBeNull();
+  return { kind, kanjiId };
+}
+
+/** Passes every remaining card, and returns those cards. */
+export async function finishSession() {
+  const cards = [];
+  while (screen.queryByTestId(CARD_TEST_ID)) cards.push(await passCard());
+  return cards;
+}
