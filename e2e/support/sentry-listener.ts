@@ -7,6 +7,7 @@ import { SENTRY_DSN } from "./sentry.ts";
 
 export const test = base.extend<{ envelopes: string[] }>({
   /** The request bodies that arrive at SENTRY_DSN during the test. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
   envelopes: async ({}, provide) => {
     const envelopes: string[] = [];
     const server = createServer(async (request, response) => {
