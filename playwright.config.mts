@@ -18,6 +18,8 @@ export default defineConfig({
     timezoneId: "UTC",
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
+    // Precaching the whole app is slow, so only the tests of offline reloads allow it.
+    serviceWorkers: "block",
     launchOptions: { executablePath: findChromium() },
   },
   globalSetup: IS_DEV_TARGET ? undefined : "./e2e/support/global-setup.ts",
