@@ -8,7 +8,7 @@ import { findCorrections } from "./typos.ts";
 
 export const KANA = /[ぁ-ー]/;
 /** Spellings that are common in English and occur in no reading. */
-const NOT_ROMAJI = /l(?!t)|[qv]|c[aeiou]|r[b-df-hj-np-t]|[b-df-hkpt]r|st|th/;
+const NOT_ROMAJI = /l(?!t)|[cr][^aiueoyhc]|[b-gkpt]r/;
 
 export function collectMeaning({ meanings }: SearchIndex, key: string, postings: Postings): void {
   collectPrefix(meanings, key, postings);
@@ -18,8 +18,9 @@ export function collectMeaning({ meanings }: SearchIndex, key: string, postings:
 /** Reads normalized `text` as both a Japanese reading and an English meaning. */
 export function matchTerms(index: SearchIndex, text: string): Postings {
   const postings: Postings = { exact: [], approximate: [] };
-  const readingKey = NOT_ROMAJI.test(text) ? "" : toReadingKey(text);
-  const meaningKey = KANA.test(text) ? "" : toMeaningKey(text);
+  const hasKana = KANA.test(text);
+  const readingKey = !hasKana && NOT_ROMAJI.test(text) ? "" : toReadingKey(text);
+  const meaningKey = hasKana ? "" : toMeaningKey(text);
   if (readingKey !== "") collectPrefix(index.readings, readingKey, postings);
   if (meaningKey !== "") collectMeaning(index, meaningKey, postings);
 

@@ -93,7 +93,7 @@ export function toReadingKey(text: string): string {
   const romaji = /[^ -z]/.test(text) ? transliterate(text) : text;
   if (PLAIN_SYLLABLES.test(romaji)) return romaji;
   return romaji
-    .replaceAll(" ", "")
+    .replace(/ /g, "")
     .replace(OTHER_SPELLING, (spelling) => KEY_SPELLINGS[spelling]!)
     .replace(DOUBLED_CONSONANT, "_")
     .replace(SYLLABIC_N, "n'")

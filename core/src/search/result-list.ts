@@ -14,24 +14,27 @@ function sortPostings(postings: readonly number[]): ArrayLike<number> {
 /** Collects results from best to worst, and keeps only the first match of each item. */
 export class ResultList {
   readonly results: SearchResult[] = [];
-  private readonly index: SearchIndex;
+  private readonly itemIds: readonly string[];
+  private readonly entries: string;
   /** One bit for each item. It is cheaper to allocate than a Set or a typed array. */
   private readonly listedBits: number[];
 
   constructor(index: SearchIndex) {
-    this.index = index;
+    this.itemIds = index.itemIds;
+    this.entries = index.entries;
     this.listedBits = new Array<number>((index.itemIds.length >> 5) + 1).fill(0);
   }
 
   addItem(itemIndex: number, kind: SearchResult["kind"], text: string): void {
+    const word = this.listedBits[itemIndex >> 5]!;
     const bit = 1 << (itemIndex & 31);
-    if (this.listedBits[itemIndex >> 5]! & bit) return;
-    this.listedBits[itemIndex >> 5]! |= bit;
-    this.results.push({ id: this.index.itemIds[itemIndex]!, kind, text });
+    if (word & bit) return;
+    this.listedBits[itemIndex >> 5] = word | bit;
+    this.results.push({ id: this.itemIds[itemIndex]!, kind, text });
   }
 
   addHosts({ hosts, hostParts }: PartGroup): void {
-    const { itemIds } = this.index;
+    const { itemIds } = this;
     for (let rank = 0; rank < hosts.length; rank++) {
       this.addItem(readInteger(hosts, rank), "parts", itemIds[readInteger(hostParts, rank)]!);
     }
@@ -40,7 +43,7 @@ export class ResultList {
   /** Adds the items of `postings` in order of ascending cost. */
   addPostings(postings: readonly number[]): void {
     if (postings.length === 0) return;
-    const { entries } = this.index;
+    const { entries } = this;
     const ranked = sortPostings(postings);
     for (let rank = 0; rank < postings.length; rank++) {
       const start = ranked[rank]! % COST_UNIT;

@@ -37,9 +37,10 @@ export function collectPrefix(
   let lineStart = bucket.indexOf(linePrefix);
   if (lineStart === -1) return;
   do {
-    const keyEnd = bucket.indexOf("\t", lineStart);
-    const lineEnd = bucket.indexOf("\n", keyEnd);
-    const isOwnLine = keyEnd === lineStart + linePrefix.length;
+    const prefixEnd = lineStart + linePrefix.length;
+    const isOwnLine = bucket[prefixEnd] === "\t";
+    const keyEnd = isOwnLine ? prefixEnd : bucket.indexOf("\t", prefixEnd);
+    const lineEnd: number = bucket.indexOf("\n", keyEnd);
     for (let offset = keyEnd + 1; offset < lineEnd; offset += 2) {
       const posting = readWideInteger(bucket, offset);
       if (isOwnLine && posting < COMPLETION_FLAG) exact.push(posting);
