@@ -8,7 +8,7 @@ import { findCorrections } from "./typos.ts";
 
 export const KANA = /[ぁ-ー]/;
 /** Spellings that are common in English and occur in no reading. */
-const NOT_ROMAJI = /l(?!t)|[cr][^aiueoyhc]|[b-gkpt]r/;
+const NOT_ROMAJI = /l(?!t)|[cr][^aiueoyhc]|[bdfgkpt]r/;
 
 export function collectMeaning({ meanings }: SearchIndex, key: string, postings: Postings): void {
   collectPrefix(meanings, key, postings);
