@@ -4,6 +4,7 @@ import { useWindowDimensions } from "react-native";
 import { KanjiFigure } from "@/components/kanji/KanjiFigure";
 import { ReadingsText } from "@/components/kanji/ReadingsText";
 import { AppText } from "@/components/ui/AppText";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useStudyService } from "@/hooks/useStudyService";
 
 import { FigureCard } from "./FigureCard";
@@ -22,6 +23,7 @@ interface RecallContentProps {
 export function RecallContent({ kanji, isRevealed, onOpenItem }: RecallContentProps) {
   const { isPracticeItem } = useStudyService();
   const { height } = useWindowDimensions();
+  useAnnouncement(isRevealed ? kanji.keyword : undefined);
   const mainReadings = [
     ...kanji.onReadings.slice(0, kanji.mainOnReadingCount),
     ...kanji.kunReadings.slice(0, kanji.mainKunReadingCount),

@@ -6,6 +6,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { COLUMN_STYLE, GAP } from "@/constants/layout";
 import { useAndroidBack } from "@/hooks/useAndroidBack";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useStudyService, useStudyState } from "@/hooks/useStudyService";
 
 interface SessionHeaderProps {
@@ -14,6 +15,9 @@ interface SessionHeaderProps {
 }
 
 export function SessionHeader({ cardIndex, cardCount }: SessionHeaderProps) {
+  const position = `${cardIndex + 1} of ${cardCount}`;
+  // Only the web honours `aria-live` on text.
+  useAnnouncement(position);
   return (
     <View style={styles.header}>
       <EndButton />
@@ -23,7 +27,7 @@ export function SessionHeader({ cardIndex, cardCount }: SessionHeaderProps) {
         style={styles.progress}
       />
       <AppText variant="callout" color="muted" aria-live="polite" style={styles.position}>
-        {`${cardIndex + 1} of ${cardCount}`}
+        {position}
       </AppText>
       <UndoButton />
     </View>
