@@ -2,14 +2,13 @@ import { createHash } from "node:crypto";
 
 import { hash, verify } from "@node-rs/argon2";
 
-let argon2Queue: Promise<unknown> = Promise.resolve();
+import { createSerialQueue } from "./serial-queue.ts";
 
-/** Each argon2 call holds 19 MiB and a pool thread, so a burst of sign-ins runs them in turn. */
-function enqueueArgon2Call<Result>(call: () => Promise<Result>): Promise<Result> {
-  const result = argon2Queue.then(call, call);
-  argon2Queue = result;
-  return result;
-}
+/** A few seconds of work, so that a queued request completes before its client times out. */
+const MAX_PENDING_ARGON2_CALLS = 200;
+
+/** Each argon2 call holds 19 MiB and a pool thread, so the calls run serially. */
+const enqueueArgon2Call = createSerialQueue(MAX_PENDING_ARGON2_CALLS);
 
 /** A fast, deterministic hash for values that are used as lookup keys. */
 export function hashKey(key: string): string {

@@ -1,6 +1,4 @@
-import { MS_PER_DAY } from "@sumizora/core";
-
-const MS_PER_MINUTE = 60_000;
+import { MS_PER_DAY, MS_PER_MINUTE } from "@sumizora/core";
 
 export function addMinutes(date: Date, minutes: number): Date {
   return new Date(date.getTime() + minutes * MS_PER_MINUTE);

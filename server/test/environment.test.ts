@@ -23,6 +23,7 @@ it.each([
   ["SMTP_URL", "mail.example.test"],
   ["PORT", "eighty"],
   ["IP_RATE_LIMIT", "-7"],
+  ["ACCOUNT_RATE_LIMIT", "0"],
   ["CORS_ORIGINS", "app.example.test"],
   ["TRUSTED_PROXIES", "everyone"],
 ])("names an invalid %s without quoting its value", (name, value) => {

@@ -1,4 +1,4 @@
-import { expect, it } from "vitest";
+import { expect, it, vi } from "vitest";
 
 import { PASSWORD, runInParallel } from "./support/api-client.ts";
 import {
@@ -99,4 +99,33 @@ describeInMemory(
     });
   },
   { IP_RATE_LIMIT: 1 },
+);
+
+describeInMemory(
+  "rate limits by account",
+  (api) => {
+    async function createAccountAtLimit() {
+      vi.setSystemTime("2027-01-01T12:00:45Z");
+      const account = await api.createAccount();
+      await runInParallel(2, () => account.get("/reviews").expect(200));
+      return account;
+    }
+
+    it("refuses every token of the account until the minute ends", async () => {
+      const otherDevice = await api.signIn((await createAccountAtLimit()).email);
+      await otherDevice.get("/settings").expect(429).expect("Retry-After", "15");
+    });
+
+    it("counts each account separately", async () => {
+      await createAccountAtLimit();
+      await (await api.createAccount()).get("/reviews").expect(200);
+    });
+
+    it("restarts the count in the next minute", async () => {
+      const account = await createAccountAtLimit();
+      advanceClock({ minutes: 0.25 });
+      await account.get("/reviews").expect(200);
+    });
+  },
+  { ACCOUNT_RATE_LIMIT: 2 },
 );

@@ -3,6 +3,7 @@ import { lightFormat } from "date-fns/lightFormat";
 
 import type { LocalDate } from "./types.ts";
 
+export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 86_400_000;
 
 const DATE_FORMAT = "yyyy-MM-dd";

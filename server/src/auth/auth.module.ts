@@ -1,6 +1,7 @@
 import { Module } from "@nestjs/common";
 import { APP_GUARD } from "@nestjs/core";
 
+import { AccountRateLimitGuard } from "../rate-limits/account-rate-limit.guard.ts";
 import { RateLimitsModule } from "../rate-limits/rate-limits.module.ts";
 import { AuthController } from "./auth.controller.ts";
 import { AuthGuard } from "./auth.guard.ts";
@@ -11,7 +12,14 @@ import { TokenService } from "./tokens/token.service.ts";
 @Module({
   imports: [RateLimitsModule],
   controllers: [AuthController],
-  providers: [AuthService, CodeService, TokenService, { provide: APP_GUARD, useClass: AuthGuard }],
+  providers: [
+    AuthService,
+    CodeService,
+    TokenService,
+    { provide: APP_GUARD, useClass: AuthGuard },
+    // Global guards run in this order, and this one reads the user id that AuthGuard sets.
+    { provide: APP_GUARD, useClass: AccountRateLimitGuard },
+  ],
   exports: [AuthService],
 })
 export class AuthModule {}

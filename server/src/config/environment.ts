@@ -14,6 +14,8 @@ const proxySchema = z.union(
   "must list IP addresses or subnets such as 10.0.0.0/8",
 );
 
+const rateLimitSchema = z.coerce.number("must be a positive integer").int().min(1);
+
 export const portSchema = z.coerce.number("must be a port number").int().min(0).max(65_535);
 
 export const environmentSchema = z.object({
@@ -34,7 +36,8 @@ export const environmentSchema = z.object({
     ),
   ),
   TRUSTED_PROXIES: listSchema.pipe(z.array(proxySchema)),
-  IP_RATE_LIMIT: z.coerce.number("must be a positive integer").int().min(1).default(100),
+  IP_RATE_LIMIT: rateLimitSchema.default(100),
+  ACCOUNT_RATE_LIMIT: rateLimitSchema.default(2_000),
   WEB_DIRECTORY: z.string().optional(),
   EXPO_PUBLIC_SENTRY_DSN: z.url("must be a URL").optional(),
 });
@@ -52,9 +55,9 @@ export function parseEnvironment<Schema extends z.ZodType>(
   const result = schema.safeParse(setVariables);
   if (result.success) return result.data;
 
-  const problems = result.error.issues.map(({ path, message }) => {
+  const errorMessages = result.error.issues.map(({ path, message }) => {
     const name = String(path[0]);
     return name in setVariables ? `${name} is invalid: ${message}.` : `${name} is not set.`;
   });
-  throw new OperatorError(problems.join("\n"));
+  throw new OperatorError(errorMessages.join("\n"));
 }

@@ -31,7 +31,7 @@ function getKey(rule: RateLimitRule, subject: string): string {
   return hashKey(`${rule.name}:${subject}`);
 }
 
-function createRateLimitError(now: Date, retryAt: Date): ApiError {
+export function createRateLimitError(now: Date, retryAt: Date): ApiError {
   const retryAfterSeconds = Math.ceil((retryAt.getTime() - now.getTime()) / 1_000);
   const minutes = Math.ceil(retryAfterSeconds / 60);
   const delay =

@@ -29,6 +29,7 @@ const TEST_CONFIG: ServerConfig = {
   CORS_ORIGINS: [],
   TRUSTED_PROXIES: [],
   IP_RATE_LIMIT: 100_000,
+  ACCOUNT_RATE_LIMIT: 100_000,
   PAGES_DIRECTORY: path.resolve(import.meta.dirname, "../../../pages"),
 };
 
