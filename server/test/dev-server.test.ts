@@ -69,6 +69,16 @@ describeInMemory("dev routes", (api) => {
   });
 });
 
+describeInMemory(
+  "a client on another host",
+  (api) => {
+    it("cannot create an account without a code", async () => {
+      await api.guest.post("/dev/accounts").set("X-Forwarded-For", "192.0.2.1").expect(404);
+    });
+  },
+  { TRUSTED_PROXIES: ["loopback"] },
+);
+
 it("keeps the in-memory accounts, tokens and reviews across a restart", async () => {
   const directory = await mkdtemp(path.join(tmpdir(), "sumizora-data-"));
   onTestFinished(() => rm(directory, { recursive: true }));

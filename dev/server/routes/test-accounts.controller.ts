@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { Body, Controller, Post } from "@nestjs/common";
+import { Body, Controller, Ip, Post } from "@nestjs/common";
 import {
   emailSchema,
   newPasswordSchema,
@@ -13,6 +13,8 @@ import { AuthService } from "@sumizora/server/auth/auth.service.ts";
 import { ApiError } from "@sumizora/server/http/api-error.ts";
 import { Operation } from "@sumizora/server/http/operation.decorator.ts";
 import { z } from "zod";
+
+const LOOPBACK_IPS = ["127.0.0.1", "::1", "::ffff:127.0.0.1"];
 
 const requestSchema = z
   .object({
@@ -33,7 +35,12 @@ export class TestAccountsController {
 
   @Post()
   @Operation({ summary: "Create a confirmed account without a code", response: responseSchema })
-  async createAccount(@Body({ schema: requestSchema }) { email, password }: SignUpRequest) {
+  async createAccount(
+    @Body({ schema: requestSchema }) { email, password }: SignUpRequest,
+    @Ip() clientIp: string,
+  ) {
+    // The server listens on every interface for phones, and this route can claim any address.
+    if (!LOOPBACK_IPS.includes(clientIp)) throw new ApiError("not_found");
     if (await this.accountStore.findByEmail(email)) {
       throw ApiError.forField("invalid_request", "email", "That address has an account.");
     }
