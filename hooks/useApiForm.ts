@@ -11,7 +11,7 @@ interface ApiFormOptions<Values extends FieldValues> {
   schema: z.ZodType<Values, Values>;
   defaultValues: DefaultValues<Values>;
   sendRequest: (values: Values) => Promise<unknown>;
-  /** Shown while the device is offline, and after a request that got no reply. */
+  /** Shown while the device is offline, and after a request that got no response. */
   offlineMessage: string;
 }
 

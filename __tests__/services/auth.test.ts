@@ -111,7 +111,7 @@ describe("account deletion", () => {
     expect(app.restart().getProgress()).toEqual(foldReviews(reviews));
   });
 
-  test("succeeds when it is repeated after a lost reply", async () => {
+  test("succeeds when it is repeated after a lost response", async () => {
     const { app, device, account } = await createSignedInApp();
     account.isDeleted = true;
     await app.auth.deleteAccount(CONFIRMATION);

@@ -4,7 +4,7 @@ import { REQUEST_TIMEOUT_MS } from "@/services/api/http-client";
 import { getRetryDelay } from "@/services/sync/backoff";
 
 import { createSignedInApp, SYNC_DELAY_MS } from "./support/device";
-import { createErrorReply } from "./support/fake-server";
+import { createErrorResponse } from "./support/fake-server";
 import { createAnswer, createHistory } from "./support/reviews";
 
 const TEN_MINUTES_MS = 600_000;
@@ -51,7 +51,7 @@ async function recordWithTransport(transport) {
 }
 
 describe.each([
-  ["a 500", async () => createErrorReply("internal_error")],
+  ["a 500", async () => createErrorResponse("internal_error")],
   ["a timeout", () => new Promise(() => {})],
   ["a captive portal's page", async () => ({ status: 200, body: "<html>" })],
   ["a proxy's 401", async () => ({ status: 401, body: "<html>" })],
@@ -83,9 +83,21 @@ describe("backoff", () => {
     expect(getRetryDelay(3, null, () => 0)).toBe(4_000);
   });
 
+  test("applies to answers that are recorded during a slow request", async () => {
+    const { app, device } = await createSignedInApp();
+    device.transport = () => new Promise(() => {});
+    device.requests.length = 0;
+    for (let index = 0; index < 5; index++) {
+      app.recordReviews([createAnswer()]);
+      await device.clock.advanceBy(SYNC_DELAY_MS);
+    }
+    const [firstRequest, retry] = device.requests;
+    expect(retry.time - firstRequest.time).toBeGreaterThanOrEqual(REQUEST_TIMEOUT_MS + 1_000);
+  });
+
   test("waits as long as the server asks, even while the learner keeps studying", async () => {
     const { app, device } = await recordWithTransport(async () =>
-      createErrorReply("rate_limited", { retryAfterSeconds: 120 }),
+      createErrorResponse("rate_limited", { retryAfterSeconds: 120 }),
     );
     app.recordReviews([createAnswer()]);
     await device.clock.advanceBy(90_000);

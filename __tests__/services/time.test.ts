@@ -53,12 +53,12 @@ describe("the cached entitlement", () => {
     expect(getAccess(app)).toBe("subscribed");
   });
 
-  test("ignores a slow reply from before a purchase", async () => {
+  test("ignores a slow response from before a purchase", async () => {
     const { app, device, account } = await createSignedInApp();
     const { transport, clock } = device;
-    const oldReply = { status: 200, body: { ...account.entitlement } };
+    const oldResponse = { status: 200, body: { ...account.entitlement } };
     device.transport = () =>
-      new Promise((resolve) => clock.startTimer(() => resolve(oldReply), 500));
+      new Promise((resolve) => clock.startTimer(() => resolve(oldResponse), 500));
     const slowRefresh = app.user.entitlement.refresh();
 
     device.transport = transport;

@@ -12,7 +12,7 @@ const PLANS: Plan[] = [
 /** A vendor whose outcomes the tester picks. It writes through routes that only dev/ serves. */
 export const createTestBilling: BillingFactory = ({ sendRequest }) => {
   const postEntitlement = (path: string, body?: object) =>
-    sendRequest({ method: "POST", path, body, replySchema: entitlementSchema });
+    sendRequest({ method: "POST", path, body, responseSchema: entitlementSchema });
 
   return {
     getPlans: async () => PLANS,

@@ -27,13 +27,13 @@ export function openLogin({ ports, deviceStorage, credentials, onEnded }: LoginO
   let isDeleted = false;
 
   const sendRequest: SendRequest = async (request) => {
-    const reply = await sendWithToken(request).catch((error: unknown) => {
+    const responseBody = await sendWithToken(request).catch((error: unknown) => {
       if (isOpen) handleRequestError(error);
       throw error;
     });
     // Rejecting stops a sync that is in progress from writing after a sign-out.
-    if (!isOpen) throw new Error(`Reply to ${request.path} arrived after sign-out`);
-    return reply;
+    if (!isOpen) throw new Error(`Response to ${request.path} arrived after sign-out`);
+    return responseBody;
   };
   const api = createUserApi(sendRequest);
   const services = createUserServices({ ports, account, storage, sendRequest });
@@ -56,7 +56,7 @@ export function openLogin({ ports, deviceStorage, credentials, onEnded }: LoginO
       await api.deleteAccount(request);
       handleDeletion();
     } catch (error) {
-      // The confirmation can also arrive as a refusal, of a repeated attempt or of a running sync.
+      // An `account_deleted` error, from a retry or from a concurrent sync, also confirms it.
       if (!isDeleted) throw error;
     }
   }

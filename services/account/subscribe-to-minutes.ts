@@ -1,6 +1,6 @@
-import type { Dispose, Ports } from "@/services/ports";
+import { MS_PER_MINUTE } from "@sumizora/core";
 
-const MS_PER_MINUTE = 60_000;
+import type { Dispose, Ports } from "@/services/ports";
 
 /**
  * Calls `listener` as each minute starts, and so at midnight in every time zone. It is also called

@@ -3,7 +3,7 @@ import type { Ports } from "@/services/ports";
 import type { UserStorage } from "@/services/storage/device-storage";
 import type { SyncTaskName } from "@/services/sync/sync-scheduler";
 
-/** What each of a signed-in user's services is built from. */
+/** The dependencies that a signed-in user's services share. */
 export interface UserContext {
   ports: Ports;
   api: UserApi;

@@ -15,15 +15,15 @@ export type AuthApi = ReturnType<typeof createAuthApi>;
 export function createAuthApi(send: SendRequest) {
   return {
     requestSignUpCode: (body: SignUpRequest) =>
-      send({ method: "POST", path: "/auth/signup", body, replySchema: codeSentResponseSchema }),
+      send({ method: "POST", path: "/auth/signup", body, responseSchema: codeSentResponseSchema }),
 
     requestResetCode: (body: ResetRequest) =>
-      send({ method: "POST", path: "/auth/reset", body, replySchema: codeSentResponseSchema }),
+      send({ method: "POST", path: "/auth/reset", body, responseSchema: codeSentResponseSchema }),
 
     confirmCode: (body: ConfirmRequest) =>
-      send({ method: "POST", path: "/auth/confirm", body, replySchema: signInResponseSchema }),
+      send({ method: "POST", path: "/auth/confirm", body, responseSchema: signInResponseSchema }),
 
     signIn: (body: SignInRequest) =>
-      send({ method: "POST", path: "/auth/signin", body, replySchema: signInResponseSchema }),
+      send({ method: "POST", path: "/auth/signin", body, responseSchema: signInResponseSchema }),
   };
 }

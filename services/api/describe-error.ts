@@ -1,7 +1,7 @@
 import { ApiError, ConnectionError } from "@/services/api/errors";
 import { STORAGE_FULL_MESSAGE, StorageFullError } from "@/services/storage/device-storage";
 
-/** Returns what to tell the learner about a failed request. */
+/** Returns the user-facing message for a failed request's `error`. */
 export function describeError(error: unknown, offlineMessage = "Connect and try again."): string {
   if (error instanceof ConnectionError) return offlineMessage;
   if (error instanceof ApiError) return error.body.message;

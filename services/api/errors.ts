@@ -1,6 +1,6 @@
 import type { ApiErrorBody, ApiErrorCode } from "@sumizora/core";
 
-/** The server replied with one of the contract's errors. */
+/** The server responded with one of the contract's errors. */
 export class ApiError extends Error {
   readonly body: ApiErrorBody;
 
@@ -11,7 +11,7 @@ export class ApiError extends Error {
   }
 }
 
-/** No complete reply arrived, so the server may or may not have processed the request. */
+/** No complete response arrived, so the server may or may not have processed the request. */
 export class ConnectionError extends Error {
   constructor(route: string, reason: "timeout" | "network error") {
     super(`${route} failed with a ${reason}`);

@@ -9,14 +9,16 @@ export const REQUEST_TIMEOUT_MS = 20_000;
 
 export const noContentSchema = z.null();
 
-interface ApiRequest<Reply> {
+interface ApiRequest<ResponseBody> {
   method: "GET" | "POST" | "PATCH";
   path: string;
   body?: unknown;
-  replySchema: z.ZodType<Reply>;
+  responseSchema: z.ZodType<ResponseBody>;
 }
 
-export type SendRequest = <Reply>(request: ApiRequest<Reply>) => Promise<Reply>;
+export type SendRequest = <ResponseBody>(
+  request: ApiRequest<ResponseBody>,
+) => Promise<ResponseBody>;
 
 export function createHttpClient({ apiUrl, fetch, clock }: Ports, token?: string): SendRequest {
   async function fetchText({ method, path, body }: ApiRequest<unknown>, route: string) {
@@ -45,13 +47,16 @@ export function createHttpClient({ apiUrl, fetch, clock }: Ports, token?: string
     const { response, text } = await fetchText(request, route);
 
     if (response.ok) {
-      const reply = parseJson(response.status === 204 ? "null" : text, request.replySchema);
-      if (reply !== undefined) return reply;
+      const responseBody = parseJson(
+        response.status === 204 ? "null" : text,
+        request.responseSchema,
+      );
+      if (responseBody !== undefined) return responseBody;
     } else {
       const errorBody = parseJson(text, apiErrorBodySchema);
       if (errorBody) throw new ApiError(route, errorBody);
     }
-    // A proxy or a captive portal replied. Its body stays out of crash reports.
+    // A proxy or a captive portal responded. Its body stays out of crash reports.
     throw new Error(`${route} returned status ${response.status} with a body outside the contract`);
   };
 }

@@ -23,28 +23,33 @@ export function createUserApi(send: SendRequest) {
         method: "POST",
         path: "/reviews/batch",
         body,
-        replySchema: reviewBatchResponseSchema,
+        responseSchema: reviewBatchResponseSchema,
       }),
 
     fetchReviewPage: (cursor: number) =>
-      send({ method: "GET", path: `/reviews?after=${cursor}`, replySchema: reviewPageSchema }),
+      send({ method: "GET", path: `/reviews?after=${cursor}`, responseSchema: reviewPageSchema }),
 
     uploadStories: (body: StoryEdit[]) =>
-      send({ method: "POST", path: "/stories/batch", body, replySchema: storyBatchResponseSchema }),
+      send({
+        method: "POST",
+        path: "/stories/batch",
+        body,
+        responseSchema: storyBatchResponseSchema,
+      }),
 
     fetchStoryPage: (cursor: number) =>
-      send({ method: "GET", path: `/stories?after=${cursor}`, replySchema: storyPageSchema }),
+      send({ method: "GET", path: `/stories?after=${cursor}`, responseSchema: storyPageSchema }),
 
     mergeSettings: (body: SettingEdits) =>
-      send({ method: "PATCH", path: "/settings", body, replySchema: settingEditsSchema }),
+      send({ method: "PATCH", path: "/settings", body, responseSchema: settingEditsSchema }),
 
     fetchEntitlement: () =>
-      send({ method: "GET", path: "/entitlement", replySchema: entitlementSchema }),
+      send({ method: "GET", path: "/entitlement", responseSchema: entitlementSchema }),
 
     revokeToken: () =>
-      send({ method: "POST", path: "/auth/signout", replySchema: noContentSchema }),
+      send({ method: "POST", path: "/auth/signout", responseSchema: noContentSchema }),
 
     deleteAccount: (body: DeleteAccountRequest) =>
-      send({ method: "POST", path: "/account/delete", body, replySchema: noContentSchema }),
+      send({ method: "POST", path: "/account/delete", body, responseSchema: noContentSchema }),
   };
 }

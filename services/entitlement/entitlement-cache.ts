@@ -36,7 +36,7 @@ export function createEntitlementCache({ ports: { clock }, api, storage }: UserC
   async function refresh() {
     const requestNumber = ++lastRequestNumber;
     const entitlement = await api.fetchEntitlement();
-    // A slow reply from before a purchase must not replace the reply from after it.
+    // A slow response from before a purchase must not replace the response from after it.
     if (requestNumber < lastAppliedNumber) return;
     lastAppliedNumber = requestNumber;
     saveCache({ entitlement, fetchedAt: clock.now(), latestSeenAt: clock.now() });

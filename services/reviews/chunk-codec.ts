@@ -7,7 +7,7 @@ const RADIX = 36;
 const NO_SESSION = "-";
 const HEX_BY_BYTE = Array.from({ length: 256 }, (_, byte) => byte.toString(16).padStart(2, "0"));
 
-/** Positions are stored, so new kinds go at the end. */
+/** Chunks store indexes into this array, so new kinds are appended. */
 const KINDS: readonly ReviewKind[] = ["lesson", "recall", "writing", "known"];
 
 type Row = [

@@ -95,9 +95,9 @@ export function createReviewHistory(storage: UserStorage, queue: ReviewQueue) {
     return true;
   }
 
-  function replace(wholeLog: Download<Review>) {
-    cache.replaceReviews(wholeLog.rows);
-    commitCheckpoint(wholeLog, foldReviews(wholeLog.rows));
+  function replace(fullDownload: Download<Review>) {
+    cache.replaceReviews(fullDownload.rows);
+    commitCheckpoint(fullDownload, foldReviews(fullDownload.rows));
   }
 
   return {

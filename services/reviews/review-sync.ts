@@ -20,16 +20,16 @@ export function createReviewSync({ api, queue, history, reload }: ReviewSyncOpti
     return downloadPages(api.fetchReviewPage, (page) => page.reviews, cursor);
   }
 
-  /** Returns the ids that the server refused. */
+  /** Returns the ids that the server rejected. */
   async function uploadReviews(reviews: readonly Review[]): Promise<string[]> {
-    const refusedIds: string[] = [];
+    const rejectedIds: string[] = [];
     for (const batch of splitIntoBatches(reviews, MAX_REVIEW_BATCH_SIZE)) {
       const { rejected } = await api.uploadReviews(batch);
       const rejections = rejected.flatMap(({ id, reason }) => (id ? { id, reason } : []));
       queue.rejectReviews(rejections.filter(({ id }) => queue.hasReview(id)));
-      refusedIds.push(...rejections.map(({ id }) => id));
+      rejectedIds.push(...rejections.map(({ id }) => id));
     }
-    return refusedIds;
+    return rejectedIds;
   }
 
   /** Returns false when the history cannot be extended and needs a full sync. */
@@ -46,7 +46,7 @@ export function createReviewSync({ api, queue, history, reload }: ReviewSyncOpti
     const serverLog = await downloadReviews(0);
     const serverIds = new Set(getReviewIds(serverLog.rows));
     const localReviews = [...history.readCachedReviews(), ...queue.listUploadable()];
-    const refusedIds = await uploadReviews(localReviews.filter(({ id }) => !serverIds.has(id)));
+    const rejectedIds = await uploadReviews(localReviews.filter(({ id }) => !serverIds.has(id)));
 
     const remainder = await downloadReviews(serverLog.cursor);
     const rows = [...serverLog.rows, ...remainder.rows];
@@ -56,7 +56,7 @@ export function createReviewSync({ api, queue, history, reload }: ReviewSyncOpti
       );
     }
     // After another restore during this sync, the cache may hold a review's only copy.
-    const settledIds = new Set([...getReviewIds(rows), ...refusedIds]);
+    const settledIds = new Set([...getReviewIds(rows), ...rejectedIds]);
     if (history.readCachedReviews().some(({ id }) => !settledIds.has(id))) {
       throw new Error("A cached review is missing from the server's log after a full sync");
     }

@@ -73,6 +73,7 @@ export function createSyncScheduler(
     failureCount = 0;
     storage.account.write(LAST_SYNCED_KEY, lastSyncedAt);
     store.setState({ status: "synced", lastSyncedAt });
+    if (pendingTasks.size > 0) scheduleRun(DEBOUNCE_MS);
   }
 
   function handleFailure(error: unknown) {
@@ -85,10 +86,13 @@ export function createSyncScheduler(
     scheduleRun(getRetryDelay(failureCount, error, random));
   }
 
-  /** Schedules one task. While a retry is scheduled, the task waits for it. */
+  /**
+   * Schedules one task. Unless the status is "synced", the task waits for the current run, the retry
+   * or the reconnect: a run queued behind a failing one would bypass the backoff.
+   */
   function requestSync(taskName: SyncTaskName) {
     pendingTasks.add(tasks[taskName]);
-    if (store.getState().status !== "failed") scheduleRun(DEBOUNCE_MS);
+    if (store.getState().status === "synced") scheduleRun(DEBOUNCE_MS);
   }
 
   /** Runs every task without delay. Never rejects: the outcome is in `store`. */

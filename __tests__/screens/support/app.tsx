@@ -20,9 +20,9 @@ function installServer() {
   const server = createFakeServer();
   globalThis.fetch = async (path, { headers, body }) => {
     const token = headers.Authorization?.replace("Bearer ", "");
-    const reply = server.handleRequest({ path, token, body: body && JSON.parse(body) });
-    const text = JSON.stringify(reply.body) ?? "";
-    return { ok: reply.status < 300, status: reply.status, text: async () => text };
+    const response = server.handleRequest({ path, token, body: body && JSON.parse(body) });
+    const text = JSON.stringify(response.body) ?? "";
+    return { ok: response.status < 300, status: response.status, text: async () => text };
   };
   return server;
 }

@@ -46,10 +46,10 @@ function launchApp(device) {
     const token = headers.Authorization?.replace("Bearer ", "");
     const request = { path, token, body: body && JSON.parse(body), time: device.clock.now() };
     device.requests.push(request);
-    const abortion = new Promise((_, reject) => signal.addEventListener("abort", reject));
-    const reply = await Promise.race([device.transport(request), abortion]);
-    const text = JSON.stringify(reply.body) ?? "";
-    return { ok: reply.status < 300, status: reply.status, text: async () => text };
+    const abortPromise = new Promise((_, reject) => signal.addEventListener("abort", reject));
+    const response = await Promise.race([device.transport(request), abortPromise]);
+    const text = JSON.stringify(response.body) ?? "";
+    return { ok: response.status < 300, status: response.status, text: async () => text };
   }
 
   const auth = createAuth({

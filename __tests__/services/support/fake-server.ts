@@ -13,7 +13,7 @@ import { START_TIME } from "./fake-clock";
 
 const START_DATE = new Date(START_TIME).toISOString();
 
-export function createErrorReply(code: ApiErrorCode, details = {}) {
+export function createErrorResponse(code: ApiErrorCode, details = {}) {
   return { status: HTTP_STATUS_BY_ERROR_CODE[code], body: { code, message: code, ...details } };
 }
 
@@ -49,18 +49,18 @@ export function createFakeServer({ pageSize = 500 } = {}) {
   }
 
   function insertReviews(account, body) {
-    const reply = { acceptedIds: [], rejected: [] };
+    const response = { acceptedIds: [], rejected: [] };
     const storedIds = new Set(account.reviews.map(({ id }) => id));
     for (const [index, review] of reviewBatchRequestSchema.parse(body).entries()) {
       if (refusedKanjiIds.has(review.kanjiId)) {
-        reply.rejected.push({ index, id: review.id, reason: "kanjiId: refused" });
+        response.rejected.push({ index, id: review.id, reason: "kanjiId: refused" });
         continue;
       }
       if (!storedIds.has(review.id)) account.reviews.push(review);
       storedIds.add(review.id);
-      reply.acceptedIds.push(review.id);
+      response.acceptedIds.push(review.id);
     }
-    return reply;
+    return response;
   }
 
   function readReviewPage({ reviews }, after: number) {
@@ -97,8 +97,8 @@ export function createFakeServer({ pageSize = 500 } = {}) {
 
     if (route === "/auth/reset") return { status: 202, body: { expiresInSeconds: 600 } };
     const account = accountsByToken.get(token);
-    if (!account) return createErrorReply("unauthorized");
-    if (account.isDeleted) return createErrorReply("account_deleted");
+    if (!account) return createErrorResponse("unauthorized");
+    if (account.isDeleted) return createErrorResponse("account_deleted");
 
     const handlers = {
       "/auth/signout": () => void accountsByToken.delete(token),
@@ -110,8 +110,8 @@ export function createFakeServer({ pageSize = 500 } = {}) {
       "/stories": () => readStoryPage(account, Number(after)),
       "/stories/batch": () => mergeStories(account, body),
     };
-    const replyBody = handlers[route]();
-    return { status: replyBody ? 200 : 204, body: replyBody };
+    const responseBody = handlers[route]();
+    return { status: responseBody ? 200 : 204, body: responseBody };
   }
 
   return { getAccount, handleRequest, accountsByToken, refusedKanjiIds };

@@ -3,7 +3,7 @@ import { expect } from "vitest";
 import { REQUEST_TIMEOUT_MS } from "@/services/api/http-client";
 
 import { createDevice, EMAIL, SYNC_DELAY_MS } from "./device";
-import { createErrorReply, createFakeServer } from "./fake-server";
+import { createErrorResponse, createFakeServer } from "./fake-server";
 import { createAnswer } from "./reviews";
 
 /** Two phones with one process each, and a browser with two tabs. */
@@ -20,12 +20,12 @@ function createFaultyTransport(server, { clock, random }) {
 
   const faults = {
     loseRequest: () => Promise.reject(new TypeError("Request lost")),
-    failRequest: () => createErrorReply("internal_error"),
-    loseReply(request) {
+    failRequest: () => createErrorResponse("internal_error"),
+    loseResponse(request) {
       server.handleRequest(request);
-      throw new TypeError("Reply lost");
+      throw new TypeError("Response lost");
     },
-    withholdReply(request) {
+    withholdResponse(request) {
       server.handleRequest(request);
       return new Promise(() => {});
     },
@@ -39,9 +39,9 @@ function createFaultyTransport(server, { clock, random }) {
   return async (request) => {
     if (request.path === "/auth/signin") return server.handleRequest(request);
     await delayRandomly();
-    const reply = await handlers[Math.floor(random() * handlers.length)](request);
+    const response = await handlers[Math.floor(random() * handlers.length)](request);
     await delayRandomly();
-    return reply;
+    return response;
   };
 }
 
