@@ -83,7 +83,9 @@
           “Delete account” in Profile erases your address, password, answers, settings, stories and
           subscription from our server at once, and wipes that device. All that remains is the time
           of the request and the hashes of your sign-ins, so that your other devices wipe themselves
-          when they next connect. We remove those within 30 days.
+          when they next connect. We remove those, and any backup that holds your data, within 30
+          days. A device that is signed out, or stays offline that long, keeps its copy until you
+          remove the app or clear its data.
         </dd>
         <dt>Ask us</dt>
         <dd>
