@@ -2,6 +2,7 @@ import {
   getCatalogueIndex,
   getLearnedSeries,
   getSessionTimeSeries,
+  MS_PER_MINUTE,
   type LevelProgress,
 } from "@sumizora/core";
 
@@ -12,8 +13,6 @@ import { formatDuration, formatNumber } from "@/services/format";
 import { ChartCard } from "./ChartCard";
 import { RecallChart } from "./RecallChart";
 import { TimeChart } from "./TimeChart";
-
-const MS_PER_MINUTE = 60_000;
 
 /** The subscriber's three charts. */
 export function Insights({ levels }: { levels: readonly LevelProgress[] }) {

@@ -12,7 +12,7 @@ import { SettingsModule } from "./settings/settings.module.ts";
 import { StoriesModule } from "./stories/stories.module.ts";
 import { WebModule } from "./web/web.module.ts";
 
-/** What an entry point hands to the app. */
+/** The dependencies that an entry point injects. */
 export interface AppDependencies {
   config: ServerConfig;
   mailer: Mailer;

@@ -78,6 +78,20 @@ describeApi("reviews", (api) => {
   });
 
   it.each([
+    ["2026-03-01T23:59:59.999999+00:00", "2026-03-01T23:59:59.999Z"],
+    ["2026-03-01T23:30:00-05:00", "2026-03-02T04:30:00.000Z"],
+    ["1970-01-01T00:00:00Z", "1970-01-01T00:00:00.000Z"],
+    ["0008-03-01T12:00:00Z", "0008-03-01T12:00:00.000Z"],
+    ["2569-03-01T12:00:00Z", "2569-03-01T12:00:00.000Z"],
+  ])("derives the UTC day of %s for an account with no time zone", async (at, expectedAt) => {
+    const account = await api.createAccount();
+    await account.post("/reviews/batch", [createTestReview({ at, day: undefined })]).expect(200);
+    expect((await downloadReviews(account)).reviews).toMatchObject([
+      { at: expectedAt, day: expectedAt.slice(0, 10) },
+    ]);
+  });
+
+  it.each([
     { id: "not-a-uuid" },
     { kind: "quiz" },
     { xp: 2 ** 31 },

@@ -14,7 +14,7 @@ describeApi("sign-in, tokens and reset", (api) => {
     await api.confirmCode(email, { password }).expect(200);
   }
 
-  it("replies the same to a wrong password and an unknown address", async () => {
+  it("responds identically to a wrong password and an unknown address", async () => {
     const { email } = await api.createAccount();
     const { body } = await api.guest.post("/auth/signin", { email, password: "wrong" }).expect(401);
     await api.guest
@@ -88,7 +88,7 @@ describeApi("sign-in, tokens and reset", (api) => {
     await api.confirmCode(email, { password: NEW_PASSWORD }).expect(200);
   });
 
-  it("replies the same to a reset of an unknown address, and mails it no code", async () => {
+  it("responds identically to a reset of an unknown address, and mails it no code", async () => {
     const known = await api.guest.post("/auth/reset", { email: (await api.createAccount()).email });
     const email = createEmail();
     await api.guest.post("/auth/reset", { email }).expect(known.status, known.body);

@@ -45,7 +45,7 @@ describeApi("sign-up", (api) => {
     await api.guest.post("/auth/signin", { email: account.email, password: PASSWORD }).expect(200);
   });
 
-  it("replies the same for known and unknown addresses", async () => {
+  it("responds identically for known and unknown addresses", async () => {
     const known = await signUp((await api.createAccount()).email);
     await signUp(createEmail()).expect(known.status, known.body);
   });

@@ -48,7 +48,7 @@ export const signInRequestSchema = z.object({
 
 export const resetRequestSchema = z.object({ email: emailSchema });
 
-/** The password travels with the code, so only the mailbox's owner can ever set it. */
+/** The password is sent with the code, so only the mailbox's owner can ever set it. */
 export const confirmRequestSchema = signUpRequestSchema.extend({ code: codeSchema });
 
 export const codeSentResponseSchema = z.object({ expiresInSeconds: z.int() });

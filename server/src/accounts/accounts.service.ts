@@ -6,7 +6,7 @@ import { AuthService } from "../auth/auth.service.ts";
 import { addDays } from "../time.ts";
 import { AccountNotFoundError, AccountStore } from "./account.store.ts";
 
-// One day short of the promised 30, so that the hourly purge has 24 runs to meet the promise.
+// One day under the 30-day retention limit, so that the hourly purge has 24 runs to meet it.
 const DELETION_REQUEST_RETENTION_DAYS = 29;
 
 @Injectable()

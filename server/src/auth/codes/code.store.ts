@@ -9,7 +9,7 @@ export abstract class CodeStore {
   /** Replaces any earlier code of the same address. */
   abstract saveCode(code: StoredCode): Promise<void>;
 
-  /** Atomically uses one attempt. Returns the code's hash, or null if it is expired or spent. */
+  /** Atomically uses one attempt. Returns `codeHash`, or null if expired or out of attempts. */
   abstract claimAttempt(emailHash: string, now: Date): Promise<string | null>;
 
   /** Returns whether this call deleted a code. With `codeHash`, only that code is deleted. */

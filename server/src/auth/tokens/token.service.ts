@@ -39,7 +39,7 @@ export class TokenService {
       throw new ApiError(isDeleted ? "account_deleted" : "unauthorized");
     }
 
-    // Extending at intervals spares most requests a write.
+    // Extending at intervals avoids a database write on most requests.
     const expiresAt = addDays(now, MAX_IDLE_DAYS);
     if (expiresAt > addMinutes(stored.expiresAt, EXTENSION_INTERVAL_MINUTES)) {
       await this.tokenStore.extendToken(tokenHash, expiresAt);
