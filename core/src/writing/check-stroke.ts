@@ -9,13 +9,14 @@ import {
   getDistance,
   getEndpoints,
   getVector,
+  isFinitePoint,
   resamplePolyline,
   type Polyline,
 } from "./polyline.ts";
 import { createDrawnProfile, type StrokeProfile } from "./stroke-profile.ts";
 import type { MissReason, StrokeVerdict } from "./verdict.ts";
 
-const TRACK_SAMPLE_COUNT = 32;
+const DISTANCE_SAMPLE_COUNT = 32;
 const MAX_MEAN_DISTANCE = 0.15 * STROKE_BOX_SIZE;
 const MAX_DIRECTION_ANGLE = Math.PI / 2;
 
@@ -42,7 +43,7 @@ export function checkStroke(
   if (strokes[index] === undefined) {
     throw new RangeError(`index ${index} is out of range for ${strokes.length} strokes`);
   }
-  const points = drawn.filter(({ x, y }) => Number.isFinite(x + y));
+  const points = drawn.filter(isFinitePoint);
   const { width, height } = getBounds(points);
   const size = points.length === 0 ? 0 : Math.hypot(width, height);
   if (size < MIN_STROKE_SIZE) return { ok: false, reason: "tap" };
@@ -81,7 +82,7 @@ function findMissReason(
   }
 
   if (mistakeReason && lowestCost < MAX_RECOGNIZABLE_COST) return mistakeReason;
-  const isInPosition = !mistakeReason && isOnTrack(drawn, expected.points);
+  const isInPosition = !mistakeReason && isWithinTolerance(drawn, expected.points);
   return findFormFault(comparison) ?? (isInPosition ? undefined : "wrongPosition");
 }
 
@@ -94,9 +95,9 @@ function findFormFault({ detour, shape, size, rotation }: Comparison): MissReaso
 }
 
 /** The fixed limits on mean distance and start-to-end direction, which drift does not relax. */
-function isOnTrack(drawn: Polyline, expected: Polyline): boolean {
-  const expectedSamples = resamplePolyline(expected, TRACK_SAMPLE_COUNT);
-  const distanceSum = resamplePolyline(drawn, TRACK_SAMPLE_COUNT).reduce(
+function isWithinTolerance(drawn: Polyline, expected: Polyline): boolean {
+  const expectedSamples = resamplePolyline(expected, DISTANCE_SAMPLE_COUNT);
+  const distanceSum = resamplePolyline(drawn, DISTANCE_SAMPLE_COUNT).reduce(
     (sum, sample, i) => sum + getDistance(sample, expectedSamples[i]!),
     0,
   );
@@ -104,5 +105,5 @@ function isOnTrack(drawn: Polyline, expected: Polyline): boolean {
     getVector(...getEndpoints(drawn)),
     getVector(...getEndpoints(expected)),
   );
-  return distanceSum / TRACK_SAMPLE_COUNT <= MAX_MEAN_DISTANCE && angle < MAX_DIRECTION_ANGLE;
+  return distanceSum / DISTANCE_SAMPLE_COUNT <= MAX_MEAN_DISTANCE && angle < MAX_DIRECTION_ANGLE;
 }

@@ -1,7 +1,7 @@
 import { memoizeByIdentity } from "./memoize.ts";
 import type { Model } from "./model.ts";
 import type { Point } from "./point.ts";
-import type { Polyline } from "./polyline.ts";
+import { isFinitePoint, type Polyline } from "./polyline.ts";
 import { createDrawnProfile } from "./stroke-profile.ts";
 
 /** Older strokes no longer improve the drift estimate. */
@@ -16,13 +16,15 @@ const DISTANT_WEIGHT = 0.04;
 const PRIOR_WEIGHT = 0.6;
 
 /** A point of the model, and where the learner wrote it. */
-export interface Anchor {
+interface Anchor {
   model: Point;
   drawn: Point;
   weight: number;
 }
 
-const getAcceptedProfile = memoizeByIdentity(createDrawnProfile);
+const getAcceptedProfile = memoizeByIdentity((stroke: Polyline) =>
+  createDrawnProfile(stroke.filter(isFinitePoint)),
+);
 
 /** Pairs the start, middle and end of the latest `accepted` strokes with the model's. */
 export function collectAnchors(
@@ -32,7 +34,7 @@ export function collectAnchors(
 ): Anchor[] {
   return accepted.flatMap((stroke, index) => {
     const age = accepted.length - 1 - index;
-    if (stroke.length === 0 || age >= maxStrokeCount) return [];
+    if (age >= maxStrokeCount || !stroke.some(isFinitePoint)) return [];
     const { profile } = model.getStroke(index);
     const { samples } = getAcceptedProfile(stroke);
     return ANCHOR_FRACTIONS.map((fraction) => {

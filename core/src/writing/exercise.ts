@@ -7,7 +7,7 @@ import type { MissReason } from "./verdict.ts";
 const MISSES_PER_DEMONSTRATION = 3;
 
 /** One try at the whole kanji. */
-export interface WritingAttempt {
+interface WritingAttempt {
   accepted: readonly Polyline[];
   missCount: number;
   /** The latest miss on the stroke that is now expected. */
@@ -17,7 +17,7 @@ export interface WritingAttempt {
 }
 
 /** Any number of attempts at one kanji. */
-export interface WritingExercise {
+interface WritingExercise {
   strokes: readonly string[];
   hasGuide: boolean;
   attempt: WritingAttempt;

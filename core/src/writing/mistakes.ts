@@ -26,7 +26,7 @@ const MARGINS = {
 };
 
 /** Something that a learner may draw in place of the expected stroke. */
-export interface Mistake {
+interface Mistake {
   reason: MissReason;
   profile: StrokeProfile;
   /** How far its cost must be below the expected stroke's before the stroke is refused. */

@@ -8,6 +8,10 @@ export interface Bounds {
   height: number;
 }
 
+export function isFinitePoint({ x, y }: Point): boolean {
+  return Number.isFinite(x + y);
+}
+
 export function getDistance(a: Point, b: Point): number {
   const dx = a.x - b.x;
   const dy = a.y - b.y;

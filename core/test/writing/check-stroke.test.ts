@@ -80,6 +80,12 @@ describe("checkStroke", () => {
     });
   });
 
+  it("ignores an invalid point in an accepted stroke", () => {
+    const { paths, traced } = getStrokes("休");
+    const accepted = [[...traced[0], { x: NaN, y: 0 }]];
+    expect(checkStroke(paths, 1, traced[1], accepted)).toEqual({ ok: true });
+  });
+
   it("never accepts a stroke in both directions", () => {
     const coordinate = fc.integer({ min: -12, max: 12 });
     const { paths, traced } = getStrokes("語");
