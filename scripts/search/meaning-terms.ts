@@ -7,6 +7,7 @@ import {
   toMeaningKey,
 } from "../../core/src/search/english.ts";
 import { normalizeText } from "../../core/src/search/normalize.ts";
+import { removeRemarks } from "../content/words/remarks.ts";
 import { listIrregularForms, listRegionalSpellings } from "./english-variants.ts";
 import type { Entry, Term } from "./entries.ts";
 import { getCost, type WithRarity } from "./rarity.ts";
@@ -21,11 +22,6 @@ const NUMERALS = new Map([
   ["千", "1000"],
   ["万", "10000"],
 ]);
-
-/** Removes parenthesised remarks: "counter (animals)" becomes "counter". */
-export function removeRemarks(meaning: string): string {
-  return meaning.replace(/ ?\((?:[^()]|\([^()]*\))*\)/g, "").trim();
-}
 
 export function createMeaningKey(meaning: string): string {
   return toMeaningKey(normalizeText(meaning));

@@ -1,19 +1,25 @@
 import { packWideIntegers } from "../../core/src/search/packed-integers.ts";
-import { COMPLETION_FLAG, COST_UNIT, type TermTable } from "../../core/src/search/term-table.ts";
+import {
+  COMPLETION_FLAG,
+  COST_UNIT,
+  KEY_TERMINATOR,
+  LINE_SEPARATOR,
+  type TermTable,
+} from "../../core/src/search/term-table.ts";
 import { groupByKeys } from "../content/group-by.ts";
 import { type Entry, selectBestTerms, type Term } from "./entries.ts";
 
 /** Bounds the work of a query, and keeps "k" from listing half the dictionary. */
 const MAX_COMPLETION_COUNT = 12;
 /** A query that is a key is probably finished: it gets a few completions, if nearly as cheap. */
-const MAX_RIVAL_COUNT = 3;
-const MAX_RIVAL_EXTRA_COST = 40;
+const MAX_EXTRA_COMPLETION_COUNT = 3;
+const MAX_EXTRA_COMPLETION_COST = 40;
 
 function selectCompletions(longerTerms: readonly Term[], ownTerms: readonly Term[]): Term[] {
   if (ownTerms.length === 0) return selectBestTerms(longerTerms, MAX_COMPLETION_COUNT);
-  const maxCost = Math.min(...ownTerms.map((term) => term.cost)) + MAX_RIVAL_EXTRA_COST;
-  const rivals = longerTerms.filter((term) => term.cost <= maxCost);
-  return selectBestTerms(rivals, MAX_RIVAL_COUNT, ownTerms);
+  const maxCost = Math.min(...ownTerms.map((term) => term.cost)) + MAX_EXTRA_COMPLETION_COST;
+  const candidates = longerTerms.filter((term) => term.cost <= maxCost);
+  return selectBestTerms(candidates, MAX_EXTRA_COMPLETION_COUNT, ownTerms);
 }
 
 function listPrefixes(key: string): string[] {
@@ -40,7 +46,8 @@ export function buildTermTable(
       ...ownTerms.map(createPosting),
       ...completions.map((term) => createPosting(term) + COMPLETION_FLAG),
     ];
-    return `\n${prefix.slice(bucketKeyLength)}\t${packWideIntegers(postings.sort((a, b) => a - b))}`;
+    const packedPostings = packWideIntegers(postings.sort((a, b) => a - b));
+    return LINE_SEPARATOR + prefix.slice(bucketKeyLength) + KEY_TERMINATOR + packedPostings;
   }
 
   const termsByPrefix = groupByKeys(terms, (term) => listPrefixes(term.key));
@@ -49,7 +56,7 @@ export function buildTermTable(
   ]);
   const formattedBuckets = [...buckets].map(([bucketKey, prefixes]) => {
     const lines = prefixes.map((prefix) => formatLine(prefix, termsByPrefix.get(prefix)!));
-    return [bucketKey, `${lines.join("")}\n`];
+    return [bucketKey, lines.join("") + LINE_SEPARATOR];
   });
   return { bucketKeyLength, buckets: Object.fromEntries(formattedBuckets) };
 }

@@ -1,7 +1,8 @@
 import { PENALTIES } from "../../core/src/search/costs.ts";
 import type { CommonWord } from "../content/words/common-words.ts";
+import { removeRemarks } from "../content/words/remarks.ts";
 import { type Entry, selectBestTermsPerKey, type Term } from "./entries.ts";
-import { createMeaningKey, createMeaningTerms, removeRemarks } from "./meaning-terms.ts";
+import { createMeaningKey, createMeaningTerms } from "./meaning-terms.ts";
 import { getCost, getRankRarity } from "./rarity.ts";
 import { createReadingTerms } from "./reading-terms.ts";
 

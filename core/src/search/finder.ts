@@ -11,7 +11,7 @@ import type { Finder } from "./types.ts";
 export async function createFinder(catalogue: Catalogue): Promise<Finder> {
   const [{ default: data }, findDrawn] = await Promise.all([
     import("../../data/search-index.js"),
-    loadDrawnMatcher(),
+    loadDrawnMatcher(catalogue),
   ]);
   const index = { ...data, getPartTree: createPartTreeLookup(catalogue.itemsById, data) };
   return {

@@ -1,3 +1,4 @@
+import { getBaseForms, INFLECTION_SUFFIX } from "./english.ts";
 import { readInteger } from "./packed-integers.ts";
 import { assignNodes, combineMasks, type PartTreeLookup } from "./part-tree.ts";
 import type { ResultList } from "./result-list.ts";
@@ -17,12 +18,22 @@ export function getPartGroup(index: SearchIndex, name: string): PartGroup | unde
   return groupIndex === undefined ? undefined : index.partGroups[groupIndex];
 }
 
+/** Accepts an inflected `name`, as stories use: "gate ears" is 門 and 耳. */
+function findInflectedPartGroup(index: SearchIndex, name: string): PartGroup | undefined {
+  return (
+    getPartGroup(index, name) ??
+    getBaseForms(name, INFLECTION_SUFFIX)
+      .map((form) => getPartGroup(index, form))
+      .find(Boolean)
+  );
+}
+
 /** Prefers long names: "fire rice field" is 火 and 田, not 火, 米 and 田. */
 function parseTokens(index: SearchIndex, tokens: readonly string[]): PartGroup[] | undefined {
   if (tokens.length === 0) return [];
   if (CONJUNCTIONS.has(tokens[0]!)) return parseTokens(index, tokens.slice(1));
   for (let length = Math.min(MAX_NAME_WORD_COUNT, tokens.length); length > 0; length--) {
-    const group = getPartGroup(index, tokens.slice(0, length).join(" "));
+    const group = findInflectedPartGroup(index, tokens.slice(0, length).join(" "));
     const otherGroups = group && parseTokens(index, tokens.slice(length));
     if (otherGroups) return [group, ...otherGroups];
   }
@@ -40,7 +51,7 @@ export function parsePartList(index: SearchIndex, text: string): PartGroup[] {
   return groups.length > MAX_PART_COUNT ? [] : groups;
 }
 
-export interface HostMatch {
+interface HostMatch {
   hostIndex: number;
   /** The host's part for each choice. */
   partIndexes: number[];

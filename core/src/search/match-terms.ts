@@ -15,6 +15,13 @@ export function collectMeaning({ meanings }: SearchIndex, key: string, postings:
   collectKeys(meanings, getBaseForms(key, INFLECTION_SUFFIX), PENALTIES.inflection, postings.exact);
 }
 
+/** The vocabulary has no regular inflections, so "mountians" is corrected as "mountian". */
+function correctMeaning({ vocabulary }: SearchIndex, key: string): string[] {
+  const corrections = findCorrections(vocabulary, key);
+  if (corrections.length > 0) return corrections;
+  return getBaseForms(key, INFLECTION_SUFFIX).flatMap((form) => findCorrections(vocabulary, form));
+}
+
 /** Reads normalized `text` as both a Japanese reading and an English meaning. */
 export function matchTerms(index: SearchIndex, text: string): Postings {
   const postings: Postings = { exact: [], approximate: [] };
@@ -31,7 +38,7 @@ export function matchTerms(index: SearchIndex, text: string): Postings {
   if (exact.length > 0) return postings;
 
   const baseForms = getBaseForms(meaningKey, DEGREE_SUFFIX);
-  const corrections = findCorrections(index.vocabulary, meaningKey);
+  const corrections = correctMeaning(index, meaningKey);
   collectKeys(index.meanings, baseForms, PENALTIES.inflection, approximate);
   collectKeys(index.meanings, corrections, PENALTIES.typo, approximate);
   return postings;

@@ -1,6 +1,6 @@
 // The index stores integers as UTF-16 units, so they are read in place and need no parsing.
 
-/** Above ASCII, which leaves tabs and line feeds free to be separators. */
+/** Above ASCII, so that no packed integer reads as a separator. */
 const FIRST_CODE_UNIT = 0x80;
 const UNIT_BITS = 15;
 const UNIT_LIMIT = 2 ** UNIT_BITS;

@@ -5,7 +5,7 @@ import type { IndexData, PartChoice } from "./search-index.ts";
  * An item's part tree, flattened: the item itself, then its parts at every depth. A mask has one
  * bit for each leaf that a node covers. No kanji has over 29 strokes, so 32 bits are enough.
  */
-export interface PartTree {
+interface PartTree {
   partIndexes: number[];
   masks: number[];
   /** The masks of the direct parts, and of the strokes that belong to none. */

@@ -2,7 +2,7 @@ import { readWideInteger } from "./packed-integers.ts";
 
 /**
  * An inverted index that is searched as text. It maps the first letters of a key to a bucket of
- * sorted lines, and a line is a line feed, the rest of the key, a tab and packed postings.
+ * sorted lines, and a line is LINE_SEPARATOR, the rest of the key, KEY_TERMINATOR and postings.
  *
  * A line has the postings of its own key, then those of its best completions. A prefix that has
  * many completions gets a line too, so no lookup reads more than a few lines.
@@ -11,6 +11,10 @@ export interface TermTable {
   bucketKeyLength: number;
   buckets: Record<string, string>;
 }
+
+// No key contains these. Unlike "\n" and "\t" they need no escapes, which slow the module's import.
+export const LINE_SEPARATOR = "|";
+export const KEY_TERMINATOR = ":";
 
 /** A posting is `cost * COST_UNIT + entryOffset`, so a native numeric sort does the ranking. */
 export const COST_UNIT = 2 ** 20;
@@ -33,14 +37,14 @@ export function collectPrefix(
 ): void {
   const bucket = table.buckets[key.slice(0, table.bucketKeyLength)];
   if (bucket === undefined) return;
-  const linePrefix = "\n" + key.slice(table.bucketKeyLength);
+  const linePrefix = LINE_SEPARATOR + key.slice(table.bucketKeyLength);
   let lineStart = bucket.indexOf(linePrefix);
   if (lineStart === -1) return;
   do {
     const prefixEnd = lineStart + linePrefix.length;
-    const isOwnLine = bucket[prefixEnd] === "\t";
-    const keyEnd = isOwnLine ? prefixEnd : bucket.indexOf("\t", prefixEnd);
-    const lineEnd: number = bucket.indexOf("\n", keyEnd);
+    const isOwnLine = bucket[prefixEnd] === KEY_TERMINATOR;
+    const keyEnd = isOwnLine ? prefixEnd : bucket.indexOf(KEY_TERMINATOR, prefixEnd);
+    const lineEnd: number = bucket.indexOf(LINE_SEPARATOR, keyEnd);
     for (let offset = keyEnd + 1; offset < lineEnd; offset += 2) {
       const posting = readWideInteger(bucket, offset);
       if (isOwnLine && posting < COMPLETION_FLAG) exact.push(posting);
@@ -60,10 +64,10 @@ export function collectKeys(
 ): void {
   keys.forEach((key) => {
     const bucket = table.buckets[key.slice(0, table.bucketKeyLength)] ?? "";
-    const lineHead = "\n" + key.slice(table.bucketKeyLength) + "\t";
+    const lineHead = LINE_SEPARATOR + key.slice(table.bucketKeyLength) + KEY_TERMINATOR;
     const lineStart = bucket.indexOf(lineHead);
     if (lineStart === -1) return;
-    for (let offset = lineStart + lineHead.length; bucket[offset] !== "\n"; offset += 2) {
+    for (let offset = lineStart + lineHead.length; bucket[offset] !== LINE_SEPARATOR; offset += 2) {
       const posting = readWideInteger(bucket, offset);
       if (posting >= COMPLETION_FLAG) return;
       postings.push(posting + penalty * COST_UNIT);

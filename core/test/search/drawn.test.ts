@@ -5,7 +5,7 @@ import { loadDrawnMatcher } from "../../src/search/drawn/index.ts";
 import type { Point } from "../../src/writing/index.ts";
 import { catalogue, createPolyline, getStrokes, transformStroke } from "../writing/fixtures.ts";
 
-const matchDrawing = await loadDrawnMatcher();
+const matchDrawing = await loadDrawnMatcher(catalogue);
 
 function findIds(strokes: Point[][], count: number): string[] {
   return matchDrawing(strokes)

@@ -2,6 +2,7 @@ import type { ExampleWord } from "../../../core/src/catalogue/types.ts";
 import type { Definition, Definitions } from "../definitions.ts";
 import { toOfficialForms } from "../sources/kanjidic.ts";
 import { splitList } from "../tsv.ts";
+import { removeRemarks } from "./remarks.ts";
 import type { AlignedWord } from "./vocabulary.ts";
 
 export const MAX_EXAMPLE_COUNT = 3;
@@ -36,11 +37,6 @@ export function parseExampleWords(notation: string): ExampleWord[] {
   });
 }
 
-function removeParentheses(gloss: string): string {
-  const shorter = gloss.replace(/\s*\([^()]*\)/g, "");
-  return shorter === gloss ? gloss.trim() : removeParentheses(shorter);
-}
-
 /** True when both glosses have a word with the same stem: "colour" and "color". */
 function isRewording(first: string, second: string): boolean {
   return first.match(/\b[a-z]{3}/gi)?.some((stem) => second.includes(stem)) ?? false;
@@ -51,7 +47,7 @@ export function shortenGloss(glosses: readonly string[]): string {
   const candidates = glosses
     .map((gloss) =>
       gloss.length > MAX_GLOSS_LENGTH || VERBOSE_NOTE_PATTERN.test(gloss)
-        ? removeParentheses(gloss)
+        ? removeRemarks(gloss)
         : gloss,
     )
     .filter(Boolean);

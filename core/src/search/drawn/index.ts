@@ -1,3 +1,4 @@
+import type { CatalogueIndex } from "../../catalogue/types.ts";
 import type { Polyline } from "../../writing/polyline.ts";
 import { listCandidates } from "./candidates.ts";
 import { normalizeDrawing } from "./drawing.ts";
@@ -9,17 +10,17 @@ import { decodeTemplates, type Template } from "./templates.ts";
 const MAX_RESULT_COUNT = 30;
 
 /** Returns the likeliest items first, for strokes in any order, at any size and position. */
-export type DrawnMatcher = (strokes: readonly Polyline[]) => { id: string }[];
+type DrawnMatcher = (strokes: readonly Polyline[]) => { id: string }[];
 
-/** Loads the templates that `npm run content` built. The first match decodes them. */
-export async function loadDrawnMatcher(): Promise<DrawnMatcher> {
+/** Loads the templates that the content build made for `catalogue`. The first match decodes them. */
+export async function loadDrawnMatcher(catalogue: CatalogueIndex): Promise<DrawnMatcher> {
   const { default: encodedTemplates } = await import("../../../data/drawn-templates.js");
   let templates: Template[] | undefined;
 
   return (strokes) => {
     const asDrawn = strokes.filter((points) => points.length > 0);
     if (asDrawn.length === 0) return [];
-    templates ??= decodeTemplates(encodedTemplates);
+    templates ??= decodeTemplates(encodedTemplates, catalogue.items);
 
     const matches = matchTemplates(templates, asDrawn);
     const joined = joinSplitCorners(asDrawn);

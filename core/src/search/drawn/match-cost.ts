@@ -2,7 +2,7 @@ import type { Candidate } from "./candidates.ts";
 import type { DrawnStroke } from "./drawing.ts";
 import { findNearestStroke } from "./nearest-stroke.ts";
 
-/** Pairs the strokes one to one, surest first, and returns their mean distance plus the penalty. */
+/** Pairs the strokes one to one, nearest first, and returns their mean distance plus the penalty. */
 export function getMatchCost(candidate: Candidate, strokes: readonly DrawnStroke[]): number {
   const matches = strokes
     .map((stroke) => ({ stroke, nearest: findNearestStroke(candidate, stroke) }))

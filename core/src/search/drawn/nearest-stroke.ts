@@ -3,7 +3,7 @@ import type { DrawnStroke } from "./drawing.ts";
 import { POINTS_PER_STROKE } from "./sketch.ts";
 import { RECORD_LENGTH } from "./templates.ts";
 
-export interface NearestStroke {
+interface NearestStroke {
   /** -1 if no stroke is near. */
   index: number;
   /**

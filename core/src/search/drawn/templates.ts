@@ -1,4 +1,4 @@
-import type { Kanji } from "../../catalogue/types.ts";
+import type { Kanji, KanjiSummary } from "../../catalogue/types.ts";
 import { flattenPath } from "../../writing/svg-path.ts";
 import { measureFrame, POINTS_PER_STROKE, sketchStroke, type Frame } from "./sketch.ts";
 
@@ -19,11 +19,9 @@ export interface Template {
   records: Uint8Array;
 }
 
-type TemplateRow = [id: string, isRadical: boolean, records: string];
-
 /** Runs in the content build: parsing every stroke path would take a phone about a second. */
 export function encodeTemplates(items: readonly Kanji[]): string {
-  const rows = items.map(({ id, isRadical, strokes }): TemplateRow => {
+  const encodedItems = items.map(({ strokes }) => {
     const sketches = strokes.map((path) => sketchStroke(flattenPath(path)));
     const values = sketches.flatMap((sketch, index) => {
       const { centerX, centerY, spreadX, spreadY } = measureFrame(
@@ -35,16 +33,21 @@ export function encodeTemplates(items: readonly Kanji[]): string {
     const codes = values.map(
       (value) => CODE_OFFSET + Math.max(1, Math.round(value * CODES_PER_UNIT)),
     );
-    return [id, isRadical, String.fromCharCode(...codes)];
+    return String.fromCharCode(...codes);
   });
-  return JSON.stringify(rows);
+  return encodedItems.join("");
 }
 
-export function decodeTemplates(encoded: string): Template[] {
-  return (JSON.parse(encoded) as TemplateRow[]).map(([id, isRadical, text]) => {
-    const records = new Uint8Array(text.length);
-    for (let i = 0; i < text.length; i++) records[i] = text.charCodeAt(i) - CODE_OFFSET;
-    return { id, isRadical, strokeCount: text.length / RECORD_LENGTH, records };
+/** `items` must be those that were encoded, in the same order. */
+export function decodeTemplates(encoded: string, items: readonly KanjiSummary[]): Template[] {
+  let offset = 0;
+  return items.map(({ id, isRadical, strokeCount }) => {
+    const records = new Uint8Array(strokeCount * RECORD_LENGTH);
+    for (let i = 0; i < records.length; i++) {
+      records[i] = encoded.charCodeAt(offset + i) - CODE_OFFSET;
+    }
+    offset += records.length;
+    return { id, isRadical, strokeCount, records };
   });
 }
 
