@@ -2,7 +2,7 @@ import { getPartName } from "../../core/src/catalogue/names.ts";
 import type { Kanji } from "../../core/src/catalogue/types.ts";
 import type { Definition } from "./definitions.ts";
 
-export interface StoryMark {
+interface StoryMark {
   /** The marked text, in the form that `normalizeName` returns. */
   name: string;
   /** True for `**keyword**`, false for `*part*`. */

@@ -2,7 +2,7 @@
 export const JLPT_LEVELS = [5, 4, 3, 2, 1] as const;
 export type JlptLevel = (typeof JLPT_LEVELS)[number];
 
-export type Tier = "free" | "paid";
+type Tier = "free" | "paid";
 
 /** An item's location in the constellation. The origin is the centre of the layout. */
 export interface StarPosition {
@@ -45,7 +45,7 @@ export interface PartOccurrence {
 }
 
 /** A range of `story`, in UTF-16 offsets, that holds a component's name or the keyword. */
-export interface StoryHighlight {
+interface StoryHighlight {
   start: number;
   end: number;
   /** Null for the item's own keyword or part name. */

@@ -1,4 +1,4 @@
-export type Stage = "unseen" | "learning" | "known";
+type Stage = "unseen" | "learning" | "known";
 
 /** A calendar date in the learner's time zone, formatted as yyyy-MM-dd. */
 export type LocalDate = string;
