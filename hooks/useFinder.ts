@@ -1,11 +1,11 @@
 import type { Finder } from "@sumizora/core";
-import { useEffect } from "react";
+import { useFocusEffect } from "expo-router";
 import { useStore } from "zustand";
 
 import { finderStore, requestFinder } from "@/services/finder";
 
-/** Loads the search index on first use. Returns undefined until it has loaded. */
+/** Loads the search index when the screen is first shown. Returns undefined until it has loaded. */
 export function useFinder(): Finder | undefined {
-  useEffect(() => requestFinder(), []);
+  useFocusEffect(requestFinder);
   return useStore(finderStore, (state) => state.finder);
 }

@@ -1,8 +1,6 @@
-import { useIsFocused } from "expo-router";
-import { useSyncExternalStore } from "react";
+import { useNavigation } from "expo-router";
+import { useCallback, useSyncExternalStore } from "react";
 import type { StoreApi } from "zustand";
-
-const skipSubscription = () => () => {};
 
 /**
  * Like zustand's `useStore`, but a covered screen re-renders only when it is focused again.
@@ -12,6 +10,19 @@ export function useFocusedStore<State, Value = State>(
   store: Pick<StoreApi<State>, "getState" | "subscribe">,
   selectValue: (state: State) => Value = (state) => state as unknown as Value,
 ): Value {
-  const subscribe = useIsFocused() ? store.subscribe : skipSubscription;
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (checkForChange: () => void) => {
+      const unsubscribeFromFocus = navigation.addListener("focus", checkForChange);
+      const unsubscribeFromStore = store.subscribe(() => {
+        if (navigation.isFocused()) checkForChange();
+      });
+      return () => {
+        unsubscribeFromFocus();
+        unsubscribeFromStore();
+      };
+    },
+    [navigation, store],
+  );
   return useSyncExternalStore(subscribe, () => selectValue(store.getState()));
 }

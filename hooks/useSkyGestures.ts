@@ -1,45 +1,50 @@
 import type { Point } from "@sumizora/core";
-import { Gesture, PointerType } from "react-native-gesture-handler";
+import type { GestureResponderEvent } from "react-native";
+import { Gesture } from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
 
 import type { SkyCamera } from "./useSkyCamera";
 
-const MAX_TAP_DISTANCE = 10;
+const MIN_PAN_DISTANCE = 10;
 const LONG_PRESS_DURATION_MS = 350;
 
-/** Each handler gets a point in the view's own coordinates. */
-interface SkyGestureHandlers {
-  onTap: (point: Point) => void;
-  onLongPress: (point: Point) => void;
-  /** Gets undefined when the pointer leaves. */
-  onHover: (point: Point | undefined) => void;
-}
+/** Gets a point in window coordinates. */
+type PointHandler = (point: Point) => void;
 
-export function useSkyGestures(camera: SkyCamera, handlers: SkyGestureHandlers) {
-  const { panBy, zoomAbout, startMomentum, stopMomentum } = camera;
-  const { onTap, onLongPress, onHover } = handlers;
+/** Returns the pan and pinch gesture, and the props of the Pressable that it is attached to. */
+export function useSkyGestures(
+  { panBy, zoomAbout, startMomentum, stopMomentum }: SkyCamera,
+  { onTap, onLongPress }: { onTap: PointHandler; onLongPress: PointHandler },
+) {
+  const hasMoved = useSharedValue(false);
 
   const pan = Gesture.Pan()
-    .minDistance(MAX_TAP_DISTANCE)
+    .minDistance(MIN_PAN_DISTANCE)
     .averageTouches(true)
-    .onBegin(() => stopMomentum())
+    .onBegin(() => {
+      hasMoved.set(false);
+      stopMomentum();
+    })
+    .onStart(() => hasMoved.set(true))
     .onChange((event) => panBy(event.changeX, event.changeY))
     .onEnd((event) => startMomentum(event.velocityX, event.velocityY));
-  const pinch = Gesture.Pinch().onChange((event) =>
-    zoomAbout({ x: event.focalX, y: event.focalY }, event.scaleChange),
-  );
-  const tap = Gesture.Tap().runOnJS(true).maxDistance(MAX_TAP_DISTANCE).onStart(onTap);
-  const longPress = Gesture.LongPress()
-    .runOnJS(true)
-    .minDuration(LONG_PRESS_DURATION_MS)
-    .onStart(onLongPress);
-  const hover = Gesture.Hover()
-    .runOnJS(true)
-    // A browser reports a finger as hovering too.
-    .onUpdate((event) => event.pointerType !== PointerType.TOUCH && onHover(event))
-    .onFinalize(() => onHover(undefined));
+  const pinch = Gesture.Pinch()
+    .onStart(() => hasMoved.set(true))
+    .onChange((event) => zoomAbout({ x: event.focalX, y: event.focalY }, event.scaleChange));
 
-  return Gesture.Simultaneous(
-    hover,
-    Gesture.Race(Gesture.Simultaneous(pan, pinch), longPress, tap),
-  );
+  function createPressHandler(handlePoint: PointHandler) {
+    return ({ nativeEvent }: GestureResponderEvent) => {
+      // A browser also sends a click at the end of a drag.
+      if (!hasMoved.get()) handlePoint({ x: nativeEvent.pageX, y: nativeEvent.pageY });
+    };
+  }
+
+  return {
+    gesture: Gesture.Simultaneous(pan, pinch),
+    pressableProps: {
+      onPress: createPressHandler(onTap),
+      onLongPress: createPressHandler(onLongPress),
+      delayLongPress: LONG_PRESS_DURATION_MS,
+    },
+  };
 }

@@ -1,9 +1,9 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 import { ShowcaseSky } from "@/components/sky/ShowcaseSky";
 import { SkyStatusBar } from "@/components/sky/SkyStatusBar";
 import { AppText } from "@/components/ui/AppText";
+import { KeyboardAwareScrollView } from "@/components/ui/keyboard";
 import { COLUMN_STYLE, GUTTER, MAX_COLUMN_WIDTH } from "@/constants/layout";
 import { SKY_COLORS } from "@/constants/palette";
 import { useScreenInsets } from "@/hooks/useScreenInsets";

@@ -10,7 +10,6 @@ import { Button } from "@/components/ui/Button";
 import { Pill } from "@/components/ui/Pill";
 import { COLUMN_STYLE, GAP, GUTTER } from "@/constants/layout";
 import { SKY_COLORS } from "@/constants/palette";
-import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
 import { useSky, type SkyFilter } from "@/hooks/useSky";
 
@@ -26,7 +25,6 @@ export function ConstellationScreen() {
   const { focus } = useLocalSearchParams<{ focus?: string }>();
   const [target, setTarget] = useState<SkyTarget>({ filter: "all", starId: focus });
   const sky = useSky(target.filter);
-  const [size, handleLayout] = useLayoutSize();
   const { top } = useScreenInsets();
 
   useFocusEffect(
@@ -39,7 +37,7 @@ export function ConstellationScreen() {
   );
 
   return (
-    <View onLayout={handleLayout} style={styles.screen}>
+    <View style={styles.screen}>
       <SkyStatusBar />
       <SkyGround />
       <View style={[styles.header, { paddingTop: top + 3 }]}>
@@ -71,13 +69,8 @@ export function ConstellationScreen() {
         </View>
       </View>
       {sky.stars.length === 0 && <NoStarsYet />}
-      {sky.stars.length > 0 && size && (
-        <SkyExplorer
-          sky={sky}
-          size={size}
-          target={target}
-          onReturnHome={() => setTarget({ filter: "all" })}
-        />
+      {sky.stars.length > 0 && (
+        <SkyExplorer sky={sky} target={target} onReturnHome={() => setTarget({ filter: "all" })} />
       )}
     </View>
   );

@@ -7,8 +7,11 @@ import { scheduleOnRN } from "react-native-worklets";
 import { SkyCanvas, SkyDrawing } from "@/components/sky/SkyDrawing";
 import type { SkyCamera } from "@/hooks/useSkyCamera";
 
-/** Screen points drawn beyond each edge. Android crashes on an Svg much larger than the screen. */
-const OVERSCAN = 160;
+/**
+ * Screen points drawn beyond each edge. A browser rasterises only the tiles in view. Phones
+ * allocate one bitmap, and Android crashes if that is much larger than the screen.
+ */
+const OVERSCAN = Platform.OS === "web" ? 700 : 160;
 const SETTLE_DELAY_MS = 120;
 
 interface MovingSkyProps {
@@ -21,8 +24,8 @@ interface MovingSkyProps {
 }
 
 /**
- * Moves one drawing of the sky with a transform, which needs no render. It draws again only when
- * the camera stops, to be sharp, or is about to show the edge of the drawing.
+ * Moves one drawing of the sky with a transform, which needs no render. It draws again only after a
+ * zoom, to be sharp, or when the view nears the edge of the drawing.
  */
 export function MovingSky({ sky, size, camera, initialCamera, renderOverlay }: MovingSkyProps) {
   const { x, y, scale } = camera;
@@ -36,10 +39,11 @@ export function MovingSky({ sky, size, camera, initialCamera, renderOverlay }: M
   const handleCameraMove = useCallback(
     (liveCamera: Camera) => {
       clearTimeout(settleTimer.current);
-      if (coversView(drawnCamera, liveCamera, size)) {
-        settleTimer.current = setTimeout(() => setDrawnCamera(liveCamera), SETTLE_DELAY_MS);
-      } else {
+      const margin = getRemainingMargin(drawnCamera, liveCamera, size);
+      if (margin < 0) {
         setDrawnCamera(liveCamera);
+      } else if (margin < OVERSCAN / 2 || liveCamera.scale !== drawnCamera.scale) {
+        settleTimer.current = setTimeout(() => setDrawnCamera(liveCamera), SETTLE_DELAY_MS);
       }
     },
     [drawnCamera, size],
@@ -83,13 +87,21 @@ export function MovingSky({ sky, size, camera, initialCamera, renderOverlay }: M
   );
 }
 
-function coversView(drawn: Camera, live: Camera, size: ViewSize): boolean {
-  const coversAxis = (offset: number, length: number) =>
-    Math.abs(offset) + length / 2 / live.scale <= (length / 2 + OVERSCAN) / drawn.scale;
-  return coversAxis(live.x - drawn.x, size.width) && coversAxis(live.y - drawn.y, size.height);
+/** Returns the points of the drawing between the live view and the drawing's nearest edge. */
+function getRemainingMargin(drawn: Camera, live: Camera, size: ViewSize): number {
+  const getAxisMargin = (offset: number, length: number) =>
+    length / 2 + OVERSCAN - (Math.abs(offset) + length / 2 / live.scale) * drawn.scale;
+  return Math.min(
+    getAxisMargin(live.x - drawn.x, size.width),
+    getAxisMargin(live.y - drawn.y, size.height),
+  );
 }
 
 const styles = StyleSheet.create({
-  layer: { pointerEvents: "none", ...Platform.select({ web: { willChange: "transform" } }) },
+  layer: {
+    pointerEvents: "none",
+    // Without geometricPrecision, Chromium lays out SVG text again at every scale.
+    ...Platform.select({ web: { willChange: "transform", textRendering: "geometricPrecision" } }),
+  },
   drawing: { position: "absolute", left: -OVERSCAN, top: -OVERSCAN },
 });

@@ -9,10 +9,9 @@ import {
   type Point,
   type Sky,
   type Star,
-  type ViewSize,
 } from "@sumizora/core";
 import { useEffect, useEffectEvent, useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
 import { formatLevel } from "@/components/kanji/LevelBadge";
@@ -29,7 +28,7 @@ import { SkyControls } from "./SkyControls";
 import { StarCard } from "./StarCard";
 import { FirstStarMarker, StarFocus } from "./StarFocus";
 import { StarListSheet } from "./StarListSheet";
-import { WheelZoomView } from "./WheelZoomView";
+import { MouseArea } from "./MouseArea";
 
 /** The part of the height that the header and the tab bar leave clear. */
 const CLEAR_HEIGHT_RATIO = 0.68;
@@ -42,13 +41,13 @@ export interface SkyTarget {
 
 interface SkyExplorerProps {
   sky: Sky;
-  size: ViewSize;
   target: SkyTarget;
   onReturnHome: () => void;
 }
 
-/** The interactive sky and its controls. */
-export function SkyExplorer({ sky, size, target, onReturnHome }: SkyExplorerProps) {
+/** The interactive sky and its controls. Fills the window. */
+export function SkyExplorer({ sky, target, onReturnHome }: SkyExplorerProps) {
+  const size = useWindowDimensions();
   const { bottom } = useScreenInsets();
   const allPositions = useMemo(() => getCatalogueIndex().items.map(({ star }) => star), []);
   const [initialCamera] = useState(getTargetCamera);
@@ -77,14 +76,13 @@ export function SkyExplorer({ sky, size, target, onReturnHome }: SkyExplorerProp
   const moveToTarget = useEffectEvent(() => camera.animateTo(getTargetCamera()));
   useEffect(() => moveToTarget(), [target]);
 
-  const gesture = useSkyGestures(camera, {
+  const { gesture, pressableProps } = useSkyGestures(camera, {
     onTap(point) {
       const starId = findStarId(point);
       if (starId) openKanjiPage(starId);
       else selectStar(undefined);
     },
     onLongPress: (point) => selectStar(findStarId(point)),
-    onHover: (point) => setHoveredId(point && findStarId(point)),
   });
 
   function renderOverlay(scale: number) {
@@ -94,9 +92,18 @@ export function SkyExplorer({ sky, size, target, onReturnHome }: SkyExplorerProp
 
   return (
     <>
-      <WheelZoomView onZoom={camera.zoomAbout}>
+      <MouseArea
+        onZoom={camera.zoomAbout}
+        onHover={(point) => setHoveredId(point && findStarId(point))}
+      >
         <GestureDetector gesture={gesture}>
-          <View testID="sky" collapsable={false} style={StyleSheet.absoluteFill}>
+          <Pressable
+            {...pressableProps}
+            testID="sky"
+            accessible={false}
+            tabIndex={-1}
+            style={StyleSheet.absoluteFill}
+          >
             <MovingSky
               sky={sky}
               size={size}
@@ -104,9 +111,9 @@ export function SkyExplorer({ sky, size, target, onReturnHome }: SkyExplorerProp
               initialCamera={initialCamera}
               renderOverlay={renderOverlay}
             />
-          </View>
+          </Pressable>
         </GestureDetector>
-      </WheelZoomView>
+      </MouseArea>
 
       <View style={[styles.footer, { bottom }]}>
         {focusedStar && (

@@ -9,6 +9,7 @@ import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { Section } from "@/components/ui/Section";
 import { GAP } from "@/constants/layout";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTheme } from "@/hooks/useTheme";
 
 import { StrokeNumbers } from "./StrokeNumbers";
@@ -23,6 +24,8 @@ export function StrokeOrderSection({ kanji }: { kanji: Kanji }) {
   const [step, setStep] = useState(0);
   const stepCount = strokes.length + 1;
   const currentStroke = strokes[step - 1];
+  const stepText = step === 0 ? undefined : `Stroke ${step} of ${strokes.length}`;
+  useAnnouncement(stepText);
 
   return (
     <Section title="Stroke order">
@@ -58,7 +61,7 @@ export function StrokeOrderSection({ kanji }: { kanji: Kanji }) {
             aria-live="polite"
             style={styles.status}
           >
-            {step === 0 ? "Step by step" : `Stroke ${step} of ${strokes.length}`}
+            {stepText ?? "Step by step"}
           </AppText>
           <IconButton
             icon="chevron-forward"

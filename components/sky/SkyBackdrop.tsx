@@ -9,8 +9,6 @@ import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { SkyCanvas, SkyDrawing } from "./SkyDrawing";
 import { SkyFade, SkyGround } from "./SkyGradients";
 
-const LIGHT_UP_ANIMATION = FadeIn.delay(250).duration(900);
-
 interface SkyBackdropProps {
   sky: Sky;
   /** Fades in over `sky`. */
@@ -35,7 +33,7 @@ export function SkyBackdrop({ sky, overlaySky, getCamera, darkAt = 0.78 }: SkyBa
         </SkyCanvas>
       )}
       {view && overlaySky && (
-        <Animated.View entering={LIGHT_UP_ANIMATION} style={StyleSheet.absoluteFill}>
+        <Animated.View entering={FadeIn.delay(250).duration(900)} style={StyleSheet.absoluteFill}>
           <SkyCanvas {...view}>
             <SkyDrawing sky={overlaySky} {...view} />
           </SkyCanvas>

@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 import { COLUMN_STYLE, GAP } from "@/constants/layout";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
 import { useTheme } from "@/hooks/useTheme";
 
+import { KeyboardAwareScrollView } from "./keyboard";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 
 /** Keeps a form's error and submit button visible below the focused field. */
