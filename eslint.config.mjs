@@ -44,6 +44,7 @@ export default defineConfig(
       "no-restricted-globals": ["error", { name: "__DEV__", message: "dev/ injects stand-ins." }],
     },
   },
+  { files: ["**/*.cjs"], languageOptions: { globals: { __dirname: "readonly" } } },
   restrictImports(["index.tsx", "Root.tsx", "constants/**", "scripts/**"]),
   APP_LAYERS.map(restrictLayerImports),
   restrictImports(["core/src/**"], {

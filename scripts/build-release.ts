@@ -5,9 +5,11 @@ import path from "node:path";
 import { ROOT_DIRECTORY } from "./content/files.ts";
 import { bundleServer } from "./release/bundle-server.ts";
 import { exportWebApp } from "./release/export-web.ts";
+import { precompressFiles } from "./release/precompress.ts";
 import { writeManifest } from "./release/write-manifest.ts";
 
 const RELEASE_DIRECTORY = path.join(ROOT_DIRECTORY, "dist");
+const WEB_DIRECTORY = path.join(RELEASE_DIRECTORY, "web");
 
 if (existsSync(".env")) process.loadEnvFile();
 
@@ -17,8 +19,6 @@ await writeManifest(RELEASE_DIRECTORY);
 await cp(path.join(ROOT_DIRECTORY, "pages"), path.join(RELEASE_DIRECTORY, "pages"), {
   recursive: true,
 });
-await exportWebApp({
-  projectDirectory: ROOT_DIRECTORY,
-  outputDirectory: path.join(RELEASE_DIRECTORY, "web"),
-});
+exportWebApp({ projectDirectory: ROOT_DIRECTORY, outputDirectory: WEB_DIRECTORY });
+await precompressFiles(WEB_DIRECTORY);
 console.log("Built dist/. See docs/deploying.md to run it.");

@@ -162,10 +162,8 @@ describe("gestures", () => {
   test("a tap on a star opens its page", async () => {
     const { getPathname } = await launchApp("/constellation?focus=休");
     const { width, height } = Dimensions.get("window");
-    await fireGesture("TapGestureHandler", [
-      { x: width / 2, y: height / 2 },
-      { x: width / 2, y: height / 2 },
-    ]);
+    const nativeEvent = { pageX: width / 2, pageY: height / 2 };
+    await fireEventAsync.press(screen.getByTestId("sky"), { nativeEvent });
     expect(getPathname()).toBe("/kanji/休");
   });
 });

@@ -13,6 +13,7 @@ import { WelcomeForm } from "./WelcomeForm";
 
 const SHEET_RADIUS = 32;
 const MIN_SKY_HEIGHT = 40;
+const WIDE_SKY_OVERLAP = 200;
 /** Keeps the password field and the submit button visible while the email field has focus. */
 const KEYBOARD_CLEARANCE = 150;
 
@@ -30,7 +31,7 @@ export function WelcomeScreen() {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <View style={[styles.sky, { minHeight: top + MIN_SKY_HEIGHT }]}>
+        <View style={[styles.sky, isWide && styles.wideSky, { minHeight: top + MIN_SKY_HEIGHT }]}>
           <ShowcaseSky learnedFraction={0.12} />
         </View>
         <View style={styles.title}>
@@ -60,6 +61,8 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   // The title overlaps the end of the sky's fade.
   sky: { flexGrow: 12, marginBottom: -GUTTER },
+  // Beside a floating form, the stars reach further down.
+  wideSky: { flexBasis: WIDE_SKY_OVERLAP, marginBottom: -WIDE_SKY_OVERLAP },
   title: { ...COLUMN_STYLE, flexGrow: 1, paddingBottom: 24 },
   sheet: {
     ...COLUMN_STYLE,

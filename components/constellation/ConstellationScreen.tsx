@@ -97,5 +97,5 @@ const styles = StyleSheet.create({
   column: COLUMN_STYLE,
   filterScroller: { marginHorizontal: -GUTTER, marginTop: 4 },
   filters: { gap: 5, paddingHorizontal: GUTTER },
-  empty: { flex: 0.6, alignItems: "center", justifyContent: "center", gap: GAP },
+  empty: { flex: 0.6, justifyContent: "center", gap: GAP },
 });

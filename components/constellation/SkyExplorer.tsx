@@ -59,8 +59,8 @@ export function SkyExplorer({ sky, target, onReturnHome }: SkyExplorerProps) {
   const selectedId = selection.target === target ? selection.starId : target.starId;
   const selectStar = (starId?: string) => setSelection({ target, starId });
   const focusedStar = sky.stars.find(({ item }) => item.id === (hoveredId ?? selectedId));
-  const isSkyDark = target.filter === "all" && sky.stars.every((star) => star.brightness === 0);
-  const firstStar = isSkyDark ? sky.stars[0] : undefined;
+  const litStarCount = sky.stars.filter((star) => star.brightness > 0).length;
+  const firstStar = target.filter === "all" && litStarCount === 0 ? sky.stars[0] : undefined;
 
   function getTargetCamera() {
     const clearSize = { width: size.width, height: size.height * CLEAR_HEIGHT_RATIO };
@@ -74,7 +74,8 @@ export function SkyExplorer({ sky, target, onReturnHome }: SkyExplorerProps) {
   }
 
   const moveToTarget = useEffectEvent(() => camera.animateTo(getTargetCamera()));
-  useEffect(() => moveToTarget(), [target]);
+  // Newly lit stars change where home is.
+  useEffect(() => moveToTarget(), [target, litStarCount]);
 
   const { gesture, pressableProps } = useSkyGestures(camera, {
     onTap(point) {

@@ -4,9 +4,8 @@ import { useMemo } from "react";
 import { SessionSky } from "@/components/sky/SessionSky";
 import { SkyScreen } from "@/components/sky/SkyScreen";
 import { PathEndCard } from "@/components/study/PathEndCard";
-import { EqualRow } from "@/components/ui/EqualRow";
 import { IconButton } from "@/components/ui/IconButton";
-import { StatTile } from "@/components/ui/StatTile";
+import { StatRow, StatTile } from "@/components/ui/StatTile";
 import { GUTTER } from "@/constants/layout";
 import { useProgress } from "@/hooks/useProgress";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
@@ -52,11 +51,11 @@ export function SummaryView({ reviews, onOpenItem }: SummaryViewProps) {
         subtitle={streakLength > 0 ? `Day ${streakLength} of your streak` : undefined}
         footer={<ActionBar actions={actions} />}
       >
-        <EqualRow>
+        <StatRow>
           <StatTile icon="albums" iconColor="accent" label="Items" value={`${itemIds.length}`} />
           <StatTile icon="star" iconColor="gold" label="XP" value={`+${xp}`} />
           <StatTile icon="time" iconColor="violet" label="Time" value={formatTimer(durationMs)} />
-        </EqualRow>
+        </StatRow>
         {hasNewItems && !getNextLesson(scope) && <PathEndCard />}
         <SummaryItems summary={summary} onOpenItem={onOpenItem} />
       </SkyScreen>

@@ -5,22 +5,22 @@ import { useSky } from "@/hooks/useSky";
 
 import { SkyBackdrop } from "./SkyBackdrop";
 
+const MIN_SCALE = 0.2;
 const MAX_SCALE = 0.45;
+/** The top part of the backdrop, above its text. */
+const STAR_BAND_RATIO = 0.44;
 
 /** The learner's own stars from afar, as a backdrop. The view widens as they learn. */
 export const LearnerSky = memo(function LearnerSky() {
   const sky = useSky();
   const getCamera = useCallback(
     ({ width, height }: ViewSize) => {
-      const camera = fitCamera(
-        getHomeStars(sky),
-        { width: 2 * width, height: Infinity },
-        MAX_SCALE,
-      );
-      // Raises the stars above the faded part of the backdrop.
-      return { ...camera, y: camera.y + (0.28 * height) / camera.scale };
+      const band = { width, height: STAR_BAND_RATIO * height };
+      const { x, y, scale: fittedScale } = fitCamera(getHomeStars(sky), band, MAX_SCALE);
+      const scale = Math.max(fittedScale, MIN_SCALE);
+      return { x, y: y + (height - band.height) / 2 / scale, scale };
     },
     [sky],
   );
-  return <SkyBackdrop sky={sky} getCamera={getCamera} darkAt={0.54} />;
+  return <SkyBackdrop sky={sky} getCamera={getCamera} darkAt={0.6} />;
 });

@@ -39,7 +39,7 @@ export function SkyBackdrop({ sky, overlaySky, getCamera, darkAt = 0.78 }: SkyBa
           </SkyCanvas>
         </Animated.View>
       )}
-      <SkyFade clearAt={darkAt - 0.35} darkAt={darkAt} />
+      <SkyFade clearAt={darkAt - 0.3} darkAt={darkAt} />
     </View>
   );
 }

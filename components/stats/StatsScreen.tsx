@@ -1,10 +1,9 @@
 import { getCatalogueIndex, getLevelProgress, getStreak } from "@sumizora/core";
 import { useDeferredValue } from "react";
 
-import { EqualRow } from "@/components/ui/EqualRow";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
-import { StatTile } from "@/components/ui/StatTile";
+import { StatRow, StatTile } from "@/components/ui/StatTile";
 import { useAccess } from "@/hooks/useAccess";
 import { useProgress } from "@/hooks/useProgress";
 import { useToday } from "@/hooks/useToday";
@@ -26,7 +25,7 @@ export function StatsScreen() {
 
   return (
     <Screen title="Stats">
-      <EqualRow>
+      <StatRow>
         <StatTile
           icon="flame"
           iconColor="flame"
@@ -39,12 +38,12 @@ export function StatsScreen() {
           label="Longest"
           value={formatCount(streak.longest, "day")}
         />
-      </EqualRow>
-      <EqualRow>
+      </StatRow>
+      <StatRow>
         <StatTile icon="time" iconColor="violet" label="Time" value={formatDuration(durationMs)} />
         <StatTile icon="albums" iconColor="accent" label="Reviews" value={formatNumber(reviews)} />
         <StatTile icon="star" iconColor="gold" label="XP" value={formatNumber(xp)} />
-      </EqualRow>
+      </StatRow>
       <HeatmapCard />
       <Section title="Levels">
         <LevelsCard levels={levels} />

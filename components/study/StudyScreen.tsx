@@ -1,11 +1,10 @@
 import { router } from "expo-router";
 
-import { EqualRow } from "@/components/ui/EqualRow";
 import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
-import { StatTile } from "@/components/ui/StatTile";
+import { StatRow, StatTile } from "@/components/ui/StatTile";
 import { useStudyHome } from "@/hooks/useStudyHome";
 import { formatCount, formatNumber } from "@/services/format";
 
@@ -20,7 +19,7 @@ export function StudyScreen() {
   return (
     <Screen title="Study">
       <TodayCard {...home} />
-      <EqualRow>
+      <StatRow>
         <StatTile
           icon="flame"
           iconColor="flame"
@@ -33,7 +32,7 @@ export function StudyScreen() {
           label="Today"
           value={`${formatNumber(todayXp)} XP`}
         />
-      </EqualRow>
+      </StatRow>
       <Section title={nextLesson ? "Next on your path" : "Your path"}>
         {nextLesson ? <NextLessonCard item={nextLesson} /> : <PathEndCard />}
       </Section>

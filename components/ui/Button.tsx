@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 
-import { GUTTER } from "@/constants/layout";
+import { GAP } from "@/constants/layout";
 import type { ColorName } from "@/constants/palette";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: 52,
     borderRadius: 26,
-    paddingHorizontal: GUTTER,
+    paddingHorizontal: GAP,
     paddingVertical: 4,
     flexDirection: "row",
     alignItems: "center",

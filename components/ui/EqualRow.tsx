@@ -5,7 +5,7 @@ import { GAP } from "@/constants/layout";
 
 const STACKED_FONT_SCALE = 1.5;
 
-/** Gives buttons or tiles equal widths, and stacks them when the system text is very large. */
+/** Gives buttons equal widths, and stacks them when the system text is very large. */
 export function EqualRow({ children }: PropsWithChildren) {
   const { fontScale } = useWindowDimensions();
   if (fontScale >= STACKED_FONT_SCALE) return <View style={styles.stack}>{children}</View>;

@@ -1,3 +1,4 @@
+import { Children, type PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { GAP } from "@/constants/layout";
@@ -14,6 +15,18 @@ interface StatTileProps {
   value: string;
 }
 
+/** Gives tiles equal widths. A long figure widens its tile, and the row wraps when it must. */
+export function StatRow({ children }: PropsWithChildren) {
+  const minWidth = `${85 / Children.count(children)}%` as const;
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (tile) => (
+        <View style={{ flexGrow: 1, minWidth }}>{tile}</View>
+      ))}
+    </View>
+  );
+}
+
 export function StatTile({ icon, iconColor, label, value }: StatTileProps) {
   return (
     <Card accessible role="group" aria-label={`${label}: ${value}`} style={styles.tile}>
@@ -23,14 +36,13 @@ export function StatTile({ icon, iconColor, label, value }: StatTileProps) {
           {label}
         </AppText>
       </View>
-      <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
-        {value}
-      </AppText>
+      <AppText variant="figure">{value}</AppText>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { paddingVertical: GAP, paddingRight: 2 },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: GAP },
+  tile: { paddingVertical: GAP, paddingRight: 8 },
   caption: { flexDirection: "row", alignItems: "center", gap: 5 },
 });

@@ -59,14 +59,18 @@ function AttemptLayer({ kanji, writing, showsEveryStart = false }: AttemptProps)
   const { accepted, miss, missCount } = writing.attempt;
   const expectedPath = kanji.strokes[accepted.length];
   const { scale, offset } = fitAlignment(kanji.strokes, hasGuide ? [] : accepted);
+  const modelTransform = `translate(${offset.x} ${offset.y}) scale(${scale})`;
 
   return (
     <StrokeLayer>
-      <G transform={`translate(${offset.x} ${offset.y}) scale(${scale})`}>
+      <G transform={modelTransform}>
         {(hasGuide || isComplete) && (
           <StaticStroke path={kanji.strokes.join("")} color={colors.guide} testID="guide" />
         )}
         {hasGuide && <WrittenStrokes kanji={kanji} writing={writing} />}
+      </G>
+      {miss && <MissedStroke key={missCount} drawn={miss.points} />}
+      <G transform={modelTransform}>
         {expectedPath !== undefined && miss && (
           <G testID="stroke-hint">
             <AnimatedStroke
@@ -81,7 +85,6 @@ function AttemptLayer({ kanji, writing, showsEveryStart = false }: AttemptProps)
           <StartDot path={expectedPath} />
         )}
       </G>
-      {miss && <MissedStroke key={missCount} drawn={miss.points} />}
     </StrokeLayer>
   );
 }

@@ -5,11 +5,13 @@ import { IS_DEV_TARGET } from "./environment.ts";
 
 export { expect };
 
-/** Chromium logs every refused or offline request itself, also when the app handles it. */
-const NETWORK_LOG_PREFIX = "Failed to load resource";
+/** Logged by the tools: Chromium reports each refused request, also one that the app handles. */
+const TOOL_MESSAGE_PATTERN =
+  /^(Failed to load resource|Service Worker registration blocked by Playwright)/;
 
 export const test = base.extend<{ account: TestAccount; consoleProblems: string[] }>({
   /** A new, confirmed account. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   account: async ({}, provide) => provide(await createAccount()),
 
   /** Fails every test whose pages log an error or a warning. */
@@ -22,7 +24,7 @@ export const test = base.extend<{ account: TestAccount; consoleProblems: string[
       context.on("weberror", (webError) => problems.push(String(webError.error().stack)));
       context.on("console", (message) => {
         const isProblem = ["error", "warning"].includes(message.type());
-        if (isProblem && !message.text().startsWith(NETWORK_LOG_PREFIX)) {
+        if (isProblem && !TOOL_MESSAGE_PATTERN.test(message.text())) {
           problems.push(message.text());
         }
       });

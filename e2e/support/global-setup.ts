@@ -6,9 +6,9 @@ import { SENTRY_DSN } from "./sentry.ts";
 import { startTestServer } from "./server.ts";
 
 /** Serves a production-mode export of the dev entry point. Returns the teardown function. */
-export default async function setUpServer() {
+export default function setUpServer() {
   process.env.EXPO_PUBLIC_SENTRY_DSN = SENTRY_DSN;
   const outputDirectory = path.join(ROOT_DIRECTORY, ".cache/e2e-web");
-  await exportWebApp({ projectDirectory: path.join(ROOT_DIRECTORY, "dev"), outputDirectory });
+  exportWebApp({ projectDirectory: path.join(ROOT_DIRECTORY, "dev"), outputDirectory });
   return startTestServer(outputDirectory);
 }

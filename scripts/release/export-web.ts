@@ -2,7 +2,6 @@ import { execFileSync } from "node:child_process";
 
 import { ROOT_DIRECTORY } from "../content/files.ts";
 import { EXPO_CLI_PATH, EXPO_OFFLINE_VARIABLES } from "../expo-cli.ts";
-import { precompressFiles } from "./precompress.ts";
 
 interface ExportPaths {
   projectDirectory: string;
@@ -28,13 +27,12 @@ export function runExpoExport({ projectDirectory, outputDirectory }: ExportPaths
   );
 }
 
-/** Exports the web app with a service worker and precompressed files. */
-export async function exportWebApp(paths: ExportPaths) {
+/** Exports the web app with a service worker. */
+export function exportWebApp(paths: ExportPaths) {
   runExpoExport(paths, ["--platform", "web"]);
   execFileSync(
     process.execPath,
     ["--import", "tsx", "scripts/build-service-worker.ts", paths.outputDirectory],
     { cwd: ROOT_DIRECTORY, stdio: "inherit" },
   );
-  await precompressFiles(paths.outputDirectory);
 }
