@@ -65,11 +65,7 @@ export function useSkyCamera(initialCamera: Camera, limitPoints: readonly Point[
     const animateTo = (target: Camera) => {
       x.set(withTiming(target.x, MOVE_TIMING));
       y.set(withTiming(target.y, MOVE_TIMING));
-      scale.set(withTiming(target.scale, MOVE_TIMING));
-    };
-
-    const animateZoom = (factor: number) => {
-      scale.set(withTiming(clamp(scale.get() * factor, minScale, MAX_SCALE), MOVE_TIMING));
+      scale.set(withTiming(clamp(target.scale, minScale, MAX_SCALE), MOVE_TIMING));
     };
 
     return {
@@ -82,7 +78,6 @@ export function useSkyCamera(initialCamera: Camera, limitPoints: readonly Point[
       startMomentum,
       stopMomentum,
       animateTo,
-      animateZoom,
     };
   }, [limitPoints, scale, size, x, y]);
 }

@@ -163,7 +163,7 @@ describe("gestures", () => {
     const { getPathname } = await launchApp("/constellation?focus=休");
     const { width, height } = Dimensions.get("window");
     const nativeEvent = { pageX: width / 2, pageY: height / 2 };
-    await fireEventAsync.press(screen.getByTestId("sky"), { nativeEvent });
+    await act(async () => fireEvent.press(screen.getByTestId("sky"), { nativeEvent }));
     expect(getPathname()).toBe("/kanji/休");
   });
 });

@@ -40,9 +40,10 @@ export function MovingSky({ sky, size, camera, initialCamera, renderOverlay }: M
     (liveCamera: Camera) => {
       clearTimeout(settleTimer.current);
       const margin = getRemainingMargin(drawnCamera, liveCamera, size);
-      if (margin < 0) {
+      const hasZoomed = liveCamera.scale !== drawnCamera.scale;
+      if (margin < 0 && !hasZoomed) {
         setDrawnCamera(liveCamera);
-      } else if (margin < OVERSCAN / 2 || liveCamera.scale !== drawnCamera.scale) {
+      } else if (margin < OVERSCAN / 2 || hasZoomed) {
         settleTimer.current = setTimeout(() => setDrawnCamera(liveCamera), SETTLE_DELAY_MS);
       }
     },

@@ -32,6 +32,8 @@ import { MouseArea } from "./MouseArea";
 
 /** The part of the height that the header and the tab bar leave clear. */
 const CLEAR_HEIGHT_RATIO = 0.68;
+/** At this scale the whole sky still fills a phone's screen. */
+const MIN_HOME_SCALE = 0.25;
 
 /** What to show. Each new object moves the camera, even one with the same fields. */
 export interface SkyTarget {
@@ -64,7 +66,18 @@ export function SkyExplorer({ sky, target, onReturnHome }: SkyExplorerProps) {
 
   function getTargetCamera() {
     const clearSize = { width: size.width, height: size.height * CLEAR_HEIGHT_RATIO };
-    return fitCamera(getTargetStars(sky, target), clearSize);
+    const fitted = fitCamera(getTargetStars(sky, target), clearSize);
+    return target.filter === "all"
+      ? { ...fitted, scale: Math.max(fitted.scale, MIN_HOME_SCALE) }
+      : fitted;
+  }
+
+  /** Zooming in heads for the nearest star, so that it never ends in empty sky. */
+  function zoomByButton(factor: number): void {
+    const liveCamera = camera.getCamera();
+    const nearestStar = factor > 1 ? findNearestStar(sky, liveCamera, Infinity) : undefined;
+    const { x, y } = nearestStar ?? liveCamera;
+    camera.animateTo({ x, y, scale: liveCamera.scale * factor });
   }
 
   function findStarId(screenPoint: Point): string | undefined {
@@ -128,7 +141,7 @@ export function SkyExplorer({ sky, target, onReturnHome }: SkyExplorerProps) {
           <StarCard star={firstStar} caption="Your first star to light" />
         )}
         <SkyControls
-          onZoom={camera.animateZoom}
+          onZoom={zoomByButton}
           onReturnHome={onReturnHome}
           onListStars={() => setListedStars(cullSky(sky, camera.getCamera(), size).stars)}
         />

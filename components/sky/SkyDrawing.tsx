@@ -1,6 +1,6 @@
 import { cullSky, isLinkLit, type Camera, type Sky, type ViewSize } from "@sumizora/core";
 import { memo, type PropsWithChildren } from "react";
-import { PixelRatio, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import Svg from "react-native-svg";
 
 import { SKY_COLORS } from "@/constants/palette";
@@ -8,6 +8,9 @@ import { SKY_COLORS } from "@/constants/palette";
 import { Links } from "./Links";
 import { groupStarsByStyle } from "./star-style";
 import { StarBodies, StarGlow } from "./StarLayers";
+
+/** In screen points: one pixel of a dense display, which is also the cheapest line to draw. */
+const CROSS_LINK_WIDTH = 0.33;
 
 interface SkyView {
   camera: Camera;
@@ -39,8 +42,8 @@ export const SkyDrawing = memo(function SkyDrawing({ sky, camera, size }: SkyVie
         links={crossLinks}
         stroke={SKY_COLORS.starUnseen}
         // More links get fainter, or they would fog the sky.
-        strokeOpacity={Math.min(0.3, 1.8 / Math.sqrt(crossLinks.length))}
-        strokeWidth={1 / PixelRatio.get() / scale}
+        strokeOpacity={Math.min(0.5, 2.2 / Math.sqrt(crossLinks.length))}
+        strokeWidth={CROSS_LINK_WIDTH / scale}
       />
       <Links
         links={familyLinks.filter((link) => !isLinkLit(link))}

@@ -25,7 +25,7 @@ export function isCloseUp(scale: number): boolean {
 /** In layout units. From afar, dots shrink more slowly than the sky so that they stay visible. */
 export function getDrawnRadius({ brightness, isHub }: StarStyle, scale: number): number {
   if (isCloseUp(scale)) return STAR_RADIUS;
-  return (isHub ? 2.4 + 2.2 * brightness : 1.6 + 1.1 * brightness) / scale ** 0.45;
+  return (isHub ? 2.2 + 2 * brightness : 1.5 + 1.1 * brightness) / scale ** 0.55;
 }
 
 /** Groups stars that are drawn alike, dimmest first. */

@@ -7,7 +7,7 @@ import { AxisLabel } from "./AxisLabel";
 
 export const CHART_HEIGHT = 160;
 /** The edges of the plot area within a chart. The axis labels lie outside it. */
-export const PLOT = { left: 40, top: 10, bottom: 138 };
+export const PLOT = { left: 50, top: 10, bottom: 138 };
 
 export function getPlotY(value: number, axisMax: number): number {
   return PLOT.bottom - (value / axisMax) * (PLOT.bottom - PLOT.top);
