@@ -1,9 +1,8 @@
-import { MAX_DAILY_SIZE, MIN_DAILY_SIZE } from "@sumizora/core";
 import { router } from "expo-router";
 
+import { DailySizeStepper } from "@/components/study/DailySizeStepper";
 import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
-import { Stepper } from "@/components/ui/Stepper";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useSettings } from "@/hooks/useSettings";
 import { formatCount, formatZoneCity } from "@/services/format";
@@ -15,17 +14,7 @@ export function PreferencesCard() {
       <ListRow
         label="Session size"
         detail={formatCount(settings.dailySize, "item")}
-        trailing={
-          <Stepper
-            surface="card"
-            value={settings.dailySize}
-            min={MIN_DAILY_SIZE}
-            max={MAX_DAILY_SIZE}
-            decreaseLabel="Fewer items"
-            increaseLabel="More items"
-            onChange={(dailySize) => updateSettings({ dailySize })}
-          />
-        }
+        trailing={<DailySizeStepper surface="card" />}
       />
       <SwitchRow
         label="Writing in sessions"

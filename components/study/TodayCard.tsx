@@ -1,4 +1,3 @@
-import { MAX_DAILY_SIZE, MIN_DAILY_SIZE } from "@sumizora/core";
 import { StyleSheet, View } from "react-native";
 
 import { LearnerSky } from "@/components/sky/LearnerSky";
@@ -6,16 +5,17 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { EqualRow } from "@/components/ui/EqualRow";
-import { Stepper } from "@/components/ui/Stepper";
 import { GAP } from "@/constants/layout";
 import { SKY_COLORS } from "@/constants/palette";
 import { useSettings } from "@/hooks/useSettings";
 import type { StudyHome } from "@/hooks/useStudyHome";
 import { formatCount } from "@/services/format";
 
+import { DailySizeStepper } from "./DailySizeStepper";
+
 export function TodayCard(home: StudyHome) {
   const { mainAction, isRestoring, startSession, resumeSession } = home;
-  const { settings, updateSettings } = useSettings();
+  const { settings } = useSettings();
   const message = getMessage(home);
 
   return (
@@ -32,15 +32,7 @@ export function TodayCard(home: StudyHome) {
             {formatCount(settings.dailySize, "item")}
           </AppText>
         </View>
-        <Stepper
-          surface="sky"
-          value={settings.dailySize}
-          min={MIN_DAILY_SIZE}
-          max={MAX_DAILY_SIZE}
-          decreaseLabel="Fewer items"
-          increaseLabel="More items"
-          onChange={(dailySize) => updateSettings({ dailySize })}
-        />
+        <DailySizeStepper surface="sky" />
       </View>
       {message !== undefined && (
         <AppText variant="callout" color="skyMuted">

@@ -1,7 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 import { getCatalogueIndex, type Point } from "@sumizora/core";
 
-export function getSkyDrawing(page: Page) {
+function getSkyDrawing(page: Page) {
   return page.getByTestId("sky").locator("svg");
 }
 

@@ -7,7 +7,7 @@ import { createSeededRandom } from "../../src/random.ts";
 export const NOW = Date.parse("2026-03-01T12:00:00Z");
 
 /** Creates a catalogue whose path is the order of `definitions`. */
-export function makeCatalogue(definitions) {
+function makeCatalogue(definitions) {
   const items = definitions.map((definition, index) => ({
     componentIds: [],
     aliases: [],
