@@ -1,9 +1,10 @@
 import { toMeaningKey } from "./english.ts";
-import { addHosts, parsePartList } from "./match-parts.ts";
-import { collectMeaning, matchTerms } from "./match-terms.ts";
+import { addHosts, getPartGroup, parsePartList } from "./match-parts.ts";
+import { collectMeaning, matchAsciiWord, matchTerms } from "./match-terms.ts";
 import { normalizeText } from "./normalize.ts";
 import { ResultList } from "./result-list.ts";
-import type { SearchIndex } from "./search-index.ts";
+import type { PartGroup, SearchIndex } from "./search-index.ts";
+import type { Postings } from "./term-table.ts";
 import type { SearchResult } from "./types.ts";
 
 /** In characters. */
@@ -11,6 +12,8 @@ export const SEARCH_LENGTH_LIMIT = 2000;
 
 /** In normalized text, whatever is not Latin or kana is a kanji, a radical or a stroke. */
 const IDEOGRAPH = /[^ -žぁ-ー]/;
+/** The commonest query. It is already normalized, and names at most one part. */
+const ASCII_WORD = /^[a-z]+$/;
 
 export function isQueryTooLong(query: string): boolean {
   if (query.length <= SEARCH_LENGTH_LIMIT) return false;
@@ -38,13 +41,21 @@ function findByCharacters(index: SearchIndex, text: string): SearchResult[] {
 }
 
 /** Lists exact readings and meanings, then the hosts of named parts, then inexact matches. */
-function findByTerms(index: SearchIndex, text: string): SearchResult[] {
+function listMatches(
+  index: SearchIndex,
+  postings: Postings,
+  partGroups: readonly PartGroup[],
+): SearchResult[] {
   const list = new ResultList(index);
-  const { exact, approximate } = matchTerms(index, text);
-  list.addPostings(exact);
-  addHosts(list, index, parsePartList(index, text));
-  list.addPostings(approximate);
+  list.addPostings(postings.exact);
+  addHosts(list, index, partGroups);
+  list.addPostings(postings.approximate);
   return list.results;
+}
+
+function findByAsciiWord(index: SearchIndex, word: string): SearchResult[] {
+  const partGroup = getPartGroup(index, word);
+  return listMatches(index, matchAsciiWord(index, word), partGroup ? [partGroup] : []);
 }
 
 /** Lists the matches of each word of a phrase, those that match the most words first. */
@@ -74,9 +85,10 @@ function findBySeparateWords(index: SearchIndex, text: string): SearchResult[] {
 /** Tries every interpretation of `query`, and returns each item's best match, best first. */
 export function findMatches(index: SearchIndex, query: string): SearchResult[] {
   if (isQueryTooLong(query)) return [];
+  if (ASCII_WORD.test(query)) return findByAsciiWord(index, query);
   const text = normalizeText(query);
   if (text === "") return [];
   if (IDEOGRAPH.test(text)) return findByCharacters(index, text);
-  const results = findByTerms(index, text);
+  const results = listMatches(index, matchTerms(index, text), parsePartList(index, text));
   return results.length === 0 && text.includes(" ") ? findBySeparateWords(index, text) : results;
 }

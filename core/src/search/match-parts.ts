@@ -10,6 +10,7 @@ const MAX_NAME_WORD_COUNT = 3;
 const CONJUNCTIONS = new Set(["and", "plus", "with"]);
 /** A single Latin word, or any text with hiragana. */
 const NOT_A_LIST = /^[a-zà-ž]+$|[ぁ-ゖ]/;
+const LATIN = /[a-z0-9']/;
 /** A Latin word, or any other single character. */
 const TOKEN = /[a-z0-9']+|[^ ][\udc00-\udfff]?/g;
 
@@ -20,12 +21,13 @@ export function getPartGroup(index: SearchIndex, name: string): PartGroup | unde
 
 /** Accepts an inflected `name`, as stories use: "gate ears" is 門 and 耳. */
 function findInflectedPartGroup(index: SearchIndex, name: string): PartGroup | undefined {
-  return (
-    getPartGroup(index, name) ??
-    getBaseForms(name, INFLECTION_SUFFIX)
-      .map((form) => getPartGroup(index, form))
-      .find(Boolean)
-  );
+  let group = getPartGroup(index, name);
+  if (group) return group;
+  const forms = getBaseForms(name, INFLECTION_SUFFIX);
+  for (let rank = 0; !group && rank < forms.length; rank++) {
+    group = getPartGroup(index, forms[rank]!);
+  }
+  return group;
 }
 
 /** Prefers long names: "fire rice field" is 火 and 田, not 火, 米 and 田. */
@@ -33,11 +35,24 @@ function parseTokens(index: SearchIndex, tokens: readonly string[]): PartGroup[]
   if (tokens.length === 0) return [];
   if (CONJUNCTIONS.has(tokens[0]!)) return parseTokens(index, tokens.slice(1));
   for (let length = Math.min(MAX_NAME_WORD_COUNT, tokens.length); length > 0; length--) {
-    const group = findInflectedPartGroup(index, tokens.slice(0, length).join(" "));
+    const name = length === 1 ? tokens[0]! : tokens.slice(0, length).join(" ");
+    const group = findInflectedPartGroup(index, name);
     const otherGroups = group && parseTokens(index, tokens.slice(length));
     if (otherGroups) return [group, ...otherGroups];
   }
   return undefined;
+}
+
+/** Without Latin words, each character of `text` must be a part. */
+function parseCharacters(index: SearchIndex, text: string): PartGroup[] {
+  const groups: PartGroup[] = [];
+  for (const character of text) {
+    if (character === " ") continue;
+    const group = getPartGroup(index, character);
+    if (!group || groups.length === MAX_PART_COUNT) return [];
+    groups.push(group);
+  }
+  return groups;
 }
 
 /** Returns the parts that normalized `text` lists, or none when it holds anything else. */
@@ -45,6 +60,7 @@ export function parsePartList(index: SearchIndex, text: string): PartGroup[] {
   const group = getPartGroup(index, text);
   if (group) return [group];
   if (NOT_A_LIST.test(text)) return [];
+  if (!LATIN.test(text)) return parseCharacters(index, text);
   const tokens = text.match(TOKEN) ?? [];
   if (tokens.length > MAX_PART_COUNT * MAX_NAME_WORD_COUNT) return [];
   const groups = parseTokens(index, tokens) ?? [];
@@ -93,14 +109,14 @@ export function rankHosts(
   );
 }
 
-/** Returns the items that are hosts of every group. */
+/** Returns the items that are hosts of every group. `groups` must not be empty. */
 export function intersectHosts(groups: readonly PartGroup[]): number[] {
-  const [shortest = "", ...others] = groups
-    .map((group) => group.hosts)
-    .sort((a, b) => a.length - b.length);
-  return others
-    .reduce((shared, hosts) => shared.filter((host) => hosts.includes(host)), shortest.split(""))
-    .map((host) => readInteger(host, 0));
+  const smallest = groups.reduce((a, b) => (b.hosts.length < a.hosts.length ? b : a));
+  let shared = smallest.hosts.split("");
+  groups.forEach(({ hosts }) => {
+    if (hosts !== smallest.hosts) shared = shared.filter((host) => hosts.includes(host));
+  });
+  return shared.map((host) => readInteger(host, 0));
 }
 
 export function addHostMatches(list: ResultList, index: SearchIndex, matches: HostMatch[]): void {

@@ -3,7 +3,7 @@
 /** Above ASCII, so that no packed integer reads as a separator. */
 const FIRST_CODE_UNIT = 0x80;
 const UNIT_BITS = 15;
-const UNIT_LIMIT = 2 ** UNIT_BITS;
+export const UNIT_LIMIT = 2 ** UNIT_BITS;
 
 /** Packs each 15-bit integer into one unit. */
 export function packIntegers(values: readonly number[]): string {

@@ -33,6 +33,9 @@ const HIRAGANA_ROWS = {
 };
 
 const OTHER_CHARACTERS = {
+  syi: "しシ",
+  tyi: "ちチ",
+  zyi: "じジぢヂ",
   "n'": "んン",
   _: "っッ",
   aa: "āâ",
@@ -58,7 +61,7 @@ for (const [romaji, characters] of Object.entries(OTHER_CHARACTERS)) {
 }
 
 /** A spelling followed by `$` is a syllable whose vowel is not typed yet. */
-const OTHER_SPELLING = /s[hi]|t(?:i|su|s$)|zi|c(?:ch|[hy]|c?$)|jy?|d(?:[iuy]|zu|z$)|f(?:u|$)/g;
+const OTHER_SPELLING = /s[hi]|t(?:i|su|s$)|zi|c(?:ch|[hy]|c?$)|jy?|d(?:[iuy]|zu|z$)|f(?:u|$)/;
 
 // prettier-ignore
 const KEY_SPELLINGS: Record<string, string> = {
@@ -71,31 +74,48 @@ const KEY_SPELLINGS: Record<string, string> = {
 };
 
 /** Romaji that none of the replacements would change. */
-const PLAIN_SYLLABLES = /^[aiueo]?(?:[kgnhbpmrwy][aiueo]|[stz][aueo]|d[aeo]|[aiue])*$/;
+const PLAIN_SYLLABLES =
+  /^[aiueo]?(?:[kgnhbpmrwy][aiueo]|[stz][aueo]|d[aeo]|[aiue_]|[kgsztnhbpmr]y[aiuo]|n')*[kgsztdnbpmrwy]?$/;
 
+const NOT_ASCII = /[^ -z]/;
 const SMALL_Y = /y?iY/g;
 const DOUBLED_CONSONANT = /[xl]tu|([kgsztdhbp])(?=\1)/g;
 const SYLLABIC_N = /nn(?![aiueoy])'?|n(?=[^aiueoy'])|m(?=[bpm])/g;
 const LONG_O = /o(?:o|h(?![aiueoy]))/g;
 
 function transliterate(text: string): string {
+  const { length } = text;
   let romaji = "";
-  for (let index = 0; index < text.length; index++) {
+  for (let index = 0; index < length; index++) {
     const character = text[index]!;
     romaji +=
       ROMAJI_BY_CHARACTER.get(character) ?? (character === "ー" ? romaji.slice(-1) : character);
   }
-  return romaji.replace(SMALL_Y, "y");
+  return romaji.includes("Y") ? romaji.replace(SMALL_Y, "y") : romaji;
+}
+
+/** Without a JIT, this loop is faster than `replace` with a callback. */
+function replaceOtherSpellings(romaji: string): string {
+  let respelled = "";
+  let rest = romaji;
+  for (let match = OTHER_SPELLING.exec(rest); match; match = OTHER_SPELLING.exec(rest)) {
+    const spelling = match[0];
+    respelled += rest.slice(0, match.index) + KEY_SPELLINGS[spelling]!;
+    rest = rest.slice(match.index + spelling.length);
+  }
+  return respelled + rest;
+}
+
+/** Returns the reading key of `romaji`, which has no kana, macrons or spaces. */
+export function respellRomaji(romaji: string): string {
+  if (PLAIN_SYLLABLES.test(romaji)) return romaji;
+  const respelled = replaceOtherSpellings(romaji);
+  if (PLAIN_SYLLABLES.test(respelled)) return respelled;
+  return respelled.replace(DOUBLED_CONSONANT, "_").replace(SYLLABIC_N, "n'").replace(LONG_O, "ou");
 }
 
 /** Returns the reading key of normalized `text`, which may mix kana and romaji. */
 export function toReadingKey(text: string): string {
-  const romaji = /[^ -z]/.test(text) ? transliterate(text) : text;
-  if (PLAIN_SYLLABLES.test(romaji)) return romaji;
-  return romaji
-    .replace(/ /g, "")
-    .replace(OTHER_SPELLING, (spelling) => KEY_SPELLINGS[spelling]!)
-    .replace(DOUBLED_CONSONANT, "_")
-    .replace(SYLLABIC_N, "n'")
-    .replace(LONG_O, "ou");
+  const romaji = NOT_ASCII.test(text) ? transliterate(text) : text;
+  return respellRomaji(romaji.includes(" ") ? romaji.replace(/ /g, "") : romaji);
 }

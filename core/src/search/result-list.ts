@@ -1,58 +1,77 @@
-import { readInteger } from "./packed-integers.ts";
+import { readInteger, UNIT_LIMIT } from "./packed-integers.ts";
 import { ENTRY_KINDS, type PartGroup, type SearchIndex } from "./search-index.ts";
 import { COST_UNIT } from "./term-table.ts";
 import type { SearchResult } from "./types.ts";
 
+/** For each item index, the id of the last list that added it, so that a query allocates no set. */
+const lastListIds = new Int32Array(UNIT_LIMIT);
+let currentListId = 0;
+
+/** Returns false when the current list already has the item. */
+function markListed(itemIndex: number): boolean {
+  if (lastListIds[itemIndex] === currentListId) return false;
+  lastListIds[itemIndex] = currentListId;
+  return true;
+}
+
 /** The postings of a single line, which is the usual case, are already in order. */
 function sortPostings(postings: readonly number[]): ArrayLike<number> {
-  for (let index = 1; index < postings.length; index++) {
-    if (postings[index]! < postings[index - 1]!) return new Int32Array(postings).sort();
+  const { length } = postings;
+  let previous = 0;
+  for (let index = 0; index < length; index++) {
+    const posting = postings[index]!;
+    if (posting < previous) return new Int32Array(postings).sort();
+    previous = posting;
   }
   return postings;
 }
 
-/** Collects results from best to worst, and keeps only the first match of each item. */
+/**
+ * Collects results from best to worst, and keeps only the first match of each item. All lists share
+ * `lastListIds`, so only the newest list may be added to.
+ */
 export class ResultList {
   readonly results: SearchResult[] = [];
-  private readonly itemIds: readonly string[];
-  private readonly entries: string;
-  /** One bit for each item. It is cheaper to allocate than a Set or a typed array. */
-  private readonly listedBits: number[];
+  private readonly index: SearchIndex;
 
   constructor(index: SearchIndex) {
-    this.itemIds = index.itemIds;
-    this.entries = index.entries;
-    this.listedBits = new Array<number>((index.itemIds.length >> 5) + 1).fill(0);
+    this.index = index;
+    currentListId++;
   }
 
   addItem(itemIndex: number, kind: SearchResult["kind"], text: string): void {
-    const word = this.listedBits[itemIndex >> 5]!;
-    const bit = 1 << (itemIndex & 31);
-    if (word & bit) return;
-    this.listedBits[itemIndex >> 5] = word | bit;
-    this.results.push({ id: this.itemIds[itemIndex]!, kind, text });
+    if (markListed(itemIndex))
+      this.results.push({ id: this.index.itemIds[itemIndex]!, kind, text });
   }
 
   addHosts({ hosts, hostParts }: PartGroup): void {
-    const { itemIds } = this;
-    for (let rank = 0; rank < hosts.length; rank++) {
-      this.addItem(readInteger(hosts, rank), "parts", itemIds[readInteger(hostParts, rank)]!);
+    const { results } = this;
+    const { itemIds } = this.index;
+    const { length } = hosts;
+    for (let rank = 0; rank < length; rank++) {
+      const itemIndex = readInteger(hosts, rank);
+      if (!markListed(itemIndex)) continue;
+      const text = itemIds[readInteger(hostParts, rank)]!;
+      results.push({ id: itemIds[itemIndex]!, kind: "parts", text });
     }
   }
 
   /** Adds the items of `postings` in order of ascending cost. */
   addPostings(postings: readonly number[]): void {
-    if (postings.length === 0) return;
-    const { entries } = this;
+    const { length } = postings;
+    if (length === 0) return;
+    const { results } = this;
+    const { itemIds, entries } = this.index;
     const ranked = sortPostings(postings);
-    for (let rank = 0; rank < postings.length; rank++) {
+    for (let rank = 0; rank < length; rank++) {
       const start = ranked[rank]! % COST_UNIT;
       const header = readInteger(entries, start);
       const kind = ENTRY_KINDS[header & 0b11]!;
       const itemsEnd = start + 1 + ((header >> 2) & 0b1111);
       const text = entries.slice(itemsEnd, itemsEnd + (header >> 6));
       for (let offset = start + 1; offset < itemsEnd; offset++) {
-        this.addItem(readInteger(entries, offset), kind, text);
+        const itemIndex = readInteger(entries, offset);
+        if (markListed(itemIndex)) results.push({ id: itemIds[itemIndex]!, kind, text });
       }
     }
   }

@@ -48,7 +48,8 @@ export interface SearchIndex extends IndexData {
   getPartTree: PartTreeLookup;
 }
 
-/** Ignores inherited properties, which a query such as "constructor" would otherwise read. */
+/** Ignores inherited properties (never numbers), which the query "constructor" would read. */
 export function getOwnValue(record: Record<string, number>, key: string): number | undefined {
-  return Object.hasOwn(record, key) ? record[key] : undefined;
+  const value = record[key];
+  return typeof value === "number" ? value : undefined;
 }

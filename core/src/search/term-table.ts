@@ -31,13 +31,13 @@ export interface Postings {
 
 /** Appends the postings of `key`, and the best postings of the keys that start with it. */
 export function collectPrefix(
-  table: TermTable,
+  { buckets, bucketKeyLength }: TermTable,
   key: string,
   { exact, approximate }: Postings,
 ): void {
-  const bucket = table.buckets[key.slice(0, table.bucketKeyLength)];
+  const bucket = buckets[key.slice(0, bucketKeyLength)];
   if (bucket === undefined) return;
-  const linePrefix = LINE_SEPARATOR + key.slice(table.bucketKeyLength);
+  const linePrefix = LINE_SEPARATOR + key.slice(bucketKeyLength);
   let lineStart = bucket.indexOf(linePrefix);
   if (lineStart === -1) return;
   do {
@@ -62,15 +62,16 @@ export function collectKeys(
   penalty: number,
   postings: number[],
 ): void {
-  keys.forEach((key) => {
+  for (let keyIndex = 0; keyIndex < keys.length; keyIndex++) {
+    const key = keys[keyIndex]!;
     const bucket = table.buckets[key.slice(0, table.bucketKeyLength)] ?? "";
     const lineHead = LINE_SEPARATOR + key.slice(table.bucketKeyLength) + KEY_TERMINATOR;
     const lineStart = bucket.indexOf(lineHead);
-    if (lineStart === -1) return;
+    if (lineStart === -1) continue;
     for (let offset = lineStart + lineHead.length; bucket[offset] !== LINE_SEPARATOR; offset += 2) {
       const posting = readWideInteger(bucket, offset);
-      if (posting >= COMPLETION_FLAG) return;
+      if (posting >= COMPLETION_FLAG) break;
       postings.push(posting + penalty * COST_UNIT);
     }
-  });
+  }
 }
