@@ -7,7 +7,7 @@ import { DeviceEventEmitter, Dimensions, Platform } from "react-native";
 
 import { SYNC_DELAY_MS } from "../services/support/device";
 import { advanceTime, CREDENTIALS, launchApp, pressButtons, pressTab } from "./support/app";
-import { drawStroke, fireGesture, getStrokePoints, writeKanji } from "./support/gestures";
+import { drawStroke, getStrokePoints, writeKanji } from "./support/gestures";
 import { finishSession, passCard } from "./support/session";
 import { getUiThreadCallbacks, listNonWorklets } from "./support/worklets";
 

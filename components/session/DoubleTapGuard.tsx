@@ -2,7 +2,7 @@ import { type DimensionValue, StyleSheet, View } from "react-native";
 
 import { useHasElapsed } from "@/hooks/useHasElapsed";
 
-const DOUBLE_TAP_WINDOW_MS = 300;
+export const DOUBLE_TAP_WINDOW_MS = 300;
 
 /** Covers the bottom `height` of its parent just after mount, to absorb a double tap's second tap. */
 export function DoubleTapGuard({ height = "100%" }: { height?: DimensionValue }) {

@@ -1,3 +1,8 @@
+import type { PropsWithChildren } from "react";
+
 // A browser scrolls the focused field into view itself.
-export { Fragment as KeyboardProvider } from "react";
 export { ScrollView as KeyboardAwareScrollView } from "react-native";
+
+export function KeyboardProvider({ children }: PropsWithChildren) {
+  return children;
+}

@@ -14,7 +14,7 @@ export function getGestures() {
 }
 
 /** Sends `events` to the gesture of type `handlerName` on the current screen. */
-export async function fireGesture(handlerName: string, events: object[]) {
+async function fireGesture(handlerName: string, events: object[]) {
   const gesture = getGestures().find((candidate) => candidate.handlerName === handlerName);
   act(() => fireGestureHandler(gesture, events));
   await advanceTime();
