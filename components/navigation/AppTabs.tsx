@@ -1,30 +1,23 @@
 import { Tabs } from "expo-router/js-tabs";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 
 import { requestCatalogue } from "@/services/catalogue";
 
-import { BackgroundTab } from "./BackgroundTab";
+import { PRELOAD_DELAY_MS } from "./PreloadedScreen";
 import { TabBar } from "./TabBar";
 import { TABS } from "./tabs";
+import { TabScene } from "./TabScene";
 
-const PRELOAD_DELAY_MS = 300;
-
-/** Once the first tab has appeared, the dataset and the other tabs load behind it. */
 export function AppTabs() {
-  const [isLaunching, setIsLaunching] = useState(true);
-
   useEffect(() => {
-    const timer = setTimeout(() => {
-      requestCatalogue();
-      setIsLaunching(false);
-    }, PRELOAD_DELAY_MS);
+    const timer = setTimeout(requestCatalogue, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
 
   return (
     <Tabs
-      screenOptions={{ headerShown: false, lazy: isLaunching }}
-      screenLayout={({ children }) => <BackgroundTab>{children}</BackgroundTab>}
+      screenOptions={{ headerShown: false, lazy: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={(props) => <TabBar {...props} />}
     >
       {TABS.map(({ routeName }) => (
