@@ -39,6 +39,11 @@ export function getStageAndMastery(
   };
 }
 
+/** Returns how many passes in a row, the lesson included, lead to `stability`. */
+export function getPassCount(stability: number): number {
+  return 1 + Math.log(stability / LESSON_STABILITY) / Math.log(PASS_MULTIPLIER);
+}
+
 /** Applies `review` to `state` in place, so that a replay allocates nothing per review. */
 export function gradeItem(state: ItemState, review: Review): void {
   state.lastOrder = review.order;

@@ -1,8 +1,8 @@
 import { getEpochDay } from "../progress/dates.ts";
-import { getDecay } from "../progress/memory.ts";
 import type { LocalDate } from "../progress/types.ts";
 import { partitionUnlockedItems } from "./partition.ts";
 import type { SessionMode, StudyScope } from "./types.ts";
+import { getWeakness } from "./weakness.ts";
 
 const WEAK_PROBABILITY = 0.25;
 const WEAK_DECAY = -Math.log(WEAK_PROBABILITY);
@@ -31,6 +31,6 @@ export function getRecommendedMode(options: RecommendationOptions): SessionMode 
     return "standard";
   }
   const { learnedStates } = partitionUnlockedItems(options);
-  const weakStates = learnedStates.filter((state) => getDecay(state, now) > WEAK_DECAY);
+  const weakStates = learnedStates.filter((state) => getWeakness(state, now) > WEAK_DECAY);
   return weakStates.length >= dailySize ? "strengthen" : "standard";
 }

@@ -9,6 +9,7 @@ import { selectLessons } from "./lessons.ts";
 import { partitionUnlockedItems } from "./partition.ts";
 import { interleaveEvenly, sampleWeighted, selectLowest, shuffleValues } from "./sampling.ts";
 import type { SessionCard, SessionMode, SessionOptions } from "./types.ts";
+import { getWeakness } from "./weakness.ts";
 
 const REVIEW_SHARE = 0.6;
 const WRITING_SHARE = 0.2;
@@ -58,7 +59,7 @@ function buildStandardSession(options: SessionOptions): SessionCard[] {
 function buildStrengthenSession(options: SessionOptions): SessionCard[] {
   const { dailySize, now, random } = options;
   const { learnedStates } = partitionUnlockedItems(options);
-  const weakestStates = selectLowest(learnedStates, dailySize, (state) => -getDecay(state, now));
+  const weakestStates = selectLowest(learnedStates, dailySize, (state) => -getWeakness(state, now));
   // In their original order, items that were learned together would cue each other.
   const reviews = shuffleValues(weakestStates, random);
   return createReviewCards(reviews, reviews.length, options);

@@ -78,11 +78,15 @@ const itemArbitrary = fc.record({
   componentSeeds: fc.array(fc.nat(), { maxLength: 3 }),
   tier: fc.constantFrom("free", "free", "free", "paid"),
   memory: fc.option(
-    fc.record({
-      stability: fc.integer({ min: 1, max: 7300 }).map((halfDays) => halfDays / 2),
-      // Negative values model a clock that was set back.
-      elapsedDays: fc.integer({ min: -4000, max: 4000 }),
-    }),
+    fc
+      .record({
+        stability: fc.integer({ min: 1, max: 7300 }).map((halfDays) => halfDays / 2),
+        lapses: fc.nat(1),
+        // Negative values model a clock that was set back.
+        elapsedDays: fc.integer({ min: -4000, max: 4000 }),
+      })
+      // Only a lapse takes the stability below a lesson's.
+      .filter(({ stability, lapses }) => stability >= 2 || lapses > 0),
     { freq: 2 },
   ),
 });
@@ -103,7 +107,13 @@ export const sessionOptionsArbitrary = fc
       componentIds: index === 0 ? [] : componentSeeds.map((value) => String(value % index)),
     }));
     const states = items.flatMap(({ memory }, index) =>
-      memory ? [makeState(String(index), memory.stability, memory.elapsedDays)] : [],
+      memory
+        ? [
+            makeState(String(index), memory.stability, memory.elapsedDays, {
+              lapses: memory.lapses,
+            }),
+          ]
+        : [],
     );
     const random = createSeededRandom(seed);
     return makeOptions(makeCatalogue(definitions), states, { ...settings, random });

@@ -1,8 +1,9 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
-import { getRecallProbability, MS_PER_DAY } from "../../src/progress/index.ts";
+import { MS_PER_DAY } from "../../src/progress/index.ts";
 import { buildSession } from "../../src/scheduling/index.ts";
+import { getWeakness } from "../../src/scheduling/weakness.ts";
 import {
   getCardIds,
   makeOptionsFromProbabilities,
@@ -68,15 +69,15 @@ test("no lesson comes before the lessons of its parts", () => {
   });
 });
 
-test("a strengthen session holds the lowest probabilities", () => {
+test("a strengthen session holds the weakest items", () => {
   assertForEverySession("strengthen", (cards, { catalogue, itemStates, dailySize }) => {
-    const getSortedProbabilities = (ids) =>
-      ids.map((id) => getRecallProbability(itemStates.get(id), NOW)).sort((a, b) => a - b);
+    const getSortedWeaknesses = (ids) =>
+      ids.map((id) => getWeakness(itemStates.get(id), NOW)).sort((a, b) => b - a);
     const freeIds = [...itemStates.keys()].filter(
       (id) => catalogue.itemsById.get(id).tier === "free",
     );
-    expect(getSortedProbabilities(getCardIds(cards))).toEqual(
-      getSortedProbabilities(freeIds).slice(0, dailySize),
+    expect(getSortedWeaknesses(getCardIds(cards))).toEqual(
+      getSortedWeaknesses(freeIds).slice(0, dailySize),
     );
   });
 });
