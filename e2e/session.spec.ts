@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 import { getCatalogueIndex, getPartName } from "@sumizora/core";
 
 import { downloadReviews, listPathLessons, seedHistory } from "./support/api.ts";
@@ -25,6 +25,18 @@ async function setPageVisibility(page: Page, visibilityState: DocumentVisibility
     Object.defineProperty(document, "visibilityState", { value, configurable: true });
     document.dispatchEvent(new Event("visibilitychange"));
   }, visibilityState);
+}
+
+/** Delivers both clicks at once, as after a busy main thread, with timestamps `intervalMs` apart. */
+async function clickTwice(page: Page, target: Locator, intervalMs: number) {
+  const { x, y } = await target.boundingBox();
+  const click = { x: x + 20, y: y + 20, button: "left", clickCount: 1 };
+  const client = await page.context().newCDPSession(page);
+  for (const time of [Date.now() - intervalMs, Date.now()]) {
+    for (const type of ["mousePressed", "mouseReleased"]) {
+      await client.send("Input.dispatchMouseEvent", { ...click, type, timestamp: time / 1000 });
+    }
+  }
 }
 
 test("a tapped part opens in a sheet over the lesson", async ({ page, account }) => {
@@ -73,15 +85,23 @@ test("Undo takes a grade back, even from the summary", async ({ page, account })
   await expect(getTile(page, "XP: +5")).toBeVisible();
 });
 
-test("a double tap answers one card", async ({ page, account }) => {
-  await page.clock.install();
+for (const { intervalMs, answerCount } of [
+  { intervalMs: 150, answerCount: 1 },
+  { intervalMs: 350, answerCount: 2 },
+]) {
+  test(`two taps ${intervalMs} ms apart give ${answerCount} answers`, async ({ page, account }) => {
+    await signIn(page, account);
+    await startSession(page);
+    await clickTwice(page, getButton(page, "Got it"), intervalMs);
+    await endSession(page);
+    await expect(getTile(page, `Items: ${answerCount}`)).toBeVisible();
+  });
+}
+
+test("a double tap on a stepper counts twice", async ({ page, account }) => {
   await signIn(page, account);
-  await startSession(page);
-  await getButton(page, "Got it").hover();
-  // A paused clock keeps both taps inside the guard's window on a slow machine.
-  await page.clock.pauseAt(Date.now() + 60_000);
-  await getButton(page, "Got it").dblclick();
-  await expectPosition(page, "2 of 15");
+  await clickTwice(page, getButton(page, "More items"), 150);
+  await expect(page.getByText("17 items").filter({ visible: true })).toBeVisible();
 });
 
 test("Space reveals a card, and 1 and 2 grade it", async ({ page, account }) => {
@@ -89,8 +109,7 @@ test("Space reveals a card, and 1 and 2 grade it", async ({ page, account }) => 
   await signIn(page, account);
   await startSession(page, "Strengthen");
   for (const gradeKey of ["1", "2", "2"]) {
-    // Hovering waits for the double-tap guard.
-    await getButton(page, "Show answer").hover();
+    await expect(getButton(page, "Show answer")).toBeVisible();
     await page.keyboard.press("Space");
     await expect(getButton(page, "Knew it")).toBeVisible();
     await page.keyboard.press(gradeKey);

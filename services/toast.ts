@@ -4,7 +4,6 @@ const TOAST_DURATION_MS = 5000;
 
 export interface Toast {
   message: string;
-  action?: { label: string; onPress: () => void };
 }
 
 export const toastStore = createStore<{ toast: Toast | null }>(() => ({ toast: null }));

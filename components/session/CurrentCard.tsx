@@ -1,5 +1,5 @@
 import type { SessionCard } from "@sumizora/core";
-import { Activity, Fragment } from "react";
+import { Activity } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { CataloguePending } from "@/components/kanji/CataloguePending";
@@ -7,10 +7,6 @@ import { useCatalogue } from "@/hooks/useCatalogue";
 
 import { AnswerBar } from "./AnswerBar";
 import { CardContent } from "./CardContent";
-import { DoubleTapGuard } from "./DoubleTapGuard";
-
-/** Only a writing card's buttons are guarded: its canvas accepts a stroke at once. */
-const WRITING_GUARD_HEIGHT = 96;
 
 interface CurrentCardProps {
   card: SessionCard;
@@ -33,14 +29,10 @@ export function CurrentCard({ card, nextCard, isRevealed, onOpenItem }: CurrentC
           <CardContent {...nextCard} isRevealed={false} onOpenItem={onOpenItem} />
         </Activity>
       )}
-      {/* A new key restarts the card's timer and its double-tap guard. */}
-      <Fragment key={`controls:${getCardKey(card)}`}>
-        {card.kind !== "writing" && <AnswerBar kind={card.kind} isRevealed={isRevealed} />}
-        <DoubleTapGuard
-          key={String(isRevealed)}
-          height={card.kind === "writing" ? WRITING_GUARD_HEIGHT : undefined}
-        />
-      </Fragment>
+      {card.kind !== "writing" && (
+        // A new key restarts the card's timer.
+        <AnswerBar key={card.kanjiId} kind={card.kind} isRevealed={isRevealed} />
+      )}
     </View>
   );
 }

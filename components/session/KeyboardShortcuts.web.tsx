@@ -3,29 +3,29 @@ import { useWindowDimensions } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { MAX_COLUMN_WIDTH } from "@/constants/layout";
+import { DOUBLE_TAP_WINDOW_MS } from "@/services/double-tap";
 
-import { DOUBLE_TAP_WINDOW_MS } from "./DoubleTapGuard";
 import type { KeyboardShortcutsProps } from "./KeyboardShortcuts";
 
 const HAS_MOUSE = window.matchMedia("(pointer: fine)").matches;
+
+// Outlives a card, so that a double press does not answer the next one.
+let acceptedPress = { key: "", timeStamp: 0 };
 
 /** Binds `shortcuts` while mounted, and lists them on a desktop. */
 export function KeyboardShortcuts({ shortcuts }: KeyboardShortcutsProps) {
   const { width } = useWindowDimensions();
 
-  const handleKeyDown = useEffectEvent((event: KeyboardEvent, mountedAt: number) => {
+  const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
     const keyName = event.key === " " ? "Space" : event.key;
     const shortcut = shortcuts.find((candidate) => candidate.keyName === keyName);
     if (!shortcut || isReservedKey(event)) return;
     event.preventDefault();
-    const isDoublePress =
-      keyName === "Space" && performance.now() - mountedAt < DOUBLE_TAP_WINDOW_MS;
-    if (!event.repeat && !isDoublePress) shortcut.onPress();
+    if (acceptKeyPress(event)) shortcut.onPress();
   });
 
   useEffect(() => {
-    const mountedAt = performance.now();
-    const listener = (event: KeyboardEvent) => handleKeyDown(event, mountedAt);
+    const listener = (event: KeyboardEvent) => handleKeyDown(event);
     document.addEventListener("keydown", listener);
     return () => document.removeEventListener("keydown", listener);
   }, []);
@@ -36,6 +36,13 @@ export function KeyboardShortcuts({ shortcuts }: KeyboardShortcutsProps) {
       {shortcuts.map(({ keyName, label }) => `${keyName}: ${label}`).join("  ·  ")}
     </AppText>
   );
+}
+
+function acceptKeyPress({ key, timeStamp, repeat }: KeyboardEvent): boolean {
+  const elapsedMs = timeStamp - acceptedPress.timeStamp;
+  if (repeat || (key === acceptedPress.key && elapsedMs < DOUBLE_TAP_WINDOW_MS)) return false;
+  acceptedPress = { key, timeStamp };
+  return true;
 }
 
 /** Tells whether `event` belongs to the browser, an open dialog or a focused button. */

@@ -16,7 +16,6 @@ import { formatCount } from "@/services/format";
 import { navigateBack } from "@/services/navigation";
 
 import { type Action, ActionBar } from "./ActionBar";
-import { DoubleTapGuard } from "./DoubleTapGuard";
 import { SummaryItems } from "./SummaryItems";
 
 interface SummaryViewProps {
@@ -60,7 +59,6 @@ export function SummaryView({ reviews, onOpenItem }: SummaryViewProps) {
         <SummaryItems summary={summary} onOpenItem={onOpenItem} />
       </SkyScreen>
       <FloatingUndoButton />
-      <DoubleTapGuard />
     </>
   );
 }

@@ -26,6 +26,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
+      isRepeatable
       style={[styles.button, { backgroundColor: colors[background] }, style]}
       {...touchableProps}
     >

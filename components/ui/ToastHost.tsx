@@ -9,7 +9,6 @@ import { dismissToast, toastStore } from "@/services/toast";
 
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
-import { TextButton } from "./TextButton";
 
 /** Shows the current toast at the top, where it covers no answer button. */
 export function ToastHost() {
@@ -21,23 +20,12 @@ export function ToastHost() {
   }, [toast]);
 
   if (!toast) return null;
-  const { message, action } = toast;
   return (
     <View style={[styles.column, { top }]}>
       <View style={styles.toast}>
         <AppText role="alert" variant="callout" color="skyText" style={styles.message}>
-          {message}
+          {toast.message}
         </AppText>
-        {action && (
-          <TextButton
-            label={action.label}
-            color="skyAccent"
-            onPress={() => {
-              dismissToast();
-              action.onPress();
-            }}
-          />
-        )}
         <IconButton
           icon="close"
           label="Dismiss"

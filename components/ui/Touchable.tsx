@@ -1,34 +1,47 @@
-import type { Ref } from "react";
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
-  type View,
   type ViewStyle,
 } from "react-native";
 
+import { createDoubleTapFilter } from "@/services/double-tap";
 import { playTapHaptic } from "@/services/haptics";
+
+// Shared, because the second tap lands on whichever control the first one put under the finger.
+const acceptTap = createDoubleTapFilter();
 
 export interface TouchableProps extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
-  ref?: Ref<View>;
+  /** Counts both taps of a double tap, as a stepper must. */
+  isRepeatable?: boolean;
 }
 
-/** The app's one pressable: a pressed state and a light haptic. */
-export function Touchable({ style, onPress, disabled, ...pressableProps }: TouchableProps) {
+/** The app's one pressable: a pressed state, a light haptic, and one press for a double tap. */
+export function Touchable({ style, onPress, disabled, isRepeatable, ...props }: TouchableProps) {
+  function handlePress(event: GestureResponderEvent): void {
+    if (!acceptPress(event) && !isRepeatable) return;
+    playTapHaptic();
+    onPress?.(event);
+  }
+
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      onPress={(event) => {
-        playTapHaptic();
-        onPress?.(event);
-      }}
+      onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
-      {...pressableProps}
+      {...props}
     />
   );
+}
+
+function acceptPress({ nativeEvent, timeStamp }: GestureResponderEvent): boolean {
+  // A press by keyboard or screen reader has no position.
+  if (!nativeEvent?.pageX) return true;
+  return acceptTap({ x: nativeEvent.pageX, y: nativeEvent.pageY, timeStamp });
 }
 
 const styles = StyleSheet.create({

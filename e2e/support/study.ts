@@ -33,7 +33,7 @@ export async function answerCard(page: Page, result: ReviewResult = "pass") {
     recall: ["Show answer", result === "pass" ? "Knew it" : "Forgot"],
     writing: ["Skip"],
   }[card.kind];
-  // Unlike a pointer click, a dispatched one does not wait for the double-tap guard.
+  // A dispatched click has no position, so quick answers are not taken for a double tap.
   for (const name of buttonNames) await getButton(page, name).dispatchEvent("click");
   await expect(getCard(page, card)).toBeHidden();
   return card;

@@ -1,0 +1,19 @@
+import { expect, test } from "vitest";
+
+import { createDoubleTapFilter } from "@/services/double-tap";
+
+const makeTap = (timeStamp, x = 100) => ({ x, y: 700, timeStamp });
+
+test.each([
+  ["299 ms later at the same point", makeTap(299), false],
+  ["300 ms later at the same point", makeTap(300), true],
+  ["at once, 20 points away", makeTap(1, 120), false],
+  ["at once on a neighbouring control", makeTap(1, 144), true],
+])("a second tap %s", (_, secondTap, isAccepted) => {
+  expect([makeTap(0), secondTap].map(createDoubleTapFilter())).toEqual([true, isAccepted]);
+});
+
+test("a refused tap does not extend the window", () => {
+  const taps = [makeTap(0), makeTap(200), makeTap(400)];
+  expect(taps.map(createDoubleTapFilter())).toEqual([true, false, true]);
+});

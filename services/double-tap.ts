@@ -1,0 +1,23 @@
+import { getDistance, type Point } from "@sumizora/core";
+
+export const DOUBLE_TAP_WINDOW_MS = 300;
+/** In screen points. Less than the distance between the centres of two controls. */
+const DOUBLE_TAP_RADIUS = 32;
+
+interface Tap extends Point {
+  /** When the finger lifted. A busy thread may deliver the event much later. */
+  timeStamp: number;
+}
+
+/** Returns a function that accepts every tap except the second of a double tap. */
+export function createDoubleTapFilter(): (tap: Tap) => boolean {
+  let acceptedTap: Tap = { x: 0, y: 0, timeStamp: -Infinity };
+
+  return function acceptTap(tap) {
+    const isSecondTap =
+      tap.timeStamp - acceptedTap.timeStamp < DOUBLE_TAP_WINDOW_MS &&
+      getDistance(tap, acceptedTap) < DOUBLE_TAP_RADIUS;
+    if (!isSecondTap) acceptedTap = tap;
+    return !isSecondTap;
+  };
+}
