@@ -72,32 +72,23 @@ function encodeItem(state: ItemState): ItemRow {
   ];
 }
 
-function decodeItem([
-  kanjiId,
-  stability,
-  lastReviewedAt,
-  learnedOn,
-  lastOrder,
-  reviews,
-  lapses,
-  recallPasses,
-  writingPasses,
-]: ItemRow): [string, ItemState] {
-  const { stage, mastery } = getStageAndMastery(stability, lastReviewedAt);
+// Indexed access: this runs at launch, and an interpreter destructures arrays through an iterator.
+function decodeItem(row: ItemRow): [string, ItemState] {
+  const { stage, mastery } = getStageAndMastery(row[1], row[2]);
   const state = {
-    kanjiId,
+    kanjiId: row[0],
     stage,
-    stability,
-    lastReviewedAt,
-    reviews,
-    lapses,
-    recallPasses,
-    writingPasses,
+    stability: row[1],
+    lastReviewedAt: row[2],
+    reviews: row[5],
+    lapses: row[6],
+    recallPasses: row[7],
+    writingPasses: row[8],
     mastery,
-    learnedOn,
-    lastOrder,
+    learnedOn: row[3],
+    lastOrder: row[4],
   };
-  return [kanjiId, state];
+  return [row[0], state];
 }
 
 function encodeDay([date, day]: [LocalDate, DayActivity]): DayRow {
@@ -105,6 +96,12 @@ function encodeDay([date, day]: [LocalDate, DayActivity]): DayRow {
 }
 
 function decodeDay(row: DayRow): [LocalDate, DayActivity] {
-  const [date, reviews, xp, durationMs, sessionDurationMs, sessionKeys] = row;
-  return [date, { reviews, xp, durationMs, sessionDurationMs, sessionKeys }];
+  const day = {
+    reviews: row[1],
+    xp: row[2],
+    durationMs: row[3],
+    sessionDurationMs: row[4],
+    sessionKeys: row[5],
+  };
+  return [row[0], day];
 }
