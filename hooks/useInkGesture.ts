@@ -1,5 +1,5 @@
 import { STROKE_BOX_SIZE, type Point } from "@sumizora/core";
-import { useEffect, useMemo, useState } from "react";
+import { useDeferredValue, useEffect, useMemo, useState } from "react";
 import { Gesture, type GestureTouchEvent } from "react-native-gesture-handler";
 import { useSharedValue, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -21,8 +21,10 @@ export function useInkGesture(canvasSize: number, onStroke: StrokeHandler) {
   const traces = useSharedValue<PointerTrace[]>([]);
   const liftedPoints = useSharedValue<Point[]>([]);
   const [strokeCount, setStrokeCount] = useState(0);
+  // The caller may render the stroke's replacement in the background.
+  const renderedCount = useDeferredValue(strokeCount);
 
-  useEffect(() => liftedPoints.set([]), [liftedPoints, strokeCount]);
+  useEffect(() => liftedPoints.set([]), [liftedPoints, renderedCount]);
 
   const gesture = useMemo(
     () =>

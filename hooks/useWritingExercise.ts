@@ -24,12 +24,15 @@ interface WritingExerciseOptions {
   onResult: (result: ReviewResult) => void;
 }
 
-export type WritingController = ReturnType<typeof useWritingExercise>;
+export type WritingController = ReturnType<typeof useWritingExercise>["writing"];
 
-/** `strokes` and `hasGuide` are read on mount: change the caller's key to change them. */
+/**
+ * `writing` gives the verdict at once. `deferredWriting` follows after that frame, for the views
+ * that are slow to update. `strokes` and `hasGuide` are read only on mount.
+ */
 export function useWritingExercise({ onResult, ...options }: WritingExerciseOptions) {
   const [exercise, dispatch] = useReducer(reduceExercise, options, createExercise);
-  const { result, attempt } = exercise;
+  const { attempt } = exercise;
   const isComplete = isAttemptComplete(exercise);
   const isClean = isComplete && attempt.missCount === 0;
   const reportResult = useEffectEvent(onResult);
@@ -42,15 +45,19 @@ export function useWritingExercise({ onResult, ...options }: WritingExerciseOpti
     if (isClean) playSuccessHaptic();
   }, [isClean]);
 
-  // The verdict is painted before the result is saved.
-  const paintedResult = useDeferredValue(result);
-  useEffect(() => {
-    if (paintedResult) reportResult(paintedResult);
-  }, [paintedResult]);
-
-  // Stable, so that a verdict renders neither the buttons nor the gesture again.
+  // Stable, so that a verdict does not rebuild the gesture.
   const actions = useMemo(() => createActions(dispatch), []);
-  return { ...exercise, isComplete, isClean, actions };
+  const writing = useMemo(
+    () => ({ ...exercise, isComplete, isClean, actions }),
+    [exercise, isComplete, isClean, actions],
+  );
+  const deferredWriting = useDeferredValue(writing);
+
+  useEffect(() => {
+    if (deferredWriting.result) reportResult(deferredWriting.result);
+  }, [deferredWriting.result]);
+
+  return { writing, deferredWriting };
 }
 
 function createActions(dispatch: Dispatch<WritingAction>) {

@@ -12,7 +12,11 @@ interface AttemptButtonsProps {
   onExit: () => void;
 }
 
-export function AttemptButtons({ writing, exitLabel, onExit }: AttemptButtonsProps) {
+export const AttemptButtons = memo(function AttemptButtons({
+  writing,
+  exitLabel,
+  onExit,
+}: AttemptButtonsProps) {
   const { attempt, actions } = writing;
   if (writing.isClean) {
     return (
@@ -36,35 +40,16 @@ export function AttemptButtons({ writing, exitLabel, onExit }: AttemptButtonsPro
     );
   }
   return (
-    <InProgressButtons
-      actions={actions}
-      isBlank={attempt.accepted.length === 0 && attempt.missCount === 0}
-      isDemonstrating={attempt.status === "demonstrating"}
-    />
-  );
-}
-
-interface InProgressButtonsProps extends Pick<WritingController, "actions"> {
-  isBlank: boolean;
-  isDemonstrating: boolean;
-}
-
-const InProgressButtons = memo(function InProgressButtons({
-  actions,
-  isBlank,
-  isDemonstrating,
-}: InProgressButtonsProps) {
-  return (
     <EqualRow>
       <Button
         label="Start over"
         style={styles.longLabel}
         icon="refresh"
         variant="secondary"
-        disabled={isBlank}
+        disabled={attempt.accepted.length === 0 && attempt.missCount === 0}
         onPress={actions.restartAttempt}
       />
-      {isDemonstrating ? (
+      {attempt.status === "demonstrating" ? (
         <Button
           label="My turn"
           icon="brush"

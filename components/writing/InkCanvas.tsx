@@ -1,5 +1,5 @@
 import type { Polyline } from "@sumizora/core";
-import type { PropsWithChildren } from "react";
+import { memo, type PropsWithChildren } from "react";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
@@ -21,16 +21,22 @@ interface InkCanvasProps extends PropsWithChildren {
 }
 
 /** A square to draw on. Children appear under the ink. Must not be inside a ScrollView. */
-export function InkCanvas({
+export function InkCanvas({ onStroke, ...props }: InkCanvasProps) {
+  return <InkSurface {...props} {...useInkGesture(props.size, onStroke)} />;
+}
+
+type InkSurfaceProps = Omit<InkCanvasProps, "onStroke"> & ReturnType<typeof useInkGesture>;
+
+/** Memoised, because the gesture's hook renders its caller again after every stroke. */
+const InkSurface = memo(function InkSurface({
   size,
   accessibilityLabel,
   strokes = [],
-  onStroke,
+  gesture,
   children,
-}: InkCanvasProps) {
+  ...inkValues
+}: InkSurfaceProps) {
   const { colors } = useTheme();
-  const { gesture, ...inkValues } = useInkGesture(size, onStroke);
-
   return (
     <GestureDetector gesture={gesture}>
       <View accessible role="img" aria-label={accessibilityLabel} testID="ink-canvas">
@@ -46,4 +52,4 @@ export function InkCanvas({
       </View>
     </GestureDetector>
   );
-}
+});

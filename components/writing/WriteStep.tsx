@@ -21,7 +21,7 @@ interface WriteStepProps {
 /** Tracing, or writing from memory. Needs a new key when `hasGuide` changes. */
 export function WriteStep({ kanji, hasGuide, onPass, ...exitProps }: WriteStepProps) {
   const [earnedXp, setEarnedXp] = useState<number>();
-  const writing = useWritingExercise({
+  const { writing, deferredWriting } = useWritingExercise({
     strokes: kanji.strokes,
     hasGuide,
     onResult: (result) => {
@@ -34,14 +34,19 @@ export function WriteStep({ kanji, hasGuide, onPass, ...exitProps }: WriteStepPr
     <WritingLayout
       kanji={kanji}
       renderCanvas={(size) => (
-        <WritingCanvas kanji={kanji} writing={writing} size={size} showsEveryStart={hasGuide} />
+        <WritingCanvas
+          kanji={kanji}
+          writing={deferredWriting}
+          size={size}
+          showsEveryStart={hasGuide}
+        />
       )}
       progress={
         hasGuide && <StrokeProgress writtenCount={writtenCount} strokeCount={kanji.strokeCount} />
       }
       feedback={getFeedback(writing)}
       earnedXp={writing.isClean ? earnedXp : undefined}
-      buttons={<AttemptButtons writing={writing} {...exitProps} />}
+      buttons={<AttemptButtons writing={deferredWriting} {...exitProps} />}
     />
   );
 }

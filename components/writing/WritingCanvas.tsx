@@ -1,5 +1,5 @@
 import { fitAlignment, warmUpStrokeCheck, type Kanji } from "@sumizora/core";
-import { useEffect } from "react";
+import { memo, useEffect } from "react";
 import { View } from "react-native";
 import { G } from "react-native-svg";
 
@@ -24,7 +24,10 @@ interface AttemptProps {
   showsEveryStart?: boolean;
 }
 
-export function WritingCanvas({ size, ...attemptProps }: AttemptProps & { size: number }) {
+export const WritingCanvas = memo(function WritingCanvas({
+  size,
+  ...attemptProps
+}: AttemptProps & { size: number }) {
   const { kanji, writing } = attemptProps;
   const isDemonstrating = writing.attempt.status === "demonstrating";
   useEffect(() => warmUpStrokeCheck(kanji.strokes), [kanji.strokes]);
@@ -51,7 +54,7 @@ export function WritingCanvas({ size, ...attemptProps }: AttemptProps & { size: 
       )}
     </InkCanvas>
   );
-}
+});
 
 function AttemptLayer({ kanji, writing, showsEveryStart = false }: AttemptProps) {
   const { colors } = useTheme();

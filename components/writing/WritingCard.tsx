@@ -1,4 +1,5 @@
 import { REVIEW_XP, type Kanji, type ReviewResult } from "@sumizora/core";
+import { useCallback } from "react";
 
 import { TextButton } from "@/components/ui/TextButton";
 import { useWritingExercise } from "@/hooks/useWritingExercise";
@@ -20,23 +21,31 @@ interface WritingCardProps {
 
 /** A session's writing card. Needs a new key for each kanji. */
 export function WritingCard({ kanji, onResult, onFinish, onSkip }: WritingCardProps) {
-  const writing = useWritingExercise({ strokes: kanji.strokes, hasGuide: true, onResult });
-  const { result, attempt, isComplete, isClean } = writing;
+  const { writing, deferredWriting } = useWritingExercise({
+    strokes: kanji.strokes,
+    hasGuide: true,
+    onResult,
+  });
+  const { attempt, isClean } = writing;
+  const { result, isComplete } = deferredWriting;
   const exitLabel = result ? { pass: "Continue", fail: "Move on" }[result] : "Skip";
-  const exitCard = () => (result ? onFinish(result) : onSkip());
+  const exitCard = useCallback(
+    () => (result ? onFinish(result) : onSkip()),
+    [result, onFinish, onSkip],
+  );
 
   return (
     <WritingLayout
       kanji={kanji}
       caption="Write"
       cornerAction={!isComplete && <TextButton label={exitLabel} onPress={exitCard} />}
-      renderCanvas={(size) => <WritingCanvas kanji={kanji} writing={writing} size={size} />}
+      renderCanvas={(size) => <WritingCanvas kanji={kanji} writing={deferredWriting} size={size} />}
       progress={
         <StrokeProgress writtenCount={attempt.accepted.length} strokeCount={kanji.strokeCount} />
       }
       feedback={getFeedback(writing)}
       earnedXp={isClean ? REVIEW_XP.writing.pass : undefined}
-      buttons={<AttemptButtons writing={writing} exitLabel={exitLabel} onExit={exitCard} />}
+      buttons={<AttemptButtons writing={deferredWriting} exitLabel={exitLabel} onExit={exitCard} />}
     />
   );
 }
