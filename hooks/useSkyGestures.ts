@@ -17,8 +17,11 @@ export function useSkyGestures(
   { onTap, onLongPress }: { onTap: PointHandler; onLongPress: PointHandler },
 ) {
   const hasMoved = useSharedValue(false);
+  /** The distance between two fingers at their last move, or 0. */
+  const previousSpan = useSharedValue(0);
 
-  const pan = Gesture.Pan()
+  // One handler also does the pinch: a second would double the web's work for each pointer move.
+  const gesture = Gesture.Pan()
     .minDistance(MIN_PAN_DISTANCE)
     .averageTouches(true)
     .onBegin(() => {
@@ -27,10 +30,17 @@ export function useSkyGestures(
     })
     .onStart(() => hasMoved.set(true))
     .onChange((event) => panBy(event.changeX, event.changeY))
-    .onEnd((event) => startMomentum(event.velocityX, event.velocityY));
-  const pinch = Gesture.Pinch()
-    .onStart(() => hasMoved.set(true))
-    .onChange((event) => zoomAbout({ x: event.focalX, y: event.focalY }, event.scaleChange));
+    .onEnd((event) => startMomentum(event.velocityX, event.velocityY))
+    .onTouchesDown(() => previousSpan.set(0))
+    .onTouchesUp(() => previousSpan.set(0))
+    .onTouchesMove(({ allTouches: [first, second] }) => {
+      if (!first || !second) return;
+      const span = Math.hypot(first.x - second.x, first.y - second.y);
+      const focal = { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
+      if (previousSpan.get() > 0) zoomAbout(focal, span / previousSpan.get());
+      previousSpan.set(span);
+      hasMoved.set(true);
+    });
 
   function createPressHandler(handlePoint: PointHandler) {
     return ({ nativeEvent }: GestureResponderEvent) => {
@@ -40,7 +50,7 @@ export function useSkyGestures(
   }
 
   return {
-    gesture: Gesture.Simultaneous(pan, pinch),
+    gesture,
     pressableProps: {
       onPress: createPressHandler(onTap),
       onLongPress: createPressHandler(onLongPress),
