@@ -6,9 +6,9 @@ import type { StoreApi } from "zustand";
  * Like zustand's `useStore`, but a covered screen re-renders only when it is focused again.
  * Otherwise every answer in a session would also render each mounted tab.
  */
-export function useFocusedStore<State, Value = State>(
+export function useFocusedStore<State, Value>(
   store: Pick<StoreApi<State>, "getState" | "subscribe">,
-  selectValue: (state: State) => Value = (state) => state as unknown as Value,
+  selectValue: (state: State) => Value,
 ): Value {
   const navigation = useNavigation();
   const subscribe = useCallback(

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { useCallback, useEffect, useRef } from "react";
 import { AppState, type AppStateStatus } from "react-native";
 
 interface TimerState {
@@ -11,8 +11,8 @@ function getElapsedMs({ accumulatedMs, resumedAt }: TimerState): number {
   return accumulatedMs + (resumedAt === null ? 0 : performance.now() - resumedAt);
 }
 
-/** Returns a function that gives the milliseconds spent in the foreground since mount. */
-export function useForegroundTimer(): () => number {
+/** Returns a function that gives the milliseconds in the foreground since `resetKey` changed. */
+export function useForegroundTimer(resetKey?: string): () => number {
   const timer = useRef<TimerState>({ accumulatedMs: 0, resumedAt: null });
 
   useEffect(() => {
@@ -22,10 +22,10 @@ export function useForegroundTimer(): () => number {
         resumedAt: status === "active" ? performance.now() : null,
       };
     }
-    handleStatus("active");
+    timer.current = { accumulatedMs: 0, resumedAt: performance.now() };
     const subscription = AppState.addEventListener("change", handleStatus);
     return () => subscription.remove();
-  }, []);
+  }, [resetKey]);
 
-  return () => getElapsedMs(timer.current);
+  return useCallback(() => getElapsedMs(timer.current), []);
 }

@@ -11,12 +11,13 @@ import { useCallback, useMemo } from "react";
 
 import { isInProgress } from "@/services/study/session-state";
 
+import { useFocusedStore } from "./useFocusedStore";
 import { useProgress } from "./useProgress";
 import { useSettings } from "./useSettings";
 import { useStudyScope } from "./useStudyScope";
 import { useStudyService, useStudyState } from "./useStudyService";
-import { useSyncState } from "./useSyncState";
 import { useToday } from "./useToday";
+import { useUserServices } from "./useUserServices";
 import { useVisitTime } from "./useVisitTime";
 
 export type StudyHome = ReturnType<typeof useStudyHome>;
@@ -27,7 +28,10 @@ export function useStudyHome() {
   const scope = useStudyScope();
   const { days } = useProgress();
   const { dailySize } = useSettings().settings;
-  const { status, lastSyncedAt } = useSyncState();
+  const isRestoring = useFocusedStore(
+    useUserServices().sync.store,
+    ({ status, lastSyncedAt }) => status === "syncing" && lastSyncedAt === null,
+  );
   const today = useToday();
   const now = useVisitTime();
 
@@ -55,7 +59,7 @@ export function useStudyHome() {
     todayXp: days.get(today)?.xp ?? 0,
     isReturning,
     /** A session built before the first download would repeat lessons from other devices. */
-    isRestoring: status === "syncing" && lastSyncedAt === null,
+    isRestoring,
     canStrengthen: scope.catalogue.items.some(
       (item) => isLearned(scope.itemStates.get(item.id)) && !scope.isLocked(item),
     ),

@@ -14,7 +14,11 @@ export function requestFinder(): void {
   loadCatalogue()
     .then(createFinder)
     .then(
-      (finder) => finderStore.setState({ finder, hasFailed: false }),
+      (finder) => {
+        // The first query compiles the search code, which would otherwise delay a keystroke.
+        finder.find("ka");
+        finderStore.setState({ finder, hasFailed: false });
+      },
       () => finderStore.setState({ hasFailed: true }),
     );
 }

@@ -5,7 +5,3 @@ export function navigateBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace("/");
 }
-
-export function openKanjiPage(id: string): void {
-  router.push({ pathname: "/kanji/[id]", params: { id } });
-}

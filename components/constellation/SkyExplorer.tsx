@@ -16,11 +16,11 @@ import { GestureDetector } from "react-native-gesture-handler";
 
 import { formatLevel } from "@/components/kanji/LevelBadge";
 import { COLUMN_STYLE, GAP, MIN_TOUCH_SIZE } from "@/constants/layout";
+import { useOpenKanjiPage } from "@/hooks/useOpenKanjiPage";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
 import type { SkyFilter } from "@/hooks/useSky";
 import { useSkyCamera } from "@/hooks/useSkyCamera";
 import { useSkyGestures } from "@/hooks/useSkyGestures";
-import { openKanjiPage } from "@/services/navigation";
 
 import { describeStar } from "./describe-star";
 import { MovingSky } from "./MovingSky";
@@ -49,6 +49,7 @@ interface SkyExplorerProps {
 
 /** The interactive sky and its controls. Fills the window. */
 export function SkyExplorer({ sky, target, onReturnHome }: SkyExplorerProps) {
+  const openKanjiPage = useOpenKanjiPage();
   const size = useWindowDimensions();
   const { bottom } = useScreenInsets();
   const allPositions = useMemo(() => getCatalogueIndex().items.map(({ star }) => star), []);

@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ListCard } from "@/components/ui/ListCard";
 import { Sheet } from "@/components/ui/Sheet";
-import { openKanjiPage } from "@/services/navigation";
+import { useOpenKanjiPage } from "@/hooks/useOpenKanjiPage";
 
 import { describeStar } from "./describe-star";
 
@@ -19,6 +19,7 @@ interface StarListSheetProps {
 
 /** The stars in view as a list, for screen readers and keyboards. */
 export function StarListSheet({ stars, onClose }: StarListSheetProps) {
+  const openKanjiPage = useOpenKanjiPage();
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
 
   function openStar(id: string): void {

@@ -13,13 +13,13 @@ import { StrokeOrderSection } from "./StrokeOrderSection";
 
 export function KanjiSections({ id }: { id: string }) {
   const kanji = useKanji(id);
-  // The sections below the fold render in the background, after the page has appeared.
+  // The sections render in the background, after the overview has appeared.
   const hasAppeared = useDeferredValue(true, false);
   if (!kanji) return <CataloguePending />;
   return (
     <>
       <OverviewCard kanji={kanji} />
-      <StorySection kanji={kanji} />
+      {hasAppeared && <StorySection kanji={kanji} />}
       {hasAppeared && !kanji.isRadical && (
         <Section title="Readings">
           <ReadingsCard kanji={kanji} />

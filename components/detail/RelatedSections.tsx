@@ -9,7 +9,7 @@ import { ListCard } from "@/components/ui/ListCard";
 import { Section } from "@/components/ui/Section";
 import { useAccess } from "@/hooks/useAccess";
 import { useCardContentWidth } from "@/hooks/useCardContentWidth";
-import { openKanjiPage } from "@/services/navigation";
+import { useOpenKanjiPage } from "@/hooks/useOpenKanjiPage";
 
 const COLLAPSED_ROW_COUNT = 2;
 
@@ -36,6 +36,7 @@ function listOtherFormIds({ id, formOfId = id }: Kanji): string[] {
 }
 
 function RowSection({ title, ids }: RelatedSectionProps) {
+  const openKanjiPage = useOpenKanjiPage();
   const { isLocked } = useAccess();
   if (ids.length === 0) return null;
   return (

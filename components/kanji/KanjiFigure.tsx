@@ -1,7 +1,6 @@
 import type { Kanji } from "@sumizora/core";
-import { useState, type PropsWithChildren } from "react";
+import { memo, useState, type PropsWithChildren } from "react";
 import { View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
 
 import { useTheme } from "@/hooks/useTheme";
@@ -17,10 +16,7 @@ interface KanjiFigureProps extends PropsWithChildren {
   size: number;
   /** Draws in ink alone, without the parts' colours. */
   isPlain?: boolean;
-  /**
-   * Plays on mount; change the key to replay. "intro" is brisk and skipped under reduced motion.
-   * "demonstration" is slow, for a learner who asked to see it.
-   */
+  /** "intro" is brisk and "demonstration" is slow. Change the key to replay. */
   animation?: "intro" | "demonstration";
   onAnimationEnd?: () => void;
   /** Later strokes appear as faint guides. */
@@ -28,7 +24,7 @@ interface KanjiFigureProps extends PropsWithChildren {
 }
 
 /** A large kanji drawn from its strokes. Children are SVG overlays in the stroke box. */
-export function KanjiFigure({
+export const KanjiFigure = memo(function KanjiFigure({
   kanji,
   size,
   isPlain = false,
@@ -38,12 +34,10 @@ export function KanjiFigure({
   children,
 }: KanjiFigureProps) {
   const theme = useTheme();
-  const prefersReducedMotion = useReducedMotion();
   const [animatedIndex, setAnimatedIndex] = useState(0);
 
-  const isAnimated = animation === "demonstration" || (animation && !prefersReducedMotion);
-  const drawnCount = isAnimated ? animatedIndex : visibleStrokeCount;
-  const animatedPath = isAnimated ? kanji.strokes[animatedIndex] : undefined;
+  const drawnCount = animation ? animatedIndex : visibleStrokeCount;
+  const animatedPath = animation ? kanji.strokes[animatedIndex] : undefined;
   const guidePath = kanji.strokes.slice(drawnCount).join("");
 
   function getColor(strokeIndex: number): string {
@@ -59,8 +53,8 @@ export function KanjiFigure({
     <View accessible role="img" aria-label={kanji.id} accessibilityLanguage="ja">
       <Svg width={size} height={size} viewBox={STROKE_VIEW_BOX}>
         {guidePath !== "" && <Path {...STROKE_PROPS} d={guidePath} stroke={theme.colors.guide} />}
-        {kanji.strokes.slice(0, drawnCount).map((path, index) => (
-          <Path key={index} {...STROKE_PROPS} d={path} stroke={getColor(index)} />
+        {joinByColor(kanji.strokes.slice(0, drawnCount), getColor).map(([color, path]) => (
+          <Path key={color} {...STROKE_PROPS} d={path} stroke={color} />
         ))}
         {animatedPath !== undefined && (
           <AnimatedStroke
@@ -75,4 +69,14 @@ export function KanjiFigure({
       </Svg>
     </View>
   );
+});
+
+/** Returns one path for each colour, which mounts faster than one for each stroke. */
+function joinByColor(strokes: readonly string[], getColor: (strokeIndex: number) => string) {
+  const pathsByColor = new Map<string, string>();
+  strokes.forEach((path, index) => {
+    const color = getColor(index);
+    pathsByColor.set(color, (pathsByColor.get(color) ?? "") + path);
+  });
+  return [...pathsByColor];
 }

@@ -1,27 +1,23 @@
 import { Tabs } from "expo-router/js-tabs";
 import { useEffect } from "react";
 
+import { usePreloadCount } from "@/hooks/usePreloadCount";
 import { requestCatalogue } from "@/services/catalogue";
 
-import { PRELOAD_DELAY_MS } from "./PreloadedScreen";
 import { TabBar } from "./TabBar";
 import { TABS } from "./tabs";
-import { TabScene } from "./TabScene";
 
+/** After the first screen, loads the dataset and then the hidden tabs, one at a time. */
 export function AppTabs() {
+  const preloadCount = usePreloadCount(TABS.length);
   useEffect(() => {
-    const timer = setTimeout(requestCatalogue, PRELOAD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+    if (preloadCount === 1) requestCatalogue();
+  }, [preloadCount]);
 
   return (
-    <Tabs
-      screenOptions={{ headerShown: false, lazy: false }}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-      tabBar={(props) => <TabBar {...props} />}
-    >
-      {TABS.map(({ routeName }) => (
-        <Tabs.Screen key={routeName} name={routeName} />
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {TABS.map(({ routeName }, index) => (
+        <Tabs.Screen key={routeName} name={routeName} options={{ lazy: index >= preloadCount }} />
       ))}
     </Tabs>
   );

@@ -2,13 +2,15 @@ import { Stack } from "expo-router";
 
 import { useAccount } from "@/hooks/useAccount";
 
+import { Scene, STACK_OPTIONS } from "./Scene";
+
 /** A rightward stroke on a writing canvas must never swipe the screen back. */
 const CANVAS_SCREEN_OPTIONS = { gestureEnabled: false, fullScreenGestureEnabled: false };
 
 export function RootStack() {
   const isSignedIn = useAccount() !== null;
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack screenOptions={STACK_OPTIONS} screenLayout={({ children }) => <Scene>{children}</Scene>}>
       <Stack.Protected guard={isSignedIn}>
         <Stack.Screen name="(tabs)" options={CANVAS_SCREEN_OPTIONS} />
         <Stack.Screen name="session" options={CANVAS_SCREEN_OPTIONS} />

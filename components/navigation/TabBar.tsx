@@ -1,5 +1,6 @@
 import { usePathname } from "expo-router";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -26,13 +27,6 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const activeRouteName = state.routes[state.index]?.name;
   const scheme = usePathname() === "/constellation" ? SKY_SCHEME : PAGE_SCHEME;
 
-  function selectTab(routeName: string): void {
-    const route = state.routes.find(({ name }) => name === routeName);
-    // The active tab's stack listens for this event and pops to its first screen.
-    navigation.emit({ type: "tabPress", target: route?.key, canPreventDefault: true });
-    if (routeName !== activeRouteName) navigation.navigate(routeName, route?.params);
-  }
-
   return (
     <View style={[styles.column, { bottom }]}>
       <View
@@ -43,28 +37,52 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
           { backgroundColor: colors[scheme.bar], borderColor: colors[scheme.selection] },
         ]}
       >
-        {TABS.map(({ routeName, label, icon }) => {
-          const isActive = routeName === activeRouteName;
-          const color = isActive ? scheme.active : scheme.idle;
-          return (
-            <Touchable
-              key={routeName}
-              role="tab"
-              aria-selected={isActive}
-              onPress={() => selectTab(routeName)}
-              style={[styles.tab, isActive && { backgroundColor: colors[scheme.selection] }]}
-            >
-              <Icon name={isActive ? icon : `${icon}-outline`} size={24} color={color} />
-              <AppText variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-                {label}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {TABS.map((tab) => (
+          <TabButton
+            key={tab.routeName}
+            tab={tab}
+            isActive={tab.routeName === activeRouteName}
+            scheme={scheme}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );
 }
+
+interface TabButtonProps extends Pick<BottomTabBarProps, "navigation"> {
+  tab: (typeof TABS)[number];
+  isActive: boolean;
+  scheme: typeof PAGE_SCHEME | typeof SKY_SCHEME;
+}
+
+const TabButton = memo(function TabButton({ tab, isActive, scheme, navigation }: TabButtonProps) {
+  const { colors } = useTheme();
+  const { routeName, label, icon } = tab;
+  const color = isActive ? scheme.active : scheme.idle;
+
+  function selectTab(): void {
+    const route = navigation.getState().routes.find(({ name }) => name === routeName);
+    // The active tab's stack listens for this event and pops to its first screen.
+    navigation.emit({ type: "tabPress", target: route?.key, canPreventDefault: true });
+    if (!isActive) navigation.navigate(routeName, route?.params);
+  }
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isActive}
+      onPress={selectTab}
+      style={[styles.tab, isActive && { backgroundColor: colors[scheme.selection] }]}
+    >
+      <Icon name={isActive ? icon : `${icon}-outline`} size={24} color={color} />
+      <AppText variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+});
 
 const styles = StyleSheet.create({
   column: {

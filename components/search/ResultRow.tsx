@@ -5,8 +5,8 @@ import { KanjiRow } from "@/components/kanji/KanjiRow";
 import { AppText } from "@/components/ui/AppText";
 import { GroupedRow } from "@/components/ui/GroupedRow";
 import { useAccess } from "@/hooks/useAccess";
+import { useOpenKanjiPage } from "@/hooks/useOpenKanjiPage";
 import { useSettings } from "@/hooks/useSettings";
-import { openKanjiPage } from "@/services/navigation";
 
 import { describeMatch } from "./describe-match";
 
@@ -20,6 +20,7 @@ interface ResultRowProps extends ListedResult {
 
 /** Takes only primitives, so a row that a keystroke leaves unchanged is not rendered again. */
 export const ResultRow = memo(function ResultRow({ id, kind, text, ...position }: ResultRowProps) {
+  const openKanjiPage = useOpenKanjiPage();
   const { isLocked } = useAccess();
   const { romajiEnabled } = useSettings().settings;
   const item = getCatalogueIndex().itemsById.get(id)!;

@@ -8,7 +8,6 @@ import { useFinder } from "@/hooks/useFinder";
 import { DrawingField } from "./DrawingField";
 import { DrawPanel } from "./DrawPanel";
 import { FinderPending } from "./FinderPending";
-import { FreezeWhileCovered } from "./FreezeWhileCovered";
 import { PartsField } from "./PartsField";
 import { PartsPanel } from "./PartsPanel";
 import { QueryField } from "./QueryField";
@@ -21,8 +20,16 @@ const MODES = [
   { value: "draw", label: "Draw" },
 ] as const;
 
-/** Holds the input of all three modes, so that switching between them loses nothing. */
 export function SearchScreen() {
+  return (
+    <Screen title="Search" layout="fixed">
+      <SearchModes />
+    </Screen>
+  );
+}
+
+/** Holds the input of all three modes, so that switching between them loses nothing. */
+function SearchModes() {
   const finder = useFinder();
   const [mode, setMode] = useState<(typeof MODES)[number]["value"]>("type");
   const [query, setQuery] = useState("");
@@ -43,14 +50,14 @@ export function SearchScreen() {
   }
 
   return (
-    <Screen title="Search" layout="fixed">
+    <>
       <ResponsiveStack>
         {mode === "type" && <QueryField query={query} onChange={setQuery} />}
         {mode === "parts" && <PartsField partIds={partIds} onChange={setPartIds} />}
         {mode === "draw" && <DrawingField strokes={strokes} onChange={setStrokes} />}
         {modeSwitch}
       </ResponsiveStack>
-      <FreezeWhileCovered>{renderPanel()}</FreezeWhileCovered>
-    </Screen>
+      {renderPanel()}
+    </>
   );
 }

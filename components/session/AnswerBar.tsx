@@ -2,7 +2,6 @@ import type { ReviewResult } from "@sumizora/core";
 import { StyleSheet, View } from "react-native";
 
 import { COLUMN_STYLE, GAP } from "@/constants/layout";
-import { useForegroundTimer } from "@/hooks/useForegroundTimer";
 import { useSettings } from "@/hooks/useSettings";
 import { useStudyService } from "@/hooks/useStudyService";
 
@@ -11,12 +10,12 @@ import { type Action, ActionBar } from "./ActionBar";
 interface AnswerBarProps {
   kind: "lesson" | "recall";
   isRevealed: boolean;
+  getElapsedMs: () => number;
 }
 
-export function AnswerBar({ kind, isRevealed }: AnswerBarProps) {
+export function AnswerBar({ kind, isRevealed, getElapsedMs }: AnswerBarProps) {
   const { answerCard, answerLessonAndWrite, revealAnswer } = useStudyService();
   const { writingEnabled } = useSettings().settings;
-  const getElapsedMs = useForegroundTimer();
 
   const createAnswer = (result: ReviewResult) => ({ result, durationMs: getElapsedMs() });
   const passCard = () => answerCard(createAnswer("pass"));

@@ -3,6 +3,7 @@ import { useWindowDimensions } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { MAX_COLUMN_WIDTH } from "@/constants/layout";
+import { useIsVisible } from "@/hooks/useIsVisible";
 import { DOUBLE_TAP_WINDOW_MS } from "@/services/double-tap";
 
 import type { KeyboardShortcutsProps } from "./KeyboardShortcuts";
@@ -12,9 +13,10 @@ const HAS_MOUSE = window.matchMedia("(pointer: fine)").matches;
 // Outlives a card, so that a double press does not answer the next one.
 let acceptedPress = { key: "", timeStamp: 0 };
 
-/** Binds `shortcuts` while mounted, and lists them on a desktop. */
+/** Binds `shortcuts` while visible, and lists them on a desktop. */
 export function KeyboardShortcuts({ shortcuts }: KeyboardShortcutsProps) {
   const { width } = useWindowDimensions();
+  const isVisible = useIsVisible();
 
   const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
     const keyName = event.key === " " ? "Space" : event.key;
@@ -25,10 +27,11 @@ export function KeyboardShortcuts({ shortcuts }: KeyboardShortcutsProps) {
   });
 
   useEffect(() => {
+    if (!isVisible) return;
     const listener = (event: KeyboardEvent) => handleKeyDown(event);
     document.addEventListener("keydown", listener);
     return () => document.removeEventListener("keydown", listener);
-  }, []);
+  }, [isVisible]);
 
   if (!HAS_MOUSE || width <= MAX_COLUMN_WIDTH) return null;
   return (

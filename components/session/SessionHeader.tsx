@@ -14,7 +14,10 @@ interface SessionHeaderProps {
   cardCount: number;
 }
 
-export function SessionHeader({ cardIndex, cardCount }: SessionHeaderProps) {
+export const SessionHeader = memo(function SessionHeader({
+  cardIndex,
+  cardCount,
+}: SessionHeaderProps) {
   const position = `${cardIndex + 1} of ${cardCount}`;
   // Only the web honours `aria-live` on text.
   useAnnouncement(position);
@@ -32,7 +35,7 @@ export function SessionHeader({ cardIndex, cardCount }: SessionHeaderProps) {
       <UndoButton />
     </View>
   );
-}
+});
 
 const EndButton = memo(function EndButton() {
   const { endSession } = useStudyService();

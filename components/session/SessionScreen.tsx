@@ -1,5 +1,5 @@
 import { useFocusEffect } from "expo-router";
-import { useCallback, useEffect, useState } from "react";
+import { useCallback, useDeferredValue, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useScreenInsets } from "@/hooks/useScreenInsets";
@@ -8,7 +8,7 @@ import { useTheme } from "@/hooks/useTheme";
 import { navigateBack } from "@/services/navigation";
 import { getCurrentCard } from "@/services/study/session-state";
 
-import { CurrentCard } from "./CurrentCard";
+import { CardStack } from "./CardStack";
 import { ItemSheet } from "./ItemSheet";
 import { SessionHeader } from "./SessionHeader";
 import { SummaryView } from "./SummaryView";
@@ -19,6 +19,8 @@ export function SessionScreen() {
   const { resumeSession } = useStudyService();
   const session = useStudyState((state) => state.session);
   const [sheetItemId, setSheetItemId] = useState<string>();
+  // The header follows the card, so that it adds nothing to the frame that shows it.
+  const deferredIndex = useDeferredValue(session?.cardIndex ?? 0);
 
   const card = session && getCurrentCard(session);
   const hasSummary = session !== null && !card && session.reviews.length > 0;
@@ -42,13 +44,8 @@ export function SessionScreen() {
     <View style={[styles.fill, { backgroundColor: colors.page }]}>
       {card && (
         <View style={[styles.fill, safePadding]}>
-          <SessionHeader cardIndex={session.cardIndex} cardCount={session.cards.length} />
-          <CurrentCard
-            card={card}
-            nextCard={session.cards[session.cardIndex + 1]}
-            isRevealed={session.phase === "revealed"}
-            onOpenItem={setSheetItemId}
-          />
+          <SessionHeader cardIndex={deferredIndex} cardCount={session.cards.length} />
+          <CardStack session={session} onOpenItem={setSheetItemId} />
         </View>
       )}
       {hasSummary && <SummaryView reviews={session.reviews} onOpenItem={setSheetItemId} />}

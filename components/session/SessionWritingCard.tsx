@@ -1,12 +1,15 @@
 import type { Kanji } from "@sumizora/core";
 
 import { WritingCard } from "@/components/writing/WritingCard";
-import { useForegroundTimer } from "@/hooks/useForegroundTimer";
 import { useStudyService } from "@/hooks/useStudyService";
 
-export function SessionWritingCard({ kanji }: { kanji: Kanji }) {
+interface SessionWritingCardProps {
+  kanji: Kanji;
+  getElapsedMs: () => number;
+}
+
+export function SessionWritingCard({ kanji, getElapsedMs }: SessionWritingCardProps) {
   const { answerCard, setPendingAnswer, skipCard } = useStudyService();
-  const getElapsedMs = useForegroundTimer();
   return (
     <WritingCard
       kanji={kanji}

@@ -1,11 +1,11 @@
 import type { Camera, Sky, ViewSize } from "@sumizora/core";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { FadeIn } from "react-native-reanimated";
 
 import { SKY_COLORS } from "@/constants/palette";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 
+import { FadeInLayer } from "./FadeInLayer";
 import { SkyCanvas, SkyDrawing } from "./SkyDrawing";
 import { SkyFade, SkyGround } from "./SkyGradients";
 
@@ -33,11 +33,11 @@ export function SkyBackdrop({ sky, overlaySky, getCamera, darkAt = 0.78 }: SkyBa
         </SkyCanvas>
       )}
       {view && overlaySky && (
-        <Animated.View entering={FadeIn.delay(250).duration(900)} style={StyleSheet.absoluteFill}>
+        <FadeInLayer>
           <SkyCanvas {...view}>
             <SkyDrawing sky={overlaySky} {...view} />
           </SkyCanvas>
-        </Animated.View>
+        </FadeInLayer>
       )}
       <SkyFade clearAt={darkAt - 0.3} darkAt={darkAt} />
     </View>

@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { LearnerSky } from "@/components/sky/LearnerSky";
@@ -17,12 +18,12 @@ export function TodayCard(home: StudyHome) {
   const { mainAction, isRestoring, startSession, resumeSession } = home;
   const { settings } = useSettings();
   const message = getMessage(home);
+  // The sky renders in the background, so that it does not delay the launch.
+  const hasAppeared = useDeferredValue(true, false);
 
   return (
     <Card style={styles.card}>
-      <View style={styles.sky}>
-        <LearnerSky />
-      </View>
+      <View style={styles.sky}>{hasAppeared && <LearnerSky />}</View>
       <View style={styles.sizeRow}>
         <View style={styles.size}>
           <AppText variant="caption" color="skyMuted">

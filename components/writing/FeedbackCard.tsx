@@ -5,6 +5,7 @@ import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { GAP } from "@/constants/layout";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useIsVisible } from "@/hooks/useIsVisible";
 
 import type { Feedback } from "./feedback";
 import { MAX_FONT_SCALE, SINGLE_LINE_PROPS } from "./text-props";
@@ -22,7 +23,7 @@ export function FeedbackCard({ feedback, earnedXp, isCompact }: FeedbackCardProp
   const { icon, color, title, detail } = feedback;
   const { fontScale } = useWindowDimensions();
   const height = TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE) + (isCompact ? 16 : 32);
-  useAnnouncement(`${title}. ${detail}`);
+  useAnnouncement(useIsVisible() ? `${title}. ${detail}` : undefined);
 
   return (
     <Card role="status" style={[styles.card, { height }]}>
