@@ -1,6 +1,6 @@
 import { defineConfig } from "@playwright/test";
 
-import { APP_URL, findChromium, IS_DEV_TARGET } from "./e2e/support/environment.ts";
+import { APP_URL, getLaunchOptions, IS_DEV_TARGET } from "./e2e/support/environment.ts";
 
 export default defineConfig({
   testDir: "e2e",
@@ -20,7 +20,7 @@ export default defineConfig({
     screenshot: "only-on-failure",
     // Precaching the whole app is slow, so only the tests of offline reloads allow it.
     serviceWorkers: "block",
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: getLaunchOptions(),
   },
   globalSetup: IS_DEV_TARGET ? undefined : "./e2e/support/global-setup.ts",
 });

@@ -8,6 +8,7 @@ const SHARED_OPTIONS = {
 
 export default defineConfig({
   test: {
+    maxWorkers: "100%",
     projects: [
       "server",
       { test: { name: "core", include: ["core/test/**/*.test.ts"], ...SHARED_OPTIONS } },

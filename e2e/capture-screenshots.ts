@@ -2,7 +2,7 @@ import { chromium } from "@playwright/test";
 
 import { grantSubscription, createAccount, listPathLessons, seedHistory } from "./support/api.ts";
 import { getButton, openTab, signIn } from "./support/app.ts";
-import { APP_URL, findChromium } from "./support/environment.ts";
+import { APP_URL, getLaunchOptions } from "./support/environment.ts";
 import setUpServer from "./support/global-setup.ts";
 import { drawStrokes, getStrokePoints } from "./support/strokes.ts";
 import { answerCard, getCurrentCard, startSession } from "./support/study.ts";
@@ -13,7 +13,7 @@ const LESSON_ID = "時";
 const ANIMATION_TIME_MS = 3000;
 
 const stopServer = await setUpServer();
-const browser = await chromium.launch({ executablePath: findChromium() });
+const browser = await chromium.launch(getLaunchOptions());
 const page = await browser.newPage({
   baseURL: APP_URL,
   viewport: { width: 390, height: 844 },

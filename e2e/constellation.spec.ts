@@ -1,7 +1,7 @@
 import { PNG } from "pngjs";
 
 import { listPathLessons, seedHistory } from "./support/api.ts";
-import { expectAccessible, getButton, getHeading, openTab, signIn } from "./support/app.ts";
+import { expectAccessible, getButton, getHeading, launchApp, openTab } from "./support/app.ts";
 import { expect, test } from "./support/fixtures.ts";
 import { locateStar, waitUntilSkySettles } from "./support/sky.ts";
 import { answerCard, closeSummary, endSession, startSession } from "./support/study.ts";
@@ -9,7 +9,7 @@ import { answerCard, closeSummary, endSession, startSession } from "./support/st
 test.use({ hasTouch: true });
 
 async function openSky(page, account) {
-  await signIn(page, account);
+  await launchApp(page, account);
   await openTab(page, "Constellation");
   await waitUntilSkySettles(page);
 }
@@ -27,7 +27,7 @@ test("acceptance 10: a learned star is brighter than unseen ones, and opens its 
   page,
   account,
 }) => {
-  await signIn(page, account);
+  await launchApp(page, account);
   await startSession(page);
   const { kanjiId } = await answerCard(page);
   await endSession(page);
@@ -121,8 +121,7 @@ test("a long press puts a star in focus", async ({ page, account }) => {
 });
 
 test("the kanji page's link centres its star", async ({ page, account }) => {
-  await signIn(page, account);
-  await page.goto("/kanji/時");
+  await launchApp(page, account, "/kanji/時");
   await getButton(page, /constellation/i).click();
   await expect(getButton(page, /time N5 · Not learned yet/)).toBeVisible();
   await expect.poll(() => locateStar(page, "時")).toMatchObject({ x: 195, y: 422 });

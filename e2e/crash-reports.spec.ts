@@ -1,5 +1,5 @@
 import { callApi } from "./support/api.ts";
-import { expectAccessible, getButton, getHeading, openTab, signIn } from "./support/app.ts";
+import { expectAccessible, getButton, getHeading, launchApp, openTab } from "./support/app.ts";
 import { IS_DEV_TARGET } from "./support/environment.ts";
 import { expect } from "./support/fixtures.ts";
 import { test } from "./support/sentry-listener.ts";
@@ -17,7 +17,7 @@ test("Sentry receives errors with the user id and version, and no address", asyn
       .filter((envelope) => envelope.includes(account.id))
       .map((envelope) => JSON.parse(envelope.split("\n")[2]));
 
-  await signIn(page, account);
+  await launchApp(page, account);
   await startSession(page);
   await callApi("/dev/faults", account.token, { fault: "500" });
   await answerCard(page);
@@ -44,7 +44,7 @@ test("Sentry receives errors with the user id and version, and no address", asyn
 });
 
 test("a screen that throws offers a way back", async ({ page, account, consoleProblems }) => {
-  await signIn(page, account);
+  await launchApp(page, account);
   await openTab(page, "Profile");
   // Every text is matched against a pattern for Japanese, so this makes one screen's render throw.
   await page.evaluate(() => {

@@ -1,9 +1,9 @@
 import { callApi } from "./support/api.ts";
-import { expectAccessible, getButton, getHeading, openTab, signIn } from "./support/app.ts";
+import { expectAccessible, getButton, getHeading, launchApp, openTab } from "./support/app.ts";
 import { expect, test } from "./support/fixtures.ts";
 import { getCurrentCard, startSession } from "./support/study.ts";
 
-test.beforeEach(({ page, account }) => signIn(page, account));
+test.beforeEach(({ page, account }) => launchApp(page, account));
 
 test("acceptance 6: a free learner sees an N1 kanji locked and cannot study it", async ({
   page,

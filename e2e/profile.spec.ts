@@ -1,12 +1,12 @@
 import { readFile } from "node:fs/promises";
 
 import { callApi, listPathLessons, seedHistory } from "./support/api.ts";
-import { expectAccessible, getButton, getHeading, openTab, signIn } from "./support/app.ts";
+import { expectAccessible, getButton, getHeading, launchApp, openTab } from "./support/app.ts";
 import { expect, test } from "./support/fixtures.ts";
 import { answerCards, closeSummary, endSession, startSession } from "./support/study.ts";
 
 async function openProfile(page, account) {
-  await signIn(page, account);
+  await launchApp(page, account);
   await openTab(page, "Profile");
 }
 
@@ -46,7 +46,7 @@ test("the export is one JSON file with the account and its reviews", async ({ pa
 });
 
 test("signing out warns of unsent reviews", async ({ page, context, account }) => {
-  await signIn(page, account);
+  await launchApp(page, account);
   await startSession(page);
   await context.setOffline(true);
   await answerCards(page, 2);

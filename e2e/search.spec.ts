@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { expectAccessible, getButton, getHeading, openTab, signIn } from "./support/app.ts";
+import { expectAccessible, getButton, getHeading, launchApp, openTab } from "./support/app.ts";
 import { expect, test } from "./support/fixtures.ts";
 import { drawStrokes, getStrokePoints } from "./support/strokes.ts";
 
@@ -10,7 +10,7 @@ const getResult = (page: Page, id: string) =>
   getResults(page).getByRole("button", { name: new RegExp(`^${id},`) });
 
 test.beforeEach(async ({ page, account }) => {
-  await signIn(page, account);
+  await launchApp(page, account);
   await openTab(page, "Search");
 });
 

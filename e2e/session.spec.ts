@@ -2,7 +2,7 @@ import type { Locator, Page } from "@playwright/test";
 import { getCatalogueIndex, getPartName } from "@sumizora/core";
 
 import { downloadReviews, listPathLessons, seedHistory } from "./support/api.ts";
-import { expectAccessible, getButton, getHeading, signIn } from "./support/app.ts";
+import { expectAccessible, getButton, getHeading, launchApp } from "./support/app.ts";
 import { expect, test } from "./support/fixtures.ts";
 import {
   answerCard,
@@ -43,7 +43,7 @@ test("a tapped part opens in a sheet over the lesson", async ({ page, account })
   const compound = items.find(({ componentIds }) => componentIds.length > 0);
   const part = itemsById.get(compound.componentIds[0]);
   await seedHistory(account, listPathLessons(compound.pathOrder - 1));
-  await signIn(page, account);
+  await launchApp(page, account);
   await startSession(page);
   await expectAccessible(page);
 
@@ -54,7 +54,7 @@ test("a tapped part opens in a sheet over the lesson", async ({ page, account })
 });
 
 test("a relaunched app returns to the same card", async ({ page, account }) => {
-  await signIn(page, account);
+  await launchApp(page, account);
   await startSession(page);
   await answerCards(page, 2);
   const card = await getCurrentCard(page);
@@ -67,7 +67,7 @@ test("a relaunched app returns to the same card", async ({ page, account }) => {
 });
 
 test("ending a session before any answer returns to Study", async ({ page, account }) => {
-  await signIn(page, account);
+  await launchApp(page, account);
   await startSession(page);
   await getButton(page, "End session").click();
   await expect(getHeading(page, "Study")).toBeVisible();
@@ -75,7 +75,7 @@ test("ending a session before any answer returns to Study", async ({ page, accou
 
 test("Undo takes a grade back, even from the summary", async ({ page, account }) => {
   await seedHistory(account, listPathLessons(1, 1));
-  await signIn(page, account);
+  await launchApp(page, account);
   await startSession(page, "Strengthen");
   await answerCard(page, "fail");
 
@@ -89,8 +89,8 @@ for (const { intervalMs, answerCount } of [
   { intervalMs: 150, answerCount: 1 },
   { intervalMs: 350, answerCount: 2 },
 ]) {
-  test(`two taps ${intervalMs} ms apart give ${answerCount} answers`, async ({ page, account }) => {
-    await signIn(page, account);
+  test(`two taps ${intervalMs} ms apart count as ${answerCount}`, async ({ page, account }) => {
+    await launchApp(page, account);
     await startSession(page);
     await clickTwice(page, getButton(page, "Got it"), intervalMs);
     await endSession(page);
@@ -99,14 +99,14 @@ for (const { intervalMs, answerCount } of [
 }
 
 test("a double tap on a stepper counts twice", async ({ page, account }) => {
-  await signIn(page, account);
+  await launchApp(page, account);
   await clickTwice(page, getButton(page, "More items"), 150);
   await expect(page.getByText("17 items").filter({ visible: true })).toBeVisible();
 });
 
 test("Space reveals a card, and 1 and 2 grade it", async ({ page, account }) => {
   await seedHistory(account, listPathLessons(3, 1));
-  await signIn(page, account);
+  await launchApp(page, account);
   await startSession(page, "Strengthen");
   for (const gradeKey of ["1", "2", "2"]) {
     await expect(getButton(page, "Show answer")).toBeVisible();
@@ -121,7 +121,7 @@ test("Practise these gives a practice card and a writing card for each new item"
   page,
   account,
 }) => {
-  await signIn(page, account);
+  await launchApp(page, account);
   await startSession(page);
   const { kanjiId } = await answerCard(page);
   await endSession(page);
@@ -135,7 +135,7 @@ test("Practise these gives a practice card and a writing card for each new item"
 });
 
 test("I already know this skips a lesson without XP", async ({ page, account }) => {
-  await signIn(page, account);
+  await launchApp(page, account);
   await startSession(page);
   await getButton(page, "I already know this").click();
   await expectPosition(page, "2 of 15");
@@ -144,7 +144,7 @@ test("I already know this skips a lesson without XP", async ({ page, account }) 
 
 test("time in the background is not counted", async ({ page, account }) => {
   await page.clock.install();
-  await signIn(page, account);
+  await launchApp(page, account);
   await startSession(page);
   await getButton(page, "Got it").hover();
 

@@ -1,5 +1,5 @@
 import { grantSubscription, listPathLessons, seedHistory } from "./support/api.ts";
-import { expectAccessible, getButton, openTab, signIn } from "./support/app.ts";
+import { expectAccessible, getButton, launchApp, openTab } from "./support/app.ts";
 import { expect, test } from "./support/fixtures.ts";
 import { answerCard, closeSummary, endSession, getTile, startSession } from "./support/study.ts";
 
@@ -15,7 +15,7 @@ async function openStats(page, account, daysAgoList) {
     NOW,
   );
   await page.clock.install({ time: NOW });
-  await signIn(page, account);
+  await launchApp(page, account);
   await openTab(page, "Stats");
 }
 

@@ -1,7 +1,7 @@
 import { foldReviews, getCatalogueIndex } from "@sumizora/core";
 
 import { downloadReviews, grantSubscription, listPathLessons, seedHistory } from "./support/api.ts";
-import { expectAccessible, getButton, getHeading, signIn } from "./support/app.ts";
+import { expectAccessible, getButton, getHeading, launchApp } from "./support/app.ts";
 import { expect, test } from "./support/fixtures.ts";
 import {
   answerCards,
@@ -19,7 +19,7 @@ test("acceptance 1: a new account learns parts before the kanji built from them"
   page,
   account,
 }) => {
-  await signIn(page, account);
+  await launchApp(page, account);
   await expect(getButton(page, "Strengthen")).toBeHidden();
   await startSession(page);
   const cards = await finishSession(page);
@@ -44,7 +44,7 @@ test("acceptance 2: a session after a 10-day gap holds dailySize items, with no 
   account,
 }) => {
   await seedHistory(account, listPathLessons(20, 10));
-  await signIn(page, account);
+  await launchApp(page, account);
   await expect(page.getByText("Welcome back")).toBeVisible();
   await expect(page.locator("#root")).not.toContainText(BACKLOG_WORDS);
   await expectAccessible(page);
@@ -69,7 +69,7 @@ test("acceptance 3: Forgot multiplies stability by 0.4, adds a lapse and earns 1
     foldReviews(await downloadReviews(account)).itemStates.get("木");
   expect(await loadItemState()).toMatchObject({ stability: expect.closeTo(9.68), lapses: 0 });
 
-  await signIn(page, account);
+  await launchApp(page, account);
   await startSession(page, "Strengthen");
   await getButton(page, "Show answer").click();
   await getButton(page, "Forgot").click();
@@ -82,7 +82,7 @@ test("acceptance 3: Forgot multiplies stability by 0.4, adds a lapse and earns 1
 
 test("Strengthen leads when a session's worth of items is weak", async ({ page, account }) => {
   await seedHistory(account, [...listPathLessons(14, 5), { kanjiId: "木", kind: "writing" }]);
-  await signIn(page, account);
+  await launchApp(page, account);
   const suggestion = page.getByText("brighten your stars");
   await expect(getButton(page, "Strengthen")).toBeVisible();
   await expect(suggestion).toBeHidden();
@@ -95,8 +95,7 @@ test("Strengthen leads when a session's worth of items is weak", async ({ page, 
 });
 
 test("Learn this next teaches a kanji's parts, then the kanji", async ({ page, account }) => {
-  await signIn(page, account);
-  await page.goto("/kanji/聞");
+  await launchApp(page, account, "/kanji/聞");
   await getButton(page, "Learn this next").click();
   await page.goto("/");
   await startSession(page);
@@ -105,7 +104,7 @@ test("Learn this next teaches a kanji's parts, then the kanji", async ({ page, a
 });
 
 test("pasted kanji are previewed, then marked with their parts", async ({ page, account }) => {
-  await signIn(page, account);
+  await launchApp(page, account);
   await getButton(page, /^I already know some kanji/).click();
   await page.getByLabel("Text with kanji you know").fill("休みです。鬱, rest\n休");
   await expect(page.getByText("1 kanji left out")).toBeVisible();
@@ -120,7 +119,7 @@ test("pasted kanji are previewed, then marked with their parts", async ({ page, 
 
 test("the last free lesson ends with an invitation to upgrade", async ({ page, account }) => {
   await seedHistory(account, listPathLessons(FREE_ITEM_COUNT - 1));
-  await signIn(page, account);
+  await launchApp(page, account);
   await startSession(page);
   await finishSession(page);
   await expect(getHeading(page, "You’ve finished the N5 path")).toBeVisible();
@@ -135,7 +134,7 @@ test("marking every level as known reaches the end of the whole path", async ({
   account,
 }) => {
   await grantSubscription(account);
-  await signIn(page, account);
+  await launchApp(page, account);
   await getButton(page, /^I already know some kanji/).click();
   for (const name of ["N5", "N4", "N3", "N2", "N1"]) {
     await page.getByRole("checkbox", { name }).check();

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { callApi, downloadReviews, listPathLessons, seedHistory } from "./support/api.ts";
-import { getButton, getHeading, openTab, signIn } from "./support/app.ts";
+import { getButton, getHeading, launchApp, openTab, signIn } from "./support/app.ts";
 import { IS_DEV_TARGET } from "./support/environment.ts";
 import { expect, test } from "./support/fixtures.ts";
 import {
@@ -42,7 +42,7 @@ test("acceptance 9: ten offline reviews reach the server exactly once", async ({
   context,
   account,
 }) => {
-  await signIn(page, account);
+  await launchApp(page, account);
   await startSession(page);
   await context.setOffline(true);
   const cards = await answerCards(page, 10);
@@ -60,7 +60,7 @@ test("acceptance 9: ten offline reviews reach the server exactly once", async ({
 });
 
 test("a second browser shows identical progress", async ({ page, browser, account }) => {
-  await signIn(page, account);
+  await launchApp(page, account);
   await startSession(page);
   await answerCards(page, 3);
   await endSession(page);
@@ -80,7 +80,7 @@ test("a second browser shows identical progress", async ({ page, browser, accoun
 });
 
 test("a 500 shows a toast, and the upload is retried", async ({ page, account }) => {
-  await signIn(page, account);
+  await launchApp(page, account);
   await startSession(page);
   await setFault(account, "500");
   await answerCard(page);
@@ -92,7 +92,7 @@ test("a 500 shows a toast, and the upload is retried", async ({ page, account })
 
 test("a timeout shows a toast, and the upload is retried", async ({ page, account }) => {
   await page.clock.install();
-  await signIn(page, account);
+  await launchApp(page, account);
   await startSession(page);
   await setFault(account, "timeout");
   await Promise.all([page.waitForRequest("**/reviews/batch"), answerCard(page)]);
@@ -108,7 +108,7 @@ test("a 401 signs out, and the next sign-in uploads the unsent review", async ({
   context,
   account,
 }) => {
-  await signIn(page, account);
+  await launchApp(page, account);
   await startSession(page);
   await context.setOffline(true);
   await answerCard(page);
@@ -130,7 +130,7 @@ test("a second tab shows the answers of the first, and uploads them after it clo
   context,
   account,
 }) => {
-  await signIn(page, account);
+  await launchApp(page, account);
   const secondTab = await context.newPage();
   await secondTab.goto("/stats");
   await expect(getTile(secondTab, "Reviews: 0")).toBeVisible();
@@ -147,7 +147,7 @@ test("a second tab shows the answers of the first, and uploads them after it clo
 
 test("a full store loses no answer silently", async ({ page, context, account }) => {
   await seedHistory(account, listPathLessons(20));
-  await signIn(page, account);
+  await launchApp(page, account);
   await startSession(page);
   await context.setOffline(true);
 
@@ -179,7 +179,7 @@ test.describe("with the service worker", () => {
     context,
     account,
   }) => {
-    await signIn(page, account);
+    await launchApp(page, account);
     await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
     await (await context.newCDPSession(page)).send("Network.clearBrowserCache");
     await context.setOffline(true);

@@ -1,9 +1,17 @@
 import { callApi, grantSubscription } from "./support/api.ts";
-import { expectAccessible, getButton, getHeading, openTab, signIn } from "./support/app.ts";
+import {
+  expectAccessible,
+  getButton,
+  getHeading,
+  launchApp,
+  openTab,
+  waitForDoubleTapWindow,
+} from "./support/app.ts";
 import { expect, test } from "./support/fixtures.ts";
 
 async function completeCheckout(page, outcome) {
   await getButton(page, "Continue to checkout").click();
+  await waitForDoubleTapWindow(page);
   await getButton(page, outcome).click();
 }
 
@@ -11,8 +19,7 @@ test("acceptance 7: the test checkout unlocks paid kanji and insights", async ({
   page,
   account,
 }) => {
-  await signIn(page, account);
-  await page.goto("/kanji/鬱");
+  await launchApp(page, account, "/kanji/鬱");
   await getButton(page, "Upgrade").click();
   await page.getByRole("radio", { name: /Monthly/ }).click();
   await expectAccessible(page);
@@ -34,7 +41,7 @@ for (const outcome of ["Fail", "Cancel"]) {
     page,
     account,
   }) => {
-    await signIn(page, account);
+    await launchApp(page, account);
     await openTab(page, "Stats");
     await getButton(page, "Upgrade").click();
     await completeCheckout(page, outcome);
@@ -51,7 +58,7 @@ test("a subscriber who is offline for over a week is asked to connect, not to pa
 }) => {
   await grantSubscription(account);
   await page.clock.install();
-  await signIn(page, account);
+  await launchApp(page, account);
   await openTab(page, "Stats");
   await context.setOffline(true);
   await page.clock.fastForward(8 * 86_400_000);

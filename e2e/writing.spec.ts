@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import { foldReviews } from "@sumizora/core";
 
 import { downloadReviews, type TestAccount } from "./support/api.ts";
-import { expectAccessible, getButton, signIn } from "./support/app.ts";
+import { expectAccessible, getButton, launchApp } from "./support/app.ts";
 import { expect, test } from "./support/fixtures.ts";
 import {
   createTouchscreen,
@@ -29,7 +29,7 @@ async function expectWritingReviews(account: TestAccount, expected: object[]) {
 }
 
 test.use({ hasTouch: true });
-test.beforeEach(({ page, account }) => signIn(page, account));
+test.beforeEach(({ page, account }) => launchApp(page, account));
 
 test.describe("a writing card", () => {
   test.beforeEach(async ({ page }) => {

@@ -5,6 +5,7 @@ import {
   getCatalogueIndex,
   MAX_REVIEW_BATCH_SIZE,
   MS_PER_DAY,
+  type Account,
   type Review,
   type ReviewKind,
   type ReviewResult,
@@ -13,9 +14,7 @@ import { randomUUID } from "node:crypto";
 
 import { API_URL } from "./environment.ts";
 
-export interface TestAccount {
-  id: string;
-  email: string;
+export interface TestAccount extends Account {
   password: string;
   token: string;
 }
@@ -34,7 +33,7 @@ export async function callApi(path: string, token?: string, body?: unknown) {
 
 export async function createAccount(): Promise<TestAccount> {
   const { user, password, token } = await callApi("/dev/accounts", undefined, {});
-  return { id: user.id, email: user.email, password, token };
+  return { ...user, password, token };
 }
 
 export async function grantSubscription(account: TestAccount) {

@@ -1,7 +1,10 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
 
+import { DOUBLE_TAP_WINDOW_MS } from "../../services/double-tap.ts";
 import type { TestAccount } from "./api.ts";
+
+const CREDENTIALS_KEY = "sumizora.secure\\credentials.v1";
 
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole("button", { name, exact: true });
@@ -13,6 +16,11 @@ export function getHeading(page: Page, name: string | RegExp) {
 
 export async function openTab(page: Page, name: string) {
   await page.getByRole("tablist", { name: "Sections" }).getByRole("tab", { name }).click();
+}
+
+/** Needed between two clicks on the same spot, which the app would take for a double tap. */
+export function waitForDoubleTapWindow(page: Page) {
+  return page.waitForTimeout(DOUBLE_TAP_WINDOW_MS);
 }
 
 /** Signs in through the Welcome screen, and waits for Study and the download of the reviews. */
@@ -27,11 +35,29 @@ export async function signIn(page: Page, account: Pick<TestAccount, "email" | "p
   await getHeading(page, "Study").waitFor();
 }
 
+/** Opens `url` on a device that is already signed in, and waits until the account is synced. */
+export async function launchApp(page: Page, account: TestAccount, url = "/") {
+  await page.goto("/favicon.ico");
+  await page.evaluate(([key, value]) => localStorage.setItem(key, value), [
+    CREDENTIALS_KEY,
+    JSON.stringify({ token: account.token, user: account }),
+  ] as const);
+  await page.goto(url);
+  await expect
+    .poll(() => page.evaluate(() => Object.keys(localStorage).join()), { intervals: [100] })
+    .toContain("last-synced-at");
+}
+
 /** Fails on any serious or critical axe violation, in light or in dark. */
 export async function expectAccessible(page: Page) {
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+    const builder = new AxeBuilder({ page })
+      .setLegacyMode()
+      .options({ resultTypes: ["violations"] });
+    // Only the colours differ between the two schemes.
+    if (colorScheme === "dark") builder.withRules(["color-contrast", "link-in-text-block"]);
+    const { violations } = await builder.analyze();
     const seriousViolations = violations
       .filter(({ impact }) => impact === "serious" || impact === "critical")
       .map(({ id, nodes }) => ({

@@ -11,6 +11,25 @@ export const APP_URL = `http://localhost:${PORTS.app}`;
 export const API_URL = `http://localhost:${PORTS.api}`;
 export const INBOX_URL = `http://127.0.0.1:${PORTS.inbox}`;
 
-export function findChromium() {
-  return process.env.CHROMIUM_PATH ?? execFileSync("which", ["chromium"]).toString().trim();
+/** This list replaces Playwright's own, so it repeats the entries that these tests depend on. */
+const DISABLED_FEATURES = [
+  // Chromium would render its address bar's pop-ups for each test, at over a second of CPU time.
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "PaintHolding",
+  // These contact Google's servers.
+  "AimEnabled",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PreconnectToSearch",
+];
+
+export function getLaunchOptions() {
+  return {
+    executablePath:
+      process.env.CHROMIUM_PATH ?? execFileSync("which", ["chromium"]).toString().trim(),
+    args: [`--disable-features=${DISABLED_FEATURES.join()}`],
+  };
 }

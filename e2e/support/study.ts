@@ -1,7 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 import type { ReviewResult, SessionCard } from "@sumizora/core";
 
-import { getButton, getHeading } from "./app.ts";
+import { getButton, getHeading, waitForDoubleTapWindow } from "./app.ts";
 
 const CARD_TEST_ID = /^card:/;
 
@@ -60,5 +60,7 @@ export async function endSession(page: Page) {
 
 export async function closeSummary(page: Page) {
   await getButton(page, "Done").click();
+  // The tab bar takes this button's place.
+  await waitForDoubleTapWindow(page);
   await expect(getHeading(page, "Study")).toBeVisible();
 }
