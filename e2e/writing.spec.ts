@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { foldReviews } from "@sumizora/core";
+import { foldReviews, resamplePolyline } from "@sumizora/core";
 
 import { downloadReviews, type TestAccount } from "./support/api.ts";
 import { expectAccessible, getButton, launchApp } from "./support/app.ts";
@@ -119,6 +119,14 @@ test.describe("a writing card", () => {
       await liftFinger(1);
       await expectFeedback(page, "Well written");
     });
+  });
+
+  test("takes a tap that follows a quick stroke", async ({ page }) => {
+    const { x, y } = await getButton(page, "Show me").boundingBox();
+    const { touchStroke } = await createTouchscreen(page);
+    await touchStroke(resamplePolyline(horizontal, 5));
+    await page.touchscreen.tap(x + 40, y + 20);
+    await expect(page.getByTestId("demonstration")).toBeVisible();
   });
 
   test("fits a small phone both ways up, and keeps its canvas still", async ({ page }) => {

@@ -12,9 +12,9 @@ import {
 } from "@sumizora/core";
 import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
-import { GestureDetector } from "react-native-gesture-handler";
 
 import { formatLevel } from "@/components/kanji/LevelBadge";
+import { GestureArea } from "@/components/ui/GestureArea";
 import { COLUMN_STYLE, GAP, MIN_TOUCH_SIZE } from "@/constants/layout";
 import { useOpenKanjiPage } from "@/hooks/useOpenKanjiPage";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
@@ -23,12 +23,12 @@ import { useSkyCamera } from "@/hooks/useSkyCamera";
 import { useSkyGestures } from "@/hooks/useSkyGestures";
 
 import { describeStar } from "./describe-star";
+import { MouseArea } from "./MouseArea";
 import { MovingSky } from "./MovingSky";
 import { SkyControls } from "./SkyControls";
 import { StarCard } from "./StarCard";
 import { FirstStarMarker, StarFocus } from "./StarFocus";
 import { StarListSheet } from "./StarListSheet";
-import { MouseArea } from "./MouseArea";
 
 /** The part of the height that the header and the tab bar leave clear. */
 const CLEAR_HEIGHT_RATIO = 0.68;
@@ -111,7 +111,7 @@ export function SkyExplorer({ sky, target, onReturnHome }: SkyExplorerProps) {
         onZoom={camera.zoomAbout}
         onHover={(point) => setHoveredId(point && findStarId(point))}
       >
-        <GestureDetector gesture={gesture}>
+        <GestureArea gesture={gesture}>
           <Pressable
             {...pressableProps}
             testID="sky"
@@ -127,7 +127,7 @@ export function SkyExplorer({ sky, target, onReturnHome }: SkyExplorerProps) {
               renderOverlay={renderOverlay}
             />
           </Pressable>
-        </GestureDetector>
+        </GestureArea>
       </MouseArea>
 
       <View style={[styles.footer, { bottom }]}>

@@ -1,8 +1,8 @@
 import type { Polyline } from "@sumizora/core";
 import { memo, type PropsWithChildren } from "react";
 import { View } from "react-native";
-import { GestureDetector } from "react-native-gesture-handler";
 
+import { GestureArea } from "@/components/ui/GestureArea";
 import { useInkGesture, type StrokeHandler } from "@/hooks/useInkGesture";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -38,7 +38,7 @@ const InkSurface = memo(function InkSurface({
 }: InkSurfaceProps) {
   const { colors } = useTheme();
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureArea gesture={gesture}>
       <View accessible role="img" aria-label={accessibilityLabel} testID="ink-canvas">
         <Paper size={size}>
           {children}
@@ -50,6 +50,6 @@ const InkSurface = memo(function InkSurface({
           <LiveInk {...inkValues} />
         </Paper>
       </View>
-    </GestureDetector>
+    </GestureArea>
   );
 });

@@ -1,0 +1,1 @@
+export { GestureDetector as GestureArea } from "react-native-gesture-handler";
