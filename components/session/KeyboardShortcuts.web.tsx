@@ -1,10 +1,10 @@
+import { DOUBLE_TAP_WINDOW_MS } from "@sumizora/core";
 import { useEffect, useEffectEvent } from "react";
 import { useWindowDimensions } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { MAX_COLUMN_WIDTH } from "@/constants/layout";
 import { useIsVisible } from "@/hooks/useIsVisible";
-import { DOUBLE_TAP_WINDOW_MS } from "@/services/double-tap";
 
 import type { KeyboardShortcutsProps } from "./KeyboardShortcuts";
 

@@ -1,3 +1,4 @@
+import { createDoubleTapFilter } from "@sumizora/core";
 import {
   Pressable,
   StyleSheet,
@@ -7,7 +8,6 @@ import {
   type ViewStyle,
 } from "react-native";
 
-import { createDoubleTapFilter } from "@/services/double-tap";
 import { playTapHaptic } from "@/services/haptics";
 
 // Shared, because the second tap lands on whichever control the first one put under the finger.

@@ -2,6 +2,7 @@ export * from "./access/index.ts";
 export * from "./catalogue/index.ts";
 export * from "./constellation/index.ts";
 export * from "./contract/index.ts";
+export * from "./double-tap.ts";
 export * from "./progress/index.ts";
 export * from "./random.ts";
 export * from "./scheduling/index.ts";

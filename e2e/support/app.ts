@@ -1,7 +1,7 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
+import { DOUBLE_TAP_WINDOW_MS } from "@sumizora/core";
 
-import { DOUBLE_TAP_WINDOW_MS } from "../../services/double-tap.ts";
 import type { TestAccount } from "./api.ts";
 
 const CREDENTIALS_KEY = "sumizora.secure\\credentials.v1";

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { createDoubleTapFilter } from "@/services/double-tap";
+import { createDoubleTapFilter } from "../src/double-tap.ts";
 
 const makeTap = (timeStamp, x = 100) => ({ x, y: 700, timeStamp });
 

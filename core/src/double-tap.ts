@@ -1,4 +1,4 @@
-import { getDistance, type Point } from "@sumizora/core";
+import { getDistance, type Point } from "./writing/index.ts";
 
 export const DOUBLE_TAP_WINDOW_MS = 300;
 /** In screen points. Less than the distance between the centres of two controls. */
