@@ -9,6 +9,7 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { GAP } from "@/constants/layout";
 import { useCardContentWidth } from "@/hooks/useCardContentWidth";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { formatCount } from "@/services/format";
 
 import { LearnNextButton } from "./LearnNextButton";
@@ -22,12 +23,13 @@ const LONG_WORD = /\S{10}/;
 
 export function OverviewCard({ kanji }: { kanji: Kanji }) {
   const figureSize = Math.min(MAX_FIGURE_SIZE, useCardContentWidth() * FIGURE_WIDTH_FRACTION);
+  const isStacked = useIsLargeText();
   const otherMeanings = kanji.meanings.slice(1);
   return (
     <Card style={styles.card}>
-      <View style={styles.summary}>
+      <View style={[styles.summary, !isStacked && styles.row]}>
         <ReplayableFigure kanji={kanji} size={figureSize} />
-        <View style={styles.facts}>
+        <View style={[styles.facts, isStacked ? styles.stacked : styles.beside]}>
           <AppText variant={LONG_WORD.test(kanji.keyword) ? "heading" : "title"} role="heading">
             {kanji.keyword}
           </AppText>
@@ -56,7 +58,10 @@ export function OverviewCard({ kanji }: { kanji: Kanji }) {
 
 const styles = StyleSheet.create({
   card: { gap: GAP },
-  summary: { flexDirection: "row", alignItems: "center", gap: GAP },
-  facts: { flex: 1, gap: 4 },
+  row: { flexDirection: "row" },
+  summary: { alignItems: "center", gap: GAP },
+  facts: { gap: 4 },
+  beside: { flex: 1 },
+  stacked: { alignSelf: "stretch" },
   badges: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginVertical: 4 },
 });

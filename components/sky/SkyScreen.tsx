@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
-import { COLUMN_STYLE, GAP, GUTTER, MIN_TOUCH_SIZE } from "@/constants/layout";
+import { COLUMN_STYLE, GAP, GUTTER } from "@/constants/layout";
 import { SKY_COLORS } from "@/constants/palette";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
 import { useTheme } from "@/hooks/useTheme";
@@ -11,6 +11,8 @@ import { useTheme } from "@/hooks/useTheme";
 import { SkyStatusBar } from "./SkyStatusBar";
 
 const SKY_HEIGHT_RATIO = 0.38;
+/** The part of the sky that stays clear of text. Enlarged text extends the sky downwards. */
+const STAR_BAND_RATIO = 0.7;
 
 interface SkyScreenProps extends PropsWithChildren {
   backdrop: ReactNode;
@@ -31,19 +33,16 @@ export function SkyScreen({
 }: SkyScreenProps) {
   const { colors } = useTheme();
   const { top, bottom, left } = useScreenInsets();
-  const { height } = useWindowDimensions();
+  const skyHeight = SKY_HEIGHT_RATIO * useWindowDimensions().height;
 
   return (
     <View style={{ flex: 1, backgroundColor: colors.page }}>
       <SkyStatusBar />
       <ScrollView bounces={false}>
         <View
-          style={[
-            styles.sky,
-            { minHeight: SKY_HEIGHT_RATIO * height, paddingTop: top + MIN_TOUCH_SIZE },
-          ]}
+          style={[styles.sky, { minHeight: skyHeight, paddingTop: STAR_BAND_RATIO * skyHeight }]}
         >
-          {backdrop}
+          <View style={[styles.backdrop, { height: skyHeight }]}>{backdrop}</View>
           {onClose && (
             <IconButton
               icon="close"
@@ -80,5 +79,6 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     backgroundColor: SKY_COLORS.skyEdge,
   },
+  backdrop: { position: "absolute", top: 0, left: 0, right: 0 },
   column: { ...COLUMN_STYLE, gap: GAP, paddingTop: GAP },
 });

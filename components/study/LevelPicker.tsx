@@ -38,7 +38,7 @@ export const LevelPicker = memo(function LevelPicker({ levels, onChange }: Level
             <AppText variant="bodyStrong" color={isSelected ? "onButton" : "text"}>
               {`N${level}`}
             </AppText>
-            <AppText variant="caption" color={detailColor}>
+            <AppText variant="caption" color={detailColor} maxFontSizeMultiplier={1.4}>
               {formatNumber(kanjiCount)}
             </AppText>
           </Touchable>

@@ -11,6 +11,7 @@ export const Badge = memo(function Badge({ label }: { label: string }) {
     <AppText
       variant="captionStrong"
       color="muted"
+      maxFontSizeMultiplier={1.5}
       style={[styles.badge, { backgroundColor: colors.fill }]}
     >
       {label}

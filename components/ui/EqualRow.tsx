@@ -1,14 +1,12 @@
 import { Children, type PropsWithChildren } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { GAP } from "@/constants/layout";
-
-const STACKED_FONT_SCALE = 1.5;
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 
 /** Gives buttons equal widths, and stacks them when the system text is very large. */
 export function EqualRow({ children }: PropsWithChildren) {
-  const { fontScale } = useWindowDimensions();
-  if (fontScale >= STACKED_FONT_SCALE) return <View style={styles.stack}>{children}</View>;
+  if (useIsLargeText()) return <View style={styles.stack}>{children}</View>;
   return (
     <View style={styles.row}>
       {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}

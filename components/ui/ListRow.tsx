@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { CARD_RADIUS, GAP, GUTTER } from "@/constants/layout";
 import type { ColorName } from "@/constants/palette";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
@@ -36,6 +37,12 @@ export function ListRow({
   onPress,
   "aria-label": ariaLabel,
 }: ListRowProps) {
+  const isStacked = useIsLargeText();
+  const valueText = value !== undefined && (
+    <AppText variant="callout" color="muted" style={!isStacked && styles.value}>
+      {value}
+    </AppText>
+  );
   const content = (
     <>
       {icon ? <Icon name={icon} size={22} color={iconColor} /> : leading}
@@ -46,12 +53,9 @@ export function ListRow({
             {detail}
           </AppText>
         )}
+        {isStacked && valueText}
       </View>
-      {value !== undefined && (
-        <AppText variant="callout" color="muted" align="right" style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {!isStacked && valueText}
       {trailing}
     </>
   );
@@ -77,5 +81,5 @@ const styles = StyleSheet.create({
     gap: GAP,
   },
   text: { flex: 1 },
-  value: { maxWidth: "50%" },
+  value: { maxWidth: "50%", textAlign: "right" },
 });

@@ -36,6 +36,7 @@ export function Segments<Value>({ label, options, value, onChange }: SegmentsPro
                 variant="captionStrong"
                 color={isSelected ? "onButton" : "muted"}
                 align="center"
+                maxFontSizeMultiplier={1.5}
               >
                 {option.label}
               </AppText>
