@@ -4,6 +4,7 @@ import { getCatalogueIndex, getPartName } from "@sumizora/core";
 import { downloadReviews, listPathLessons, seedHistory } from "./support/api.ts";
 import { expectAccessible, getButton, getHeading, launchApp } from "./support/app.ts";
 import { expect, test } from "./support/fixtures.ts";
+import { writeKanji } from "./support/strokes.ts";
 import {
   answerCard,
   answerCards,
@@ -83,6 +84,25 @@ test("Undo takes a grade back, even from the summary", async ({ page, account })
   await expectAccessible(page);
   await getButton(page, "Knew it").click();
   await expect(getTile(page, "XP: +5")).toBeVisible();
+});
+
+test("a writing result survives an Undo of the card before it", async ({ page, account }) => {
+  await page.clock.install();
+  await launchApp(page, account);
+  await startSession(page);
+  const { kanjiId } = await answerCard(page);
+  await endSession(page);
+  await startSession(page, "Practise these");
+  await expect(page.getByTestId("ink-canvas")).toBeAttached();
+  // A paused clock keeps the undo window open on a slow machine.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await answerCard(page);
+  await writeKanji(page, kanjiId);
+
+  await getButton(page, "Undo").click();
+  await getButton(page, "Knew it").click();
+  await endSession(page);
+  await expect(getTile(page, "XP: +13")).toBeVisible();
 });
 
 for (const { intervalMs, answerCount } of [

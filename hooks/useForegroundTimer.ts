@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from "react";
+import { useCallback, useLayoutEffect, useRef } from "react";
 import { AppState, type AppStateStatus } from "react-native";
 
 interface TimerState {
@@ -15,7 +15,8 @@ function getElapsedMs({ accumulatedMs, resumedAt }: TimerState): number {
 export function useForegroundTimer(resetKey?: string): () => number {
   const timer = useRef<TimerState>({ accumulatedMs: 0, resumedAt: null });
 
-  useEffect(() => {
+  // A layout effect, so that the effects of children read the new timer.
+  useLayoutEffect(() => {
     function handleStatus(status: AppStateStatus): void {
       timer.current = {
         accumulatedMs: getElapsedMs(timer.current),

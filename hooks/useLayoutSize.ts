@@ -7,7 +7,7 @@ export function useLayoutSize() {
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     const { width, height } = nativeEvent.layout;
-    // Nothing can be drawn at a size of zero, which a very small window can report.
+    // A hidden view reports zero; keeping its last size preserves its state.
     if (width === 0 || height === 0) return;
     if (width !== size?.width || height !== size.height) setSize({ width, height });
   }

@@ -50,8 +50,7 @@ export function AboutScreen() {
 
 const styles = StyleSheet.create({
   banner: {
-    minHeight: 190,
-    justifyContent: "flex-end",
+    paddingTop: 120,
     overflow: "hidden",
     backgroundColor: SKY_COLORS.skyEdge,
   },

@@ -17,14 +17,15 @@ interface CardStackProps {
 
 /** Keeps the next card laid out but hidden, so that an answer only has to swap the two. */
 export function CardStack({ session, onOpenItem }: CardStackProps) {
+  const catalogue = useCatalogue();
   const currentKey = getCardKey(session);
-  const getElapsedMs = useForegroundTimer(currentKey);
+  const getElapsedMs = useForegroundTimer(catalogue && currentKey);
   // Cards mount and unmount in the background, after the frame that shows the swap.
   const deferredSession = useDeferredValue(session);
   const steps = [deferredSession, advanceSession(deferredSession), session];
   const stepsByKey = new Map(steps.map((step) => [getCardKey(step), step]));
 
-  if (!useCatalogue()) return <CataloguePending />;
+  if (!catalogue) return <CataloguePending />;
   return (
     <View testID={currentKey} style={styles.stack}>
       {Array.from(stepsByKey, ([key, step]) => {

@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -14,10 +14,12 @@ interface SessionHeaderProps {
   cardCount: number;
 }
 
-export const SessionHeader = memo(function SessionHeader({
-  cardIndex,
-  cardCount,
-}: SessionHeaderProps) {
+/** Follows the card, so that it adds nothing to the frame that shows it. */
+export function SessionHeader({ cardIndex, cardCount }: SessionHeaderProps) {
+  return <HeaderRow cardIndex={useDeferredValue(cardIndex)} cardCount={cardCount} />;
+}
+
+const HeaderRow = memo(function HeaderRow({ cardIndex, cardCount }: SessionHeaderProps) {
   const position = `${cardIndex + 1} of ${cardCount}`;
   // Only the web honours `aria-live` on text.
   useAnnouncement(position);

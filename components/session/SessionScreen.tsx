@@ -1,5 +1,5 @@
 import { useFocusEffect } from "expo-router";
-import { useCallback, useDeferredValue, useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useScreenInsets } from "@/hooks/useScreenInsets";
@@ -19,8 +19,6 @@ export function SessionScreen() {
   const { resumeSession } = useStudyService();
   const session = useStudyState((state) => state.session);
   const [sheetItemId, setSheetItemId] = useState<string>();
-  // The header follows the card, so that it adds nothing to the frame that shows it.
-  const deferredIndex = useDeferredValue(session?.cardIndex ?? 0);
 
   const card = session && getCurrentCard(session);
   const hasSummary = session !== null && !card && session.reviews.length > 0;
@@ -44,7 +42,7 @@ export function SessionScreen() {
     <View style={[styles.fill, { backgroundColor: colors.page }]}>
       {card && (
         <View style={[styles.fill, safePadding]}>
-          <SessionHeader cardIndex={deferredIndex} cardCount={session.cards.length} />
+          <SessionHeader cardIndex={session.cardIndex} cardCount={session.cards.length} />
           <CardStack session={session} onOpenItem={setSheetItemId} />
         </View>
       )}

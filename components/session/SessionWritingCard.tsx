@@ -1,6 +1,8 @@
-import type { Kanji } from "@sumizora/core";
+import type { Kanji, ReviewResult } from "@sumizora/core";
+import { useEffect, useState } from "react";
 
 import { WritingCard } from "@/components/writing/WritingCard";
+import { useIsVisible } from "@/hooks/useIsVisible";
 import { useStudyService } from "@/hooks/useStudyService";
 
 interface SessionWritingCardProps {
@@ -9,13 +11,31 @@ interface SessionWritingCardProps {
 }
 
 export function SessionWritingCard({ kanji, getElapsedMs }: SessionWritingCardProps) {
-  const { answerCard, setPendingAnswer, skipCard } = useStudyService();
+  const { answerCard, skipCard } = useStudyService();
+  const [pendingResult, setPendingResult] = useState<ReviewResult>();
   return (
-    <WritingCard
-      kanji={kanji}
-      onResult={(result) => setPendingAnswer({ result, durationMs: getElapsedMs() })}
-      onFinish={(result) => answerCard({ result, durationMs: getElapsedMs() })}
-      onSkip={skipCard}
-    />
+    <>
+      <WritingCard
+        kanji={kanji}
+        onResult={setPendingResult}
+        onFinish={(result) => answerCard({ result, durationMs: getElapsedMs() })}
+        onSkip={skipCard}
+      />
+      {pendingResult && <PendingAnswer result={pendingResult} getElapsedMs={getElapsedMs} />}
+    </>
   );
+}
+
+interface PendingAnswerProps extends Pick<SessionWritingCardProps, "getElapsedMs"> {
+  result: ReviewResult;
+}
+
+/** Saves `result` whenever its card is the current one: Undo hides the card but keeps its state. */
+function PendingAnswer({ result, getElapsedMs }: PendingAnswerProps) {
+  const { setPendingAnswer } = useStudyService();
+  const isVisible = useIsVisible();
+  useEffect(() => {
+    if (isVisible) setPendingAnswer({ result, durationMs: getElapsedMs() });
+  }, [getElapsedMs, isVisible, result, setPendingAnswer]);
+  return null;
 }

@@ -23,6 +23,8 @@ const styles = StyleSheet.create({
   },
   hidden: Platform.select({
     web: { visibility: "hidden" },
-    default: { opacity: 0, pointerEvents: "none" },
+    ios: { opacity: 0, pointerEvents: "none" },
+    // Android gives up the layout, because a keyboard can focus a transparent button.
+    default: { display: "none" },
   }),
 });

@@ -26,8 +26,7 @@ export function WritingCard({ kanji, onResult, onFinish, onSkip }: WritingCardPr
     hasGuide: true,
     onResult,
   });
-  const { attempt, isClean } = writing;
-  const { result, isComplete } = deferredWriting;
+  const { result, attempt, isClean } = writing;
   const exitLabel = result ? { pass: "Continue", fail: "Move on" }[result] : "Skip";
   const exitCard = useCallback(
     () => (result ? onFinish(result) : onSkip()),
@@ -38,7 +37,9 @@ export function WritingCard({ kanji, onResult, onFinish, onSkip }: WritingCardPr
     <WritingLayout
       kanji={kanji}
       caption="Write"
-      cornerAction={!isComplete && <TextButton label={exitLabel} onPress={exitCard} />}
+      cornerAction={
+        !deferredWriting.isComplete && <TextButton label={exitLabel} onPress={exitCard} />
+      }
       renderCanvas={(size) => <WritingCanvas kanji={kanji} writing={deferredWriting} size={size} />}
       progress={
         <StrokeProgress writtenCount={attempt.accepted.length} strokeCount={kanji.strokeCount} />
