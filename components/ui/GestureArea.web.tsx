@@ -3,15 +3,27 @@ import { GestureDetector } from "react-native-gesture-handler";
 
 export function GestureArea(props: ComponentProps<typeof GestureDetector>) {
   return (
-    <div ref={preventFlings} style={{ display: "contents" }}>
+    <div ref={consumeDrags} style={{ display: "contents" }}>
       <GestureDetector {...props} />
     </div>
   );
 }
 
-/** After a quick drag, Chromium runs a fling even where nothing scrolls, and drops the next tap. */
-function preventFlings(element: HTMLDivElement) {
-  const preventDefault = (event: Event) => event.cancelable && event.preventDefault();
-  element.addEventListener("touchmove", preventDefault, { passive: false });
-  return () => element.removeEventListener("touchmove", preventDefault);
+/** Keeps a drag from React's root, which would search every ancestor for a handler at each move. */
+function consumeDrags(element: HTMLDivElement) {
+  const controller = new AbortController();
+  const options = { passive: false, signal: controller.signal };
+  element.addEventListener("pointermove", handlePointerMove, options);
+  element.addEventListener("touchmove", handleTouchMove, options);
+  return () => controller.abort();
+}
+
+function handlePointerMove(event: PointerEvent): void {
+  if (event.buttons !== 0) event.stopPropagation();
+}
+
+function handleTouchMove(event: TouchEvent): void {
+  event.stopPropagation();
+  // After a quick drag, Chromium runs a fling even where nothing scrolls, and drops the next tap.
+  if (event.cancelable) event.preventDefault();
 }
