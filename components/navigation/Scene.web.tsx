@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { useDeferredValue, type PropsWithChildren } from "react";
+import type { PropsWithChildren } from "react";
 
 import { HideableView } from "@/components/ui/HideableView";
 
@@ -11,8 +11,5 @@ export const STACK_OPTIONS = { headerShown: false, presentation: "transparentMod
 
 /** Hides a covered screen, which a keyboard could otherwise still reach. */
 export function Scene({ children }: PropsWithChildren) {
-  const isFocused = useIsFocused();
-  // The screen is covered already, so hiding it can wait until the new one has been painted.
-  const wasFocused = useDeferredValue(isFocused);
-  return <HideableView isVisible={isFocused || wasFocused}>{children}</HideableView>;
+  return <HideableView isVisible={useIsFocused()}>{children}</HideableView>;
 }
