@@ -1,9 +1,13 @@
-import { AxeBuilder } from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
 import { DOUBLE_TAP_WINDOW_MS } from "@sumizora/core";
+import type Axe from "axe-core";
+import { readFileSync } from "node:fs";
 
 import type { TestAccount } from "./api.ts";
 
+declare const axe: typeof Axe;
+
+const AXE_SCRIPT = readFileSync(new URL(import.meta.resolve("axe-core/axe.min.js")), "utf8");
 const CREDENTIALS_KEY = "sumizora.secure\\credentials.v1";
 
 export function getButton(page: Page, name: string | RegExp) {
@@ -37,12 +41,13 @@ export async function signIn(page: Page, account: Pick<TestAccount, "email" | "p
 
 /** Opens `url` on a device that is already signed in, and waits until the account is synced. */
 export async function launchApp(page: Page, account: TestAccount, url = "/") {
-  await page.goto("/favicon.ico");
-  await page.evaluate(([key, value]) => localStorage.setItem(key, value), [
+  const credentials = JSON.stringify({ token: account.token, user: account });
+  const script = await page.addInitScript(([key, value]) => localStorage.setItem(key, value), [
     CREDENTIALS_KEY,
-    JSON.stringify({ token: account.token, user: account }),
+    credentials,
   ] as const);
   await page.goto(url);
+  await script.dispose();
   await expect
     .poll(() => page.evaluate(() => Object.keys(localStorage).join()), { intervals: [100] })
     .toContain("last-synced-at");
@@ -50,14 +55,15 @@ export async function launchApp(page: Page, account: TestAccount, url = "/") {
 
 /** Fails on any serious or critical axe violation, in light or in dark. */
 export async function expectAccessible(page: Page) {
+  await page.evaluate(AXE_SCRIPT);
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
-    const builder = new AxeBuilder({ page })
-      .setLegacyMode()
-      .options({ resultTypes: ["violations"] });
     // Only the colours differ between the two schemes.
-    if (colorScheme === "dark") builder.withRules(["color-contrast", "link-in-text-block"]);
-    const { violations } = await builder.analyze();
+    const rules = colorScheme === "dark" && { runOnly: ["color-contrast", "link-in-text-block"] };
+    const violations = await page.evaluate(
+      async (options) => (await axe.run({ ...options, resultTypes: ["violations"] })).violations,
+      rules,
+    );
     const seriousViolations = violations
       .filter(({ impact }) => impact === "serious" || impact === "critical")
       .map(({ id, nodes }) => ({

@@ -9,9 +9,6 @@ import { startTestServer } from "./server.ts";
 export default function setUpServer() {
   process.env.EXPO_PUBLIC_SENTRY_DSN = SENTRY_DSN;
   const outputDirectory = path.join(ROOT_DIRECTORY, ".cache/e2e-web");
-  // Minifying doubles the time of a cold export. The release tests use a minified one.
-  exportWebApp({ projectDirectory: path.join(ROOT_DIRECTORY, "dev"), outputDirectory }, [
-    "--no-minify",
-  ]);
+  exportWebApp({ projectDirectory: path.join(ROOT_DIRECTORY, "dev"), outputDirectory });
   return startTestServer(outputDirectory);
 }

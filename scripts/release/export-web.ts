@@ -28,8 +28,8 @@ export function runExpoExport({ projectDirectory, outputDirectory }: ExportPaths
 }
 
 /** Exports the web app with a service worker. */
-export function exportWebApp(paths: ExportPaths, flags: string[] = []) {
-  runExpoExport(paths, ["--platform", "web", ...flags]);
+export function exportWebApp(paths: ExportPaths) {
+  runExpoExport(paths, ["--platform", "web"]);
   execFileSync(
     process.execPath,
     ["--import", "tsx", "scripts/build-service-worker.ts", paths.outputDirectory],

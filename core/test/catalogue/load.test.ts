@@ -1,8 +1,9 @@
 import { expect, test, vi } from "vitest";
 
-import { loadCatalogue } from "../../src/catalogue/load.ts";
-
 test("loadCatalogue imports again after a failed download", async () => {
+  // Other files have already loaded the dataset into the shared module.
+  vi.resetModules();
+  const { loadCatalogue } = await import("../../src/catalogue/load.ts");
   vi.doMock("../../data/catalogue-details.js", () => Promise.reject(new Error("offline")));
   await expect(loadCatalogue()).rejects.toThrow();
 
