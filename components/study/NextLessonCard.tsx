@@ -1,4 +1,4 @@
-import { getLevelProgress, type KanjiSummary } from "@sumizora/core";
+import { getCurrentLevelProgress, type KanjiSummary } from "@sumizora/core";
 import { StyleSheet, View } from "react-native";
 
 import { KanjiFigure } from "@/components/kanji/KanjiFigure";
@@ -21,9 +21,7 @@ export function NextLessonCard({ item }: { item: KanjiSummary }) {
   const openKanjiPage = useOpenKanjiPage();
   const kanji = useKanji(item.id);
   const { catalogue, itemStates } = useStudyScope();
-  const currentLevel = getLevelProgress(catalogue, itemStates).find(
-    ({ learnedCount, kanjiCount }) => learnedCount < kanjiCount,
-  );
+  const currentLevel = getCurrentLevelProgress(catalogue, itemStates);
 
   return (
     <Card style={styles.card}>

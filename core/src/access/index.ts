@@ -1,1 +1,1 @@
-export * from "./access.ts";
+export { getAccess, isItemLocked, type Access, type CachedEntitlement } from "./access.ts";

@@ -1,5 +1,12 @@
-export * from "./load.ts";
-export * from "./names.ts";
-export * from "./types.ts";
-export * from "./lookup.ts";
-export * from "./readings.ts";
+export { getCatalogueIndex, loadCatalogue } from "./load.ts";
+export { getPartName } from "./names.ts";
+export {
+  JLPT_LEVELS,
+  type Catalogue,
+  type ExampleWord,
+  type JlptLevel,
+  type Kanji,
+  type KanjiSummary,
+} from "./types.ts";
+export { getItems } from "./lookup.ts";
+export { formatRomaji, stripReadingMarks } from "./readings.ts";

@@ -1,3 +1,19 @@
-export * from "./camera.ts";
-export * from "./sky.ts";
-export * from "./star.ts";
+export {
+  CLOSE_UP_SCALE,
+  fitCamera,
+  frameLargestCluster,
+  isInView,
+  toLayoutPoint,
+  type Camera,
+  type ViewSize,
+} from "./camera.ts";
+export {
+  createSky,
+  cullSky,
+  findNearestStar,
+  getHomeStars,
+  isLinkLit,
+  type Sky,
+  type StarLink,
+} from "./sky.ts";
+export { getStarBrightness, STAR_RADIUS, type Star } from "./star.ts";

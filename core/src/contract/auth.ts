@@ -53,18 +53,8 @@ export const confirmRequestSchema = signUpRequestSchema.extend({ code: codeSchem
 
 export const codeSentResponseSchema = z.object({ expiresInSeconds: z.int() });
 
-const accountSchema = z.object({
-  id: z.guid(),
-  email: z.string(),
-  createdAt: z.iso.datetime(),
-});
-
-export const signInResponseSchema = z.object({ token: z.string(), user: accountSchema });
-
 export type SignUpRequest = z.infer<typeof signUpRequestSchema>;
 export type SignInRequest = z.infer<typeof signInRequestSchema>;
 export type ResetRequest = z.infer<typeof resetRequestSchema>;
 export type ConfirmRequest = z.infer<typeof confirmRequestSchema>;
 export type CodeSentResponse = z.infer<typeof codeSentResponseSchema>;
-export type Account = z.infer<typeof accountSchema>;
-export type SignInResponse = z.infer<typeof signInResponseSchema>;

@@ -1,4 +1,4 @@
-import { formatInTimeZone } from "date-fns-tz";
+import { toZonedTime } from "date-fns-tz/toZonedTime";
 import { lightFormat } from "date-fns/lightFormat";
 
 import type { LocalDate } from "./types.ts";
@@ -21,7 +21,7 @@ export function getLocalDate(now: number, timeZone: string): LocalDate {
 
 function formatLocalDate(now: number, timeZone: string): LocalDate {
   try {
-    return formatInTimeZone(now, timeZone, DATE_FORMAT);
+    return lightFormat(toZonedTime(now, timeZone), DATE_FORMAT);
   } catch {
     // Hermes rejects some valid zones. The system zone keeps answers recordable.
     return lightFormat(now, DATE_FORMAT);

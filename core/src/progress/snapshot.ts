@@ -48,11 +48,11 @@ export function serializeProgress({ itemStates, days, totals }: Progress): strin
 export function parseProgress(text: string): Progress | null {
   try {
     const { items, days, totals } = snapshotSchema.parse(JSON.parse(text));
-    return {
-      itemStates: new Map(items.map(decodeItem)),
-      days: new Map(days.map(decodeDay)),
-      totals,
-    };
+    const itemStates = new Map<string, ItemState>();
+    const daysByDate = new Map<LocalDate, DayActivity>();
+    items.forEach((row) => itemStates.set(row[0], decodeItem(row)));
+    days.forEach((row) => daysByDate.set(row[0], decodeDay(row)));
+    return { itemStates, days: daysByDate, totals };
   } catch {
     return null;
   }
@@ -73,9 +73,9 @@ function encodeItem(state: ItemState): ItemRow {
 }
 
 // Indexed access: this runs at launch, and an interpreter destructures arrays through an iterator.
-function decodeItem(row: ItemRow): [string, ItemState] {
+function decodeItem(row: ItemRow): ItemState {
   const { stage, mastery } = getStageAndMastery(row[1], row[2]);
-  const state = {
+  return {
     kanjiId: row[0],
     stage,
     stability: row[1],
@@ -88,20 +88,18 @@ function decodeItem(row: ItemRow): [string, ItemState] {
     learnedOn: row[3],
     lastOrder: row[4],
   };
-  return [row[0], state];
 }
 
 function encodeDay([date, day]: [LocalDate, DayActivity]): DayRow {
   return [date, day.reviews, day.xp, day.durationMs, day.sessionDurationMs, day.sessionKeys];
 }
 
-function decodeDay(row: DayRow): [LocalDate, DayActivity] {
-  const day = {
+function decodeDay(row: DayRow): DayActivity {
+  return {
     reviews: row[1],
     xp: row[2],
     durationMs: row[3],
     sessionDurationMs: row[4],
     sessionKeys: row[5],
   };
-  return [row[0], day];
 }

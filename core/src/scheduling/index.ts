@@ -1,6 +1,12 @@
-export * from "./known.ts";
+export { extractKanji, planKnownItems, type KnownPlan } from "./known.ts";
 export { getMissingParts, getNextLesson } from "./lessons.ts";
-export * from "./recommendation.ts";
-export * from "./session.ts";
-export * from "./summary.ts";
-export * from "./types.ts";
+export { getRecommendedMode, isLongAbsence } from "./recommendation.ts";
+export { buildPracticeRound, buildSession } from "./session.ts";
+export { summarizeSession, type SessionSummary } from "./summary.ts";
+export {
+  CARD_KINDS,
+  type SessionCard,
+  type SessionMode,
+  type SessionOptions,
+  type StudyScope,
+} from "./types.ts";

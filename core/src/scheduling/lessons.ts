@@ -1,7 +1,6 @@
 import { getItems } from "../catalogue/lookup.ts";
 import type { KanjiSummary } from "../catalogue/types.ts";
 import { isLearned } from "../progress/memory.ts";
-import { partitionUnlockedItems } from "./partition.ts";
 import type { StudyScope } from "./types.ts";
 
 /** Returns the unlearned parts of `item` at every depth, each after its own parts. */
@@ -17,29 +16,29 @@ export function getNextLesson(
   scope: StudyScope,
   priorityIds?: readonly string[],
 ): KanjiSummary | undefined {
-  return selectLessons(partitionUnlockedItems(scope).unseenItems, 1, scope, priorityIds)[0];
+  return selectLessons(1, scope, priorityIds)[0];
 }
 
 /**
- * Returns up to `count` lessons: `priorityIds` after their missing parts, then `unseenItems`.
+ * Returns up to `count` lessons: `priorityIds` after their missing parts, then the path.
  * A selected lesson makes its dependants available.
  */
 export function selectLessons(
-  unseenItems: readonly KanjiSummary[],
   count: number,
   scope: StudyScope,
   priorityIds: readonly string[] = [],
 ): KanjiSummary[] {
-  const priorityItems = getItems(scope.catalogue, priorityIds)
-    .filter((item) => unseenItems.includes(item))
-    .flatMap((item) => [...getMissingParts(item, scope), item])
-    .filter((item) => !scope.isLocked(item));
-
+  const { catalogue, itemStates, isLocked } = scope;
   const lessons = new Map<string, KanjiSummary>();
-  const isTaught = (id: string) => isLearned(scope.itemStates.get(id)) || lessons.has(id);
-  for (const item of priorityItems.concat(unseenItems)) {
+  const isTaught = (id: string) => isLearned(itemStates.get(id)) || lessons.has(id);
+  const needsLesson = (item: KanjiSummary) => !isTaught(item.id) && !isLocked(item);
+
+  const priorityItems = getItems(catalogue, priorityIds)
+    .filter(needsLesson)
+    .flatMap((item) => [...getMissingParts(item, scope), item]);
+  for (const item of priorityItems.concat(catalogue.items)) {
     if (lessons.size >= count) break;
-    if (item.componentIds.every(isTaught)) lessons.set(item.id, item);
+    if (needsLesson(item) && item.componentIds.every(isTaught)) lessons.set(item.id, item);
   }
   return [...lessons.values()];
 }

@@ -1,6 +1,6 @@
 import { getEpochDay } from "../progress/dates.ts";
+import { isLearned } from "../progress/memory.ts";
 import type { LocalDate } from "../progress/types.ts";
-import { partitionUnlockedItems } from "./partition.ts";
 import type { SessionMode, StudyScope } from "./types.ts";
 import { getWeakness } from "./weakness.ts";
 
@@ -26,11 +26,22 @@ export function isLongAbsence(lastActiveDate: LocalDate | null, today: LocalDate
 
 /** Returns the mode of Study home's main button. */
 export function getRecommendedMode(options: RecommendationOptions): SessionMode {
-  const { dailySize, now, isReturning, consecutiveStrengthenCount } = options;
+  const { isReturning, consecutiveStrengthenCount } = options;
   if (isReturning || consecutiveStrengthenCount >= MAX_CONSECUTIVE_STRENGTHEN_COUNT) {
     return "standard";
   }
-  const { learnedStates } = partitionUnlockedItems(options);
-  const weakStates = learnedStates.filter((state) => getWeakness(state, now) > WEAK_DECAY);
-  return weakStates.length >= dailySize ? "strengthen" : "standard";
+  return canFillSessionWithWeakItems(options) ? "strengthen" : "standard";
+}
+
+/** Stops at the first full session, because this runs at launch. */
+function canFillSessionWithWeakItems(options: RecommendationOptions): boolean {
+  const { catalogue, itemStates, isLocked, dailySize, now } = options;
+  let weakCount = 0;
+  for (const item of catalogue.items) {
+    const state = itemStates.get(item.id);
+    if (!state || !isLearned(state) || isLocked(item)) continue;
+    if (getWeakness(state, now) > WEAK_DECAY) weakCount += 1;
+    if (weakCount === dailySize) return true;
+  }
+  return false;
 }

@@ -2,11 +2,11 @@ import {
   DUE_PROBABILITY,
   getDecay,
   getRecallProbability,
+  isLearned,
   isPracticeRecall,
 } from "../progress/memory.ts";
 import type { ItemState } from "../progress/types.ts";
 import { selectLessons } from "./lessons.ts";
-import { partitionUnlockedItems } from "./partition.ts";
 import { interleaveEvenly, sampleWeighted, selectLowest, shuffleValues } from "./sampling.ts";
 import type { SessionCard, SessionMode, SessionOptions } from "./types.ts";
 import { getWeakness } from "./weakness.ts";
@@ -32,12 +32,12 @@ export function buildPracticeRound(
 
 function buildStandardSession(options: SessionOptions): SessionCard[] {
   const { dailySize, priorityIds, now, random } = options;
-  const { learnedStates, unseenItems } = partitionUnlockedItems(options);
+  const learnedStates = getLearnedStates(options);
   const dueStates = learnedStates.filter((state) => !isPracticeRecall(state, now));
   const getWeight = (state: ItemState) => 1 - getRecallProbability(state, now);
 
   const reservedSlotCount = Math.min(dueStates.length, Math.floor(REVIEW_SHARE * dailySize));
-  const lessons = selectLessons(unseenItems, dailySize - reservedSlotCount, options, priorityIds);
+  const lessons = selectLessons(dailySize - reservedSlotCount, options, priorityIds);
 
   // Greater than `reservedSlotCount` only when lessons have run out.
   const reviewSlotCount = dailySize - lessons.length;
@@ -58,11 +58,21 @@ function buildStandardSession(options: SessionOptions): SessionCard[] {
 
 function buildStrengthenSession(options: SessionOptions): SessionCard[] {
   const { dailySize, now, random } = options;
-  const { learnedStates } = partitionUnlockedItems(options);
+  const learnedStates = getLearnedStates(options);
   const weakestStates = selectLowest(learnedStates, dailySize, (state) => -getWeakness(state, now));
   // In their original order, items that were learned together would cue each other.
   const reviews = shuffleValues(weakestStates, random);
   return createReviewCards(reviews, reviews.length, options);
+}
+
+/** Returns the states of the unlocked, learned items, in path order. */
+function getLearnedStates({ catalogue, itemStates, isLocked }: SessionOptions): ItemState[] {
+  const states: ItemState[] = [];
+  for (const item of catalogue.items) {
+    const state = itemStates.get(item.id);
+    if (state && isLearned(state) && !isLocked(item)) states.push(state);
+  }
+  return states;
 }
 
 function createReviewCards(

@@ -1,3 +1,10 @@
-export * from "./heatmap.ts";
-export * from "./levels.ts";
-export * from "./series.ts";
+export {
+  buildHeatmap,
+  DAYS_PER_WEEK,
+  getHeatmapStep,
+  HEATMAP_STEP_MINIMUMS,
+  HEATMAP_WEEK_COUNT,
+  type HeatmapCell,
+} from "./heatmap.ts";
+export { getCurrentLevelProgress, getLevelProgress, type LevelProgress } from "./levels.ts";
+export { getLearnedSeries, getSessionTimeSeries, type SeriesPoint } from "./series.ts";

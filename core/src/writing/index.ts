@@ -1,7 +1,21 @@
-export * from "./alignment.ts";
-export * from "./check-stroke.ts";
-export * from "./exercise.ts";
-export * from "./point.ts";
-export * from "./polyline.ts";
+export { checkUnguidedStroke, fitAlignment } from "./alignment.ts";
+export { checkStroke, warmUpStrokeCheck } from "./check-stroke.ts";
+export {
+  createExercise,
+  isAttemptComplete,
+  reduceExercise,
+  type WritingAction,
+} from "./exercise.ts";
+export { STROKE_BOX_SIZE, type Point } from "./point.ts";
+export {
+  getBounds,
+  getDistance,
+  getEndpoints,
+  getPolylineLength,
+  getSinuosity,
+  interpolatePoint,
+  resamplePolyline,
+  type Polyline,
+} from "./polyline.ts";
 export { flattenPath, getPathStart } from "./svg-path.ts";
 export type * from "./verdict.ts";
