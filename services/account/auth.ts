@@ -15,6 +15,8 @@ import {
 
 /** Sign-in waits this long for the first sync, so that Study opens with the learner's progress. */
 const FIRST_SYNC_TIMEOUT_MS = 4_000;
+/** Lets the first screen appear before the requests are built. */
+const LAUNCH_SYNC_DELAY_MS = 250;
 
 const SIGN_OUT_MESSAGES: Record<LoginEndReason, string> = {
   unauthorized: "Please sign in again. Your progress is safe.",
@@ -34,13 +36,11 @@ export function createAuth(ports: Ports) {
   const store = createStore<AuthState>(() => ({ account: null, userServices: null }));
   let login: Login | undefined;
 
-  /** Returns the first sync of the new login. */
-  function replaceLogin(credentials: Credentials | undefined): Promise<void> | undefined {
+  function replaceLogin(credentials: Credentials | undefined) {
     login?.close();
     ports.crashReporter.setUserId(credentials?.user.id ?? null);
     login =
       credentials && openLogin({ ports, deviceStorage, credentials, onEnded: handleLoginEnded });
-    return login?.services.sync.syncNow();
   }
 
   function publishLogin() {
@@ -52,15 +52,17 @@ export function createAuth(ports: Ports) {
   function loadStoredLogin() {
     const credentials = deviceStorage.readCredentials();
     if (credentials?.token === login?.token) return login?.services.reload();
-    void replaceLogin(credentials);
+    replaceLogin(credentials);
+    login?.services.sync.syncAfter(LAUNCH_SYNC_DELAY_MS);
     publishLogin();
   }
 
   async function startLogin(credentials: Credentials) {
     if (!deviceStorage.writeCredentials(credentials)) throw new StorageFullError();
+    replaceLogin(credentials);
     await new Promise<void>((resolve) => {
       const cancelTimeout = ports.clock.startTimer(resolve, FIRST_SYNC_TIMEOUT_MS);
-      void replaceLogin(credentials)?.then(resolve).then(cancelTimeout);
+      void login?.services.sync.syncNow().then(resolve).then(cancelTimeout);
     });
     publishLogin();
     codeFlow.resetFlow();

@@ -95,9 +95,18 @@ export function createSyncScheduler(
     if (store.getState().status === "synced") scheduleRun(DEBOUNCE_MS);
   }
 
+  function markAllTasksPending() {
+    Object.values(tasks).forEach((task) => pendingTasks.add(task));
+  }
+
+  function syncAfter(delayMs: number) {
+    markAllTasksPending();
+    scheduleRun(delayMs);
+  }
+
   /** Runs every task without delay. Never rejects: the outcome is in `store`. */
   function syncNow(): Promise<void> {
-    Object.values(tasks).forEach((task) => pendingTasks.add(task));
+    markAllTasksPending();
     return enqueueRun();
   }
 
@@ -115,5 +124,5 @@ export function createSyncScheduler(
     subscriptions.forEach((unsubscribe) => unsubscribe());
   }
 
-  return { store, requestSync, syncNow, dispose };
+  return { store, requestSync, syncAfter, syncNow, dispose };
 }
