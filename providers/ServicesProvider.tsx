@@ -1,8 +1,11 @@
 import { createContext, type ReactNode } from "react";
+import { useStore } from "zustand";
 
+import type { UserServices } from "@/services/account/user-services";
 import type { Services } from "@/services/create-services";
 
 export const ServicesContext = createContext<Services | null>(null);
+export const UserServicesContext = createContext<UserServices | null>(null);
 
 interface ServicesProviderProps {
   services: Services;
@@ -10,5 +13,10 @@ interface ServicesProviderProps {
 }
 
 export function ServicesProvider({ services, children }: ServicesProviderProps) {
-  return <ServicesContext value={services}>{children}</ServicesContext>;
+  const userServices = useStore(services.auth.store, (state) => state.userServices);
+  return (
+    <ServicesContext value={services}>
+      <UserServicesContext value={userServices}>{children}</UserServicesContext>
+    </ServicesContext>
+  );
 }
