@@ -1,1 +1,3 @@
-export { KnownScreen as default } from "@/components/study/KnownScreen";
+import { getDeferredScreen } from "@/components/navigation/deferred-screen";
+
+export default getDeferredScreen("KnownScreen");

@@ -1,1 +1,3 @@
-export { SessionScreen as default } from "@/components/session/SessionScreen";
+import { getDeferredScreen } from "@/components/navigation/deferred-screen";
+
+export default getDeferredScreen("SessionScreen");

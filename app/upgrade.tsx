@@ -1,1 +1,3 @@
-export { UpgradeScreen as default } from "@/components/upgrade/UpgradeScreen";
+import { getDeferredScreen } from "@/components/navigation/deferred-screen";
+
+export default getDeferredScreen("UpgradeScreen");

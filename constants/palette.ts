@@ -59,6 +59,8 @@ const DARK_COLORS: typeof LIGHT_COLORS = {
   violet: "#BFA0FF",
 };
 
+export const PRESSED_OPACITY = 0.65;
+
 export type ColorName = keyof typeof LIGHT_COLORS;
 
 export interface Theme {

@@ -1,18 +1,5 @@
-import { loadCatalogue, type Catalogue } from "@sumizora/core";
-import { createStore } from "zustand/vanilla";
+import { loadCatalogue } from "@sumizora/core";
 
-interface CatalogueState {
-  catalogue?: Catalogue;
-  /** The web downloads the dataset as a separate script, which can fail on a first visit. */
-  hasFailed: boolean;
-}
+import { createLazyResource } from "@/services/lazy-resource";
 
-export const catalogueStore = createStore<CatalogueState>(() => ({ hasFailed: false }));
-
-export function requestCatalogue(): void {
-  if (catalogueStore.getState().catalogue) return;
-  loadCatalogue().then(
-    (catalogue) => catalogueStore.setState({ catalogue, hasFailed: false }),
-    () => catalogueStore.setState({ hasFailed: true }),
-  );
-}
+export const catalogueResource = createLazyResource(loadCatalogue);

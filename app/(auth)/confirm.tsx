@@ -1,1 +1,3 @@
-export { ConfirmCodeScreen as default } from "@/components/auth/ConfirmCodeScreen";
+import { getDeferredScreen } from "@/components/navigation/deferred-screen";
+
+export default getDeferredScreen("ConfirmCodeScreen");

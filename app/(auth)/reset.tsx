@@ -1,1 +1,3 @@
-export { ResetPasswordScreen as default } from "@/components/auth/ResetPasswordScreen";
+import { getDeferredScreen } from "@/components/navigation/deferred-screen";
+
+export default getDeferredScreen("ResetPasswordScreen");

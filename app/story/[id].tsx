@@ -1,1 +1,3 @@
-export { StoryScreen as default } from "@/components/detail/StoryScreen";
+import { getDeferredScreen } from "@/components/navigation/deferred-screen";
+
+export default getDeferredScreen("StoryScreen");

@@ -1,1 +1,3 @@
-export { WriteScreen as default } from "@/components/writing/WriteScreen";
+import { getDeferredScreen } from "@/components/navigation/deferred-screen";
+
+export default getDeferredScreen("WriteScreen");

@@ -2,6 +2,7 @@ import type { Kanji } from "@sumizora/core";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AnimatedFigure } from "@/components/kanji/AnimatedFigure";
 import { KanjiFigure } from "@/components/kanji/KanjiFigure";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
@@ -17,12 +18,11 @@ export function ReplayableFigure({ kanji, size }: { kanji: Kanji; size: number }
       onPress={() => setPlayCount(playCount + 1)}
       style={styles.figure}
     >
-      <KanjiFigure
-        key={playCount}
-        kanji={kanji}
-        size={size}
-        animation={playCount > 0 ? "demonstration" : undefined}
-      />
+      {playCount === 0 ? (
+        <KanjiFigure kanji={kanji} size={size} />
+      ) : (
+        <AnimatedFigure key={playCount} kanji={kanji} size={size} pace="slow" />
+      )}
       <View style={[styles.playBadge, { backgroundColor: colors.button }]}>
         <Icon name="play" size={12} color="onButton" />
       </View>

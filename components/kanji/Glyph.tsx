@@ -1,7 +1,9 @@
 import type { KanjiSummary } from "@sumizora/core";
-import { StyleSheet, Text, View } from "react-native";
+import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
+import { BaseText } from "@/components/ui/BaseText";
+import { getColorStyle, memoizeStyle } from "@/components/ui/registered-styles";
 import { FONT_FAMILIES } from "@/constants/typography";
 import { useKanji } from "@/hooks/useCatalogue";
 import { useTheme } from "@/hooks/useTheme";
@@ -22,16 +24,13 @@ export function Glyph({ item, size, color }: GlyphProps) {
   const inkColor = color ?? colors.text;
   if (!item.hasFontGlyph) return <DrawnGlyph item={item} size={size} color={inkColor} />;
   return (
-    <Text
+    <BaseText
       allowFontScaling={false}
       accessibilityLanguage="ja"
-      style={[
-        styles.text,
-        { color: inkColor, fontSize: size, lineHeight: size * LINE_HEIGHT_RATIO },
-      ]}
+      style={[getFontStyle(size), getColorStyle(inkColor)]}
     >
       {item.id}
-    </Text>
+    </BaseText>
   );
 }
 
@@ -46,6 +45,9 @@ function DrawnGlyph({ item, size, color }: Required<GlyphProps>) {
   );
 }
 
-const styles = StyleSheet.create({
-  text: { fontFamily: FONT_FAMILIES.kanji, includeFontPadding: false },
-});
+const getFontStyle = memoizeStyle((fontSize: number) => ({
+  fontFamily: FONT_FAMILIES.kanji,
+  fontSize,
+  lineHeight: fontSize * LINE_HEIGHT_RATIO,
+  includeFontPadding: false,
+}));

@@ -1,7 +1,8 @@
 import type { Kanji } from "@sumizora/core";
-import { StyleSheet, Text } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
+import { BaseText } from "@/components/ui/BaseText";
 import { FONT_FAMILIES } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -23,12 +24,12 @@ export function StoryText({ kanji, ownStory }: StoryTextProps) {
     <AppText variant="story">
       {storyHighlights.flatMap(({ start, end, componentId }, index) => [
         story.slice(storyHighlights[index - 1]?.end, start),
-        <Text
+        <BaseText
           key={start}
           style={[styles.highlight, { color: getPartColor(theme, kanji, componentId) }]}
         >
           {story.slice(start, end)}
-        </Text>,
+        </BaseText>,
       ])}
       {story.slice(storyHighlights.at(-1)?.end)}
     </AppText>

@@ -1,12 +1,12 @@
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type PropsWithChildren } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { ToastHost } from "@/components/ui/ToastHost";
-import { KeyboardProvider } from "@/components/ui/keyboard";
 import { useBundledFonts } from "@/hooks/useBundledFonts";
 import { AppThemeProvider } from "@/providers/AppThemeProvider";
+
+import { InputProviders } from "./InputProviders";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -21,14 +21,11 @@ export function AppFrame({ children }: PropsWithChildren) {
   if (!areFontsReady) return null;
   return (
     <AppThemeProvider>
-      <GestureHandlerRootView>
-        {/* Preloading flashes the iOS keyboard at launch. */}
-        <KeyboardProvider preload={false}>
-          <StatusBar style="auto" />
-          {children}
-          <ToastHost />
-        </KeyboardProvider>
-      </GestureHandlerRootView>
+      <InputProviders>
+        <StatusBar style="auto" />
+        {children}
+        <ToastHost />
+      </InputProviders>
     </AppThemeProvider>
   );
 }

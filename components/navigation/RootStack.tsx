@@ -2,7 +2,7 @@ import { Stack } from "expo-router";
 
 import { useAccount } from "@/hooks/useAccount";
 
-import { Scene, STACK_OPTIONS } from "./Scene";
+import { renderStack } from "./navigator-layouts";
 
 /** A rightward stroke on a writing canvas must never swipe the screen back. */
 const CANVAS_SCREEN_OPTIONS = { gestureEnabled: false, fullScreenGestureEnabled: false };
@@ -10,7 +10,7 @@ const CANVAS_SCREEN_OPTIONS = { gestureEnabled: false, fullScreenGestureEnabled:
 export function RootStack() {
   const isSignedIn = useAccount() !== null;
   return (
-    <Stack screenOptions={STACK_OPTIONS} screenLayout={({ children }) => <Scene>{children}</Scene>}>
+    <Stack layout={renderStack} screenOptions={{ headerShown: false }}>
       <Stack.Protected guard={isSignedIn}>
         <Stack.Screen name="(tabs)" options={CANVAS_SCREEN_OPTIONS} />
         <Stack.Screen name="session" options={CANVAS_SCREEN_OPTIONS} />

@@ -21,7 +21,7 @@ const SKY_SCHEME = {
 } as const;
 
 /** The floating pill of tabs. It takes the sky's colours over the Constellation. */
-export function TabBar({ state, navigation }: BottomTabBarProps) {
+export function TabBar({ state, navigation }: Pick<BottomTabBarProps, "state" | "navigation">) {
   const { colors } = useTheme();
   const { bottom } = useScreenInsets();
   const activeRouteName = state.routes[state.index]?.name;

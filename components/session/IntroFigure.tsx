@@ -2,6 +2,7 @@ import type { Kanji } from "@sumizora/core";
 import { useDeferredValue } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
+import { AnimatedFigure } from "@/components/kanji/AnimatedFigure";
 import { KanjiFigure } from "@/components/kanji/KanjiFigure";
 import { useIsVisible } from "@/hooks/useIsVisible";
 
@@ -10,6 +11,6 @@ export function IntroFigure(props: { kanji: Kanji; size: number }) {
   // Keeps the animation's set-up out of the frame that shows the card.
   const hasAppeared = useDeferredValue(useIsVisible(), false);
   if (useReducedMotion()) return <KanjiFigure {...props} />;
-  if (hasAppeared) return <KanjiFigure {...props} animation="intro" />;
+  if (hasAppeared) return <AnimatedFigure {...props} pace="brisk" />;
   return <KanjiFigure {...props} visibleStrokeCount={0} />;
 }

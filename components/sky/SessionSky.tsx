@@ -1,10 +1,13 @@
 import { frameLargestCluster, type Star, type ViewSize } from "@sumizora/core";
 import { useMemo } from "react";
+import { StyleSheet } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
 
 import { useSky } from "@/hooks/useSky";
 
 import { LearnerSky } from "./LearnerSky";
 import { SkyBackdrop } from "./SkyBackdrop";
+import { SkyCanvas, SkyDrawing, type SkyView } from "./SkyDrawing";
 
 /** A backdrop that lights up the stars of `kanjiIds`, close up. */
 export function SessionSky({ kanjiIds }: { kanjiIds: readonly string[] }) {
@@ -18,11 +21,7 @@ export function SessionSky({ kanjiIds }: { kanjiIds: readonly string[] }) {
         ...sky,
         stars: sky.stars.map((star) => (isSessionStar(star) ? { ...star, brightness: 0 } : star)),
       },
-      overlaySky: {
-        stars: sessionStars.map((star) => ({ ...star, brightness: 1 })),
-        familyLinks: [],
-        crossLinks: [],
-      },
+      renderOverlay: (view: SkyView) => <FadingInStars stars={sessionStars} {...view} />,
       getCamera({ width, height }: ViewSize) {
         // Frames the stars in the band between the status bar and the text.
         const camera = frameLargestCluster(sessionStars, { width, height: 0.6 * height });
@@ -32,4 +31,15 @@ export function SessionSky({ kanjiIds }: { kanjiIds: readonly string[] }) {
   }, [kanjiIds, sky]);
 
   return backdropProps ? <SkyBackdrop {...backdropProps} /> : <LearnerSky />;
+}
+
+function FadingInStars({ stars, ...view }: SkyView & { stars: readonly Star[] }) {
+  const litStars = stars.map((star) => ({ ...star, brightness: 1 }));
+  return (
+    <Animated.View entering={FadeIn.delay(250).duration(900)} style={StyleSheet.absoluteFill}>
+      <SkyCanvas {...view}>
+        <SkyDrawing sky={{ stars: litStars, familyLinks: [], crossLinks: [] }} {...view} />
+      </SkyCanvas>
+    </Animated.View>
+  );
 }

@@ -1,25 +1,23 @@
 import type { Camera, Sky, ViewSize } from "@sumizora/core";
-import { useMemo } from "react";
+import { useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SKY_COLORS } from "@/constants/palette";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 
-import { FadeInLayer } from "./FadeInLayer";
-import { SkyCanvas, SkyDrawing } from "./SkyDrawing";
+import { SkyCanvas, SkyDrawing, type SkyView } from "./SkyDrawing";
 import { SkyFade, SkyGround } from "./SkyGradients";
 
 interface SkyBackdropProps {
   sky: Sky;
-  /** Fades in over `sky`. */
-  overlaySky?: Sky;
+  renderOverlay?: (view: SkyView) => ReactNode;
   getCamera: (size: ViewSize) => Camera;
   /** The fraction of the height, from the top, at which the stars have faded out. */
   darkAt?: number;
 }
 
 /** A still sky that fills its parent and darkens towards the bottom, where text goes. */
-export function SkyBackdrop({ sky, overlaySky, getCamera, darkAt = 0.78 }: SkyBackdropProps) {
+export function SkyBackdrop({ sky, renderOverlay, getCamera, darkAt = 0.78 }: SkyBackdropProps) {
   const [size, handleLayout] = useLayoutSize();
   const view = useMemo(() => size && { size, camera: getCamera(size) }, [getCamera, size]);
   const familySky = useMemo(() => ({ ...sky, crossLinks: [] }), [sky]);
@@ -32,13 +30,7 @@ export function SkyBackdrop({ sky, overlaySky, getCamera, darkAt = 0.78 }: SkyBa
           <SkyDrawing sky={familySky} {...view} />
         </SkyCanvas>
       )}
-      {view && overlaySky && (
-        <FadeInLayer>
-          <SkyCanvas {...view}>
-            <SkyDrawing sky={overlaySky} {...view} />
-          </SkyCanvas>
-        </FadeInLayer>
-      )}
+      {view && renderOverlay?.(view)}
       <SkyFade clearAt={darkAt - 0.3} darkAt={darkAt} />
     </View>
   );

@@ -12,7 +12,7 @@ import { StarBodies, StarGlow } from "./StarLayers";
 /** In screen points: one pixel of a dense display, which is also the cheapest line to draw. */
 const CROSS_LINK_WIDTH = 0.33;
 
-interface SkyView {
+export interface SkyView {
   camera: Camera;
   size: ViewSize;
 }

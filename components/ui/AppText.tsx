@@ -1,9 +1,12 @@
 import { Children, type ReactNode } from "react";
-import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
+import { StyleSheet, type TextProps, type TextStyle } from "react-native";
 
 import type { ColorName } from "@/constants/palette";
 import { FONT_FAMILIES, TEXT_STYLES, type TextVariant } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
+
+import { BaseText } from "./BaseText";
+import { getColorStyle, memoizeStyle } from "./registered-styles";
 
 // CJK blocks, surrogates of the ideographic planes, and full-width forms.
 const JAPANESE_RUN = /((?:[\u2E80-\u9FFF\uF900-\uFAFF\uFF00-\uFFEF]|[\uD840-\uD8BF].)+)/;
@@ -32,10 +35,11 @@ export function AppText({
 }: AppTextProps) {
   const { colors } = useTheme();
   return (
-    <Text
+    <BaseText
       style={[
         styles[variant],
-        { color: colors[color], textAlign: align },
+        getColorStyle(colors[color]),
+        align && getAlignStyle(align),
         textProps.adjustsFontSizeToFit && styles.fitted,
         style,
       ]}
@@ -43,7 +47,7 @@ export function AppText({
       {...textProps}
     >
       {Children.map(children, applyJapaneseFont)}
-    </Text>
+    </BaseText>
   );
 }
 
@@ -52,14 +56,16 @@ function applyJapaneseFont(child: ReactNode): ReactNode {
   if (typeof child !== "string" || !JAPANESE_RUN.test(child)) return child;
   return child.split(JAPANESE_RUN).map((run, index) =>
     JAPANESE_RUN.test(run) ? (
-      <Text key={index} style={styles.japanese} accessibilityLanguage="ja">
+      <BaseText key={index} style={styles.japanese} accessibilityLanguage="ja">
         {run}
-      </Text>
+      </BaseText>
     ) : (
       run
     ),
   );
 }
+
+const getAlignStyle = memoizeStyle((textAlign: TextStyle["textAlign"]) => ({ textAlign }));
 
 const styles = StyleSheet.create({
   ...TEXT_STYLES,

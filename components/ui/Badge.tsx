@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { useTheme } from "@/hooks/useTheme";
 
 import { AppText } from "./AppText";
+import { getBackgroundStyle } from "./registered-styles";
 
 export const Badge = memo(function Badge({ label }: { label: string }) {
   const { colors } = useTheme();
@@ -12,7 +13,7 @@ export const Badge = memo(function Badge({ label }: { label: string }) {
       variant="captionStrong"
       color="muted"
       maxFontSizeMultiplier={1.5}
-      style={[styles.badge, { backgroundColor: colors.fill }]}
+      style={[styles.badge, getBackgroundStyle(colors.fill)]}
     >
       {label}
     </AppText>

@@ -5,6 +5,7 @@ import type { ColorName } from "@/constants/palette";
 import { useTheme } from "@/hooks/useTheme";
 
 import { Icon, type IconName } from "./Icon";
+import { getBackgroundStyle } from "./registered-styles";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 interface IconButtonProps extends Omit<TouchableProps, "children"> {
@@ -27,7 +28,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       isRepeatable
-      style={[styles.button, { backgroundColor: colors[background] }, style]}
+      style={[styles.button, getBackgroundStyle(colors[background]), style]}
       {...touchableProps}
     >
       <Icon name={icon} size={22} color={color} />

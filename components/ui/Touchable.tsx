@@ -1,20 +1,14 @@
 import { createDoubleTapFilter } from "@sumizora/core";
-import {
-  Pressable,
-  StyleSheet,
-  type GestureResponderEvent,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from "react-native";
+import { StyleSheet, type GestureResponderEvent } from "react-native";
 
 import { playTapHaptic } from "@/services/haptics";
+
+import { PressableView, type PressableViewProps } from "./PressableView";
 
 // Shared, because the second tap lands on whichever control the first one put under the finger.
 const acceptTap = createDoubleTapFilter();
 
-export interface TouchableProps extends Omit<PressableProps, "style"> {
-  style?: StyleProp<ViewStyle>;
+export interface TouchableProps extends Partial<PressableViewProps> {
   /** Counts both taps of a double tap, as a stepper must. */
   isRepeatable?: boolean;
 }
@@ -28,11 +22,11 @@ export function Touchable({ style, onPress, disabled, isRepeatable, ...props }: 
   }
 
   return (
-    <Pressable
+    <PressableView
       role="button"
       disabled={disabled}
       onPress={handlePress}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={[style, disabled && styles.disabled]}
       {...props}
     />
   );
@@ -45,6 +39,5 @@ function acceptPress({ nativeEvent, timeStamp }: GestureResponderEvent): boolean
 }
 
 const styles = StyleSheet.create({
-  pressed: { opacity: 0.65 },
   disabled: { opacity: 0.4 },
 });

@@ -1,1 +1,1 @@
-export { KeyboardAwareScrollView, KeyboardProvider } from "react-native-keyboard-controller";
+export { KeyboardAwareScrollView } from "react-native-keyboard-controller";

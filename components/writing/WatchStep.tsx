@@ -1,7 +1,7 @@
 import type { Kanji } from "@sumizora/core";
 import { useState } from "react";
 
-import { KanjiFigure } from "@/components/kanji/KanjiFigure";
+import { AnimatedFigure } from "@/components/kanji/AnimatedFigure";
 import { Button } from "@/components/ui/Button";
 import { EqualRow } from "@/components/ui/EqualRow";
 import { formatCount } from "@/services/format";
@@ -22,7 +22,7 @@ export function WatchStep({ kanji, onExit }: WatchStepProps) {
       kanji={kanji}
       renderCanvas={(size) => (
         <Paper size={size}>
-          <KanjiFigure key={replayCount} kanji={kanji} size={size} animation="demonstration" />
+          <AnimatedFigure key={replayCount} kanji={kanji} size={size} pace="slow" />
         </Paper>
       )}
       feedback={{

@@ -3,8 +3,8 @@ import { memo, useEffect } from "react";
 import { View } from "react-native";
 import { G } from "react-native-svg";
 
+import { AnimatedFigure } from "@/components/kanji/AnimatedFigure";
 import { AnimatedStroke } from "@/components/kanji/AnimatedStroke";
-import { KanjiFigure } from "@/components/kanji/KanjiFigure";
 import { useTheme } from "@/hooks/useTheme";
 import type { WritingController } from "@/hooks/useWritingExercise";
 
@@ -42,11 +42,11 @@ export const WritingCanvas = memo(function WritingCanvas({
     >
       {isDemonstrating ? (
         <View aria-hidden testID="demonstration">
-          <KanjiFigure
+          <AnimatedFigure
             kanji={kanji}
             size={size}
-            animation="demonstration"
-            onAnimationEnd={writing.actions.endDemonstration}
+            pace="slow"
+            onFinish={writing.actions.endDemonstration}
           />
         </View>
       ) : (

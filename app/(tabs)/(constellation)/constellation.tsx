@@ -1,1 +1,3 @@
-export { ConstellationScreen as default } from "@/components/constellation/ConstellationScreen";
+import { getDeferredScreen } from "@/components/navigation/deferred-screen";
+
+export default getDeferredScreen("ConstellationScreen");

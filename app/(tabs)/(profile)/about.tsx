@@ -1,1 +1,3 @@
-export { AboutScreen as default } from "@/components/profile/AboutScreen";
+import { getDeferredScreen } from "@/components/navigation/deferred-screen";
+
+export default getDeferredScreen("AboutScreen");

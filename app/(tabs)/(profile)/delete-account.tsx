@@ -1,1 +1,3 @@
-export { DeleteAccountScreen as default } from "@/components/auth/DeleteAccountScreen";
+import { getDeferredScreen } from "@/components/navigation/deferred-screen";
+
+export default getDeferredScreen("DeleteAccountScreen");

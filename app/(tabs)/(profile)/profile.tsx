@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from "@/components/profile/ProfileScreen";
+import { getDeferredScreen } from "@/components/navigation/deferred-screen";
+
+export default getDeferredScreen("ProfileScreen");

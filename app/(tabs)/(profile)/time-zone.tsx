@@ -1,1 +1,3 @@
-export { TimeZoneScreen as default } from "@/components/profile/TimeZoneScreen";
+import { getDeferredScreen } from "@/components/navigation/deferred-screen";
+
+export default getDeferredScreen("TimeZoneScreen");

@@ -1,1 +1,3 @@
-export { SearchScreen as default } from "@/components/search/SearchScreen";
+import { getDeferredScreen } from "@/components/navigation/deferred-screen";
+
+export default getDeferredScreen("SearchScreen");

@@ -1,1 +1,3 @@
-export { StatsScreen as default } from "@/components/stats/StatsScreen";
+import { getDeferredScreen } from "@/components/navigation/deferred-screen";
+
+export default getDeferredScreen("StatsScreen");

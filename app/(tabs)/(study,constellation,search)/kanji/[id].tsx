@@ -1,1 +1,3 @@
-export { KanjiScreen as default } from "@/components/detail/KanjiScreen";
+import { getDeferredScreen } from "@/components/navigation/deferred-screen";
+
+export default getDeferredScreen("KanjiScreen");

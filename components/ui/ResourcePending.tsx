@@ -1,0 +1,32 @@
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { useStore } from "zustand";
+
+import { useTheme } from "@/hooks/useTheme";
+import type { LazyResource } from "@/services/lazy-resource";
+
+import { Button } from "./Button";
+import { EmptyState } from "./EmptyState";
+
+/** Shown in place of content until `resource` has loaded. */
+export function ResourcePending({ resource }: { resource: LazyResource<unknown> }) {
+  const hasFailed = useStore(resource.store, (state) => state.hasFailed);
+  const { colors } = useTheme();
+  if (!hasFailed) {
+    return (
+      <ActivityIndicator aria-label="Loading kanji" color={colors.muted} style={styles.spinner} />
+    );
+  }
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title="The kanji haven’t arrived yet"
+      message="Connect once to download them. After that, everything works offline."
+    >
+      <Button label="Try again" onPress={resource.requestValue} />
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { padding: 48 },
+});
