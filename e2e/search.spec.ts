@@ -78,7 +78,7 @@ test("Parts and Draw find a kanji without typing", async ({ page }) => {
   await test.step("the picker narrows the results and dims the other parts", async () => {
     await page.getByRole("tab", { name: "Parts" }).click();
     await getPart("亻").click();
-    await getPart("二").click();
+    await getPart("二").press("Space");
     await expect(getResult(page, "仁")).toBeInViewport();
     await expect(getPart("刂")).toBeDisabled();
     await expectAccessible(page);

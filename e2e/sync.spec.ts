@@ -170,6 +170,18 @@ test("a full store loses no answer silently", async ({ page, context, account })
   await expectServerReviewCount(account, 22);
 });
 
+test("a screen that failed to download opens after a retry", async ({ page, account }) => {
+  const screensScript = /\/screens[-.]/;
+  await page.route(screensScript, (route) => route.abort());
+  await launchApp(page, account, "/known");
+  await expect(page.getByText("This hasn’t downloaded yet")).toBeVisible();
+  await expect(getButton(page, "Back")).toBeVisible();
+
+  await page.unroute(screensScript);
+  await getButton(page, "Try again").click();
+  await expect(page.getByRole("checkbox", { name: /N5/ })).toBeVisible();
+});
+
 test.describe("with the service worker", () => {
   test.skip(IS_DEV_TARGET, "Only a web export has a service worker.");
   test.use({ serviceWorkers: "allow" });

@@ -1,6 +1,3 @@
-import { format } from "date-fns/format";
-import { parseISO } from "date-fns/parseISO";
-
 /** Groups thousands. Hermes's Intl is too slow to call while rendering. */
 export function formatNumber(value: number): string {
   return String(value).replace(/\B(?=(\d{3})+$)/g, ",");
@@ -9,11 +6,6 @@ export function formatNumber(value: number): string {
 /** For nouns whose plural adds an s: "1 day", "1,200 days". */
 export function formatCount(count: number, noun: string): string {
   return `${formatNumber(count)} ${noun}${count === 1 ? "" : "s"}`;
-}
-
-/** Formats an ISO date or timestamp with a date-fns pattern. */
-export function formatDate(isoDate: string, pattern = "d MMM yyyy"): string {
-  return format(parseISO(isoDate), pattern);
 }
 
 /** Returns "45 s", "2.5 min", "19 min", "1.5 h" or "120 h". */

@@ -24,7 +24,8 @@ export function createLazyResource<Value>(loadValue: () => Promise<Value>): Lazy
   function requestValue() {
     if (isRequested) return;
     isRequested = true;
-    loadValue().then((value) => store.setState({ value, hasFailed: false }), handleFailure);
+    store.setState({ hasFailed: false });
+    loadValue().then((value) => store.setState({ value }), handleFailure);
   }
 
   return { store, requestValue };

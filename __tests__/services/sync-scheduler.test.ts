@@ -9,6 +9,16 @@ import { createAnswer, createHistory } from "./support/reviews";
 
 const TEN_MINUTES_MS = 600_000;
 
+test("syncs just after launch, and not during it", async () => {
+  const setup = await createSignedInApp();
+  setup.account.reviews = createHistory(3);
+  const app = setup.app.restart();
+  await setup.device.clock.advanceBy(0);
+  expect(app.getProgress().totals.reviews).toBe(0);
+  await setup.device.clock.advanceBy(250);
+  expect(app.getProgress().totals.reviews).toBe(3);
+});
+
 test("syncs on return to the foreground", async () => {
   const { app, device, account } = await createSignedInApp();
   account.reviews = createHistory(3);

@@ -1,5 +1,5 @@
 import type { Kanji } from "@sumizora/core";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { BaseText } from "@/components/ui/BaseText";
@@ -17,7 +17,12 @@ interface StoryTextProps {
 /** A story, with each part's name in that part's colour and the keyword in bold. */
 export function StoryText({ kanji, ownStory }: StoryTextProps) {
   const theme = useTheme();
-  if (ownStory) return <AppText variant="story">{ownStory}</AppText>;
+  if (ownStory)
+    return (
+      <AppText variant="story" style={styles.ownStory}>
+        {ownStory}
+      </AppText>
+    );
 
   const { story, storyHighlights } = kanji;
   return (
@@ -37,5 +42,7 @@ export function StoryText({ kanji, ownStory }: StoryTextProps) {
 }
 
 const styles = StyleSheet.create({
+  // The learner may write from right to left.
+  ownStory: Platform.select<object>({ web: { unicodeBidi: "plaintext" }, default: {} }),
   highlight: { fontFamily: FONT_FAMILIES.semibold },
 });

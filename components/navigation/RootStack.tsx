@@ -1,7 +1,9 @@
 import { Stack } from "expo-router";
+import { useEffect } from "react";
 
 import { useAccount } from "@/hooks/useAccount";
 
+import { preloadScreens } from "./deferred-screen";
 import { renderStack } from "./navigator-layouts";
 
 /** A rightward stroke on a writing canvas must never swipe the screen back. */
@@ -9,6 +11,10 @@ const CANVAS_SCREEN_OPTIONS = { gestureEnabled: false, fullScreenGestureEnabled:
 
 export function RootStack() {
   const isSignedIn = useAccount() !== null;
+  useEffect(() => {
+    if (!isSignedIn) preloadScreens();
+  }, [isSignedIn]);
+
   return (
     <Stack layout={renderStack} screenOptions={{ headerShown: false }}>
       <Stack.Protected guard={isSignedIn}>

@@ -14,11 +14,13 @@ export const preloadScreens = screensResource.requestValue;
 
 export function getDeferredScreen(name: ScreenName): ComponentType {
   return function DeferredScreen() {
-    const LoadedScreen = useStore(screensResource.store, ({ value }) => value?.[name]);
+    const { value: screens, hasFailed } = useStore(screensResource.store);
     useEffect(() => preloadScreens(), []);
+
+    const LoadedScreen = screens?.[name];
     if (LoadedScreen) return <LoadedScreen />;
     return (
-      <Screen>
+      <Screen exit={hasFailed ? "back" : undefined}>
         <ResourcePending resource={screensResource} />
       </Screen>
     );

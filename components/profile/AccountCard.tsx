@@ -10,7 +10,8 @@ import { useAccess } from "@/hooks/useAccess";
 import { useBilling } from "@/hooks/useBilling";
 import { useSyncState } from "@/hooks/useSyncState";
 import { useUserServices } from "@/hooks/useUserServices";
-import { formatCount, formatDate } from "@/services/format";
+import { formatCount } from "@/services/format";
+import { formatDate } from "@/services/format-date";
 import { showToast } from "@/services/toast";
 
 const SYNC_STATUS_TEXTS = {

@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { memo, useRef, type RefObject } from "react";
 import type { TextInput } from "react-native";
 
 import { ListCard } from "@/components/ui/ListCard";
@@ -15,12 +15,6 @@ interface QueryFieldProps {
 /** Never rewrites the text, because that would end an input method's composition. */
 export function QueryField({ query, onChange }: QueryFieldProps) {
   const inputRef = useRef<TextInput>(null);
-
-  function clearQuery(): void {
-    onChange("");
-    inputRef.current?.focus();
-  }
-
   return (
     <ListCard>
       <TextField
@@ -36,14 +30,23 @@ export function QueryField({ query, onChange }: QueryFieldProps) {
         enterKeyHint="search"
         value={query}
         onChangeText={onChange}
-        trailing={
-          query === "" ? (
-            <PasteButton onPaste={onChange} />
-          ) : (
-            <ClearButton label="Clear search" onPress={clearQuery} />
-          )
-        }
+        trailing={<FieldButton isEmpty={query === ""} inputRef={inputRef} onChange={onChange} />}
       />
     </ListCard>
   );
 }
+
+interface FieldButtonProps extends Pick<QueryFieldProps, "onChange"> {
+  isEmpty: boolean;
+  inputRef: RefObject<TextInput | null>;
+}
+
+const FieldButton = memo(function FieldButton({ isEmpty, inputRef, onChange }: FieldButtonProps) {
+  function clearQuery(): void {
+    onChange("");
+    inputRef.current?.focus();
+  }
+
+  if (isEmpty) return <PasteButton onPaste={onChange} />;
+  return <ClearButton label="Clear search" onPress={clearQuery} />;
+});

@@ -8,7 +8,8 @@ import { GAP } from "@/constants/layout";
 import { useProgress } from "@/hooks/useProgress";
 import { useTheme } from "@/hooks/useTheme";
 import { useToday } from "@/hooks/useToday";
-import { formatCount, formatDate, formatDuration, formatNumber } from "@/services/format";
+import { formatCount, formatDuration, formatNumber } from "@/services/format";
+import { formatDate } from "@/services/format-date";
 
 import { CELLS_PER_GRID, HeatmapGrid } from "./HeatmapGrid";
 import { Readout } from "./Readout";

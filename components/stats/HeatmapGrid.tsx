@@ -4,7 +4,7 @@ import Svg, { Path, Rect } from "react-native-svg";
 
 import { useCardContentWidth } from "@/hooks/useCardContentWidth";
 import { useTheme } from "@/hooks/useTheme";
-import { formatDate } from "@/services/format";
+import { formatDate } from "@/services/format-date";
 
 import { AxisLabel } from "./AxisLabel";
 import { TouchArea } from "./TouchArea";

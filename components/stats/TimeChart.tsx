@@ -4,7 +4,7 @@ import Svg, { Circle, Path } from "react-native-svg";
 
 import { useCardContentWidth } from "@/hooks/useCardContentWidth";
 import { useTheme } from "@/hooks/useTheme";
-import { formatDate } from "@/services/format";
+import { formatDate } from "@/services/format-date";
 
 import { AxisLabel } from "./AxisLabel";
 import { CHART_HEIGHT, ChartGrid, getAxisMax, getPlotY, PLOT } from "./ChartGrid";

@@ -1,11 +1,11 @@
 import { Children, type ReactNode } from "react";
-import { StyleSheet, type TextProps, type TextStyle } from "react-native";
+import { StyleSheet, type TextStyle } from "react-native";
 
 import type { ColorName } from "@/constants/palette";
 import { FONT_FAMILIES, TEXT_STYLES, type TextVariant } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
 
-import { BaseText } from "./BaseText";
+import { BaseText, type BaseTextProps } from "./BaseText";
 import { getColorStyle, memoizeStyle } from "./registered-styles";
 
 // CJK blocks, surrogates of the ideographic planes, and full-width forms.
@@ -19,7 +19,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   heading: 2.75,
 };
 
-export interface AppTextProps extends TextProps {
+export interface AppTextProps extends BaseTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle["textAlign"];

@@ -1,5 +1,7 @@
-import { StyleSheet, type TextProps } from "react-native";
+import { StyleSheet } from "react-native";
 import { unstable_createElement as createElement } from "react-native-web";
+
+import type { BaseTextProps } from "./BaseText";
 
 /** A styled `<span>`. `Text` would add three providers and the hooks for presses and layout events. */
 export function BaseText({
@@ -11,7 +13,7 @@ export function BaseText({
   maxFontSizeMultiplier,
   adjustsFontSizeToFit,
   ...props
-}: TextProps) {
+}: BaseTextProps) {
   return createElement("span", {
     ...props,
     lang: accessibilityLanguage,
@@ -25,7 +27,6 @@ const styles = StyleSheet.create({
     position: "relative",
     margin: 0,
     fontWeight: "normal",
-    textAlign: "left",
     whiteSpace: "pre-wrap",
     wordWrap: "break-word",
     boxSizing: "border-box",

@@ -1,8 +1,15 @@
-import { Pressable, StyleSheet, type GestureResponderEvent, type ViewProps } from "react-native";
+import {
+  Pressable,
+  StyleSheet,
+  type AccessibilityProps,
+  type GestureResponderEvent,
+  type ViewProps,
+} from "react-native";
 
 import { PRESSED_OPACITY } from "@/constants/palette";
 
-export interface PressableViewProps extends ViewProps {
+export interface PressableViewProps
+  extends AccessibilityProps, Pick<ViewProps, "children" | "style" | "tabIndex"> {
   disabled?: boolean;
   onPress: (event: GestureResponderEvent) => void;
 }

@@ -1,37 +1,55 @@
-import type { KeyboardEvent } from "react";
-import { View, type GestureResponderEvent } from "react-native";
+import { StyleSheet, type GestureResponderEvent } from "react-native";
+import { unstable_createElement as createElement } from "react-native-web";
 
 import { PRESSED_OPACITY } from "@/constants/palette";
 
 import type { PressableViewProps } from "./PressableView";
 
-const DATA_SET = { pressable: true };
-const ENABLED_SELECTOR = "[data-pressable]:not([aria-disabled])";
-
 // React Native's styles cannot express `:active`.
 document.head.appendChild(document.createElement("style")).textContent = `
-  ${ENABLED_SELECTOR} { cursor: pointer; touch-action: manipulation; }
-  ${ENABLED_SELECTOR}:active { opacity: ${PRESSED_OPACITY}; }
+  [data-pressable] { user-select: none; -webkit-user-select: none; }
+  [data-pressable]:not(:disabled) { cursor: pointer; touch-action: manipulation; }
+  [data-pressable]:not(:disabled):active { opacity: ${PRESSED_OPACITY}; }
 `;
 
-/** The browser tracks the pressed state. `Pressable` would render at every press, hover and focus. */
-export function PressableView({ disabled, onPress, ...viewProps }: PressableViewProps) {
+/** The browser tracks the pressed state. `Pressable` would render at each press, hover and focus. */
+export function PressableView({
+  style,
+  disabled,
+  onPress,
+  // These two are for a phone's screen reader.
+  accessible,
+  accessibilityValue,
+  ...props
+}: PressableViewProps) {
   function handleClick(event: GestureResponderEvent): void {
     event.stopPropagation();
-    if (!disabled) onPress(event);
+    onPress(event);
   }
 
-  const domProps: object = {
-    dataSet: DATA_SET,
+  return createElement(props.role === "none" ? "div" : "button", {
+    ...props,
+    "data-pressable": true,
+    disabled,
     onClick: handleClick,
-    onKeyDown: viewProps.role === "button" ? undefined : clickOnActivationKey,
-  };
-  return <View aria-disabled={disabled} tabIndex={0} {...domProps} {...viewProps} />;
+    style: [styles.view, style],
+  });
 }
 
-/** Only the "button" role becomes a `<button>`, which does this by itself. */
-function clickOnActivationKey(event: KeyboardEvent<HTMLElement>): void {
-  if (event.target !== event.currentTarget || ![" ", "Enter"].includes(event.key)) return;
-  event.preventDefault();
-  event.currentTarget.click();
-}
+const styles = StyleSheet.create({
+  // Makes a button lay out as a View does.
+  view: {
+    position: "relative",
+    display: "flex",
+    flexDirection: "column",
+    alignItems: "stretch",
+    flexShrink: 0,
+    minWidth: 0,
+    margin: 0,
+    padding: 0,
+    borderWidth: 0,
+    borderStyle: "solid",
+    backgroundColor: "transparent",
+    textAlign: "left",
+  },
+});

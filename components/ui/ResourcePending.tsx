@@ -12,15 +12,13 @@ export function ResourcePending({ resource }: { resource: LazyResource<unknown> 
   const hasFailed = useStore(resource.store, (state) => state.hasFailed);
   const { colors } = useTheme();
   if (!hasFailed) {
-    return (
-      <ActivityIndicator aria-label="Loading kanji" color={colors.muted} style={styles.spinner} />
-    );
+    return <ActivityIndicator aria-label="Loading" color={colors.muted} style={styles.spinner} />;
   }
   return (
     <EmptyState
       icon="cloud-offline-outline"
-      title="The kanji haven’t arrived yet"
-      message="Connect once to download them. After that, everything works offline."
+      title="This hasn’t downloaded yet"
+      message="Connect once to finish the download. After that, everything works offline."
     >
       <Button label="Try again" onPress={resource.requestValue} />
     </EmptyState>

@@ -46,7 +46,6 @@ export function createDeviceStorage({ openStore, secureStore, crashReporter }: P
   function openUserStorage(userId: string) {
     const userStore = openStore(`${STORE_PREFIX}.user.${userId}`);
     let isOpen = true;
-    evictOtherUsers(userId);
 
     function openNamespace(store: EnumerableStore, namespace: string) {
       const setText = (key: string, text: string) => isOpen && setWithEviction(store, key, text);
@@ -81,11 +80,15 @@ export function createDeviceStorage({ openStore, secureStore, crashReporter }: P
     }
   }
 
+  function writeCredentials(credentials: Credentials): boolean {
+    evictOtherUsers(credentials.user.id);
+    return setWithEviction(secureStore, CREDENTIALS_KEY, JSON.stringify(credentials));
+  }
+
   return {
     openUserStorage,
     readCredentials,
-    writeCredentials: (credentials: Credentials) =>
-      setWithEviction(secureStore, CREDENTIALS_KEY, JSON.stringify(credentials)),
+    writeCredentials,
     removeCredentials: () => secureStore.remove(CREDENTIALS_KEY),
   };
 }

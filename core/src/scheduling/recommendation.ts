@@ -1,5 +1,4 @@
 import { getEpochDay } from "../progress/dates.ts";
-import { isLearned } from "../progress/memory.ts";
 import type { LocalDate } from "../progress/types.ts";
 import type { SessionMode, StudyScope } from "./types.ts";
 import { getWeakness } from "./weakness.ts";
@@ -37,10 +36,10 @@ export function getRecommendedMode(options: RecommendationOptions): SessionMode 
 function canFillSessionWithWeakItems(options: RecommendationOptions): boolean {
   const { catalogue, itemStates, isLocked, dailySize, now } = options;
   let weakCount = 0;
-  for (const item of catalogue.items) {
-    const state = itemStates.get(item.id);
-    if (!state || !isLearned(state) || isLocked(item)) continue;
-    if (getWeakness(state, now) > WEAK_DECAY) weakCount += 1;
+  for (const state of itemStates.values()) {
+    if (state.stage === "unseen" || getWeakness(state, now) <= WEAK_DECAY) continue;
+    const item = catalogue.itemsById.get(state.kanjiId);
+    if (item && !isLocked(item)) weakCount += 1;
     if (weakCount === dailySize) return true;
   }
   return false;
