@@ -21,20 +21,13 @@ const DURATION_MS_PER_UNIT = 2.5;
 interface AnimatedStrokeProps {
   path: string;
   color: string;
-  strokeWidth?: number;
   /** 1 is brisk; 0.4 is slow enough to follow with a finger. */
   speed?: number;
   onFinish?: () => void;
 }
 
 /** Draws one stroke from start to end, inside an Svg. Change its key to play it again. */
-export function AnimatedStroke({
-  path,
-  color,
-  strokeWidth = STROKE_PROPS.strokeWidth,
-  speed = 1,
-  onFinish,
-}: AnimatedStrokeProps) {
+export function AnimatedStroke({ path, color, speed = 1, onFinish }: AnimatedStrokeProps) {
   // The polyline is slightly shorter than the curve.
   const length = useMemo(() => getPolylineLength(flattenPath(path)) + 1, [path]);
   const dashOffset = useSharedValue(length);
@@ -62,7 +55,6 @@ export function AnimatedStroke({
       {...STROKE_PROPS}
       d={path}
       stroke={color}
-      strokeWidth={strokeWidth}
       strokeDasharray={[length, 2 * length]}
       animatedProps={animatedProps}
     />
