@@ -171,6 +171,7 @@ test("a full store loses no answer silently", async ({ page, context, account })
 });
 
 test("a screen that failed to download opens after a retry", async ({ page, account }) => {
+  test.skip(IS_DEV_TARGET, "Only a web export is split into several scripts.");
   const screensScript = /\/screens[-.]/;
   await page.route(screensScript, (route) => route.abort());
   await launchApp(page, account, "/known");
