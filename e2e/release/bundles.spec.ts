@@ -6,26 +6,35 @@ import { ROOT_DIRECTORY } from "../../scripts/content/files.ts";
 import { runExpoExport } from "../../scripts/release/export-web.ts";
 
 const DEV_SOURCE_PATTERN = /^(\.*\/)*(node_modules\/@sumizora\/)?dev\//;
+const SCREEN_LIBRARY_PATTERN = /react-native-(reanimated|gesture-handler)|flash-list/;
 
-function listBundledSources(directory: string): string[] {
+/** Returns the export's directory. */
+function exportBundles(platform: string): string {
+  const outputDirectory = path.join(ROOT_DIRECTORY, ".cache/bundles", platform);
+  const flags = ["--platform", platform, "--source-maps", "--no-bytecode"];
+  runExpoExport({ projectDirectory: ROOT_DIRECTORY, outputDirectory }, flags);
+  return outputDirectory;
+}
+
+function listBundledSources(directory: string, scriptPrefix = ""): string[] {
   return readdirSync(directory, { recursive: true, encoding: "utf8" })
-    .filter((fileName) => fileName.endsWith(".js.map"))
-    .flatMap(
-      (fileName) => JSON.parse(readFileSync(path.join(directory, fileName), "utf8")).sources,
-    );
+    .filter((file) => file.endsWith(".js.map") && path.basename(file).startsWith(scriptPrefix))
+    .flatMap((file) => JSON.parse(readFileSync(path.join(directory, file), "utf8")).sources);
 }
 
 for (const platform of ["web", "ios", "android"]) {
   test(`the ${platform} bundle holds no source from dev/`, () => {
-    const outputDirectory = path.join(ROOT_DIRECTORY, ".cache/bundles", platform);
-    const flags = ["--platform", platform, "--source-maps", "--no-bytecode"];
-    runExpoExport({ projectDirectory: ROOT_DIRECTORY, outputDirectory }, flags);
-
-    const sources = listBundledSources(outputDirectory);
+    const sources = listBundledSources(exportBundles(platform));
     expect(sources).toContain("/Root.tsx");
     expect(sources.filter((source) => DEV_SOURCE_PATTERN.test(source))).toEqual([]);
   });
 }
+
+test("the web's first script holds no animation, gesture or list library", () => {
+  const sources = listBundledSources(exportBundles("web"), "index-");
+  expect(sources).toContain("/components/study/StudyScreen.tsx");
+  expect(sources.filter((source) => SCREEN_LIBRARY_PATTERN.test(source))).toEqual([]);
+});
 
 test("the server bundle holds no source from dev/", () => {
   const bundle = readFileSync(path.join(ROOT_DIRECTORY, "dist/server.mjs"), "utf8");
