@@ -2,7 +2,6 @@ import {
   DUE_PROBABILITY,
   getDecay,
   getRecallProbability,
-  isLearned,
   isPracticeRecall,
 } from "../progress/memory.ts";
 import type { ItemState } from "../progress/types.ts";
@@ -70,7 +69,7 @@ function getLearnedStates({ catalogue, itemStates, isLocked }: SessionOptions): 
   const states: ItemState[] = [];
   for (const item of catalogue.items) {
     const state = itemStates.get(item.id);
-    if (state && isLearned(state) && !isLocked(item)) states.push(state);
+    if (state && state.stage !== "unseen" && !isLocked(item)) states.push(state);
   }
   return states;
 }
