@@ -56,7 +56,7 @@ export async function downloadReviews(account: TestAccount, cursor = 0): Promise
   return [...page.reviews, ...(await downloadReviews(account, page.cursor))];
 }
 
-export interface PastAnswer {
+interface PastAnswer {
   kanjiId: string;
   kind: ReviewKind;
   result?: ReviewResult;

@@ -2,7 +2,7 @@ import { rawTimeZones } from "@vvo/tzdb";
 
 import { formatZoneCity } from "@/services/format";
 
-export interface TimeZoneOption {
+interface TimeZoneOption {
   /** The IANA name. */
   name: string;
   description: string;
