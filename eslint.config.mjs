@@ -26,7 +26,14 @@ function restrictLayerImports(layer) {
 }
 
 export default defineConfig(
-  globalIgnores(["**/dist/", "**/.expo/", ".cache/", "core/data/", "**/expo-env.d.ts"]),
+  globalIgnores([
+    "**/dist/",
+    "**/.expo/",
+    ".cache/",
+    "core/data/",
+    "test-results/",
+    "**/expo-env.d.ts",
+  ]),
   expoConfig,
   {
     files: ["**/*.{ts,tsx,mts}"],
