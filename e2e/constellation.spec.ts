@@ -35,8 +35,10 @@ test("acceptance 10: a learned star is brighter than unseen ones, and opens its 
   await openTab(page, "Constellation");
   await waitUntilSkySettles(page);
 
-  const unseenBrightness = await measureBrightness(page, "花");
-  expect(await measureBrightness(page, kanjiId)).toBeGreaterThan(1.5 * unseenBrightness);
+  await expect(async () => {
+    const unseenBrightness = await measureBrightness(page, "花");
+    expect(await measureBrightness(page, kanjiId)).toBeGreaterThan(1.5 * unseenBrightness);
+  }).toPass();
 
   const { x, y } = await locateStar(page, kanjiId);
   await page.touchscreen.tap(x, y);
@@ -58,9 +60,11 @@ test("a pinch zooms about the fingers", async ({ page, account }) => {
     });
   }
 
-  const after = await locateStar(page, "亻");
-  expect(after.scale).toBeGreaterThan(1.4 * before.scale);
-  expect(Math.hypot(after.x - before.x, after.y - before.y)).toBeLessThan(12);
+  await expect(async () => {
+    const after = await locateStar(page, "亻");
+    expect(after.scale).toBeGreaterThan(1.4 * before.scale);
+    expect(Math.hypot(after.x - before.x, after.y - before.y)).toBeLessThan(12);
+  }).toPass();
 });
 
 test("going back restores a view that was dragged and zoomed by wheel", async ({

@@ -60,6 +60,8 @@ test("a subscriber who is offline for over a week is asked to connect, not to pa
   await page.clock.install();
   await launchApp(page, account);
   await openTab(page, "Stats");
+  await expect(getHeading(page, "Recall rate by level")).toBeVisible();
+
   await context.setOffline(true);
   await page.clock.fastForward(8 * 86_400_000);
   await expect(getHeading(page, "Connect to confirm your subscription")).toBeVisible();

@@ -1,5 +1,5 @@
 import { DOUBLE_TAP_WINDOW_MS } from "@sumizora/core";
-import { useEffect, useEffectEvent } from "react";
+import { useEffectEvent, useLayoutEffect } from "react";
 import { useWindowDimensions } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -26,7 +26,8 @@ export function KeyboardShortcuts({ shortcuts }: KeyboardShortcutsProps) {
     if (acceptKeyPress(event)) shortcut.onPress();
   });
 
-  useEffect(() => {
+  // A passive effect would miss a key that is pressed just after the card is painted.
+  useLayoutEffect(() => {
     if (!isVisible) return;
     const listener = (event: KeyboardEvent) => handleKeyDown(event);
     document.addEventListener("keydown", listener);

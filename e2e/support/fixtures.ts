@@ -9,13 +9,18 @@ export { expect };
 const TOOL_MESSAGE_PATTERN =
   /^(Failed to load resource|Service Worker registration blocked by Playwright)/;
 
-export const test = base.extend<{ account: TestAccount; consoleProblems: string[] }>({
+interface Fixtures {
+  account: TestAccount;
+  expectConsoleError: (text: string) => Promise<void>;
+}
+
+export const test = base.extend<Fixtures>({
   /** A new, confirmed account. */
   // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   account: async ({}, provide) => provide(await createAccount()),
 
-  /** Fails every test whose pages log an error or a warning. */
-  consoleProblems: [
+  /** Waits for an error that contains `text`. Any other error or warning fails the test. */
+  expectConsoleError: [
     async ({ context }, provide) => {
       // Saving a file must not hot-reload a page under test.
       if (IS_DEV_TARGET) await context.routeWebSocket(/./, () => {});
@@ -28,8 +33,15 @@ export const test = base.extend<{ account: TestAccount; consoleProblems: string[
           problems.push(message.text());
         }
       });
-      await provide(problems);
-      expect(problems, "console errors and warnings").toEqual([]);
+
+      const expectedTexts: string[] = [];
+      await provide(async (text) => {
+        expectedTexts.push(text);
+        await expect.poll(() => problems).toContainEqual(expect.stringContaining(text));
+      });
+
+      const isUnexpected = (problem) => !expectedTexts.some((text) => problem.includes(text));
+      expect(problems.filter(isUnexpected), "console errors and warnings").toEqual([]);
     },
     { auto: true },
   ],
