@@ -2,7 +2,14 @@ import type { Page } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
 import { callApi, listPathLessons, seedHistory } from "./support/api.ts";
-import { expectAccessible, getButton, getHeading, openTab, signIn } from "./support/app.ts";
+import {
+  expectAccessible,
+  getButton,
+  getHeading,
+  openTab,
+  signIn,
+  waitForDoubleTapWindow,
+} from "./support/app.ts";
 import { expect, test } from "./support/fixtures.ts";
 import { readMailedCode } from "./support/mail.ts";
 import { getTile } from "./support/study.ts";
@@ -42,6 +49,7 @@ test("a new learner creates an account with a mailed code", async ({ page, conte
   });
 
   await test.step("a wrong code is refused", async () => {
+    await waitForDoubleTapWindow(page);
     await submitSignUp(page, ` ${email.toUpperCase()} `);
     const code = await readMailedCode(email);
     await submitCode(page, code === "000000" ? "111111" : "000000");

@@ -86,10 +86,16 @@ test("Undo takes a grade back, even from the summary", async ({ page, account })
   await expect(getTile(page, "XP: +5")).toBeVisible();
 });
 
-test("a writing result survives an Undo of the card before it", async ({ page, account }) => {
+test("a writing result survives an Undo of the card before it", async ({
+  page,
+  context,
+  account,
+}) => {
   await page.clock.install();
   await launchApp(page, account);
   await startSession(page);
+  // The jump of the clock below would time an upload out.
+  await context.setOffline(true);
   const { kanjiId } = await answerCard(page);
   await endSession(page);
   await startSession(page, "Practise these");

@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import { foldReviews, resamplePolyline } from "@sumizora/core";
 
 import { downloadReviews, type TestAccount } from "./support/api.ts";
-import { expectAccessible, getButton, launchApp } from "./support/app.ts";
+import { expectAccessible, getButton, launchApp, waitForDoubleTapWindow } from "./support/app.ts";
 import { expect, test } from "./support/fixtures.ts";
 import {
   createTouchscreen,
@@ -82,6 +82,7 @@ test.describe("a writing card", () => {
     await expect(page.getByTestId("demonstration")).toBeVisible();
 
     await getButton(page, "Start over").click();
+    await waitForDoubleTapWindow(page);
     await writeKanji(page, KANJI_ID);
     await getButton(page, "Continue").click();
     await expectWritingReviews(account, [{ result: "pass" }]);
@@ -162,6 +163,7 @@ test.describe("Practise writing", () => {
   }) => {
     await page.goto(`/write/${KANJI_ID}`);
     await getButton(page, "Trace it").click();
+    await waitForDoubleTapWindow(page);
     await writeKanji(page, KANJI_ID);
     await getButton(page, "Next").click();
 
