@@ -45,7 +45,7 @@ test("acceptance 10: a learned star is brighter than unseen ones, and opens its 
   await expect(getHeading(page, "tree")).toBeVisible();
 });
 
-test("a pinch zooms about the fingers", async ({ page, account }) => {
+test("a pinch zooms about the fingers, and follows them", async ({ page, account }) => {
   await openSky(page, account);
   const before = await locateStar(page, "亻");
   const client = await page.context().newCDPSession(page);
@@ -55,7 +55,7 @@ test("a pinch zooms about the fingers", async ({ page, account }) => {
       touchPoints: [-spread, spread].map((offset, id) => ({
         id,
         x: before.x + offset,
-        y: before.y,
+        y: before.y + spread - 30,
       })),
     });
   }
@@ -63,7 +63,7 @@ test("a pinch zooms about the fingers", async ({ page, account }) => {
   await expect(async () => {
     const after = await locateStar(page, "亻");
     expect(after.scale).toBeGreaterThan(1.4 * before.scale);
-    expect(Math.hypot(after.x - before.x, after.y - before.y)).toBeLessThan(12);
+    expect(Math.hypot(after.x - before.x, after.y - before.y - 50)).toBeLessThan(12);
   }).toPass();
 });
 

@@ -42,11 +42,19 @@ test("a typed query finds kanji and says why they matched", async ({ page, conte
   await test.step("a long list scrolls to its end, and a new query starts at the top", async () => {
     await searchBox.fill("一二三四五六七八九十百千万円年月火水木金土曜春夏秋冬東西南北");
     await getResult(page, "六").hover();
-    await page.mouse.wheel(0, 5000);
-    await expect(getResult(page, "北")).toBeInViewport();
+    await expect(async () => {
+      await page.mouse.wheel(0, 5000);
+      await expect(getResult(page, "北")).toBeInViewport({ timeout: 300 });
+    }).toPass();
     await searchBox.fill("sun");
     await expect(getResult(page, "日")).toBeInViewport();
     await expect(searchBox).toBeFocused();
+  });
+
+  await test.step("a tall window fills without scrolling", async () => {
+    await page.setViewportSize({ width: 800, height: 1600 });
+    await searchBox.fill("一二三四五六七八九十百千万円年月");
+    await expect(getResult(page, "月")).toBeInViewport();
   });
 
   await test.step("no match and too much text each get a message", async () => {

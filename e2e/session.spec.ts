@@ -54,6 +54,28 @@ test("a tapped part opens in a sheet over the lesson", async ({ page, account })
   await expect(getHeading(page, compound.keyword)).toBeVisible();
 });
 
+test("Tab and screen readers skip the covered screen and the next card", async ({
+  page,
+  context,
+  account,
+}) => {
+  await launchApp(page, account);
+  const client = await context.newCDPSession(page);
+  await client.send("Accessibility.enable");
+  await startSession(page);
+  await expect(page.getByText("Got it")).toHaveCount(2);
+
+  const { nodes } = await client.send("Accessibility.getFullAXTree");
+  const headings = nodes.filter(({ role }) => role?.value === "heading");
+  expect(headings.map(({ name }) => name.value).sort()).toEqual(["New kanji", "tree"]);
+
+  const hiddenFocus = page.locator("[aria-hidden=true] :focus");
+  await getButton(page, "End session").press("Shift+Tab");
+  await expect(hiddenFocus).toHaveCount(0);
+  await getButton(page, "Got it").press("Tab");
+  await expect(hiddenFocus).toHaveCount(0);
+});
+
 test("a relaunched app returns to the same card", async ({ page, account }) => {
   await launchApp(page, account);
   await startSession(page);

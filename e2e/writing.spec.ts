@@ -88,6 +88,12 @@ test.describe("a writing card", () => {
     await expectWritingReviews(account, [{ result: "pass" }]);
   });
 
+  test("returns to the guide when Show me has drawn every stroke", async ({ page }) => {
+    await getButton(page, "Show me").click();
+    await expect(page.getByTestId("demonstration")).toBeVisible();
+    await expect(page.getByTestId("guide")).toBeVisible();
+  });
+
   test("counts no accidental touch as a miss", async ({ page }) => {
     const { dragFinger, liftFinger, cancelTouches, touchStroke } = await createTouchscreen(page);
     const corner = { x: 100, y: 100 };

@@ -1,5 +1,5 @@
 import type { Point } from "@sumizora/core";
-import type { GestureResponderEvent } from "react-native";
+import { Platform, type GestureResponderEvent } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 
@@ -7,6 +7,12 @@ import type { SkyCamera } from "./useSkyCamera";
 
 const MIN_PAN_DISTANCE = 10;
 const LONG_PRESS_DURATION_MS = 350;
+const IS_WEB = Platform.OS === "web";
+
+/** The midpoint of two fingers, and the distance between them. */
+interface Pinch extends Point {
+  span: number;
+}
 
 /** Gets a point in window coordinates. */
 type PointHandler = (point: Point) => void;
@@ -17,8 +23,24 @@ export function useSkyGestures(
   { onTap, onLongPress }: { onTap: PointHandler; onLongPress: PointHandler },
 ) {
   const hasMoved = useSharedValue(false);
-  /** The distance between two fingers at their last move, or 0. */
-  const previousSpan = useSharedValue(0);
+  const latestPinch = useSharedValue<Pinch | null>(null);
+  const appliedPinch = useSharedValue<Pinch | null>(null);
+
+  const applyPinch = () => {
+    "worklet";
+    const previous = appliedPinch.get();
+    const current = latestPinch.get();
+    appliedPinch.set(current);
+    if (!previous || !current || previous === current) return;
+    panBy(current.x - previous.x, current.y - previous.y);
+    zoomAbout(current, current.span / previous.span);
+  };
+
+  const resetPinch = () => {
+    "worklet";
+    latestPinch.set(null);
+    appliedPinch.set(null);
+  };
 
   // One handler also does the pinch: a second would double the web's work for each pointer move.
   const gesture = Gesture.Pan()
@@ -29,17 +51,20 @@ export function useSkyGestures(
       stopMomentum();
     })
     .onStart(() => hasMoved.set(true))
-    .onChange((event) => panBy(event.changeX, event.changeY))
+    .onChange(({ numberOfPointers, changeX, changeY }) => {
+      if (numberOfPointers < 2) panBy(changeX, changeY);
+    })
     .onEnd((event) => startMomentum(event.velocityX, event.velocityY))
-    .onTouchesDown(() => previousSpan.set(0))
-    .onTouchesUp(() => previousSpan.set(0))
+    .onTouchesDown(resetPinch)
+    .onTouchesUp(resetPinch)
     .onTouchesMove(({ allTouches: [first, second] }) => {
       if (!first || !second) return;
-      const span = Math.hypot(first.x - second.x, first.y - second.y);
-      const focal = { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
-      if (previousSpan.get() > 0) zoomAbout(focal, span / previousSpan.get());
-      previousSpan.set(span);
+      const span = Math.max(1, Math.hypot(first.x - second.x, first.y - second.y));
+      latestPinch.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2, span });
       hasMoved.set(true);
+      // A browser reports each finger separately, and would restyle the sky between the two.
+      if (IS_WEB) requestAnimationFrame(applyPinch);
+      else applyPinch();
     });
 
   function createPressHandler(handlePoint: PointHandler) {

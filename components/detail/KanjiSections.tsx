@@ -1,10 +1,9 @@
-import { useDeferredValue } from "react";
-
 import { CataloguePending } from "@/components/kanji/CataloguePending";
 import { ReadingsCard, WordRow } from "@/components/kanji/ReadingsCard";
 import { ListCard } from "@/components/ui/ListCard";
 import { Section } from "@/components/ui/Section";
 import { useKanji } from "@/hooks/useCatalogue";
+import { useHasAppeared } from "@/hooks/useHasAppeared";
 
 import { OverviewCard } from "./OverviewCard";
 import { RelatedSections } from "./RelatedSections";
@@ -13,8 +12,7 @@ import { StrokeOrderSection } from "./StrokeOrderSection";
 
 export function KanjiSections({ id }: { id: string }) {
   const kanji = useKanji(id);
-  // The sections render in the background, after the overview has appeared.
-  const hasAppeared = useDeferredValue(true, false);
+  const hasAppeared = useHasAppeared();
   if (!kanji) return <CataloguePending />;
   return (
     <>

@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from "expo-router/js-tabs";
-import { useState, type PropsWithChildren } from "react";
+import type { PropsWithChildren } from "react";
 
 import { HideableView } from "@/components/ui/HideableView";
 import { TAB_BAR_HEIGHT } from "@/constants/layout";
+import { useHasBeenTrue } from "@/hooks/useHasBeenTrue";
 
 import type { StackLayout, TabsLayout } from "./navigator-layouts";
 import { TabBar } from "./TabBar";
@@ -43,8 +44,7 @@ interface TabSceneProps extends PropsWithChildren {
 }
 
 function TabScene({ isActive, isLazy = true, children }: TabSceneProps) {
-  const [wasActive, setWasActive] = useState(isActive);
-  if (isActive && !wasActive) setWasActive(true);
+  const wasActive = useHasBeenTrue(isActive);
   if (isLazy && !wasActive) return null;
   return <HideableView isVisible={isActive}>{children}</HideableView>;
 }

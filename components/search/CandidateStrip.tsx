@@ -35,6 +35,7 @@ export function CandidateStrip({ results, emptyMessage }: CandidateStripProps) {
       ) : (
         <FlashList
           {...listProps}
+          data={items}
           horizontal
           renderItem={({ item }) => <KanjiTile item={item} isLocked={isLocked(item)} />}
         />

@@ -1,5 +1,13 @@
 import { FlashList } from "@shopify/flash-list";
-import { createContext, memo, use, useDeferredValue, useMemo, type ReactNode } from "react";
+import {
+  createContext,
+  memo,
+  use,
+  useDeferredValue,
+  useMemo,
+  useState,
+  type ReactNode,
+} from "react";
 import { Platform } from "react-native";
 
 import { useRankedList } from "@/hooks/useRankedList";
@@ -9,6 +17,8 @@ import { ResultRow, type ListedResult } from "./ResultRow";
 
 /** About as many rows as fit above a phone's keyboard. */
 const TOP_ROW_COUNT = 4;
+/** A little more than a phone's screen. */
+const FIRST_PAGE_ROW_COUNT = 12;
 const DRAW_DISTANCE = 120;
 /** On the web "on-drag" blurs the field at any scroll, also when a keystroke resets the list. */
 const KEYBOARD_DISMISS_MODE = Platform.OS === "web" ? "none" : "on-drag";
@@ -49,11 +59,19 @@ export function ResultList({ results, heading, footer }: ResultListProps) {
 
 const RemainingRows = memo(function RemainingRows({ results }: Pick<ResultListProps, "results">) {
   const { bottom } = useScreenInsets();
-  const rows = useMemo(() => results.slice(TOP_ROW_COUNT), [results]);
-  const listProps = useRankedList(rows);
+  // Until it scrolls, FlashList disregards its header and would render rows far below the screen.
+  const [expandedResults, setExpandedResults] = useState<typeof results>();
+  const rowLimit = results === expandedResults ? Infinity : FIRST_PAGE_ROW_COUNT;
+  const rows = useMemo(() => results.slice(TOP_ROW_COUNT, rowLimit), [results, rowLimit]);
+  const expandList = () => setExpandedResults(results);
+  const listProps = useRankedList(results);
   return (
     <FlashList
       {...listProps}
+      data={rows}
+      onScroll={expandList}
+      onEndReached={expandList}
+      onEndReachedThreshold={0}
       role="group"
       aria-label="Results"
       drawDistance={DRAW_DISTANCE}

@@ -1,10 +1,10 @@
 import { getCatalogueIndex, getLevelProgress, getStreak } from "@sumizora/core";
-import { useDeferredValue } from "react";
 
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { StatRow, StatTile } from "@/components/ui/StatTile";
 import { useAccess } from "@/hooks/useAccess";
+import { useHasAppeared } from "@/hooks/useHasAppeared";
 import { useProgress } from "@/hooks/useProgress";
 import { useToday } from "@/hooks/useToday";
 import { formatCount, formatDuration, formatNumber } from "@/services/format";
@@ -21,7 +21,7 @@ export function StatsScreen() {
   const levels = getLevelProgress(getCatalogueIndex(), progress.itemStates);
   const { access } = useAccess();
   // The insights are below the fold, so they do not delay the first frame.
-  const showsInsights = useDeferredValue(true, false);
+  const showsInsights = useHasAppeared();
 
   return (
     <Screen title="Stats">

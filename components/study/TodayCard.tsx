@@ -1,4 +1,3 @@
-import { useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { LearnerSky } from "@/components/sky/LearnerSky";
@@ -8,6 +7,7 @@ import { Card } from "@/components/ui/Card";
 import { EqualRow } from "@/components/ui/EqualRow";
 import { GAP } from "@/constants/layout";
 import { SKY_COLORS } from "@/constants/palette";
+import { useHasAppeared } from "@/hooks/useHasAppeared";
 import { useSettings } from "@/hooks/useSettings";
 import type { StudyHome } from "@/hooks/useStudyHome";
 import { formatCount } from "@/services/format";
@@ -18,8 +18,7 @@ export function TodayCard(home: StudyHome) {
   const { mainAction, isRestoring, startSession, resumeSession } = home;
   const { settings } = useSettings();
   const message = getMessage(home);
-  // The sky renders in the background, so that it does not delay the launch.
-  const hasAppeared = useDeferredValue(true, false);
+  const hasAppeared = useHasAppeared();
 
   return (
     <Card style={styles.card}>

@@ -46,7 +46,9 @@ export function AppText({
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
     >
-      {Children.map(children, applyJapaneseFont)}
+      {Array.isArray(children)
+        ? Children.map(children, applyJapaneseFont)
+        : applyJapaneseFont(children)}
     </BaseText>
   );
 }

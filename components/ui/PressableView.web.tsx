@@ -5,9 +5,10 @@ import { PRESSED_OPACITY } from "@/constants/palette";
 
 import type { PressableViewProps } from "./PressableView";
 
-// React Native's styles cannot express `:active`.
+// React Native's styles cannot express `:active`. Static text needs no paint layer of its own.
 document.head.appendChild(document.createElement("style")).textContent = `
   [data-pressable] { user-select: none; -webkit-user-select: none; }
+  [data-pressable] span { position: static; }
   [data-pressable]:not(:disabled) { cursor: pointer; touch-action: manipulation; }
   [data-pressable]:not(:disabled):active { opacity: ${PRESSED_OPACITY}; }
 `;

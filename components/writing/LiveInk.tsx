@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { useAnimatedProps } from "react-native-reanimated";
 
-import { AnimatedPath } from "@/components/kanji/AnimatedStroke";
+import { AnimatedPath } from "@/components/kanji/AnimatedPath";
 import { STROKE_PROPS } from "@/components/kanji/stroke-props";
 import type { InkValues } from "@/hooks/useInkGesture";
 import { useTheme } from "@/hooks/useTheme";

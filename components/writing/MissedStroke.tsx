@@ -8,7 +8,7 @@ import {
   withTiming,
 } from "react-native-reanimated";
 
-import { AnimatedPath } from "@/components/kanji/AnimatedStroke";
+import { AnimatedPath } from "@/components/kanji/AnimatedPath";
 import { STROKE_PROPS } from "@/components/kanji/stroke-props";
 import { useTheme } from "@/hooks/useTheme";
 

@@ -2,7 +2,7 @@ import { flattenPath, resamplePolyline, type Polyline } from "@sumizora/core";
 import { useEffect, useMemo } from "react";
 import { Easing, useAnimatedProps, useSharedValue, withTiming } from "react-native-reanimated";
 
-import { AnimatedPath } from "@/components/kanji/AnimatedStroke";
+import { AnimatedPath } from "@/components/kanji/AnimatedPath";
 import { STROKE_PROPS } from "@/components/kanji/stroke-props";
 
 import { createInkPath } from "./ink-path";
