@@ -2,7 +2,6 @@ import { getCatalogueIndex, getItems } from "@sumizora/core";
 import { useEffect, useMemo } from "react";
 import { z } from "zod";
 
-import { useHasAppeared } from "./useHasAppeared";
 import { useStoredValue } from "./useStoredValue";
 import { useUserStorage } from "./useUserStorage";
 
@@ -22,11 +21,11 @@ export function useRecentKanji() {
 
 export function useRecordRecentKanji(id: string): void {
   const storage = useUserStorage();
-  // The write renders Search again, which must not delay the page's first frame.
-  const hasAppeared = useHasAppeared();
   useEffect(() => {
-    if (!hasAppeared) return;
-    const earlierIds = storage.read(STORAGE_KEY, recentIdsSchema) ?? [];
-    storage.write(STORAGE_KEY, [...new Set([id, ...earlierIds])].slice(0, MAX_RECENT_COUNT));
-  }, [hasAppeared, storage, id]);
+    // The write renders Search again, which must not delay the page's first frame.
+    setTimeout(() => {
+      const earlierIds = storage.read(STORAGE_KEY, recentIdsSchema) ?? [];
+      storage.write(STORAGE_KEY, [...new Set([id, ...earlierIds])].slice(0, MAX_RECENT_COUNT));
+    });
+  }, [storage, id]);
 }
