@@ -125,6 +125,35 @@ describe("studying", () => {
   });
 });
 
+describe("lists", () => {
+  const createLayoutEvent = (height) => ({ nativeEvent: { layout: { width: 358, height } } });
+
+  test("search results beyond the first page follow a scroll", async () => {
+    await launchApp("/search");
+    const list = screen.getByLabelText("Results");
+    fireEvent(list, "layout", createLayoutEvent(180));
+    fireEvent.changeText(screen.getByLabelText("Search kanji"), "一二三四五六");
+    await advanceTime();
+    expectText("five");
+    expect(screen.queryByText("six")).toBeNull();
+
+    fireEvent.scroll(list, { nativeEvent: { contentOffset: { x: 0, y: 10 } } });
+    await advanceTime();
+    expectText("six");
+  });
+
+  test("a row's layout may arrive after a filter has removed the row", async () => {
+    await launchApp("/time-zone");
+    const lateRow = screen.UNSAFE_getAllByProps({ index: 1 }).find(({ props }) => props.onLayout);
+    const reportLayout = lateRow.props.onLayout;
+    fireEvent.changeText(screen.getByLabelText("City or country"), "osaka");
+
+    act(() => reportLayout(createLayoutEvent(60)));
+    await advanceTime();
+    expectText("Tokyo");
+  });
+});
+
 describe("gestures", () => {
   test("a traced kanji is accepted", async () => {
     await launchApp("/write/休");

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState } from "react";
 
 import { AppText } from "@/components/ui/AppText";
@@ -8,6 +7,7 @@ import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
 import { TextField } from "@/components/ui/TextField";
+import { VirtualList } from "@/components/ui/VirtualList";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
 import { useSettings } from "@/hooks/useSettings";
 import { formatZoneCity } from "@/services/format";
@@ -20,8 +20,10 @@ export function TimeZoneScreen() {
   const { bottom } = useScreenInsets();
   const [query, setQuery] = useState("");
   const allZones = useMemo(() => listTimeZones(), []);
-  const deviceZone = { name: systemClock.getTimeZone(), description: "This device’s time zone" };
-  const zones = query.trim() === "" ? [deviceZone, ...allZones] : filterTimeZones(allZones, query);
+  const zones = useMemo(() => {
+    const deviceZone = { name: systemClock.getTimeZone(), description: "This device’s time zone" };
+    return query.trim() === "" ? [deviceZone, ...allZones] : filterTimeZones(allZones, query);
+  }, [allZones, query]);
 
   function selectZone(timeZone: string): void {
     if (updateSettings({ timeZone })) navigateBack();
@@ -41,12 +43,11 @@ export function TimeZoneScreen() {
           onChangeText={setQuery}
         />
       </ListCard>
-      <FlashList
+      <VirtualList
         data={zones}
         keyExtractor={({ name, description }) => name + description}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: bottom }}
         renderItem={({ item, index }) => (
           <GroupedRow isFirst={index === 0} isLast={index === zones.length - 1}>

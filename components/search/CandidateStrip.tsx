@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { getCatalogueIndex, getItems, type KanjiSummary } from "@sumizora/core";
 import { useMemo } from "react";
 import { StyleSheet } from "react-native";
@@ -6,8 +5,8 @@ import { StyleSheet } from "react-native";
 import { KanjiTile } from "@/components/kanji/KanjiTile";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
+import { VirtualList } from "@/components/ui/VirtualList";
 import { useAccess } from "@/hooks/useAccess";
-import { useRankedList } from "@/hooks/useRankedList";
 
 interface CandidateStripProps {
   results: readonly { id: string }[];
@@ -25,7 +24,6 @@ export function CandidateStrip({ results, emptyMessage }: CandidateStripProps) {
       ),
     [results],
   );
-  const listProps = useRankedList<KanjiSummary>(items);
   return (
     <Card role="group" aria-label="Results" style={styles.card}>
       {items.length === 0 ? (
@@ -33,8 +31,7 @@ export function CandidateStrip({ results, emptyMessage }: CandidateStripProps) {
           {emptyMessage}
         </AppText>
       ) : (
-        <FlashList
-          {...listProps}
+        <VirtualList
           data={items}
           horizontal
           renderItem={({ item }) => <KanjiTile item={item} isLocked={isLocked(item)} />}

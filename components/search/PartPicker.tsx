@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { getCatalogueIndex, getItems, getPartName, type KanjiSummary } from "@sumizora/core";
 import { memo, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
@@ -7,6 +6,7 @@ import { Glyph } from "@/components/kanji/Glyph";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Touchable } from "@/components/ui/Touchable";
+import { VirtualList } from "@/components/ui/VirtualList";
 import { MIN_TOUCH_SIZE } from "@/constants/layout";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
@@ -58,7 +58,7 @@ export function PartPicker({ partIds, selectedIds, combinableIds, onToggle }: Pa
       style={[styles.card, { marginBottom: bottom }]}
     >
       {cardSize && (
-        <FlashList
+        <VirtualList
           data={rows}
           drawDistance={2 * MIN_TOUCH_SIZE}
           renderItem={({ item: cells }) => <View style={styles.row}>{cells.map(renderCell)}</View>}

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import {
   createContext,
   memo,
@@ -8,22 +7,22 @@ import {
   useState,
   type ReactNode,
 } from "react";
-import { Platform } from "react-native";
+import { Platform, type LayoutChangeEvent } from "react-native";
 
-import { useRankedList } from "@/hooks/useRankedList";
+import { VirtualList } from "@/components/ui/VirtualList";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
 
 import { ResultRow, type ListedResult } from "./ResultRow";
 
 /** About as many rows as fit above a phone's keyboard. */
 const TOP_ROW_COUNT = 4;
-/** A little more than a phone's screen. */
-const FIRST_PAGE_ROW_COUNT = 12;
-const DRAW_DISTANCE = 120;
-/** On the web "on-drag" blurs the field at any scroll, also when a keystroke resets the list. */
+/** The first page's rows below the screen. They cover the start of a scroll. */
+const SPARE_ROW_COUNT = 2;
+const MIN_ROW_HEIGHT = 62;
+/** On the web "on-drag" blurs the field at any scroll, also when a keystroke shortens the list. */
 const KEYBOARD_DISMISS_MODE = Platform.OS === "web" ? "none" : "on-drag";
 
-/** Lets the header and footer change without rendering the FlashList around them. */
+/** Lets the header and footer change without rendering the list around them. */
 const SlotContext = createContext<{ header?: ReactNode; footer?: ReactNode }>({});
 const HeaderSlot = () => use(SlotContext).header;
 const FooterSlot = () => use(SlotContext).footer;
@@ -34,20 +33,13 @@ interface ResultListProps {
   footer?: ReactNode;
 }
 
-/** A keystroke renders only the top rows. The virtualised rest follows in the background. */
+/** A keystroke renders only the top rows. The rest of the first page follows in the background. */
 export function ResultList({ results, heading, footer }: ResultListProps) {
   const deferredResults = useDeferredValue(results);
   const header = (
     <>
       {heading}
-      {results.slice(0, TOP_ROW_COUNT).map((result, index) => (
-        <ResultRow
-          key={index}
-          {...result}
-          isFirst={index === 0}
-          isLast={index === results.length - 1}
-        />
-      ))}
+      {renderRows(results, 0, TOP_ROW_COUNT)}
     </>
   );
   return (
@@ -57,32 +49,56 @@ export function ResultList({ results, heading, footer }: ResultListProps) {
   );
 }
 
+/** The rows after the first page are virtualised, and are added when the list is first scrolled. */
 const RemainingRows = memo(function RemainingRows({ results }: Pick<ResultListProps, "results">) {
   const { bottom } = useScreenInsets();
-  // Until it scrolls, FlashList disregards its header and would render rows far below the screen.
-  const [expandedResults, setExpandedResults] = useState<typeof results>();
-  const rowLimit = results === expandedResults ? Infinity : FIRST_PAGE_ROW_COUNT;
-  const rows = useMemo(() => results.slice(TOP_ROW_COUNT, rowLimit), [results, rowLimit]);
-  const expandList = () => setExpandedResults(results);
-  const listProps = useRankedList(results);
+  const [pageSize, setPageSize] = useState(TOP_ROW_COUNT);
+  const [scrolledResults, setScrolledResults] = useState<typeof results>();
+  const laterResults = useMemo(
+    () => (results === scrolledResults ? results.slice(pageSize) : []),
+    [pageSize, results, scrolledResults],
+  );
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const rowCount = Math.ceil(nativeEvent.layout.height / MIN_ROW_HEIGHT) + SPARE_ROW_COUNT;
+    // A page that shrank and grew with the keyboard would restart the list.
+    setPageSize(Math.max(pageSize, rowCount));
+  }
+
   return (
-    <FlashList
-      {...listProps}
-      data={rows}
-      onScroll={expandList}
-      onEndReached={expandList}
-      onEndReachedThreshold={0}
+    <VirtualList
       role="group"
       aria-label="Results"
-      drawDistance={DRAW_DISTANCE}
+      data={laterResults}
       keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: bottom }}
-      ListHeaderComponent={HeaderSlot}
+      onLayout={handleLayout}
+      onScroll={() => setScrolledResults(results)}
+      ListHeaderComponent={
+        <>
+          <HeaderSlot />
+          {renderRows(results, TOP_ROW_COUNT, pageSize)}
+        </>
+      }
       ListFooterComponent={FooterSlot}
-      renderItem={({ item, index }) => (
-        <ResultRow {...item} isFirst={false} isLast={index === rows.length - 1} />
+      renderItem={({ item }) => (
+        <ResultRow {...item} isFirst={false} isLast={item === results.at(-1)} />
       )}
     />
   );
 });
+
+/** Keyed by rank, so that new results update the rows that are already mounted. */
+function renderRows(results: readonly ListedResult[], start: number, end: number) {
+  return results
+    .slice(start, end)
+    .map((result, index) => (
+      <ResultRow
+        key={index}
+        {...result}
+        isFirst={result === results[0]}
+        isLast={result === results.at(-1)}
+      />
+    ));
+}
