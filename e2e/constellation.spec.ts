@@ -63,7 +63,7 @@ test("a pinch zooms about the fingers, and follows them", async ({ page, account
   await expect(async () => {
     const after = await locateStar(page, "亻");
     expect(after.scale).toBeGreaterThan(1.4 * before.scale);
-    expect(Math.hypot(after.x - before.x, after.y - before.y - 50)).toBeLessThan(12);
+    expect(Math.hypot(after.x - before.x, after.y - before.y - 50)).toBeLessThan(3);
   }).toPass();
 });
 

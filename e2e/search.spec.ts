@@ -51,6 +51,14 @@ test("a typed query finds kanji and says why they matched", async ({ page, conte
     await expect(searchBox).toBeFocused();
   });
 
+  await test.step("a new query also starts at the top after a list of one page", async () => {
+    await searchBox.fill("一二三四五六七八九十百千万");
+    await getResult(page, "万").scrollIntoViewIfNeeded();
+    await expect(getResult(page, "一")).not.toBeInViewport();
+    await searchBox.fill("円年月火水木金土曜春夏秋冬");
+    await expect(getResult(page, "円")).toBeInViewport();
+  });
+
   await test.step("a tall window fills without scrolling", async () => {
     await page.setViewportSize({ width: 800, height: 1600 });
     await searchBox.fill("一二三四五六七八九十百千万円年月");

@@ -28,6 +28,13 @@ async function setPageVisibility(page: Page, visibilityState: DocumentVisibility
   }, visibilityState);
 }
 
+/** Keeps an undo window open on a slow machine. Online, the jump would time an upload out. */
+async function pauseClock(page: Page) {
+  await page.context().setOffline(true);
+  await page.waitForFunction(() => !navigator.onLine);
+  await page.clock.pauseAt(Date.now() + 60_000);
+}
+
 /** Delivers both clicks at once, as after a busy main thread, with timestamps `intervalMs` apart. */
 async function clickTwice(page: Page, target: Locator, intervalMs: number) {
   const { x, y } = await target.boundingBox();
@@ -98,32 +105,28 @@ test("ending a session before any answer returns to Study", async ({ page, accou
 
 test("Undo takes a grade back, even from the summary", async ({ page, account }) => {
   await seedHistory(account, listPathLessons(1, 1));
+  await page.clock.install();
   await launchApp(page, account);
   await startSession(page, "Strengthen");
+  await pauseClock(page);
   await answerCard(page, "fail");
 
   await getButton(page, "Undo").click();
+  await page.clock.resume();
   await expectAccessible(page);
   await getButton(page, "Knew it").click();
   await expect(getTile(page, "XP: +5")).toBeVisible();
 });
 
-test("a writing result survives an Undo of the card before it", async ({
-  page,
-  context,
-  account,
-}) => {
+test("a writing result survives an Undo of the card before it", async ({ page, account }) => {
   await page.clock.install();
   await launchApp(page, account);
   await startSession(page);
-  // The jump of the clock below would time an upload out.
-  await context.setOffline(true);
   const { kanjiId } = await answerCard(page);
   await endSession(page);
   await startSession(page, "Practise these");
   await expect(page.getByTestId("ink-canvas")).toBeAttached();
-  // A paused clock keeps the undo window open on a slow machine.
-  await page.clock.pauseAt(Date.now() + 60_000);
+  await pauseClock(page);
   await answerCard(page);
   await writeKanji(page, kanjiId);
 

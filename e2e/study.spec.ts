@@ -19,6 +19,8 @@ test("acceptance 1: a new account learns parts before the kanji built from them"
   page,
   account,
 }) => {
+  // A session across midnight would make a streak of two days.
+  await page.clock.install({ time: "2026-03-01T12:00:00Z" });
   await launchApp(page, account);
   await expect(getButton(page, "Strengthen")).toBeHidden();
   await startSession(page);

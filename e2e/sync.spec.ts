@@ -100,6 +100,8 @@ test("a timeout shows a toast, and the upload is retried", async ({ page, accoun
   await expect(page.getByRole("alert")).toContainText("Couldn’t sync");
 
   await setFault(account, null);
+  // A retry may already be waiting on the fault.
+  await page.clock.fastForward(REQUEST_TIMEOUT_MS);
   await expectServerReviewCount(account, 1);
 });
 

@@ -1,6 +1,6 @@
 import type { Point } from "@sumizora/core";
 import { Platform, type GestureResponderEvent } from "react-native";
-import { Gesture } from "react-native-gesture-handler";
+import { Gesture, type TouchData } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 
 import type { SkyCamera } from "./useSkyCamera";
@@ -12,6 +12,13 @@ const IS_WEB = Platform.OS === "web";
 /** The midpoint of two fingers, and the distance between them. */
 interface Pinch extends Point {
   span: number;
+}
+
+function measurePinch([first, second]: TouchData[]): Pinch | null {
+  "worklet";
+  if (!first || !second) return null;
+  const span = Math.max(1, Math.hypot(first.x - second.x, first.y - second.y));
+  return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2, span };
 }
 
 /** Gets a point in window coordinates. */
@@ -36,10 +43,10 @@ export function useSkyGestures(
     zoomAbout(current, current.span / previous.span);
   };
 
-  const resetPinch = () => {
+  const resetPinch = (pinch: Pinch | null) => {
     "worklet";
-    latestPinch.set(null);
-    appliedPinch.set(null);
+    latestPinch.set(pinch);
+    appliedPinch.set(pinch);
   };
 
   // One handler also does the pinch: a second would double the web's work for each pointer move.
@@ -55,12 +62,11 @@ export function useSkyGestures(
       if (numberOfPointers < 2) panBy(changeX, changeY);
     })
     .onEnd((event) => startMomentum(event.velocityX, event.velocityY))
-    .onTouchesDown(resetPinch)
-    .onTouchesUp(resetPinch)
-    .onTouchesMove(({ allTouches: [first, second] }) => {
-      if (!first || !second) return;
-      const span = Math.max(1, Math.hypot(first.x - second.x, first.y - second.y));
-      latestPinch.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2, span });
+    .onTouchesDown(({ allTouches }) => resetPinch(measurePinch(allTouches)))
+    .onTouchesUp(() => resetPinch(null))
+    .onTouchesMove(({ allTouches }) => {
+      if (allTouches.length < 2) return;
+      latestPinch.set(measurePinch(allTouches));
       hasMoved.set(true);
       // A browser reports each finger separately, and would restyle the sky between the two.
       if (IS_WEB) requestAnimationFrame(applyPinch);

@@ -55,7 +55,7 @@ const RemainingRows = memo(function RemainingRows({ results }: Pick<ResultListPr
   const [pageSize, setPageSize] = useState(TOP_ROW_COUNT);
   const [scrolledResults, setScrolledResults] = useState<typeof results>();
   const laterResults = useMemo(
-    () => (results === scrolledResults ? results.slice(pageSize) : []),
+    () => (results === scrolledResults ? results.slice(pageSize) : null),
     [pageSize, results, scrolledResults],
   );
 

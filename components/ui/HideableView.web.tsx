@@ -5,8 +5,10 @@ import { useHasBeenTrue } from "@/hooks/useHasBeenTrue";
 
 import type { HideableViewProps } from "./HideableView";
 
+const CAN_FREEZE = CSS.supports("content-visibility", "hidden");
+
 export function HideableView({ isVisible, children }: HideableViewProps) {
-  const hiddenStyle = useHasBeenTrue(isVisible) ? styles.frozen : styles.prerendered;
+  const hiddenStyle = useHasBeenTrue(isVisible) && CAN_FREEZE ? styles.frozen : styles.prerendered;
   const viewRef = useRef<View & HTMLElement>(null);
 
   useLayoutEffect(() => {
@@ -27,5 +29,5 @@ const styles = StyleSheet.create({
   view: { position: "absolute", inset: 0, contain: "strict" },
   prerendered: { visibility: "hidden" },
   // Unlike `visibility`, this restyles no descendant, but it also lays out no new content.
-  frozen: { contentVisibility: "hidden", opacity: 0, zIndex: -1 },
+  frozen: { contentVisibility: "hidden", zIndex: -1 },
 } as Record<"view" | "prerendered" | "frozen", object>);
