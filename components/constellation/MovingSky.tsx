@@ -6,13 +6,17 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import { SkyCanvas, SkyDrawing } from "@/components/sky/SkyDrawing";
 import type { SkyCamera } from "@/hooks/useSkyCamera";
+import type { Dispose } from "@/services/ports";
+
+import { runAfterFrames } from "./run-after-frames";
 
 /**
  * Screen points drawn beyond each edge. A browser rasterises only the tiles in view. Phones
  * allocate one bitmap, and Android crashes if that is much larger than the screen.
  */
 const OVERSCAN = Platform.OS === "web" ? 700 : 160;
-const SETTLE_DELAY_MS = 120;
+/** A timer would mistake one slow frame for the end of a gesture, and add a redraw to it. */
+const SETTLE_FRAME_COUNT = 8;
 
 interface MovingSkyProps {
   sky: Sky;
@@ -30,7 +34,7 @@ interface MovingSkyProps {
 export function MovingSky({ sky, size, camera, initialCamera, renderOverlay }: MovingSkyProps) {
   const { x, y, scale } = camera;
   const [drawnCamera, setDrawnCamera] = useState(initialCamera);
-  const settleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const cancelRedraw = useRef<Dispose>(undefined);
   const drawnSize = useMemo(
     () => ({ width: size.width + 2 * OVERSCAN, height: size.height + 2 * OVERSCAN }),
     [size],
@@ -38,18 +42,18 @@ export function MovingSky({ sky, size, camera, initialCamera, renderOverlay }: M
 
   const handleCameraMove = useCallback(
     (liveCamera: Camera) => {
-      clearTimeout(settleTimer.current);
+      cancelRedraw.current?.();
       const margin = getRemainingMargin(drawnCamera, liveCamera, size);
       const hasZoomed = liveCamera.scale !== drawnCamera.scale;
       if (margin < 0 && !hasZoomed) {
         setDrawnCamera(liveCamera);
       } else if (margin < OVERSCAN / 2 || hasZoomed) {
-        settleTimer.current = setTimeout(() => setDrawnCamera(liveCamera), SETTLE_DELAY_MS);
+        cancelRedraw.current = runAfterFrames(SETTLE_FRAME_COUNT, () => setDrawnCamera(liveCamera));
       }
     },
     [drawnCamera, size],
   );
-  useEffect(() => () => clearTimeout(settleTimer.current), []);
+  useEffect(() => () => cancelRedraw.current?.(), []);
   useAnimatedReaction(
     () => ({ x: x.get(), y: y.get(), scale: scale.get() }),
     (current, previous) => {
