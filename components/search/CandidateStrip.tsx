@@ -1,4 +1,4 @@
-import { getCatalogueIndex, getItems, type KanjiSummary } from "@sumizora/core";
+import { getCatalogueIndex, getItems } from "@sumizora/core";
 import { useMemo } from "react";
 import { StyleSheet } from "react-native";
 
