@@ -1,5 +1,6 @@
 import { BottomTabBarHeightContext } from "expo-router/js-tabs";
 import type { PropsWithChildren } from "react";
+import { View } from "react-native";
 
 import { HideableView } from "@/components/ui/HideableView";
 import { TAB_BAR_HEIGHT } from "@/constants/layout";
@@ -45,6 +46,7 @@ interface TabSceneProps extends PropsWithChildren {
 
 function TabScene({ isActive, isLazy = true, children }: TabSceneProps) {
   const wasActive = useHasBeenTrue(isActive);
-  if (isLazy && !wasActive) return null;
+  // Not null: React's first removal of a view deoptimises it in V8, which must not hit an input.
+  if (isLazy && !wasActive) return <View />;
   return <HideableView isVisible={isActive}>{children}</HideableView>;
 }
