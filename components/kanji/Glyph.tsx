@@ -38,16 +38,21 @@ function DrawnGlyph({ item, size, color }: Required<GlyphProps>) {
   const kanji = useKanji(item.id);
   return (
     <View role="img" aria-label={item.id}>
-      <Svg width={size} height={size * LINE_HEIGHT_RATIO} viewBox={STROKE_VIEW_BOX}>
+      <Svg width={size} height={getLineHeight(size)} viewBox={STROKE_VIEW_BOX}>
         {kanji && <Path {...STROKE_PROPS} d={kanji.strokes.join("")} stroke={color} />}
       </Svg>
     </View>
   );
 }
 
+/** Whole points, because a fraction leaves seams between the rows of a virtualised list. */
+function getLineHeight(fontSize: number): number {
+  return Math.round(fontSize * LINE_HEIGHT_RATIO);
+}
+
 const getFontStyle = memoizeStyle((fontSize: number) => ({
   fontFamily: FONT_FAMILIES.kanji,
   fontSize,
-  lineHeight: fontSize * LINE_HEIGHT_RATIO,
+  lineHeight: getLineHeight(fontSize),
   includeFontPadding: false,
 }));
