@@ -5,6 +5,7 @@ import { AuthModule } from "./auth/auth.module.ts";
 import { SERVER_CONFIG, type ServerConfig } from "./config/server-config.ts";
 import { EntitlementsModule } from "./entitlements/entitlements.module.ts";
 import { HealthModule } from "./health/health.module.ts";
+import { ShutdownDeadline } from "./http/shutdown-deadline.ts";
 import { Mailer } from "./mail/mailer.ts";
 import { PurgeModule } from "./purge/purge.module.ts";
 import { ReviewsModule } from "./reviews/reviews.module.ts";
@@ -45,6 +46,7 @@ export class AppModule {
       providers: [
         { provide: SERVER_CONFIG, useValue: config },
         { provide: Mailer, useValue: mailer },
+        ShutdownDeadline,
       ],
       exports: [SERVER_CONFIG, Mailer],
     };

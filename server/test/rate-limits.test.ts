@@ -81,6 +81,14 @@ describeApi(
       await sendFrom(api, "198.51.100.2, 192.0.2.3").expect(429);
     });
 
+    it.each([
+      ["192.0.2.4", "192.0.2.4:51234"],
+      ["2001:db8:0:3::1", "[2001:db8:0:3::1]:51234"],
+    ])("counts %s and %s as one client", async (address, addressWithPort) => {
+      await sendFrom(api, address).expect(400);
+      await sendFrom(api, addressWithPort).expect(429);
+    });
+
     it("counts an IPv6 /64 as one client", async () => {
       await sendFrom(api, "2001:db8:0:1::1").expect(400);
       await sendFrom(api, "2001:db8:0:1:ffff::2").expect(429);

@@ -32,6 +32,7 @@ import { StoryStore } from "../stories/story.store.ts";
 import { SyncHeadModel } from "../sync/sync-head.model.ts";
 import { POSTGRES_CONNECT_TIMEOUT_MS, createConnectionError } from "./connection-error.ts";
 import { migrateDatabase } from "./migrate.ts";
+import { QUERY_TIMEOUT_MS } from "./query-timeout.ts";
 
 const MODELS = [
   CodeModel,
@@ -65,7 +66,11 @@ export class PostgresStorageModule implements OnModuleInit {
       models: MODELS,
       define: { underscored: true, timestamps: false },
       pool: { max: 10, acquire: 15_000 },
-      dialectOptions: { connectionTimeoutMillis: POSTGRES_CONNECT_TIMEOUT_MS, keepAlive: true },
+      dialectOptions: {
+        connectionTimeoutMillis: POSTGRES_CONNECT_TIMEOUT_MS,
+        query_timeout: QUERY_TIMEOUT_MS,
+        keepAlive: true,
+      },
       // Logged statements would hold email addresses.
       logging: false,
     });

@@ -10,6 +10,7 @@ import type { Request, Response } from "express";
 import { ConnectionError } from "sequelize";
 
 import { AccountNotFoundError } from "../accounts/account.store.ts";
+import { isQueryTimeout } from "../database/query-timeout.ts";
 import { MailDeliveryError } from "../mail/mailer.ts";
 import { ApiError } from "./api-error.ts";
 import { describeError } from "./describe-error.ts";
@@ -38,7 +39,7 @@ export class ApiErrorFilter implements ExceptionFilter {
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof AccountNotFoundError) return new ApiError("account_deleted");
-  if (error instanceof ConnectionError) return new ApiError("unavailable");
+  if (error instanceof ConnectionError || isQueryTimeout(error)) return new ApiError("unavailable");
   if (error instanceof MailDeliveryError) {
     const message = "We couldn't send the email. Check the address, then try again.";
     return new ApiError("unavailable", { message });

@@ -7,6 +7,8 @@ import { RateLimiter } from "./rate-limiter.ts";
 import { createIpRule } from "./rules.ts";
 
 const IPV6_PREFIX_BYTE_COUNT = 8;
+/** Some proxies forward `192.0.2.1:51234` or `[2001:db8::1]:51234`. */
+const ADDRESS_WITH_PORT = /^(?:([\d.]+)|\[(.+)\]):\d+$/;
 
 @Injectable()
 export class IpRateLimitGuard implements CanActivate {
@@ -23,7 +25,8 @@ export class IpRateLimitGuard implements CanActivate {
 }
 
 /** One IPv6 client controls a whole /64, so its addresses share a counter. */
-function getNetwork(ip: string): string {
+function getNetwork(address: string): string {
+  const ip = address.replace(ADDRESS_WITH_PORT, "$1$2");
   if (!ipaddr.isValid(ip)) return "unknown";
   return ipaddr.process(ip).toByteArray().slice(0, IPV6_PREFIX_BYTE_COUNT).join(".");
 }
