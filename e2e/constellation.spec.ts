@@ -6,12 +6,22 @@ import { expect, test } from "./support/fixtures.ts";
 import { locateStar, waitUntilSkySettles } from "./support/sky.ts";
 import { answerCard, closeSummary, endSession, startSession } from "./support/study.ts";
 
+const SCREEN_CENTER = { x: 195, y: 422 };
+
 test.use({ hasTouch: true });
 
 async function openSky(page, account) {
   await launchApp(page, account);
   await openTab(page, "Constellation");
   await waitUntilSkySettles(page);
+}
+
+async function studyOneCard(page) {
+  await startSession(page);
+  const { kanjiId } = await answerCard(page);
+  await endSession(page);
+  await closeSummary(page);
+  return kanjiId;
 }
 
 /** Returns the mean of the red and green channels in a square around the star. */
@@ -28,10 +38,7 @@ test("acceptance 10: a learned star is brighter than unseen ones, and opens its 
   account,
 }) => {
   await launchApp(page, account);
-  await startSession(page);
-  const { kanjiId } = await answerCard(page);
-  await endSession(page);
-  await closeSummary(page);
+  const kanjiId = await studyOneCard(page);
   await openTab(page, "Constellation");
   await waitUntilSkySettles(page);
 
@@ -128,7 +135,43 @@ test("the kanji page's link centres its star", async ({ page, account }) => {
   await launchApp(page, account, "/kanji/時");
   await getButton(page, /constellation/i).click();
   await expect(getButton(page, /time N5 · Not learned yet/)).toBeVisible();
-  await expect.poll(() => locateStar(page, "時")).toMatchObject({ x: 195, y: 422 });
+  await expect.poll(() => locateStar(page, "時")).toMatchObject(SCREEN_CENTER);
+});
+
+test.describe("a link from another tab", () => {
+  async function followLink(page) {
+    await openTab(page, "Search");
+    await page.getByRole("searchbox").fill("時");
+    await getButton(page, /^時,/).click();
+    await getButton(page, "Show in the constellation").click();
+    await expect(getButton(page, "Clear focus")).toBeVisible();
+    await expect.poll(() => locateStar(page, "時")).toMatchObject(SCREEN_CENTER);
+  }
+
+  test.beforeEach(({ page, account }) => openSky(page, account));
+
+  test("reuses the sky that is below an open page", async ({ page }) => {
+    await getButton(page, /Your first star/).click();
+    await followLink(page);
+    await expect(page.getByTestId("sky")).toHaveCount(1);
+  });
+
+  test("is not followed again on a return to the tab", async ({ page }) => {
+    await followLink(page);
+    await getButton(page, /time N5/).click();
+    await openTab(page, "Stats");
+    await page.getByRole("tab", { name: "Constellation" }).click();
+    await expect(getHeading(page, "time")).toBeVisible();
+  });
+
+  test("no longer moves the camera once its focus is cleared", async ({ page }) => {
+    await followLink(page);
+    await getButton(page, "Clear focus").click();
+    await openTab(page, "Study");
+    await studyOneCard(page);
+    await openTab(page, "Constellation");
+    await expect.poll(() => locateStar(page, "時")).not.toMatchObject(SCREEN_CENTER);
+  });
 });
 
 test("hovering with a mouse puts a star in focus", async ({ page, account }) => {

@@ -10,6 +10,7 @@ import { Button } from "@/components/ui/Button";
 import { Pill } from "@/components/ui/Pill";
 import { COLUMN_STYLE, GAP, GUTTER } from "@/constants/layout";
 import { SKY_COLORS } from "@/constants/palette";
+import { useOpenTab } from "@/hooks/useOpenTab";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
 import { useSky, type SkyFilter } from "@/hooks/useSky";
 
@@ -77,6 +78,7 @@ export function ConstellationScreen() {
 }
 
 function NoStarsYet() {
+  const openTab = useOpenTab();
   return (
     <View style={[styles.column, styles.empty]}>
       <AppText variant="heading" color="skyText" align="center">
@@ -85,7 +87,7 @@ function NoStarsYet() {
       <AppText variant="callout" color="skyMuted" align="center">
         Each lesson lights one. Your first takes a minute.
       </AppText>
-      <Button label="Go to Study" onPress={() => router.navigate("/")} />
+      <Button label="Go to Study" onPress={() => openTab("(study)")} />
     </View>
   );
 }

@@ -53,7 +53,7 @@ export function SkyExplorer({ sky, target, onReturnHome }: SkyExplorerProps) {
   const size = useWindowDimensions();
   const { bottom } = useScreenInsets();
   const allPositions = useMemo(() => getCatalogueIndex().items.map(({ star }) => star), []);
-  const [initialCamera] = useState(getTargetCamera);
+  const [initialCamera] = useState(() => getTargetCamera(target.starId));
   const camera = useSkyCamera(initialCamera, allPositions, size);
   const [selection, setSelection] = useState({ target, starId: target.starId });
   const [hoveredId, setHoveredId] = useState<string>();
@@ -65,9 +65,9 @@ export function SkyExplorer({ sky, target, onReturnHome }: SkyExplorerProps) {
   const litStarCount = sky.stars.filter((star) => star.brightness > 0).length;
   const firstStar = target.filter === "all" && litStarCount === 0 ? sky.stars[0] : undefined;
 
-  function getTargetCamera() {
+  function getTargetCamera(starId?: string) {
     const clearSize = { width: size.width, height: size.height * CLEAR_HEIGHT_RATIO };
-    const fitted = fitCamera(getTargetStars(sky, target), clearSize);
+    const fitted = fitCamera(getTargetStars(sky, { ...target, starId }), clearSize);
     return target.filter === "all"
       ? { ...fitted, scale: Math.max(fitted.scale, MIN_HOME_SCALE) }
       : fitted;
@@ -87,7 +87,7 @@ export function SkyExplorer({ sky, target, onReturnHome }: SkyExplorerProps) {
     return findNearestStar(sky, toLayoutPoint(screenPoint, liveCamera, size), maxDistance)?.item.id;
   }
 
-  const moveToTarget = useEffectEvent(() => camera.animateTo(getTargetCamera()));
+  const moveToTarget = useEffectEvent(() => camera.animateTo(getTargetCamera(selectedId)));
   // Newly lit stars change where home is.
   useEffect(() => moveToTarget(), [target, litStarCount]);
 

@@ -1,9 +1,9 @@
 import type { KanjiSummary } from "@sumizora/core";
-import { router, useSegments } from "expo-router";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { useAccess } from "@/hooks/useAccess";
+import { useOpenTab } from "@/hooks/useOpenTab";
 import { useRecordRecentKanji } from "@/hooks/useRecentKanji";
 
 import { KanjiSections } from "./KanjiSections";
@@ -20,16 +20,12 @@ export function KanjiPage({ item }: { item: KanjiSummary }) {
 }
 
 function ConstellationButton({ id }: { id: string }) {
-  const segments: string[] = useSegments();
-
-  function showStar(): void {
-    const href = { pathname: "/constellation", params: { focus: id } } as const;
-    // In that tab the sky is already below this page, and navigating would mount a second one.
-    if (segments.includes("(constellation)")) router.dismissTo(href);
-    else router.navigate(href);
-  }
-
+  const openTab = useOpenTab();
   return (
-    <IconButton icon="sparkles-outline" label="Show in the constellation" onPress={showStar} />
+    <IconButton
+      icon="sparkles-outline"
+      label="Show in the constellation"
+      onPress={() => openTab("(constellation)", { focus: id })}
+    />
   );
 }
