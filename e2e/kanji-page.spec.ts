@@ -107,3 +107,18 @@ test("an own story is never lost, replaces ours in a lesson, syncs and can be re
     await expect.poll(downloadStories).toMatchObject([{ kanjiId: "山", value: null }]);
   });
 });
+
+test("an edit that was typed and deleted does not hide another device's story", async ({
+  page,
+  account,
+}) => {
+  const storyBox = page.getByRole("textbox", { name: "Your story" });
+  await page.goto("/story/山");
+  await storyBox.fill("A");
+  await storyBox.clear();
+
+  const edit = { kanjiId: "山", value: "Three peaks.", editedAt: Date.now() };
+  await callApi("/stories/batch", account.token, [edit]);
+  await page.reload();
+  await expect(storyBox).toHaveValue(edit.value);
+});

@@ -16,7 +16,9 @@ export function useStoryDraft(kanjiId: string) {
   const text = draft ?? savedText;
 
   function updateDraft(nextText: string): void {
-    storage.write(storageKey, nextText);
+    // A stored copy of the saved story would hide a later edit from another device.
+    if (nextText.trim() === savedText) discardDraft();
+    else storage.write(storageKey, nextText);
     setDraft(nextText);
     setError(undefined);
   }
