@@ -8,6 +8,7 @@ import {
   getHeading,
   openTab,
   signIn,
+  submitSignIn,
   waitForDoubleTapWindow,
 } from "./support/app.ts";
 import { expect, test } from "./support/fixtures.ts";
@@ -83,6 +84,19 @@ test("a forgotten password is reset with a mailed code", async ({ page, account 
   await getButton(page, "Sign out").click();
   await page.waitForURL("/welcome");
   await signIn(page, { email: account.email, password: NEW_PASSWORD });
+});
+
+test("a browser that blocks site data is told so at sign-in", async ({ page, account }) => {
+  await page.addInitScript(() => {
+    Object.defineProperty(window, "localStorage", {
+      get() {
+        throw new DOMException("Access is denied", "SecurityError");
+      },
+    });
+  });
+  await page.goto("/");
+  await submitSignIn(page, account);
+  await expect(page.getByRole("alert")).toContainText("blocks this site’s data");
 });
 
 test("acceptance 11: a deleted account is signed out and cannot sign in", async ({

@@ -9,6 +9,8 @@ import { subscribeToForeground } from "@/services/platform/foreground";
 import { openMmkvStore } from "@/services/platform/mmkv";
 import { createNetworkStore } from "@/services/platform/network";
 import { secureStore } from "@/services/platform/secure-store";
+import { deleteSharedFile } from "@/services/platform/share-file";
+import { isStorageAllowed } from "@/services/platform/storage-permission";
 import type { CrashReporter } from "@/services/ports";
 import { showToast } from "@/services/toast";
 
@@ -39,6 +41,8 @@ export function createServices(options: ServicesOptions) {
     fetch: (url, init) => fetch(url, init),
     openStore: openMmkvStore,
     secureStore,
+    isStorageAllowed,
+    deleteSharedFile,
     subscribeToExternalWrites,
     subscribeToForeground,
     network,

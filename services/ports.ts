@@ -35,6 +35,10 @@ export interface Ports {
   fetch(url: string, init: RequestInit): Promise<Response>;
   openStore(storeId: string): EnumerableStore;
   secureStore: KeyValueStore;
+  /** False in a browser that blocks this site's data. */
+  isStorageAllowed(): boolean;
+  /** Deletes the copy that was made for the share sheet, if there is one. */
+  deleteSharedFile(fileName: string): void;
   /** Fires when another browser tab has written to the stores. */
   subscribeToExternalWrites: Subscribe;
   subscribeToForeground: Subscribe;

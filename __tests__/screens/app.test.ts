@@ -88,6 +88,15 @@ describe("account", () => {
     const [fileUri] = jest.mocked(shareAsync).mock.lastCall;
     expect(await new File(fileUri).text()).toContain(CREDENTIALS.email);
   });
+
+  test("deleting the account deletes the exported file", async () => {
+    await launchApp("/profile");
+    await pressButtons("Export my data", "Delete account");
+    fireEvent.changeText(screen.getByLabelText("Type DELETE to confirm"), "DELETE");
+    await pressButtons("Delete my account");
+    const [fileUri] = jest.mocked(shareAsync).mock.lastCall;
+    expect(new File(fileUri).exists).toBe(false);
+  });
 });
 
 describe("studying", () => {

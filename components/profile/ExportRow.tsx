@@ -3,6 +3,7 @@ import { useTransition } from "react";
 import { ListRow } from "@/components/ui/ListRow";
 import { useUserServices } from "@/hooks/useUserServices";
 import { shareJsonFile } from "@/services/platform/share-file";
+import { EXPORT_FILE_NAME } from "@/services/storage/device-storage";
 import { showToast } from "@/services/toast";
 
 export function ExportRow() {
@@ -11,7 +12,7 @@ export function ExportRow() {
 
   async function shareExport(): Promise<void> {
     try {
-      await shareJsonFile("sumizora-export.json", JSON.stringify(await exportData()));
+      await shareJsonFile(EXPORT_FILE_NAME, JSON.stringify(await exportData()));
     } catch {
       showToast({ message: "The export didn’t finish. Check your connection and free space." });
     }

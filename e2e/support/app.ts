@@ -28,13 +28,17 @@ export function waitForDoubleTapWindow(page: Page) {
 }
 
 /** Signs in through the Welcome screen, and waits for Study and the download of the reviews. */
-export async function signIn(page: Page, account: Pick<TestAccount, "email" | "password">) {
-  if (!page.url().endsWith("/welcome")) await page.goto("/");
+export async function submitSignIn(page: Page, account: Pick<TestAccount, "email" | "password">) {
   await page.getByRole("tab", { name: "Sign in" }).click();
   await page.getByLabel("Email", { exact: true }).fill(account.email);
   await page.getByLabel("Password", { exact: true }).fill(account.password);
-  const download = page.waitForResponse((response) => response.url().includes("/reviews?"));
   await getButton(page, "Sign in").click();
+}
+
+export async function signIn(page: Page, account: Pick<TestAccount, "email" | "password">) {
+  if (!page.url().endsWith("/welcome")) await page.goto("/");
+  const download = page.waitForResponse((response) => response.url().includes("/reviews?"));
+  await submitSignIn(page, account);
   await (await download).finished();
   await getHeading(page, "Study").waitFor();
 }

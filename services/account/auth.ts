@@ -7,11 +7,7 @@ import type { UserServices } from "@/services/account/user-services";
 import { createAuthApi } from "@/services/api/auth-api";
 import { createHttpClient } from "@/services/api/http-client";
 import type { Ports } from "@/services/ports";
-import {
-  createDeviceStorage,
-  StorageFullError,
-  type Credentials,
-} from "@/services/storage/device-storage";
+import { createDeviceStorage, type Credentials } from "@/services/storage/device-storage";
 
 /** Sign-in waits this long for the first sync, so that Study opens with the learner's progress. */
 const FIRST_SYNC_TIMEOUT_MS = 4_000;
@@ -58,7 +54,7 @@ export function createAuth(ports: Ports) {
   }
 
   async function startLogin(credentials: Credentials) {
-    if (!deviceStorage.writeCredentials(credentials)) throw new StorageFullError();
+    deviceStorage.writeCredentials(credentials);
     replaceLogin(credentials);
     await new Promise<void>((resolve) => {
       const cancelTimeout = ports.clock.startTimer(resolve, FIRST_SYNC_TIMEOUT_MS);

@@ -8,3 +8,8 @@ export async function shareJsonFile(fileName: string, json: string): Promise<voi
   file.write(json);
   await shareAsync(file.uri, { mimeType: "application/json", UTI: "public.json" });
 }
+
+export function deleteSharedFile(fileName: string): void {
+  const file = new File(Paths.cache, fileName);
+  if (file.exists) file.delete();
+}

@@ -6,3 +6,6 @@ export async function shareJsonFile(fileName: string, json: string): Promise<voi
   link.click();
   URL.revokeObjectURL(link.href);
 }
+
+/** A download leaves no copy in the app's storage. */
+export function deleteSharedFile(): void {}

@@ -11,16 +11,22 @@ import { createJsonStorage } from "@/services/storage/json-storage";
 const STORE_PREFIX = "sumizora.v1";
 const CREDENTIALS_KEY = "credentials.v1";
 
+export const EXPORT_FILE_NAME = "sumizora-export.json";
+
 export const STORAGE_FULL_MESSAGE =
   "This device is out of space, so that wasn’t saved. Free some space and try again.";
+const STORAGE_BLOCKED_MESSAGE =
+  "Your browser blocks this site’s data, so your progress can’t be saved. Allow it and try again.";
 
-export class StorageFullError extends Error {}
+/** Its message is for the learner. */
+export class StorageError extends Error {}
 
 export type Credentials = SignInResponse;
 export type DeviceStorage = ReturnType<typeof createDeviceStorage>;
 export type UserStorage = ReturnType<DeviceStorage["openUserStorage"]>;
 
-export function createDeviceStorage({ openStore, secureStore, crashReporter }: Ports) {
+export function createDeviceStorage(ports: Ports) {
+  const { openStore, secureStore, crashReporter } = ports;
   // A kill during a large write can corrupt a whole MMKV file. Large values can be downloaded
   // again, so they share no file with unsent answers.
   const checkpointStore = openStore(`${STORE_PREFIX}.checkpoints`);
@@ -62,6 +68,7 @@ export function createDeviceStorage({ openStore, secureStore, crashReporter }: P
       chunks: openNamespace(chunkStore, userId),
       erase() {
         [userStore, checkpointStore, chunkStore].forEach((store) => store.clearAll());
+        ports.deleteSharedFile(EXPORT_FILE_NAME);
       },
       /** Refuses later writes: a screen that saves on unmount must not undo an erase. */
       close() {
@@ -80,9 +87,11 @@ export function createDeviceStorage({ openStore, secureStore, crashReporter }: P
     }
   }
 
-  function writeCredentials(credentials: Credentials): boolean {
+  function writeCredentials(credentials: Credentials): void {
+    if (!ports.isStorageAllowed()) throw new StorageError(STORAGE_BLOCKED_MESSAGE);
     evictOtherUsers(credentials.user.id);
-    return setWithEviction(secureStore, CREDENTIALS_KEY, JSON.stringify(credentials));
+    const isSaved = setWithEviction(secureStore, CREDENTIALS_KEY, JSON.stringify(credentials));
+    if (!isSaved) throw new StorageError(STORAGE_FULL_MESSAGE);
   }
 
   return {

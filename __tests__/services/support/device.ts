@@ -57,6 +57,8 @@ function launchApp(device) {
     fetch,
     openStore,
     secureStore: openStore("sumizora.secure"),
+    isStorageAllowed: () => true,
+    deleteSharedFile() {},
     subscribeToExternalWrites: storageEvents.subscribe,
     subscribeToForeground: foregroundEvents.subscribe,
     network: device.network,

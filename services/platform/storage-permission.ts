@@ -1,0 +1,3 @@
+export function isStorageAllowed(): boolean {
+  return true;
+}
