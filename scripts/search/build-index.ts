@@ -2,6 +2,7 @@ import type { Kanji } from "../../core/src/catalogue/types.ts";
 import type { IndexData } from "../../core/src/search/search-index.ts";
 import { createVocabulary } from "../../core/src/search/typos.ts";
 import type { CommonWord } from "../content/words/common-words.ts";
+import { listConjugationTerms } from "./conjugation-terms.ts";
 import { formatEntries, selectBestTermsPerKey } from "./entries.ts";
 import { listItemMeaningTerms } from "./meaning-terms.ts";
 import { buildPartIndex } from "./part-index.ts";
@@ -9,7 +10,7 @@ import { getCost, sortByRarity } from "./rarity.ts";
 import { listItemReadingTerms } from "./reading-terms.ts";
 import { buildTermTable } from "./term-table.ts";
 import { mapCharacters, mapVariantComponents } from "./variants.ts";
-import { listWordTerms } from "./word-terms.ts";
+import { addExampleWords, listWordTerms } from "./word-terms.ts";
 
 /** Romaji has fewer distinct beginnings than English, so it needs longer keys for short buckets. */
 const BUCKET_KEY_LENGTHS = { meanings: 3, readings: 4 };
@@ -24,12 +25,14 @@ export function buildSearchIndex(
 ): IndexData {
   const items = sortByRarity(catalogueItems);
   const itemIndexesByCharacter = mapCharacters(items);
-  const wordTerms = listWordTerms(commonWords, (character) => itemIndexesByCharacter[character]);
+  const words = addExampleWords(commonWords, items);
+  const wordTerms = listWordTerms(words, (character) => itemIndexesByCharacter[character]);
   const itemMeaningTerms = items.flatMap(listItemMeaningTerms);
   const meaningTerms = selectBestTermsPerKey([...itemMeaningTerms, ...wordTerms.meaningTerms]);
+  const dictionaryTerms = [...items.flatMap(listItemReadingTerms), ...wordTerms.readingTerms];
   const readingTerms = selectBestTermsPerKey([
-    ...items.flatMap(listItemReadingTerms),
-    ...wordTerms.readingTerms,
+    ...dictionaryTerms,
+    ...listConjugationTerms(dictionaryTerms),
   ]);
   const correctableTerms = [
     ...itemMeaningTerms,

@@ -6,6 +6,7 @@ import { packIntegers } from "../../core/src/search/packed-integers.ts";
 import { createPartTreeLookup } from "../../core/src/search/part-tree.ts";
 import type { IndexData, PartGroup } from "../../core/src/search/search-index.ts";
 import { groupByKeys } from "../content/group-by.ts";
+import { listRadicalNames } from "./radical-names.ts";
 
 /** A katakana, then the parts that learners type it for, beyond the components' aliases. */
 const KATAKANA_SHAPES = "エ工 オ才扌 カ力 ク勹 タ夕 チ千 ツ⺌ ニ二 ヌ又 ネ衤 ハ八 ホ木 ロ口囗";
@@ -43,6 +44,7 @@ function mapPartNames(items: readonly Kanji[], itemIndexesByCharacter: Record<st
       ...(characters.get(item.id) ?? []).map(([character]) => character),
       ...findShapeGroups(KATAKANA_SHAPES, item.id).flatMap((group) => group.slice(0, 1)),
       ...[item.keyword, getPartName(item), ...item.aliases].map(normalizeText),
+      ...listRadicalNames(item.id),
     ];
   });
   return { byOwnName, byOtherMeaning };

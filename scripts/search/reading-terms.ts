@@ -32,8 +32,12 @@ function listSpellings(key: string): string[] {
   );
 }
 
+export function createReadingKey(reading: string): string {
+  return toReadingKey(normalizeText(reading));
+}
+
 export function createReadingTerms(reading: string, cost: number, entry: Entry): Term[] {
-  const strictKey = toReadingKey(normalizeText(reading));
+  const strictKey = createReadingKey(reading);
   return listSpellings(strictKey).flatMap((key) => {
     const term = { key, cost: key === strictKey ? cost : cost + PENALTIES.looseReading, entry };
     // In romaji a final ん is a bare n.

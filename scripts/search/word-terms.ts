@@ -1,3 +1,4 @@
+import type { Kanji } from "../../core/src/catalogue/types.ts";
 import { PENALTIES } from "../../core/src/search/costs.ts";
 import type { CommonWord } from "../content/words/common-words.ts";
 import { removeRemarks } from "../content/words/remarks.ts";
@@ -59,6 +60,25 @@ function createWordTerms(word: CommonWord, rarity: number, itemIndexes: number[]
       )
     : createGlossTerms(mainGlosses, getCost("compoundGloss", rarity), () => entry);
   return { readingTerms, meaningTerms };
+}
+
+/** Appends the kanji pages' example words that `commonWords` lacks, as the rarest words. */
+export function addExampleWords(
+  commonWords: readonly CommonWord[],
+  items: readonly Kanji[],
+): CommonWord[] {
+  const commonKeys = new Set(commonWords.map(({ text, reading }) => `${text} ${reading}`));
+  const exampleWords = items
+    .flatMap((item) => item.words)
+    .filter(({ text, reading }) => !commonKeys.has(`${text} ${reading}`))
+    .map(({ text, reading, gloss }) => ({
+      text,
+      reading,
+      rank: commonWords.length,
+      isUsuallyKana: false,
+      senses: [[gloss]],
+    }));
+  return [...commonWords, ...exampleWords];
 }
 
 /** Returns the terms that find the kanji of `words`, by a word's reading or by its English. */

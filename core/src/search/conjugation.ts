@@ -4,6 +4,7 @@ const CONJUGATIONS = [
   { pattern: /y?i(?:mas(?:u|en'?|yita|you)|tai)$|w?ana(?:i|ka_ta)$/, endings: ["u"] },
   { pattern: /_t[ae]$/, endings: ["u", "tu", "ru"] },
   { pattern: /^i_t[ae]$/, endings: ["iku"] },
+  { pattern: /^ki(?:mas(?:u|en'?|yita|you)|t[ae]|tai)$|^kona(?:i|ka_ta)$/, endings: ["kuru"] },
   { pattern: /n'd[ae]$/, endings: ["mu", "bu", "nu"] },
   { pattern: /syit[ae]$/, endings: ["su"] },
   { pattern: /it[ae]$/, endings: ["ku"] },
@@ -12,12 +13,16 @@ const CONJUGATIONS = [
   { pattern: /desu$|suru$|syimas(?:u|en'?|yita|you)$/, endings: [""] },
 ];
 
-/** These endings are tried even when the query is a word: かいて is 買い手, but mostly 書いて. */
-export const COMMON_CONJUGATION = /(?:it|id|_t|n'd)[ae]$/;
+const TWO_SYLLABLES = /[aiueo].*[aiueo]/;
 
 /** Returns the keys that a conjugated verb or adjective may have in a dictionary. */
 export function getDictionaryForms(readingKey: string): string[] {
   return CONJUGATIONS.filter(({ pattern }) => pattern.test(readingKey)).flatMap(
-    ({ pattern, endings }) => endings.map((ending) => readingKey.replace(pattern, ending)),
+    ({ pattern, endings }) =>
+      endings.flatMap((ending) => {
+        const form = readingKey.replace(pattern, ending);
+        // An ending needs a stem: きます is not a form of く.
+        return ending === "" || TWO_SYLLABLES.test(form) ? form : [];
+      }),
   );
 }

@@ -23,6 +23,8 @@ export const PENALTIES = {
   laterMeaning: 4,
   regionalSpelling: 10,
   inflection: 55,
+  /** For a conjugation that is also another word, so that きた is 北 before it is 来た. */
+  ambiguousConjugation: 100,
   /** As large as the rarity range, so that every ko ranks before any kō. */
   looseReading: 100,
   /** Large enough that "tabe" is the start of taberu before it is a typo of "take". */

@@ -1,6 +1,6 @@
 import { toMeaningKey } from "./english.ts";
 import { addHosts, getPartGroup, parsePartList } from "./match-parts.ts";
-import { collectMeaning, matchAsciiWord, matchTerms } from "./match-terms.ts";
+import { matchAsciiWord, matchTerms } from "./match-terms.ts";
 import { normalizeText } from "./normalize.ts";
 import { ResultList } from "./result-list.ts";
 import type { PartGroup, SearchIndex } from "./search-index.ts";
@@ -67,10 +67,10 @@ function findBySeparateWords(index: SearchIndex, text: string): SearchResult[] {
   }
 
   const words = [...new Set(toMeaningKey(text).split(" "))];
-  const postingLists = words.map((word) => {
-    const exact: number[] = [];
-    collectMeaning(index, word, { exact, approximate: [] });
-    return exact;
+  const postingLists = words.map((word, wordIndex) => {
+    const { exact, approximate } = matchTerms(index, word);
+    // The last word may be unfinished.
+    return wordIndex === words.length - 1 ? [...exact, ...approximate] : exact;
   });
   if (postingLists.some((postings) => postings.length === 0)) return [];
   const wordCounts = new Map<string, number>();

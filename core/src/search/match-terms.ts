@@ -1,4 +1,4 @@
-import { COMMON_CONJUGATION, getDictionaryForms } from "./conjugation.ts";
+import { getDictionaryForms } from "./conjugation.ts";
 import { PENALTIES } from "./costs.ts";
 import { DEGREE_SUFFIX, getBaseForms, INFLECTION_SUFFIX, toMeaningKey } from "./english.ts";
 import { respellRomaji, toReadingKey } from "./reading-key.ts";
@@ -10,7 +10,7 @@ export const KANA = /[ぁ-ー]/;
 /** Spellings that are common in English and occur in no reading. */
 const NOT_ROMAJI = /l(?!t)|c[^yhc]|r[^aiueoyhc]|[bdfgkpt][hr]|s[kmnptw]|v/;
 
-export function collectMeaning({ meanings }: SearchIndex, key: string, postings: Postings): void {
+function collectMeaning({ meanings }: SearchIndex, key: string, postings: Postings): void {
   collectPrefix(meanings, key, postings);
   const baseForms = getBaseForms(key, INFLECTION_SUFFIX);
   if (baseForms.length > 0) collectKeys(meanings, baseForms, PENALTIES.inflection, postings.exact);
@@ -31,7 +31,7 @@ function matchKeys(index: SearchIndex, readingKey: string, meaningKey: string): 
   if (readingKey !== "") collectPrefix(index.readings, readingKey, postings);
   if (meaningKey !== "") collectMeaning(index, meaningKey, postings);
 
-  if (readingKey !== "" && (exact.length === 0 || COMMON_CONJUGATION.test(readingKey))) {
+  if (readingKey !== "" && exact.length === 0) {
     collectKeys(index.readings, getDictionaryForms(readingKey), PENALTIES.inflection, approximate);
   }
   if (exact.length > 0 || meaningKey === "") return postings;

@@ -56,6 +56,13 @@ describe("the whole catalogue", () => {
     expect(missedQueries).toEqual([]);
   });
 
+  test("each kanji is found by the reading of each of its example words", () => {
+    const missedWords = joyo.flatMap(({ id, words }) =>
+      words.filter(({ reading }) => !findIds(reading).includes(id)),
+    );
+    expect(missedWords).toEqual([]);
+  });
+
   test("each item is in the first ten for its parts", () => {
     const missed = dividedItems.filter(
       ({ id, parts }) => !findIds(listIds(parts).join(" ")).slice(0, 10).includes(id),
@@ -90,6 +97,39 @@ describe("find", () => {
 
   test.each(["stork", "mizuq", "street"])("never reads %s as partly romaji", (query) => {
     expect(finder.find(query).filter(({ kind }) => kind === "reading")).toEqual([]);
+  });
+
+  test.each([
+    ["たかく", "高"],
+    ["ねた", "寝"],
+    ["いない", "居"],
+    ["かいて", "書"],
+    ["きて", "来"],
+    ["こない", "来"],
+    ["kimasu", "来"],
+  ])("reads %s as a conjugation of %s", (query, id) => {
+    expect(findIds(query).slice(0, 5)).toContain(id);
+  });
+
+  test("does not conjugate a noun", () => {
+    expect(findIds("かいかく")).not.toContain("会");
+  });
+
+  test.each([
+    ["woman chil", "子"],
+    ["スイ、みず", "水"],
+    ["ニチ, ジツ", "日"],
+    ["mizu (water)", "水"],
+  ])("matches each word of %s", (query, id) => {
+    expect(findIds(query).slice(0, 5)).toContain(id);
+  });
+
+  test.each([
+    ["さんずい", "海"],
+    ["ninben", "休"],
+    ["kusakanmuri", "花"],
+  ])("reads %s as the name of a part of %s", (query, id) => {
+    expect(finder.find(query)).toContainEqual(expect.objectContaining({ id, kind: "parts" }));
   });
 
   test("ranks a short vowel before a long one that was typed short", () => {
