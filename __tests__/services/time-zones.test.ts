@@ -13,8 +13,15 @@ test.each([
   ["germ", "Europe/Berlin"],
   ["calcutta", "Asia/Kolkata"],
   ["utc", "UTC"],
-])("the query %j finds %s", (query, expectedName) => {
-  expect(filterTimeZones(zones, query).map(({ name }) => name)).toContain(expectedName);
+  ["Coordinated Universal Time", "UTC"],
+  ["U.K.", "Europe/London"],
+  ["England", "Europe/London"],
+  ["Sydney", "Australia/Sydney"],
+  ["Amsterdam", "Europe/Amsterdam"],
+  ["India", "Asia/Kolkata"],
+  ["St. John’s", "America/St_Johns"],
+])("the query %j finds %s first", (query, expectedName) => {
+  expect(filterTimeZones(zones, query)[0].name).toBe(expectedName);
 });
 
 test("a pattern is treated as text", () => {
