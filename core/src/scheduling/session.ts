@@ -80,9 +80,14 @@ function createReviewCards(
   { writingEnabled, now }: SessionOptions,
 ): SessionCard[] {
   const writingSlotCount = writingEnabled ? Math.floor(WRITING_SHARE * sessionSize) : 0;
-  // Among equally written items the weaker ones keep their recall cards.
-  const writings = [...reviews]
-    .sort((a, b) => a.writingPasses - b.writingPasses || getDecay(a, now) - getDecay(b, now))
+  const strongestFirst = [...reviews].sort(
+    (a, b) => getDecay(a, now) - getDecay(b, now) || a.writingPasses - b.writingPasses,
+  );
+  // The weakest item comes last, or one whose writing never passes would never be recalled again.
+  const writings = strongestFirst
+    .slice(0, -1)
+    .sort((a, b) => a.writingPasses - b.writingPasses)
+    .concat(strongestFirst.slice(-1))
     .slice(0, writingSlotCount);
   const recalls = reviews.filter((state) => !writings.includes(state));
   return interleaveEvenly<SessionCard>(

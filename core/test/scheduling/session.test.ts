@@ -103,6 +103,12 @@ describe("writing cards", () => {
     expect(getCardIds(cards, "writing")).toEqual(["木"]);
   });
 
+  test("leave the weakest item its recall card, even if it is the least written", () => {
+    const states = [..."一亻本休"].map((id) => makeState(id, 2, 5, { writingPasses: 2 }));
+    const options = makeOptions(SMALL_CATALOGUE, [...states, makeState("木", 2, 30)], settings);
+    expect(getCardIds(buildSession("strengthen", options), "recall")).toContain("木");
+  });
+
   test("go to the best-remembered of equally written items", () => {
     const options = makeOptionsFromProbabilities([0.1, 0.2, 0.7, 0.3, 0.4], 0, settings);
     expect(getCardIds(buildSession("strengthen", options), "writing")).toEqual(["learned-2"]);
