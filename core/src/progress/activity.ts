@@ -1,11 +1,11 @@
 import type { Review } from "../contract/reviews.ts";
 import type { ActivityTotals, DayActivity } from "./types.ts";
 
-// 24 bits distinguish the sessions of one day, and keep the snapshot small.
+// 24 bits distinguish the sessions of a few days, and keep the snapshot small.
 const SESSION_KEY_LENGTH = 6;
 
 export function createEmptyDay(): DayActivity {
-  return { reviews: 0, xp: 0, durationMs: 0, sessionDurationMs: 0, sessionKeys: [] };
+  return { reviews: 0, xp: 0, durationMs: 0, sessions: [] };
 }
 
 /** Adds `review` to `totals` in place. */
@@ -15,13 +15,12 @@ export function addToTotals(totals: ActivityTotals, review: Review): void {
   totals.durationMs += review.durationMs;
 }
 
-/** Adds `review` to `day` in place. `sessionKeys` is replaced, so a shallow copy is safe to pass. */
+/** Adds `review` to `day` in place. `sessions` is replaced, so a shallow copy is safe to pass. */
 export function addToDay(day: DayActivity, review: Review): void {
   addToTotals(day, review);
   if (review.sessionId === null) return;
-  day.sessionDurationMs += review.durationMs;
-  const sessionKey = review.sessionId.slice(-SESSION_KEY_LENGTH);
-  if (!day.sessionKeys.includes(sessionKey)) {
-    day.sessionKeys = [...day.sessionKeys, sessionKey].sort();
-  }
+  const key = review.sessionId.slice(-SESSION_KEY_LENGTH);
+  const durationsByKey = new Map(day.sessions);
+  durationsByKey.set(key, (durationsByKey.get(key) ?? 0) + review.durationMs);
+  day.sessions = [...durationsByKey].sort(([a], [b]) => (a < b ? -1 : 1));
 }

@@ -4,7 +4,7 @@ import { getStageAndMastery } from "./grading.ts";
 import type { DayActivity, ItemState, LocalDate, Progress } from "./types.ts";
 
 /** Increment when the row layout or a grading rule changes: older snapshots are then replayed. */
-const SNAPSHOT_VERSION = 1;
+const SNAPSHOT_VERSION = 2;
 
 type ItemRow = [
   kanjiId: string,
@@ -23,8 +23,7 @@ type DayRow = [
   reviews: number,
   xp: number,
   durationMs: number,
-  sessionDurationMs: number,
-  sessionKeys: readonly string[],
+  sessions: DayActivity["sessions"],
 ];
 
 // The version determines the row layout. Validating each field would slow every launch.
@@ -91,7 +90,7 @@ function decodeItem(row: ItemRow): ItemState {
 }
 
 function encodeDay([date, day]: [LocalDate, DayActivity]): DayRow {
-  return [date, day.reviews, day.xp, day.durationMs, day.sessionDurationMs, day.sessionKeys];
+  return [date, day.reviews, day.xp, day.durationMs, day.sessions];
 }
 
 function decodeDay(row: DayRow): DayActivity {
@@ -99,7 +98,6 @@ function decodeDay(row: DayRow): DayActivity {
     reviews: row[1],
     xp: row[2],
     durationMs: row[3],
-    sessionDurationMs: row[4],
-    sessionKeys: row[5],
+    sessions: row[4],
   };
 }

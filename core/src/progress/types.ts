@@ -37,10 +37,8 @@ export interface ActivityTotals {
 }
 
 export interface DayActivity extends ActivityTotals {
-  /** The part of `durationMs` that was spent in sessions. */
-  sessionDurationMs: number;
-  /** One abbreviated id for each session of the day. */
-  sessionKeys: readonly string[];
+  /** The time that each session took on this day, sorted by its abbreviated id. */
+  sessions: readonly (readonly [key: string, durationMs: number])[];
 }
 
 /** Everything that is derived from the review log. Immutable. */

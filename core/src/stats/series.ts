@@ -1,6 +1,7 @@
 import type { CatalogueIndex } from "../catalogue/types.ts";
 import { getDateOfEpochDay, getEpochDay } from "../progress/dates.ts";
 import type { ItemStates, LocalDate, Progress } from "../progress/types.ts";
+import { isLongAbsence } from "../scheduling/recommendation.ts";
 
 const MAX_POINT_COUNT = 53;
 
@@ -30,16 +31,38 @@ export function getLearnedSeries(
 
 /** Returns the mean session duration in milliseconds, for each period that has a session. */
 export function getSessionTimeSeries(days: Progress["days"], today: LocalDate): SeriesPoint[] {
-  const sessionDays = [...days]
-    .filter(([, activity]) => activity.sessionKeys.length > 0)
-    .map(([date, activity]) => ({ date, activity }));
-  return groupByPeriod(sessionDays, today)
+  return groupByPeriod(listSessions(days), today)
     .filter(({ entries }) => entries.length > 0)
     .map(({ entries, ...period }) => {
-      const totalMs = entries.reduce((sum, { activity }) => sum + activity.sessionDurationMs, 0);
-      const count = entries.reduce((sum, { activity }) => sum + activity.sessionKeys.length, 0);
-      return { ...period, value: totalMs / count };
+      const totalMs = entries.reduce((sum, { durationMs }) => sum + durationMs, 0);
+      return { ...period, value: totalMs / entries.length };
     });
+}
+
+interface SessionTime {
+  date: LocalDate;
+  lastDate: LocalDate;
+  durationMs: number;
+}
+
+/** A session that passes midnight, or is resumed on a later date, counts on its first date. */
+function listSessions(days: Progress["days"]): SessionTime[] {
+  const sessions: SessionTime[] = [];
+  const sessionsByKey = new Map<string, SessionTime>();
+  for (const date of [...days.keys()].sort()) {
+    for (const [key, durationMs] of days.get(date)!.sessions) {
+      let session = sessionsByKey.get(key);
+      // No session outlasts a long absence, whereas an abbreviated id can recur.
+      if (!session || isLongAbsence(session.lastDate, date)) {
+        session = { date, lastDate: date, durationMs: 0 };
+        sessions.push(session);
+        sessionsByKey.set(key, session);
+      }
+      session.lastDate = date;
+      session.durationMs += durationMs;
+    }
+  }
+  return sessions;
 }
 
 /**

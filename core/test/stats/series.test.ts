@@ -53,3 +53,14 @@ test("session time is the mean over sessions, without practice or days off", () 
     { startDate: "2026-03-01", endDate: "2026-03-01", value: 6000 },
   ]);
 });
+
+test("a session that is resumed on the next day counts once, on its first day", () => {
+  const sessionId = "0d3c1c52-5f0e-4b53-9d0c-6a1f4b1e7a01";
+  const { days } = foldReviews([
+    makeReview({ sessionId, durationMs: 1000 }),
+    makeReview({ sessionId, durationMs: 3000, now: getTimeAfter(1) }),
+  ]);
+  expect(getSessionTimeSeries(days, "2026-03-05")).toEqual([
+    { startDate: "2026-03-01", endDate: "2026-03-01", value: 4000 },
+  ]);
+});
