@@ -72,6 +72,21 @@ test.describe("a writing card", () => {
     expect(itemStates.get(KANJI_ID).writingPasses).toBe(1);
   });
 
+  test("keeps a pass through a relaunch and a later miss", async ({ page }) => {
+    await writeKanji(page, KANJI_ID);
+    await expect(getButton(page, "Continue")).toBeVisible();
+    await expect
+      .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+      .toMatch(/pendingAnswer\W+result/);
+
+    await page.reload();
+    await drawStrokes(page, [vertical]);
+    await expectFeedback(page, "That stroke comes later");
+    await getButton(page, "Continue").click();
+    await endSession(page);
+    await expect(getTile(page, "XP: +18")).toBeVisible();
+  });
+
   test("plays the animation after three misses, and records a clean retry as one pass", async ({
     page,
     account,
@@ -184,6 +199,18 @@ test.describe("Practise writing", () => {
     );
     await expectFeedback(page, "Written from memory");
     await expectWritingReviews(account, [{ result: "pass", sessionId: null }]);
+  });
+
+  test("shows XP for the first clean attempt only", async ({ page }) => {
+    await page.goto(`/write/${KANJI_ID}`);
+    await page.getByRole("tab", { name: "Trace" }).click();
+    await writeKanji(page, KANJI_ID);
+    await expectFeedback(page, "+8 XP");
+
+    await getButton(page, "Again").click();
+    await writeKanji(page, KANJI_ID);
+    await expectFeedback(page, "Well written");
+    await expect(page.getByText("+8 XP")).toBeHidden();
   });
 
   test("has no canvas for a locked kanji", async ({ page }) => {

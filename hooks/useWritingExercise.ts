@@ -2,6 +2,7 @@ import {
   createExercise,
   isAttemptComplete,
   reduceExercise,
+  type ExerciseOptions,
   type Point,
   type ReviewResult,
   type WritingAction,
@@ -17,9 +18,7 @@ import {
 
 import { playMissHaptic, playSuccessHaptic } from "@/services/haptics";
 
-interface WritingExerciseOptions {
-  strokes: readonly string[];
-  hasGuide: boolean;
+interface WritingExerciseOptions extends ExerciseOptions {
   /** Called with "fail" at the first miss, and with "pass" at the first clean attempt. */
   onResult: (result: ReviewResult) => void;
 }
@@ -28,7 +27,7 @@ export type WritingController = ReturnType<typeof useWritingExercise>["writing"]
 
 /**
  * `writing` gives the verdict at once. `deferredWriting` follows after that frame, for the views
- * that are slow to update. `strokes` and `hasGuide` are read only on mount.
+ * that are slow to update. Only `onResult` is read after the mount.
  */
 export function useWritingExercise({ onResult, ...options }: WritingExerciseOptions) {
   const [exercise, dispatch] = useReducer(reduceExercise, options, createExercise);

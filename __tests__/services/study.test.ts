@@ -5,10 +5,10 @@ import { UNDO_WINDOW_MS } from "@/services/reviews/review-queue";
 import { getCurrentCard } from "@/services/study/session-state";
 import { createStudyService } from "@/services/study/study-service";
 
-import { createSignedInApp } from "./support/device";
+import { createSignedInApp, createSignedInPair, SYNC_DELAY_MS } from "./support/device";
 
-const PASS = { result: "pass", durationMs: 3000 } as const;
-const FAIL = { result: "fail", durationMs: 3000 } as const;
+const PASS = { result: "pass", durationMs: 3000.4 } as const;
+const FAIL = { result: "fail", durationMs: 3000.4 } as const;
 
 const { items } = getCatalogueIndex();
 
@@ -58,6 +58,13 @@ describe("resuming", () => {
     });
   });
 
+  test("restores a session that has a pending answer", async () => {
+    const study = await startLessons();
+    study.answerLessonAndWrite(PASS);
+    study.setPendingAnswer(PASS);
+    expect(study.restartApp().getSavedSession()).toEqual(study.getSavedSession());
+  });
+
   test("does not reopen a session that was ended", async () => {
     const study = await startLessons();
     study.endSession();
@@ -78,9 +85,13 @@ describe("resuming", () => {
   });
 
   test("drops a lesson that was completed elsewhere", async () => {
-    const study = await startLessons();
-    recordLessons(study.app, [items[0].id]);
-    study.resumeSession();
+    const [first, second] = await createSignedInPair();
+    const study = attachStudy(first);
+    study.startSession("standard");
+    recordLessons(second.app, [items[0].id]);
+    await second.app.syncNow();
+    first.app.user.sync.requestSync("reviews");
+    await first.device.clock.advanceBy(SYNC_DELAY_MS);
     expect(study.getCard()).toEqual({ kind: "lesson", kanjiId: items[1].id });
   });
 
@@ -139,6 +150,18 @@ describe("undo", () => {
     study.answerCard(FAIL);
     study.undoAnswer();
     expect([study.app.getProgress(), study.getSavedSession()]).toEqual(expected);
+  });
+
+  test("adds the undone answer's time to that card alone", async () => {
+    const study = await startRecalls();
+    study.answerCard({ ...FAIL, durationMs: 40_000 });
+    study.undoAnswer();
+    study.answerCard(PASS);
+    study.answerCard(PASS);
+    expect(study.getSavedSession().reviews).toMatchObject([
+      { durationMs: 43_000 },
+      { durationMs: 3000 },
+    ]);
   });
 
   test("returns to a lesson that was marked as known", async () => {

@@ -4,6 +4,7 @@ import { useEffect, useState } from "react";
 import { WritingCard } from "@/components/writing/WritingCard";
 import { useIsVisible } from "@/hooks/useIsVisible";
 import { useStudyService } from "@/hooks/useStudyService";
+import { getPendingResult } from "@/services/study/session-state";
 
 interface SessionWritingCardProps {
   kanji: Kanji;
@@ -11,12 +12,15 @@ interface SessionWritingCardProps {
 }
 
 export function SessionWritingCard({ kanji, getElapsedMs }: SessionWritingCardProps) {
-  const { answerCard, skipCard } = useStudyService();
-  const [pendingResult, setPendingResult] = useState<ReviewResult>();
+  const { store, answerCard, skipCard } = useStudyService();
+  const [pendingResult, setPendingResult] = useState(() =>
+    getPendingResult(store.getState().session, kanji.id),
+  );
   return (
     <>
       <WritingCard
         kanji={kanji}
+        initialResult={pendingResult}
         onResult={setPendingResult}
         onFinish={(result) => answerCard({ result, durationMs: getElapsedMs() })}
         onSkip={skipCard}

@@ -28,6 +28,8 @@ export function WriteStep({ kanji, hasGuide, onPass, ...exitProps }: WriteStepPr
       if (result === "pass") setEarnedXp(onPass());
     },
   });
+  // Another clean attempt earns nothing more.
+  if (earnedXp !== undefined && !writing.isClean) setEarnedXp(undefined);
   const writtenCount = writing.attempt.accepted.length;
 
   return (
@@ -45,7 +47,7 @@ export function WriteStep({ kanji, hasGuide, onPass, ...exitProps }: WriteStepPr
         hasGuide && <StrokeProgress writtenCount={writtenCount} strokeCount={kanji.strokeCount} />
       }
       feedback={getFeedback(writing)}
-      earnedXp={writing.isClean ? earnedXp : undefined}
+      earnedXp={earnedXp}
       buttons={<AttemptButtons writing={deferredWriting} {...exitProps} />}
     />
   );

@@ -12,6 +12,7 @@ import { WritingLayout } from "./WritingLayout";
 
 interface WritingCardProps {
   kanji: Kanji;
+  initialResult?: ReviewResult;
   /** Reports the result so far, which is what counts if the session ends on this card. */
   onResult: (result: ReviewResult) => void;
   onFinish: (result: ReviewResult) => void;
@@ -20,11 +21,11 @@ interface WritingCardProps {
 }
 
 /** A session's writing card. Needs a new key for each kanji. */
-export function WritingCard({ kanji, onResult, onFinish, onSkip }: WritingCardProps) {
+export function WritingCard({ kanji, onFinish, onSkip, ...resultProps }: WritingCardProps) {
   const { writing, deferredWriting } = useWritingExercise({
     strokes: kanji.strokes,
     hasGuide: true,
-    onResult,
+    ...resultProps,
   });
   const { result, attempt, isClean } = writing;
   const exitLabel = result ? { pass: "Continue", fail: "Move on" }[result] : "Skip";

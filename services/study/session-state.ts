@@ -1,7 +1,8 @@
 import { CARD_KINDS, reviewSchema, type SessionCard } from "@sumizora/core";
 import { z } from "zod";
 
-const answerSchema = reviewSchema.pick({ result: true, durationMs: true });
+/** `durationMs` is as measured. It is rounded and capped when the answer becomes a review. */
+const answerSchema = z.object({ result: reviewSchema.shape.result, durationMs: z.number() });
 
 export const studySessionSchema = z.object({
   id: z.string(),
@@ -27,6 +28,12 @@ export function getCurrentCard({ cards, cardIndex, phase }: StudySession): Sessi
   return card && phase === "writing" ? { ...card, kind: "writing" } : card;
 }
 
+/** Returns the result that the writing card of `kanjiId` has reached, if it is the current card. */
+export function getPendingResult(session: StudySession | null, kanjiId: string) {
+  if (!session || getCurrentCard(session)?.kanjiId !== kanjiId) return undefined;
+  return session.pendingAnswer?.result;
+}
+
 export function isInProgress(session: StudySession | null): boolean {
   return session !== null && session.cardIndex < session.cards.length;
 }
@@ -46,6 +53,7 @@ export function removeUnavailableCards(
     (card, index) =>
       index < session.cardIndex || isAvailable(index === session.cardIndex ? currentCard : card),
   );
+  if (cards.length === session.cards.length) return session;
   if (isAvailable(currentCard)) return { ...session, cards };
   return { ...session, cards, phase: "initial", pendingAnswer: null };
 }

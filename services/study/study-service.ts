@@ -40,7 +40,7 @@ export function createStudyService(user: UserServices, { clock, createId, random
       reviews: [],
       updatedOn: todayStore.getState(),
     };
-    saveState({ session, undoTarget: null });
+    saveState({ session, undoTarget: null, undoneDurationMs: 0 });
   }
 
   function updateSession(getNextSession: (session: StudySession) => StudySession): void {
@@ -60,20 +60,22 @@ export function createStudyService(user: UserServices, { clock, createId, random
     answer: Answer & { kind?: ReviewKind },
     getNextSession: (session: StudySession) => StudySession = advanceSession,
   ): void {
-    const { session, consecutiveStrengthenCount } = store.getState();
+    const { session, consecutiveStrengthenCount, undoneDurationMs } = store.getState();
     const card = session && getCurrentCard(session);
     if (!session || !card) return;
 
-    const input = { ...card, ...answer, sessionId: session.id };
+    const durationMs = undoneDurationMs + answer.durationMs;
+    const input = { ...card, ...answer, durationMs, sessionId: session.id };
     const undoable = input.kind === "recall" || input.kind === "known";
     const review = reviewLog.recordReviews([input], { undoable })?.[0];
     if (!review) return;
 
     const reviews = [...session.reviews, review];
-    const previousState = { session, consecutiveStrengthenCount };
+    const previousState = { session, consecutiveStrengthenCount, undoneDurationMs: durationMs };
     saveState({
       session: getNextSession({ ...session, reviews, updatedOn: todayStore.getState() }),
       consecutiveStrengthenCount: getNextStrengthenCount(session),
+      undoneDurationMs: 0,
       undoTarget: undoable ? { reviewId: review.id, previousState } : null,
     });
     if (undoable) clock.startTimer(() => expireUndo(review.id), UNDO_WINDOW_MS);

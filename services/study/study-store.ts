@@ -33,17 +33,21 @@ export interface StudyState extends SavedState {
   /** True from a launch in mid-session until that session is shown again. */
   isInterrupted: boolean;
   /** The last answer and the state before it, while the undo window is open. */
-  undoTarget: { reviewId: string; previousState: Partial<SavedState> } | null;
+  undoTarget: { reviewId: string; previousState: Partial<StudyState> } | null;
+  /** The time of an undone answer, which is added to the answer that replaces it. */
+  undoneDurationMs: number;
 }
 
 /** Holds the study state that is local to this device, and restores it at launch. */
-export function createStudyStore({ storage, reviewLog, entitlement, todayStore }: UserServices) {
+export function createStudyStore(user: UserServices) {
+  const { storage, reviewLog, entitlement, sync, todayStore } = user;
   const store = createStore<StudyState>(() => ({
     session: null,
     consecutiveStrengthenCount: 0,
     priorityIds: [],
     isInterrupted: false,
     undoTarget: null,
+    undoneDurationMs: 0,
     ...storage.read(STORAGE_KEY, savedStateSchema),
   }));
 
@@ -84,6 +88,7 @@ export function createStudyStore({ storage, reviewLog, entitlement, todayStore }
   revalidateSession();
   store.setState(({ session }) => ({ isInterrupted: isInProgress(session) }));
   entitlement.store.subscribe(revalidateSession);
+  sync.store.subscribe(revalidateSession);
   todayStore.subscribe(revalidateSession);
 
   return { store, getScope, saveState };

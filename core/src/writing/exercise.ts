@@ -34,10 +34,13 @@ export type WritingAction =
 
 const EMPTY_ATTEMPT: WritingAttempt = { accepted: [], missCount: 0, miss: null, status: "ready" };
 
-export function createExercise(
-  options: Pick<WritingExercise, "strokes" | "hasGuide">,
-): WritingExercise {
-  return { ...options, attempt: EMPTY_ATTEMPT, result: null };
+export interface ExerciseOptions extends Pick<WritingExercise, "strokes" | "hasGuide"> {
+  /** The result of earlier attempts, when an exercise is resumed. */
+  initialResult?: ReviewResult;
+}
+
+export function createExercise({ initialResult, ...options }: ExerciseOptions): WritingExercise {
+  return { ...options, attempt: EMPTY_ATTEMPT, result: initialResult ?? null };
 }
 
 export function isAttemptComplete({ attempt, strokes }: WritingExercise): boolean {

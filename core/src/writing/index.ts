@@ -4,6 +4,7 @@ export {
   createExercise,
   isAttemptComplete,
   reduceExercise,
+  type ExerciseOptions,
   type WritingAction,
 } from "./exercise.ts";
 export { STROKE_BOX_SIZE, type Point } from "./point.ts";
