@@ -66,6 +66,34 @@ test("a new learner creates an account with a mailed code", async ({ page, conte
   });
 });
 
+test.describe("the code screen", () => {
+  let email: string;
+
+  test.beforeEach(async ({ page }) => {
+    email = `${randomUUID()}@example.com`;
+    await page.goto("/");
+    await submitSignUp(page, email);
+    await expect(getHeading(page, "Check your email")).toBeVisible();
+  });
+
+  test("takes the mailed code after a relaunch", async ({ page }) => {
+    await page.goto("/");
+    await getButton(page, "Enter the code we sent you").click();
+    await getField(page, "6-digit code").fill(await readMailedCode(email));
+    await getField(page, "Password").fill(NEW_PASSWORD);
+    await page.keyboard.press("Enter");
+    await expect(getHeading(page, "Study")).toBeVisible();
+  });
+
+  test("keeps its input at Shift+Enter", async ({ page }) => {
+    await getField(page, "6-digit code").fill(await readMailedCode(email));
+    await page.keyboard.press("Shift+Enter");
+    await waitForDoubleTapWindow(page);
+    await getButton(page, "Start learning").click();
+    await expect(getHeading(page, "Study")).toBeVisible();
+  });
+});
+
 test("a forgotten password is reset with a mailed code", async ({ page, account }) => {
   await page.goto("/");
   await page.getByRole("tab", { name: "Sign in" }).click();

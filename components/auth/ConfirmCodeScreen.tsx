@@ -20,8 +20,9 @@ import { ResendCodeButton } from "./ResendCodeButton";
 export function ConfirmCodeScreen() {
   const { auth } = useServices();
   // Read once: the flow is reset at sign-in, while this screen is still visible.
-  const [{ email, password, isCodeSent }] = useState(auth.codeFlow.store.getState);
-  const isReset = password === null;
+  const [{ email, purpose, password }] = useState(auth.codeFlow.store.getState);
+  const isReset = purpose === "reset";
+  const needsPassword = password === null;
   const { form, formMessage, isSubmitting, submitForm, showRequestError } = useApiForm({
     schema: confirmRequestSchema,
     defaultValues: { email, code: "", password: password ?? "" },
@@ -29,7 +30,7 @@ export function ConfirmCodeScreen() {
     offlineMessage: isReset ? "Connect to reset your password." : "Connect to create your account.",
   });
 
-  if (!isCodeSent) return <Redirect href="/welcome" />;
+  if (purpose === null) return <Redirect href="/welcome" />;
   return (
     <Screen title="Check your email" exit="back" layout="form">
       <FormIntro>
@@ -46,13 +47,13 @@ export function ConfirmCodeScreen() {
             inputMode="numeric"
             autoComplete="one-time-code"
             autoFocus
-            onSubmitEditing={isReset ? () => form.setFocus("password") : submitForm}
+            onSubmitEditing={needsPassword ? () => form.setFocus("password") : submitForm}
           />
-          {isReset && (
+          {needsPassword && (
             <PasswordField
               control={form.control}
               name="password"
-              label="New password"
+              label={isReset ? "New password" : "Password"}
               autoComplete="new-password"
               onSubmitEditing={submitForm}
             />
@@ -64,7 +65,10 @@ export function ConfirmCodeScreen() {
           isLoading={isSubmitting}
           onPress={submitForm}
         />
-        <ResendCodeButton onError={showRequestError} />
+        <ResendCodeButton
+          sendCode={() => auth.codeFlow.resendCode(form.getValues("password"))}
+          onError={showRequestError}
+        />
       </Form>
     </Screen>
   );

@@ -1,14 +1,17 @@
 import { useEffect, useState } from "react";
 
 import { TextButton } from "@/components/ui/TextButton";
-import { useServices } from "@/hooks/useServices";
 import { showToast } from "@/services/toast";
 
 /** Gives the mail time to arrive, and keeps repeated taps under the server's rate limit. */
 const COOLDOWN_SECONDS = 30;
 
-export function ResendCodeButton({ onError }: { onError: (error: unknown) => void }) {
-  const { codeFlow } = useServices().auth;
+interface ResendCodeButtonProps {
+  sendCode: () => Promise<void>;
+  onError: (error: unknown) => void;
+}
+
+export function ResendCodeButton({ sendCode, onError }: ResendCodeButtonProps) {
   const [remainingSeconds, setRemainingSeconds] = useState(0);
   const isCoolingDown = remainingSeconds > 0;
 
@@ -21,7 +24,7 @@ export function ResendCodeButton({ onError }: { onError: (error: unknown) => voi
   async function resendCode() {
     setRemainingSeconds(COOLDOWN_SECONDS);
     try {
-      await codeFlow.resendCode();
+      await sendCode();
       showToast({ message: "A new code is on its way. Check your spam folder too." });
     } catch (error) {
       setRemainingSeconds(0);

@@ -1,6 +1,7 @@
 import { signInRequestSchema, signUpRequestSchema, type SignUpRequest } from "@sumizora/core";
 import { router } from "expo-router";
 import { useState } from "react";
+import { useStore } from "zustand";
 
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/ListCard";
@@ -32,6 +33,7 @@ const MODE_OPTIONS = [SIGN_UP_MODE, SIGN_IN_MODE].map((value) => ({ value, label
 export function WelcomeForm() {
   const { auth } = useServices();
   const [mode, setMode] = useState(SIGN_UP_MODE);
+  const isCodeSent = useStore(auth.codeFlow.store, (state) => state.purpose !== null);
   const isSignUp = mode === SIGN_UP_MODE;
   const { form, formMessage, isSubmitting, submitForm } = useApiForm({
     schema: mode.schema,
@@ -81,6 +83,9 @@ export function WelcomeForm() {
       </ListCard>
       <FormMessage message={formMessage} />
       <Button label={mode.label} isLoading={isSubmitting} onPress={submitForm} />
+      {isCodeSent && (
+        <TextButton label="Enter the code we sent you" onPress={() => router.push("/confirm")} />
+      )}
       {isSignUp ? (
         <LegalLinks />
       ) : (

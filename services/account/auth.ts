@@ -28,7 +28,7 @@ interface AuthState {
 export function createAuth(ports: Ports) {
   const deviceStorage = createDeviceStorage(ports);
   const authApi = createAuthApi(createHttpClient(ports));
-  const codeFlow = createCodeFlow(authApi);
+  const codeFlow = createCodeFlow(authApi, deviceStorage.guest, ports.clock);
   const store = createStore<AuthState>(() => ({ account: null, userServices: null }));
   let login: Login | undefined;
 

@@ -1,41 +1,70 @@
-import type { ResetRequest, SignUpRequest } from "@sumizora/core";
+import {
+  CODE_LIFETIME_MINUTES,
+  MS_PER_MINUTE,
+  type ResetRequest,
+  type SignUpRequest,
+} from "@sumizora/core";
+import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 
 import type { AuthApi } from "@/services/api/auth-api";
+import type { Clock } from "@/services/ports";
+import type { JsonStorage } from "@/services/storage/json-storage";
+
+const SENT_CODE_KEY = "sent-code";
+
+const sentCodeSchema = z.object({
+  email: z.string(),
+  purpose: z.enum(["sign-up", "reset"]),
+  expiresAt: z.number(),
+});
+
+type CodePurpose = z.infer<typeof sentCodeSchema>["purpose"];
 
 interface CodeFlowState {
   email: string;
-  /** The password chosen at sign-up. Null in a reset, which asks for it together with the code. */
+  /** Null until a code has been sent. */
+  purpose: CodePurpose | null;
+  /** Chosen at sign-up, and never stored. When it is null, it is asked for together with the code. */
   password: string | null;
-  isCodeSent: boolean;
 }
 
-/** Carries a sign-up or a reset from screen to screen, in memory and so never in a URL. */
-export function createCodeFlow(api: AuthApi) {
-  const store = createStore<CodeFlowState>(() => ({
-    email: "",
-    password: null,
-    isCodeSent: false,
-  }));
+/** Carries a sign-up or a reset from screen to screen, and through a relaunch while the mail is read. */
+export function createCodeFlow(api: AuthApi, storage: JsonStorage, clock: Clock) {
+  const store = createStore<CodeFlowState>(() => ({ email: "", purpose: null, password: null }));
+
+  function recordSentCode(email: string, purpose: CodePurpose, password: string | null) {
+    const expiresAt = clock.now() + CODE_LIFETIME_MINUTES * MS_PER_MINUTE;
+    storage.write(SENT_CODE_KEY, { email, purpose, expiresAt });
+    store.setState({ email, purpose, password });
+  }
 
   async function sendSignUpCode({ email, password }: SignUpRequest) {
     await api.requestSignUpCode({ email, password });
-    store.setState({ email, password, isCodeSent: true });
+    recordSentCode(email, "sign-up", password);
   }
 
   async function sendResetCode({ email }: ResetRequest) {
     await api.requestResetCode({ email });
-    store.setState({ email, password: null, isCodeSent: true });
+    recordSentCode(email, "reset", null);
   }
 
-  function resendCode() {
-    const { email, password } = store.getState();
-    return password === null ? sendResetCode({ email }) : sendSignUpCode({ email, password });
+  function resendCode(password: string) {
+    const { email, purpose } = store.getState();
+    return purpose === "reset" ? sendResetCode({ email }) : sendSignUpCode({ email, password });
   }
 
   /** Discards the flow. `email` prefills the next one. */
   function resetFlow(email = "") {
+    storage.remove(SENT_CODE_KEY);
     store.setState({ ...store.getInitialState(), email });
+  }
+
+  const sentCode = storage.read(SENT_CODE_KEY, sentCodeSchema);
+  if (sentCode && sentCode.expiresAt > clock.now()) {
+    store.setState({ email: sentCode.email, purpose: sentCode.purpose });
+  } else {
+    resetFlow();
   }
 
   return { store, sendSignUpCode, sendResetCode, resendCode, resetFlow };

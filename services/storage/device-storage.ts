@@ -94,7 +94,10 @@ export function createDeviceStorage(ports: Ports) {
     if (!isSaved) throw new StorageError(STORAGE_FULL_MESSAGE);
   }
 
+  const guestStore = openStore(`${STORE_PREFIX}.guest`);
   return {
+    /** Holds what must outlast a relaunch before anyone has signed in. */
+    guest: createJsonStorage(guestStore, "auth", (key, text) => trySet(guestStore, key, text)),
     openUserStorage,
     readCredentials,
     writeCredentials,
