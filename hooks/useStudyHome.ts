@@ -11,6 +11,7 @@ import { useCallback, useMemo } from "react";
 
 import { isInProgress } from "@/services/study/session-state";
 
+import { useAccess } from "./useAccess";
 import { useFocusedStore } from "./useFocusedStore";
 import { useProgress } from "./useProgress";
 import { useSettings } from "./useSettings";
@@ -28,9 +29,11 @@ export function useStudyHome() {
   const scope = useStudyScope();
   const { days } = useProgress();
   const { dailySize } = useSettings().settings;
+  const { access } = useAccess();
   const isRestoring = useFocusedStore(
     useUserServices().sync.store,
-    ({ status, lastSyncedAt }) => status === "syncing" && lastSyncedAt === null,
+    ({ status, failureCount, lastSyncedAt }) =>
+      status === "syncing" && failureCount === 0 && (lastSyncedAt === null || access === "stale"),
   );
   const today = useToday();
   const now = useVisitTime();
@@ -58,7 +61,7 @@ export function useStudyHome() {
     streakLength: streak.current,
     todayXp: days.get(today)?.xp ?? 0,
     isReturning,
-    /** A session built before the first download would repeat lessons from other devices. */
+    /** A session built now would repeat another device's lessons, or leave out a subscriber's. */
     isRestoring,
     canStrengthen: scope.catalogue.items.some(
       (item) => isLearned(scope.itemStates.get(item.id)) && !scope.isLocked(item),

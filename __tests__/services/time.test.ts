@@ -1,4 +1,4 @@
-import { MS_PER_DAY } from "@sumizora/core";
+import { MS_PER_DAY, MS_PER_MINUTE } from "@sumizora/core";
 import { describe, expect, test } from "vitest";
 
 import { createSignedInApp } from "./support/device";
@@ -66,5 +66,33 @@ describe("the cached entitlement", () => {
     await app.user.entitlement.refresh();
     await Promise.all([slowRefresh, clock.advanceBy(500)]);
     expect(getAccess(app)).toBe("subscribed");
+  });
+});
+
+describe("a payment that the server has not confirmed", () => {
+  const isPaymentPending = (app) => app.user.entitlement.store.getState().isPaymentPending;
+
+  async function createPaidApp() {
+    const setup = await createSignedInApp();
+    setup.app.user.entitlement.recordPayment();
+    return setup;
+  }
+
+  test("is still pending after a restart", async () => {
+    const { app } = await createPaidApp();
+    expect(isPaymentPending(app.restart())).toBe(true);
+  });
+
+  test("unlocks the app soon after the server confirms it", async () => {
+    const { app, device, account } = await createPaidApp();
+    account.entitlement.status = "active";
+    await device.clock.advanceBy(2 * MS_PER_MINUTE);
+    expect(getAccess(app)).toBe("subscribed");
+  });
+
+  test("is no longer pending after an hour", async () => {
+    const { app, device } = await createPaidApp();
+    await device.clock.advanceBy(61 * MS_PER_MINUTE);
+    expect(isPaymentPending(app)).toBe(false);
   });
 });

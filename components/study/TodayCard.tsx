@@ -47,7 +47,11 @@ export function TodayCard(home: StudyHome) {
           onPress={() => startSession("standard")}
         />
         {mainAction === "strengthen" && (
-          <Button label="Strengthen" onPress={() => startSession("strengthen")} />
+          <Button
+            label="Strengthen"
+            isLoading={isRestoring}
+            onPress={() => startSession("strengthen")}
+          />
         )}
         {mainAction === "resume" && <Button label="Resume" onPress={resumeSession} />}
       </EqualRow>

@@ -18,11 +18,11 @@ import { UpgradeLayout } from "./UpgradeLayout";
 
 export function CheckoutOffer({ billing }: { billing: Billing }) {
   const { plans, hasFailed, retry } = usePlans(billing);
-  const { status, startCheckout } = useCheckout(billing);
+  const { status, isPaymentPending, startCheckout } = useCheckout(billing);
   const [planId, setPlanId] = useState<PlanId>("yearly");
   const isOnline = useIsOnline();
 
-  if (status === "paid") {
+  if (isPaymentPending) {
     return (
       <UpgradeLayout footer={<RefreshAccessButton />}>
         <EmptyState

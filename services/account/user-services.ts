@@ -50,7 +50,8 @@ export function createUserServices({ ports, account, storage, sendRequest }: Use
   const unsubscribeFromMinutes = subscribeToMinutes(ports, () => {
     todayStore.setState(getToday());
     entitlement.observeClock();
-    if (entitlement.store.getState().access === "stale") sync.requestSync("entitlement");
+    const { access, isPaymentPending } = entitlement.store.getState();
+    if (access === "stale" || isPaymentPending) sync.requestSync("entitlement");
   });
 
   /** Rejects when part of the review log must be downloaded and the request fails. */

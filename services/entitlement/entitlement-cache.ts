@@ -1,10 +1,18 @@
-import { entitlementSchema, getAccess, type CachedEntitlement } from "@sumizora/core";
+import {
+  entitlementSchema,
+  getAccess,
+  MS_PER_MINUTE,
+  type CachedEntitlement,
+} from "@sumizora/core";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 
 import type { UserContext } from "@/services/account/user-context";
 
 const ENTITLEMENT_KEY = "entitlement";
+const PAID_AT_KEY = "paid-at";
+/** After this, a payment that the server has not confirmed no longer blocks another. */
+const PAYMENT_TIMEOUT_MS = 60 * MS_PER_MINUTE;
 
 const cacheSchema = z.object({
   entitlement: entitlementSchema,
@@ -23,7 +31,11 @@ export function createEntitlementCache({ ports: { clock }, api, storage }: UserC
   }
 
   function computeState() {
-    return { access: getAccess(cache, clock.now()), entitlement: cache?.entitlement ?? null };
+    const access = getAccess(cache, clock.now());
+    const paidAt = storage.account.read(PAID_AT_KEY, z.number()) ?? -Infinity;
+    const isPaymentPending =
+      access !== "subscribed" && Math.abs(clock.now() - paidAt) < PAYMENT_TIMEOUT_MS;
+    return { access, isPaymentPending, entitlement: cache?.entitlement ?? null };
   }
 
   function saveCache(nextCache: CachedEntitlement) {
@@ -40,11 +52,18 @@ export function createEntitlementCache({ ports: { clock }, api, storage }: UserC
     if (requestNumber < lastAppliedNumber) return;
     lastAppliedNumber = requestNumber;
     saveCache({ entitlement, fetchedAt: clock.now(), latestSeenAt: clock.now() });
+    if (store.getState().access === "subscribed") storage.account.remove(PAID_AT_KEY);
   }
 
   /** Records the time, so that a clock that is later set back can be detected. */
   function observeClock() {
     if (cache) saveCache({ ...cache, latestSeenAt: Math.max(cache.latestSeenAt, clock.now()) });
+  }
+
+  /** Records the vendor's report of a payment. Only the server's entitlement grants access. */
+  function recordPayment() {
+    storage.account.write(PAID_AT_KEY, clock.now());
+    store.setState(computeState());
   }
 
   function reload() {
@@ -53,5 +72,5 @@ export function createEntitlementCache({ ports: { clock }, api, storage }: UserC
   }
 
   observeClock();
-  return { store, refresh, observeClock, reload };
+  return { store, refresh, observeClock, recordPayment, reload };
 }

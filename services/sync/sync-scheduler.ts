@@ -17,6 +17,8 @@ interface SyncState {
   status: SyncStatus;
   /** Epoch milliseconds. */
   lastSyncedAt: number | null;
+  /** Since the last success. */
+  failureCount: number;
 }
 
 /** Decides when the sync tasks run. A task stays pending until it succeeds. */
@@ -28,11 +30,11 @@ export function createSyncScheduler(
   const store = createStore<SyncState>(() => ({
     status: "syncing",
     lastSyncedAt: storage.account.read(LAST_SYNCED_KEY, z.number()) ?? null,
+    failureCount: 0,
   }));
   const pendingTasks = new Set<() => Promise<void>>();
   let lastRun = Promise.resolve();
   let cancelTimer: Dispose | undefined;
-  let failureCount = 0;
   let isDisposed = false;
 
   /** Runs never overlap: each starts after the one before it. */
@@ -70,19 +72,18 @@ export function createSyncScheduler(
 
   function handleSuccess() {
     const lastSyncedAt = clock.now();
-    failureCount = 0;
     storage.account.write(LAST_SYNCED_KEY, lastSyncedAt);
-    store.setState({ status: "synced", lastSyncedAt });
+    store.setState({ status: "synced", lastSyncedAt, failureCount: 0 });
     if (pendingTasks.size > 0) scheduleRun(DEBOUNCE_MS);
   }
 
   function handleFailure(error: unknown) {
-    failureCount += 1;
+    const failureCount = store.getState().failureCount + 1;
     if (failureCount === 1) {
       showToast({ message: FAILURE_MESSAGE });
       crashReporter.reportError(error);
     }
-    store.setState({ status: "failed" });
+    store.setState({ status: "failed", failureCount });
     scheduleRun(getRetryDelay(failureCount, error, random));
   }
 
