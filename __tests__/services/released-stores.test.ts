@@ -39,6 +39,12 @@ describe("a device store from release 1.0.0", () => {
     expect(device.launchApp().getProgress().totals).toEqual(EXPECTED_TOTALS);
   });
 
+  test("opens from its checkpoint when the chunks were evicted", () => {
+    const { device } = createUpgradedDevice();
+    device.disk.removeKeys("chunks");
+    expect(device.launchApp().getProgress().totals).toEqual(EXPECTED_TOTALS);
+  });
+
   test("uploads everything to an empty server", async () => {
     const { device, account } = createUpgradedDevice();
     device.launchApp();

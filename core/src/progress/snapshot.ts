@@ -3,8 +3,11 @@ import { z } from "zod";
 import { getStageAndMastery } from "./grading.ts";
 import type { DayActivity, ItemState, LocalDate, Progress } from "./types.ts";
 
-/** Increment when the row layout or a grading rule changes: older snapshots are then replayed. */
-const SNAPSHOT_VERSION = 2;
+/**
+ * Increment when a grading rule changes. Older snapshots are then replayed, which needs a download
+ * on a device that has evicted reviews, so prefer an optional column for a change of layout.
+ */
+const SNAPSHOT_VERSION = 1;
 
 type ItemRow = [
   kanjiId: string,
@@ -23,7 +26,10 @@ type DayRow = [
   reviews: number,
   xp: number,
   durationMs: number,
-  sessions: DayActivity["sessions"],
+  sessionDurationMs: number,
+  sessionKeys: readonly string[],
+  /** Without it, the sessions share `sessionDurationMs` equally. */
+  sessionDurationsMs?: readonly number[],
 ];
 
 // The version determines the row layout. Validating each field would slow every launch.
@@ -90,7 +96,11 @@ function decodeItem(row: ItemRow): ItemState {
 }
 
 function encodeDay([date, day]: [LocalDate, DayActivity]): DayRow {
-  return [date, day.reviews, day.xp, day.durationMs, day.sessions];
+  const keys = day.sessions.map(([key]) => key);
+  const durationsMs = day.sessions.map(([, durationMs]) => durationMs);
+  const totalMs = durationsMs.reduce((sum, durationMs) => sum + durationMs, 0);
+  const row = [date, day.reviews, day.xp, day.durationMs, totalMs, keys] as const;
+  return keys.length > 1 ? [...row, durationsMs] : [...row];
 }
 
 function decodeDay(row: DayRow): DayActivity {
@@ -98,6 +108,6 @@ function decodeDay(row: DayRow): DayActivity {
     reviews: row[1],
     xp: row[2],
     durationMs: row[3],
-    sessions: row[4],
+    sessions: row[5].map((key, index) => [key, row[6]?.[index] ?? row[4] / row[5].length]),
   };
 }
