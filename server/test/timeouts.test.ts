@@ -3,11 +3,15 @@ import { request } from "node:http";
 
 import { Logger } from "@nestjs/common";
 import pg from "pg";
+import { Sequelize } from "sequelize-typescript";
 import { expect, it, onTestFinished, vi } from "vitest";
 
 import { QUERY_TIMEOUT_MS } from "../src/database/query-timeout.ts";
 import { SHUTDOWN_TIMEOUT_MS } from "../src/http/shutdown-deadline.ts";
 import { describeInMemory, describeOnPostgres } from "./support/test-api.ts";
+
+const BLOCKED_QUERIES_SQL =
+  "FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))";
 
 function mockTimeouts() {
   vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"], shouldClearNativeTimers: true });
@@ -29,26 +33,37 @@ describeInMemory("shutdown", (api) => {
   });
 });
 
-describeOnPostgres("a query that gets no answer", (api) => {
-  it("fails its request with a 503", async () => {
+describeOnPostgres("a query", (api) => {
+  /** Starts a request whose query waits for a lock. */
+  async function startBlockedRequest() {
+    vi.spyOn(Logger.prototype, "error").mockImplementationOnce(() => {});
     const account = await api.createAccount();
     const lockHolder = new pg.Client(api.database.url);
     await lockHolder.connect();
     onTestFinished(() => lockHolder.end());
     await lockHolder.query("BEGIN; LOCK TABLE entitlements");
-    vi.spyOn(Logger.prototype, "error").mockImplementationOnce(() => {});
 
-    mockTimeouts();
     const status = account.get("/entitlement").then((response) => response.status);
     await expect
-      .poll(
-        () =>
-          lockHolder.query(
-            "SELECT FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid)) AND NOT granted",
-          ),
-        { timeout: 30_000 },
-      )
+      .poll(() => lockHolder.query(`SELECT ${BLOCKED_QUERIES_SQL}`), { timeout: 30_000 })
       .toMatchObject({ rowCount: 1 });
+    return { lockHolder, status };
+  }
+
+  it("has a time limit in PostgreSQL", async () => {
+    const settings = await api.app.get(Sequelize).query("SHOW statement_timeout", { plain: true });
+    expect(settings).toEqual({ statement_timeout: "1min" });
+  });
+
+  it("gives a 503 when PostgreSQL cancels it", async () => {
+    const { lockHolder, status } = await startBlockedRequest();
+    await lockHolder.query(`SELECT pg_cancel_backend(pid) ${BLOCKED_QUERIES_SQL}`);
+    expect(await status).toBe(503);
+  });
+
+  it("gives a 503 when it gets no answer", async () => {
+    mockTimeouts();
+    const { status } = await startBlockedRequest();
     await vi.advanceTimersByTimeAsync(QUERY_TIMEOUT_MS);
     expect(await status).toBe(503);
   });

@@ -32,7 +32,7 @@ import { StoryStore } from "../stories/story.store.ts";
 import { SyncHeadModel } from "../sync/sync-head.model.ts";
 import { POSTGRES_CONNECT_TIMEOUT_MS, createConnectionError } from "./connection-error.ts";
 import { migrateDatabase } from "./migrate.ts";
-import { QUERY_TIMEOUT_MS } from "./query-timeout.ts";
+import { QUERY_TIMEOUT_MS, setStatementTimeout } from "./query-timeout.ts";
 
 const MODELS = [
   CodeModel,
@@ -71,6 +71,7 @@ export class PostgresStorageModule implements OnModuleInit {
         query_timeout: QUERY_TIMEOUT_MS,
         keepAlive: true,
       },
+      hooks: { afterConnect: setStatementTimeout },
       // Logged statements would hold email addresses.
       logging: false,
     });
