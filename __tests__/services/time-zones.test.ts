@@ -18,6 +18,7 @@ test.each([
   ["England", "Europe/London"],
   ["Sydney", "Australia/Sydney"],
   ["Amsterdam", "Europe/Amsterdam"],
+  ["pst", "America/Los_Angeles"],
   ["India", "Asia/Kolkata"],
   ["St. John’s", "America/St_Johns"],
 ])("the query %j finds %s first", (query, expectedName) => {

@@ -14,7 +14,7 @@ interface TimeZoneOption {
   /** The IANA name. */
   name: string;
   description: string;
-  /** Normalized names of the zone, the most telling first. */
+  /** Normalized names of the zone, its own city first. */
   searchTerms: string[];
 }
 
@@ -50,8 +50,8 @@ export function filterTimeZones(zones: readonly TimeZoneOption[], query: string)
   const words = text.split(" ");
 
   function getRank({ searchTerms }: TimeZoneOption): number {
-    const index = searchTerms.indexOf(text);
-    return index === -1 ? Number.MAX_SAFE_INTEGER : index;
+    if (searchTerms[0] === text) return 0;
+    return searchTerms.includes(text) ? 1 : 2;
   }
 
   return zones
