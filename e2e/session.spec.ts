@@ -4,7 +4,7 @@ import { getCatalogueIndex, getPartName } from "@sumizora/core";
 import { downloadReviews, listPathLessons, seedHistory } from "./support/api.ts";
 import { expectAccessible, getButton, getHeading, launchApp } from "./support/app.ts";
 import { expect, test } from "./support/fixtures.ts";
-import { writeKanji } from "./support/strokes.ts";
+import { drawStrokes, getStrokePoints } from "./support/strokes.ts";
 import {
   answerCard,
   answerCards,
@@ -113,12 +113,13 @@ test("Undo takes a grade back, even from the summary", async ({ page, account })
 
   await getButton(page, "Undo").click();
   await page.clock.resume();
+  await page.context().setOffline(false);
   await expectAccessible(page);
   await getButton(page, "Knew it").click();
   await expect(getTile(page, "XP: +5")).toBeVisible();
 });
 
-test("a writing result survives an Undo of the card before it", async ({ page, account }) => {
+test("a missed stroke survives an Undo of the card before it", async ({ page, account }) => {
   await page.clock.install();
   await launchApp(page, account);
   await startSession(page);
@@ -128,12 +129,16 @@ test("a writing result survives an Undo of the card before it", async ({ page, a
   await expect(page.getByTestId("ink-canvas")).toBeAttached();
   await pauseClock(page);
   await answerCard(page);
-  await writeKanji(page, kanjiId);
+  await drawStrokes(page, (await getStrokePoints(kanjiId)).slice(-1));
 
   await getButton(page, "Undo").click();
   await getButton(page, "Knew it").click();
   await endSession(page);
-  await expect(getTile(page, "XP: +13")).toBeVisible();
+  await page.clock.resume();
+  await page.context().setOffline(false);
+  await expect
+    .poll(() => downloadReviews(account))
+    .toContainEqual(expect.objectContaining({ kind: "writing", result: "fail" }));
 });
 
 for (const { intervalMs, answerCount } of [

@@ -72,12 +72,9 @@ test.describe("a writing card", () => {
     expect(itemStates.get(KANJI_ID).writingPasses).toBe(1);
   });
 
-  test("keeps a pass through a relaunch and a later miss", async ({ page }) => {
+  test("keeps a pass through a relaunch and a later miss", async ({ page, account }) => {
     await writeKanji(page, KANJI_ID);
-    await expect(getButton(page, "Continue")).toBeVisible();
-    await expect
-      .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
-      .toMatch(/pendingAnswer\W+result/);
+    await expectWritingReviews(account, [{ result: "pass" }]);
 
     await page.reload();
     await drawStrokes(page, [vertical]);

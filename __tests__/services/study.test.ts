@@ -27,6 +27,7 @@ function attachStudy({ app, device, account }) {
     account,
     getSavedSession: () => study.store.getState().session,
     getCard: () => getCurrentCard(study.store.getState().session),
+    openTab: () => attachStudy({ app: device.launchApp(), device, account }),
     restartApp: () => attachStudy({ app: app.restart(), device, account }),
   };
 }
@@ -61,7 +62,7 @@ describe("resuming", () => {
   test("restores a session that has a pending answer", async () => {
     const study = await startLessons();
     study.answerLessonAndWrite(PASS);
-    study.setPendingAnswer(PASS);
+    study.reportWriting(FAIL);
     expect(study.restartApp().getSavedSession()).toEqual(study.getSavedSession());
   });
 
@@ -133,13 +134,65 @@ describe("answering", () => {
       ],
     });
   });
+});
 
-  test("ending on a finished writing card records it", async () => {
+describe("a writing card", () => {
+  async function startWriting() {
     const study = await startLessons();
     study.answerLessonAndWrite(PASS);
-    study.setPendingAnswer(PASS);
+    async function syncResults() {
+      await study.app.syncNow();
+      return study.account.reviews
+        .filter(({ kind }) => kind === "writing")
+        .map(({ result }) => result);
+    }
+    return { ...study, syncResults };
+  }
+
+  test("records a pass before the learner moves on", async () => {
+    const study = await startWriting();
+    study.reportWriting(PASS);
+    expect(await study.syncResults()).toEqual(["pass"]);
+  });
+
+  test("records one pass for a miss, a clean attempt and Continue", async () => {
+    const study = await startWriting();
+    study.reportWriting(FAIL);
+    study.reportWriting(PASS);
+    study.answerCard(PASS);
+    expect(await study.syncResults()).toEqual(["pass"]);
+  });
+
+  test("records a fail when the session ends", async () => {
+    const study = await startWriting();
+    study.reportWriting(FAIL);
     study.endSession();
-    expect(study.app.getProgress().itemStates.get(items[0].id).writingPasses).toBe(1);
+    expect(await study.syncResults()).toEqual(["fail"]);
+  });
+
+  test("records a fail when another session starts", async () => {
+    const study = await startWriting();
+    study.reportWriting(FAIL);
+    study.startSession("standard");
+    expect(await study.syncResults()).toEqual(["fail"]);
+  });
+});
+
+describe("two tabs", () => {
+  test("follow one session", async () => {
+    const first = await startRecalls();
+    const second = first.openTab();
+    first.answerCard(FAIL);
+    second.app.emitStorageEvent();
+    expect(second.getSavedSession()).toEqual(first.getSavedSession());
+  });
+
+  test("keep each other's Learn this next choices", async () => {
+    const first = await startLessons();
+    first.openTab().togglePriority("時");
+    first.app.emitStorageEvent();
+    first.answerCard(PASS);
+    expect(first.restartApp().store.getState().priorityIds).toEqual(["時"]);
   });
 });
 

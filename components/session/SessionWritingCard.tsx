@@ -4,7 +4,7 @@ import { useEffect, useState } from "react";
 import { WritingCard } from "@/components/writing/WritingCard";
 import { useIsVisible } from "@/hooks/useIsVisible";
 import { useStudyService } from "@/hooks/useStudyService";
-import { getPendingResult } from "@/services/study/session-state";
+import { getCurrentCard, getWritingResult } from "@/services/study/session-state";
 
 interface SessionWritingCardProps {
   kanji: Kanji;
@@ -13,33 +13,35 @@ interface SessionWritingCardProps {
 
 export function SessionWritingCard({ kanji, getElapsedMs }: SessionWritingCardProps) {
   const { store, answerCard, skipCard } = useStudyService();
-  const [pendingResult, setPendingResult] = useState(() =>
-    getPendingResult(store.getState().session, kanji.id),
-  );
+  const [latestResult, setLatestResult] = useState(() => {
+    const { session } = store.getState();
+    const isCurrent = session && getCurrentCard(session)?.kanjiId === kanji.id;
+    return isCurrent ? getWritingResult(session) : undefined;
+  });
   return (
     <>
       <WritingCard
         kanji={kanji}
-        initialResult={pendingResult}
-        onResult={setPendingResult}
+        initialResult={latestResult}
+        onResult={setLatestResult}
         onFinish={(result) => answerCard({ result, durationMs: getElapsedMs() })}
         onSkip={skipCard}
       />
-      {pendingResult && <PendingAnswer result={pendingResult} getElapsedMs={getElapsedMs} />}
+      {latestResult && <ResultReporter result={latestResult} getElapsedMs={getElapsedMs} />}
     </>
   );
 }
 
-interface PendingAnswerProps extends Pick<SessionWritingCardProps, "getElapsedMs"> {
+interface ResultReporterProps extends Pick<SessionWritingCardProps, "getElapsedMs"> {
   result: ReviewResult;
 }
 
 /** Saves `result` whenever its card is the current one: Undo hides the card but keeps its state. */
-function PendingAnswer({ result, getElapsedMs }: PendingAnswerProps) {
-  const { setPendingAnswer } = useStudyService();
+function ResultReporter({ result, getElapsedMs }: ResultReporterProps) {
+  const { reportWriting } = useStudyService();
   const isVisible = useIsVisible();
   useEffect(() => {
-    if (isVisible) setPendingAnswer({ result, durationMs: getElapsedMs() });
-  }, [getElapsedMs, isVisible, result, setPendingAnswer]);
+    if (isVisible) reportWriting({ result, durationMs: getElapsedMs() });
+  }, [getElapsedMs, isVisible, result, reportWriting]);
   return null;
 }

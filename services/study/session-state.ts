@@ -1,4 +1,4 @@
-import { CARD_KINDS, reviewSchema, type SessionCard } from "@sumizora/core";
+import { CARD_KINDS, reviewSchema, type ReviewResult, type SessionCard } from "@sumizora/core";
 import { z } from "zod";
 
 /** `durationMs` is as measured. It is rounded and capped when the answer becomes a review. */
@@ -12,7 +12,7 @@ export const studySessionSchema = z.object({
   cardIndex: z.int().min(0),
   /** "revealed" is the back of a recall card. "writing" follows "Write it" on a lesson. */
   phase: z.enum(["initial", "revealed", "writing"]),
-  /** A finished writing attempt that the learner has not moved on from yet. */
+  /** A failed writing attempt, which counts unless a later attempt on the card passes. */
   pendingAnswer: answerSchema.nullable(),
   reviews: z.array(reviewSchema),
   /** The local date of the last answer, or of the start. */
@@ -28,10 +28,13 @@ export function getCurrentCard({ cards, cardIndex, phase }: StudySession): Sessi
   return card && phase === "writing" ? { ...card, kind: "writing" } : card;
 }
 
-/** Returns the result that the writing card of `kanjiId` has reached, if it is the current card. */
-export function getPendingResult(session: StudySession | null, kanjiId: string) {
-  if (!session || getCurrentCard(session)?.kanjiId !== kanjiId) return undefined;
-  return session.pendingAnswer?.result;
+/** Returns the result that the current card has reached, if it is a writing card. */
+export function getWritingResult(session: StudySession | null): ReviewResult | undefined {
+  const card = session && getCurrentCard(session);
+  if (!session || card?.kind !== "writing") return undefined;
+  const lastReview = session.reviews.at(-1);
+  const isRecorded = lastReview?.kind === "writing" && lastReview.kanjiId === card.kanjiId;
+  return (isRecorded ? lastReview : session.pendingAnswer)?.result;
 }
 
 export function isInProgress(session: StudySession | null): boolean {

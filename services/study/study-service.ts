@@ -13,7 +13,13 @@ import type { UserServices } from "@/services/account/user-services";
 import type { Clock } from "@/services/ports";
 import { UNDO_WINDOW_MS } from "@/services/reviews/review-queue";
 
-import { advanceSession, type Answer, getCurrentCard, type StudySession } from "./session-state";
+import {
+  advanceSession,
+  type Answer,
+  getCurrentCard,
+  getWritingResult,
+  type StudySession,
+} from "./session-state";
 import { createStudyStore } from "./study-store";
 
 interface StudyPorts {
@@ -30,6 +36,7 @@ export function createStudyService(user: UserServices, { clock, createId, random
   const { store, getScope, saveState } = createStudyStore(user);
 
   function replaceSession(mode: StudySession["mode"], cards: SessionCard[]): void {
+    recordPendingAnswer();
     const session: StudySession = {
       id: createId(),
       mode,
@@ -81,6 +88,16 @@ export function createStudyService(user: UserServices, { clock, createId, random
     if (undoable) clock.startTimer(() => expireUndo(review.id), UNDO_WINDOW_MS);
   }
 
+  function recordPendingAnswer(): void {
+    const pendingAnswer = store.getState().session?.pendingAnswer;
+    if (pendingAnswer) recordAnswer(pendingAnswer);
+  }
+
+  function isWritingRecorded(): boolean {
+    const { session } = store.getState();
+    return getWritingResult(session) !== undefined && !session?.pendingAnswer;
+  }
+
   function expireUndo(reviewId: string): void {
     if (store.getState().undoTarget?.reviewId === reviewId) store.setState({ undoTarget: null });
   }
@@ -102,8 +119,7 @@ export function createStudyService(user: UserServices, { clock, createId, random
     resumeSession: () => saveState({ isInterrupted: false }),
 
     endSession(): void {
-      const pendingAnswer = store.getState().session?.pendingAnswer;
-      if (pendingAnswer) recordAnswer(pendingAnswer);
+      recordPendingAnswer();
       updateSession((session) => ({ ...session, cardIndex: session.cards.length }));
     },
 
@@ -114,7 +130,10 @@ export function createStudyService(user: UserServices, { clock, createId, random
 
     revealAnswer: () => updateSession((session) => ({ ...session, phase: "revealed" })),
 
-    answerCard: (answer: Answer) => recordAnswer(answer),
+    answerCard(answer: Answer): void {
+      if (isWritingRecorded()) updateSession(advanceSession);
+      else recordAnswer(answer);
+    },
 
     /** Records the current lesson, and shows a writing card for the same item. */
     answerLessonAndWrite: (answer: Answer) =>
@@ -122,8 +141,13 @@ export function createStudyService(user: UserServices, { clock, createId, random
 
     markCardKnown: () => recordAnswer({ kind: "known", result: "pass", durationMs: 0 }),
 
-    setPendingAnswer: (pendingAnswer: Answer) =>
-      updateSession((session) => ({ ...session, pendingAnswer })),
+    /** Stays on the writing card. A pass is final, so it is recorded at once. */
+    reportWriting(answer: Answer): void {
+      if (isWritingRecorded()) return;
+      if (answer.result === "fail")
+        updateSession((session) => ({ ...session, pendingAnswer: answer }));
+      else recordAnswer(answer, (session) => ({ ...session, pendingAnswer: null }));
+    },
 
     skipCard: () => updateSession(advanceSession),
 

@@ -10,6 +10,7 @@ import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 
 import type { UserServices } from "@/services/account/user-services";
+import { parseJson } from "@/services/parse-json";
 
 import {
   isInProgress,
@@ -48,8 +49,8 @@ export function createStudyStore(user: UserServices) {
     isInterrupted: false,
     undoTarget: null,
     undoneDurationMs: 0,
-    ...storage.read(STORAGE_KEY, savedStateSchema),
   }));
+  let storedText: string | undefined;
 
   function getScope(): StudyScope {
     const { access } = entitlement.store.getState();
@@ -81,12 +82,23 @@ export function createStudyStore(user: UserServices) {
     const state = { ...store.getState(), ...changes };
     const session = validateSession(state.session);
     const { consecutiveStrengthenCount, priorityIds } = state;
-    storage.write(STORAGE_KEY, { session, consecutiveStrengthenCount, priorityIds });
+    storedText = JSON.stringify({ session, consecutiveStrengthenCount, priorityIds });
+    if (!storage.writeText(STORAGE_KEY, storedText)) storedText = storage.readText(STORAGE_KEY);
     store.setState({ ...state, session });
   }
 
-  revalidateSession();
+  /** Reads the stored state, which another tab may have changed. */
+  function loadState(): void {
+    const text = storage.readText(STORAGE_KEY);
+    if (text === storedText) return;
+    storedText = text;
+    store.setState({ ...parseJson(text, savedStateSchema), undoTarget: null });
+    revalidateSession();
+  }
+
+  loadState();
   store.setState(({ session }) => ({ isInterrupted: isInProgress(session) }));
+  storage.subscribe(loadState);
   entitlement.store.subscribe(revalidateSession);
   sync.store.subscribe(revalidateSession);
   todayStore.subscribe(revalidateSession);
