@@ -93,6 +93,7 @@ describe("account", () => {
     await launchApp("/profile");
     await pressButtons("Export my data", "Delete account");
     fireEvent.changeText(screen.getByLabelText("Type DELETE to confirm"), "DELETE");
+    await advanceTime();
     await pressButtons("Delete my account");
     const [fileUri] = jest.mocked(shareAsync).mock.lastCall;
     expect(new File(fileUri).exists).toBe(false);

@@ -29,6 +29,15 @@ test("sign-in completes when the first sync hangs", async () => {
   expect(app.isSignedIn()).toBe(true);
 });
 
+test("an account whose progress was evicted counts as never synced", async () => {
+  const { app, device, server } = await createSignedInApp();
+  await app.signIn("other@example.com");
+  device.transport = async (request) =>
+    request.token ? new Promise(() => {}) : server.handleRequest(request);
+  await Promise.all([app.signIn(), device.clock.advanceBy(4_000)]);
+  expect(app.user.sync.store.getState().lastSyncedAt).toBeNull();
+});
+
 test("sign-out revokes the token", async () => {
   const { app, device, server } = await createSignedInApp();
   app.auth.signOut();

@@ -34,7 +34,7 @@ export function StudySections(home: StudyHome) {
         {nextLesson ? <NextLessonCard item={nextLesson} /> : <PathEndCard />}
       </Section>
       <ListCard>
-        {canStrengthen && mainAction !== "strengthen" && (
+        {canStrengthen && !home.isRestoring && mainAction !== "strengthen" && (
           <ListRow
             icon="refresh"
             label="Strengthen"

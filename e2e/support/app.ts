@@ -27,7 +27,6 @@ export function waitForDoubleTapWindow(page: Page) {
   return page.waitForTimeout(DOUBLE_TAP_WINDOW_MS);
 }
 
-/** Signs in through the Welcome screen, and waits for Study and the download of the reviews. */
 export async function submitSignIn(page: Page, account: Pick<TestAccount, "email" | "password">) {
   await page.getByRole("tab", { name: "Sign in" }).click();
   await page.getByLabel("Email", { exact: true }).fill(account.email);
@@ -35,6 +34,7 @@ export async function submitSignIn(page: Page, account: Pick<TestAccount, "email
   await getButton(page, "Sign in").click();
 }
 
+/** Signs in through the Welcome screen, and waits for Study and the download of the reviews. */
 export async function signIn(page: Page, account: Pick<TestAccount, "email" | "password">) {
   if (!page.url().endsWith("/welcome")) await page.goto("/");
   const download = page.waitForResponse((response) => response.url().includes("/reviews?"));

@@ -53,7 +53,10 @@ export function createAuth(ports: Ports) {
     publishLogin();
   }
 
-  async function startLogin(credentials: Credentials) {
+  async function startLogin(requestCredentials: () => Promise<Credentials>) {
+    // Before the request, which may use up a mailed code.
+    deviceStorage.assertAllowed();
+    const credentials = await requestCredentials();
     deviceStorage.writeCredentials(credentials);
     replaceLogin(credentials);
     await new Promise<void>((resolve) => {
@@ -89,8 +92,8 @@ export function createAuth(ports: Ports) {
   return {
     store,
     codeFlow,
-    confirmCode: async (request: ConfirmRequest) => startLogin(await authApi.confirmCode(request)),
-    signIn: async (request: SignInRequest) => startLogin(await authApi.signIn(request)),
+    confirmCode: (request: ConfirmRequest) => startLogin(() => authApi.confirmCode(request)),
+    signIn: (request: SignInRequest) => startLogin(() => authApi.signIn(request)),
     signOut,
     deleteAccount: async (request: DeleteAccountRequest) => login?.deleteAccount(request),
   };

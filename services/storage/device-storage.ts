@@ -87,8 +87,11 @@ export function createDeviceStorage(ports: Ports) {
     }
   }
 
-  function writeCredentials(credentials: Credentials): void {
+  function assertAllowed(): void {
     if (!ports.isStorageAllowed()) throw new StorageError(STORAGE_BLOCKED_MESSAGE);
+  }
+
+  function writeCredentials(credentials: Credentials): void {
     evictOtherUsers(credentials.user.id);
     const isSaved = setWithEviction(secureStore, CREDENTIALS_KEY, JSON.stringify(credentials));
     if (!isSaved) throw new StorageError(STORAGE_FULL_MESSAGE);
@@ -98,6 +101,7 @@ export function createDeviceStorage(ports: Ports) {
   return {
     /** Holds what must outlast a relaunch before anyone has signed in. */
     guest: createJsonStorage(guestStore, "auth", (key, text) => trySet(guestStore, key, text)),
+    assertAllowed,
     openUserStorage,
     readCredentials,
     writeCredentials,

@@ -7,6 +7,7 @@ import { getRetryDelay } from "@/services/sync/backoff";
 
 /** Groups a burst of changes, and keeps the sync out of the transition to the next card. */
 const DEBOUNCE_MS = 800;
+/** Stored beside the checkpoint, so that both are evicted together. */
 const LAST_SYNCED_KEY = "last-synced-at";
 const FAILURE_MESSAGE = "Couldn’t sync. Your progress is safe on this device, and we’ll try again.";
 
@@ -29,7 +30,7 @@ export function createSyncScheduler(
 ) {
   const store = createStore<SyncState>(() => ({
     status: "syncing",
-    lastSyncedAt: storage.account.read(LAST_SYNCED_KEY, z.number()) ?? null,
+    lastSyncedAt: storage.checkpoint.read(LAST_SYNCED_KEY, z.number()) ?? null,
     failureCount: 0,
   }));
   const pendingTasks = new Set<() => Promise<void>>();
@@ -72,7 +73,7 @@ export function createSyncScheduler(
 
   function handleSuccess() {
     const lastSyncedAt = clock.now();
-    storage.account.write(LAST_SYNCED_KEY, lastSyncedAt);
+    storage.checkpoint.write(LAST_SYNCED_KEY, lastSyncedAt);
     store.setState({ status: "synced", lastSyncedAt, failureCount: 0 });
     if (pendingTasks.size > 0) scheduleRun(DEBOUNCE_MS);
   }
