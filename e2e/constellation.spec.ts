@@ -117,8 +117,19 @@ test("the Learned filter fits exactly the learned stars, which a list offers too
 
   await getButton(page, "List the stars in view").press("Enter");
   await expect(getHeading(page, "Stars in view (15)")).toBeVisible();
-  await getButton(page, "休, rest, N5").press("Enter");
+  await getButton(page, "休, rest, N5, Learned").press("Enter");
   await expect(getHeading(page, "rest")).toBeVisible();
+});
+
+test("the list of stars closes when the browser goes forward", async ({ page, account }) => {
+  await openSky(page, account);
+  await getButton(page, /Your first star/).click();
+  await expect(getHeading(page, "tree")).toBeVisible();
+  await page.goBack();
+  await getButton(page, "List the stars in view").click();
+  await expect(getHeading(page, /Stars in view/)).toBeVisible();
+  await page.goForward();
+  await expect(getHeading(page, /Stars in view/)).toBeHidden();
 });
 
 test("a long press puts a star in focus", async ({ page, account }) => {

@@ -126,6 +126,13 @@ test("the last free lesson ends with an invitation to upgrade", async ({ page, a
   await finishSession(page);
   await expect(getHeading(page, "You’ve finished the N5 path")).toBeVisible();
 
+  await test.step("Space on the Paywall does not reach the summary below it", async () => {
+    await getButton(page, "Upgrade").click();
+    await expect(getHeading(page, "Open the whole sky")).toBeVisible();
+    await page.keyboard.press("Space");
+    await getButton(page, "Close").click();
+  });
+
   await closeSummary(page);
   await getButton(page, "Upgrade").click();
   await expect(page).toHaveURL("/upgrade");

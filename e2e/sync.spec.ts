@@ -1,6 +1,12 @@
 import type { Page } from "@playwright/test";
 
-import { callApi, downloadReviews, listPathLessons, seedHistory } from "./support/api.ts";
+import {
+  callApi,
+  createAccount,
+  downloadReviews,
+  listPathLessons,
+  seedHistory,
+} from "./support/api.ts";
 import { getButton, getHeading, launchApp, openTab, signIn } from "./support/app.ts";
 import { IS_DEV_TARGET } from "./support/environment.ts";
 import { expect, test } from "./support/fixtures.ts";
@@ -145,6 +151,21 @@ test("a second tab shows the answers of the first, and uploads them after it clo
   await page.close();
   await context.setOffline(false);
   await expectServerReviewCount(account, 2);
+});
+
+test("a switch of accounts in another tab discards this tab's typed text", async ({
+  page,
+  context,
+  account,
+}) => {
+  const storyBox = page.getByRole("textbox", { name: "Your story" });
+  await launchApp(page, account, "/story/山");
+  await storyBox.fill("Private");
+
+  const otherAccount = await createAccount();
+  const otherTab = await context.newPage();
+  await launchApp(otherTab, otherAccount);
+  await expect(storyBox).toHaveValue("");
 });
 
 test("a full store loses no answer silently", async ({ page, context, account }) => {

@@ -11,17 +11,26 @@ interface KanjiRowProps {
   item: KanjiSummary;
   isLocked?: boolean;
   /** Defaults to the names of the parts, unless the item is locked. */
-  detail?: ReactNode;
+  detail?: string;
+  /** Shown in place of `detail`, which screen readers still get. */
+  styledDetail?: ReactNode;
   onPress: (id: string) => void;
 }
 
-export function KanjiRow({ item, isLocked = false, detail, onPress }: KanjiRowProps) {
+export function KanjiRow({
+  item,
+  isLocked = false,
+  detail = isLocked ? "" : formatPartNames(item),
+  styledDetail,
+  onPress,
+}: KanjiRowProps) {
+  const label = formatItemLabel(item, isLocked);
   return (
     <ListRow
-      aria-label={formatItemLabel(item, isLocked)}
+      aria-label={detail ? `${label}, ${detail}` : label}
       leading={<Glyph item={item} size={34} />}
       label={item.keyword}
-      detail={detail ?? (isLocked ? undefined : formatPartNames(item))}
+      detail={styledDetail ?? detail}
       trailing={
         <>
           {isLocked && <Icon name="lock-closed" size={15} color="muted" />}

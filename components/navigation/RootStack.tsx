@@ -1,5 +1,5 @@
 import { Stack } from "expo-router";
-import { useEffect } from "react";
+import { Fragment, useEffect } from "react";
 
 import { useAccount } from "@/hooks/useAccount";
 
@@ -10,13 +10,19 @@ import { renderStack } from "./navigator-layouts";
 const CANVAS_SCREEN_OPTIONS = { gestureEnabled: false, fullScreenGestureEnabled: false };
 
 export function RootStack() {
-  const isSignedIn = useAccount() !== null;
+  const account = useAccount();
+  const isSignedIn = account !== null;
   useEffect(() => {
     if (!isSignedIn) preloadScreens();
   }, [isSignedIn]);
 
   return (
-    <Stack layout={renderStack} screenOptions={{ headerShown: false }}>
+    <Stack
+      layout={renderStack}
+      screenOptions={{ headerShown: false }}
+      // Another tab can switch accounts with no sign-out in between.
+      screenLayout={({ children }) => <Fragment key={account?.id}>{children}</Fragment>}
+    >
       <Stack.Protected guard={isSignedIn}>
         <Stack.Screen name="(tabs)" options={CANVAS_SCREEN_OPTIONS} />
         <Stack.Screen name="session" options={CANVAS_SCREEN_OPTIONS} />

@@ -25,7 +25,7 @@ export const ResultRow = memo(function ResultRow({ id, kind, text, ...position }
   const { romajiEnabled } = useSettings().settings;
   const item = getCatalogueIndex().itemsById.get(id)!;
   const match = kind && text ? describeMatch(item, { kind, text }, romajiEnabled) : undefined;
-  const detail = match && (
+  const styledDetail = match && (
     <>
       {match.prefix}
       <AppText variant="caption" color="accent">
@@ -36,7 +36,13 @@ export const ResultRow = memo(function ResultRow({ id, kind, text, ...position }
   );
   return (
     <GroupedRow {...position}>
-      <KanjiRow item={item} isLocked={isLocked(item)} detail={detail} onPress={openKanjiPage} />
+      <KanjiRow
+        item={item}
+        isLocked={isLocked(item)}
+        detail={match && [match.prefix, match.highlight, match.suffix].join("")}
+        styledDetail={styledDetail}
+        onPress={openKanjiPage}
+      />
     </GroupedRow>
   );
 });

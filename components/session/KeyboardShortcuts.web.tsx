@@ -1,4 +1,5 @@
 import { DOUBLE_TAP_WINDOW_MS } from "@sumizora/core";
+import { useIsFocused } from "expo-router";
 import { useEffectEvent, useLayoutEffect } from "react";
 import { useWindowDimensions } from "react-native";
 
@@ -16,7 +17,8 @@ let acceptedPress = { key: "", timeStamp: 0 };
 /** Binds `shortcuts` while visible, and lists them on a desktop. */
 export function KeyboardShortcuts({ shortcuts }: KeyboardShortcutsProps) {
   const { width } = useWindowDimensions();
-  const isVisible = useIsVisible();
+  const isFocused = useIsFocused();
+  const isVisible = useIsVisible() && isFocused;
 
   const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
     const keyName = event.key === " " ? "Space" : event.key;

@@ -1,4 +1,5 @@
-import type { PropsWithChildren } from "react";
+import { NavigationContext } from "expo-router/react-navigation";
+import { use, useEffect, type PropsWithChildren } from "react";
 import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -17,6 +18,10 @@ interface SheetProps extends PropsWithChildren {
 export function Sheet({ title, onClose, children }: SheetProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
+  // A browser's Back or Forward can change the screen below an open sheet.
+  useEffect(() => navigation?.addListener("blur", onClose), [navigation, onClose]);
+
   return (
     <Modal
       transparent
