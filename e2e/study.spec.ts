@@ -130,6 +130,7 @@ test("the last free lesson ends with an invitation to upgrade", async ({ page, a
     await getButton(page, "Upgrade").click();
     await expect(getHeading(page, "Open the whole sky")).toBeVisible();
     await page.keyboard.press("Space");
+    await expect(getHeading(page, "Open the whole sky")).toBeVisible();
     await getButton(page, "Close").click();
   });
 

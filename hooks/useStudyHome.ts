@@ -32,8 +32,8 @@ export function useStudyHome() {
   const { access } = useAccess();
   const isRestoring = useFocusedStore(
     useUserServices().sync.store,
-    ({ status, failureCount, lastSyncedAt }) =>
-      status === "syncing" && failureCount === 0 && (lastSyncedAt === null || access === "stale"),
+    ({ status, failureCount, hasSynced }) =>
+      status === "syncing" && failureCount === 0 && (!hasSynced || access === "stale"),
   );
   const today = useToday();
   const now = useVisitTime();

@@ -5,6 +5,7 @@ import {
   createDevice,
   createSignedInApp,
   createSignedInPair,
+  EMAIL,
   SYNC_DELAY_MS,
 } from "./support/device";
 import { createFakeServer } from "./support/fake-server";
@@ -31,11 +32,19 @@ test("sign-in completes when the first sync hangs", async () => {
 
 test("an account whose progress was evicted counts as never synced", async () => {
   const { app, device, server } = await createSignedInApp();
-  await app.signIn("other@example.com");
+  await app.signIn(OTHER_EMAIL);
   device.transport = async (request) =>
     request.token ? new Promise(() => {}) : server.handleRequest(request);
   await Promise.all([app.signIn(), device.clock.advanceBy(4_000)]);
-  expect(app.user.sync.store.getState().lastSyncedAt).toBeNull();
+  expect(app.user.sync.store.getState().hasSynced).toBe(false);
+});
+
+test("a device that blocks storage does not use up a mailed code", async () => {
+  const device = createDevice(createFakeServer());
+  device.isStorageAllowed = false;
+  const request = { email: EMAIL, code: "123456", password: "correct horse" };
+  await expect(device.launchApp().auth.confirmCode(request)).rejects.toThrow("blocks");
+  expect(device.requests).toEqual([]);
 });
 
 test("sign-out revokes the token", async () => {

@@ -33,6 +33,11 @@ describe("a device store from release 1.0.0", () => {
     expect(user.entitlement.store.getState().access).toBe("subscribed");
   });
 
+  test("counts as synced", () => {
+    const { user } = createUpgradedDevice().device.launchApp();
+    expect(user.sync.store.getState().hasSynced).toBe(true);
+  });
+
   test("replays its chunks when the checkpoint is unusable", () => {
     const { device } = createUpgradedDevice();
     device.disk.removeKeys("checkpoints");

@@ -163,10 +163,19 @@ describe("a writing card", () => {
     expect(await study.syncResults()).toEqual(["pass"]);
   });
 
-  test("records a fail when the session ends", async () => {
+  test("keeps a pass that did not fit on the device", async () => {
+    const study = await startWriting();
+    study.device.disk.setFreeSpace(-10_000);
+    study.reportWriting(PASS);
+    study.device.disk.setFreeSpace(Infinity);
+    study.endSession();
+    expect(await study.syncResults()).toEqual(["pass"]);
+  });
+
+  test.each(["endSession", "skipCard"])("records a fail at %s", async (action) => {
     const study = await startWriting();
     study.reportWriting(FAIL);
-    study.endSession();
+    study[action]();
     expect(await study.syncResults()).toEqual(["fail"]);
   });
 

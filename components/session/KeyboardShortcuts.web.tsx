@@ -18,7 +18,7 @@ let acceptedPress = { key: "", timeStamp: 0 };
 export function KeyboardShortcuts({ shortcuts }: KeyboardShortcutsProps) {
   const { width } = useWindowDimensions();
   const isFocused = useIsFocused();
-  const isVisible = useIsVisible() && isFocused;
+  const isActive = useIsVisible() && isFocused;
 
   const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
     const keyName = event.key === " " ? "Space" : event.key;
@@ -30,11 +30,11 @@ export function KeyboardShortcuts({ shortcuts }: KeyboardShortcutsProps) {
 
   // A passive effect would miss a key that is pressed just after the card is painted.
   useLayoutEffect(() => {
-    if (!isVisible) return;
+    if (!isActive) return;
     const listener = (event: KeyboardEvent) => handleKeyDown(event);
     document.addEventListener("keydown", listener);
     return () => document.removeEventListener("keydown", listener);
-  }, [isVisible]);
+  }, [isActive]);
 
   if (!HAS_MOUSE || width <= MAX_COLUMN_WIDTH) return null;
   return (

@@ -12,7 +12,7 @@ export const studySessionSchema = z.object({
   cardIndex: z.int().min(0),
   /** "revealed" is the back of a recall card. "writing" follows "Write it" on a lesson. */
   phase: z.enum(["initial", "revealed", "writing"]),
-  /** A failed writing attempt, which counts unless a later attempt on the card passes. */
+  /** A writing result that is not recorded yet: a fail may still become a pass. */
   pendingAnswer: answerSchema.nullable(),
   reviews: z.array(reviewSchema),
   /** The local date of the last answer, or of the start. */

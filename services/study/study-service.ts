@@ -143,13 +143,18 @@ export function createStudyService(user: UserServices, { clock, createId, random
 
     /** Stays on the writing card. A pass is final, so it is recorded at once. */
     reportWriting(answer: Answer): void {
-      if (isWritingRecorded()) return;
-      if (answer.result === "fail")
-        updateSession((session) => ({ ...session, pendingAnswer: answer }));
-      else recordAnswer(answer, (session) => ({ ...session, pendingAnswer: null }));
+      const { session } = store.getState();
+      if (!session || getCurrentCard(session)?.kind !== "writing" || isWritingRecorded()) return;
+      saveState({ session: { ...session, pendingAnswer: answer } });
+      if (answer.result === "pass")
+        recordAnswer(answer, (answered) => ({ ...answered, pendingAnswer: null }));
     },
 
-    skipCard: () => updateSession(advanceSession),
+    skipCard(): void {
+      // Another tab may have attempted the card.
+      if (store.getState().session?.pendingAnswer) recordPendingAnswer();
+      else updateSession(advanceSession);
+    },
 
     undoAnswer(): void {
       const { undoTarget } = store.getState();

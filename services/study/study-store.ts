@@ -92,7 +92,7 @@ export function createStudyStore(user: UserServices) {
     const text = storage.readText(STORAGE_KEY);
     if (text === storedText) return;
     storedText = text;
-    store.setState({ ...parseJson(text, savedStateSchema), undoTarget: null });
+    store.setState({ ...parseJson(text, savedStateSchema), undoTarget: null, undoneDurationMs: 0 });
     revalidateSession();
   }
 

@@ -1,4 +1,3 @@
-import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 
 import type { Dispose, Ports } from "@/services/ports";
@@ -7,7 +6,7 @@ import { getRetryDelay } from "@/services/sync/backoff";
 
 /** Groups a burst of changes, and keeps the sync out of the transition to the next card. */
 const DEBOUNCE_MS = 800;
-/** Stored beside the checkpoint, so that both are evicted together. */
+/** Evicted with the checkpoint. It marks an account as synced even if it has no reviews. */
 const LAST_SYNCED_KEY = "last-synced-at";
 const FAILURE_MESSAGE = "Couldn’t sync. Your progress is safe on this device, and we’ll try again.";
 
@@ -16,8 +15,8 @@ export type SyncTaskName = "reviews" | "settings" | "stories" | "entitlement";
 
 interface SyncState {
   status: SyncStatus;
-  /** Epoch milliseconds. */
-  lastSyncedAt: number | null;
+  /** False until this device holds the account's progress. */
+  hasSynced: boolean;
   /** Since the last success. */
   failureCount: number;
 }
@@ -30,7 +29,7 @@ export function createSyncScheduler(
 ) {
   const store = createStore<SyncState>(() => ({
     status: "syncing",
-    lastSyncedAt: storage.checkpoint.read(LAST_SYNCED_KEY, z.number()) ?? null,
+    hasSynced: storage.checkpoint.listKeys().length > 0,
     failureCount: 0,
   }));
   const pendingTasks = new Set<() => Promise<void>>();
@@ -72,9 +71,8 @@ export function createSyncScheduler(
   }
 
   function handleSuccess() {
-    const lastSyncedAt = clock.now();
-    storage.checkpoint.write(LAST_SYNCED_KEY, lastSyncedAt);
-    store.setState({ status: "synced", lastSyncedAt, failureCount: 0 });
+    storage.checkpoint.write(LAST_SYNCED_KEY, clock.now());
+    store.setState({ status: "synced", hasSynced: true, failureCount: 0 });
     if (pendingTasks.size > 0) scheduleRun(DEBOUNCE_MS);
   }
 
