@@ -1,8 +1,9 @@
-import { useNavigation } from "expo-router";
-import { StackActions } from "expo-router/react-navigation";
+import { useNavigation, type NativeStackNavigationProp } from "expo-router";
+
+type TabStackNavigation = NativeStackNavigationProp<{ "kanji/[id]": { id: string } }>;
 
 /** Pushes onto the current tab's stack. `router.push` would also render the root twice. */
 export function useOpenKanjiPage(): (id: string) => void {
-  const navigation = useNavigation();
-  return (id) => navigation.dispatch(StackActions.push("kanji/[id]", { id }));
+  const navigation = useNavigation<TabStackNavigation>();
+  return (id) => navigation.push("kanji/[id]", { id });
 }

@@ -2,6 +2,7 @@ import { getCatalogueIndex, getItems } from "@sumizora/core";
 import { useEffect, useMemo } from "react";
 import { z } from "zod";
 
+import { useIsVisible } from "./useIsVisible";
 import { useStoredValue } from "./useStoredValue";
 import { useUserStorage } from "./useUserStorage";
 
@@ -21,11 +22,13 @@ export function useRecentKanji() {
 
 export function useRecordRecentKanji(id: string): void {
   const storage = useUserStorage();
+  const isVisible = useIsVisible();
   useEffect(() => {
+    if (!isVisible) return;
     // The write renders Search again, which must not delay the page's first frame.
     setTimeout(() => {
       const earlierIds = storage.read(STORAGE_KEY, recentIdsSchema) ?? [];
       storage.write(STORAGE_KEY, [...new Set([id, ...earlierIds])].slice(0, MAX_RECENT_COUNT));
     });
-  }, [storage, id]);
+  }, [storage, id, isVisible]);
 }

@@ -4,6 +4,7 @@ import { ListCard } from "@/components/ui/ListCard";
 import { Section } from "@/components/ui/Section";
 import { useKanji } from "@/hooks/useCatalogue";
 import { useHasAppeared } from "@/hooks/useHasAppeared";
+import { useIsVisible } from "@/hooks/useIsVisible";
 
 import { OverviewCard } from "./OverviewCard";
 import { RelatedSections } from "./RelatedSections";
@@ -12,18 +13,19 @@ import { StrokeOrderSection } from "./StrokeOrderSection";
 
 export function KanjiSections({ id }: { id: string }) {
   const kanji = useKanji(id);
-  const hasAppeared = useHasAppeared();
+  const isVisible = useIsVisible();
+  const showsDetails = useHasAppeared() && isVisible;
   if (!kanji) return <CataloguePending />;
   return (
     <>
       <OverviewCard kanji={kanji} />
-      {hasAppeared && <StorySection kanji={kanji} />}
-      {hasAppeared && !kanji.isRadical && (
+      {showsDetails && <StorySection kanji={kanji} />}
+      {showsDetails && !kanji.isRadical && (
         <Section title="Readings">
           <ReadingsCard kanji={kanji} />
         </Section>
       )}
-      {hasAppeared && kanji.words.length > 0 && (
+      {showsDetails && kanji.words.length > 0 && (
         <Section title="Words">
           <ListCard>
             {kanji.words.map((word) => (
@@ -32,8 +34,8 @@ export function KanjiSections({ id }: { id: string }) {
           </ListCard>
         </Section>
       )}
-      {hasAppeared && <StrokeOrderSection kanji={kanji} />}
-      {hasAppeared && <RelatedSections kanji={kanji} />}
+      {showsDetails && <StrokeOrderSection kanji={kanji} />}
+      {showsDetails && <RelatedSections kanji={kanji} />}
     </>
   );
 }

@@ -12,6 +12,7 @@ import { PartsField } from "./PartsField";
 import { PartsPanel } from "./PartsPanel";
 import { QueryField } from "./QueryField";
 import { ResponsiveStack } from "./ResponsiveStack";
+import { SearchWarmUp } from "./SearchWarmUp";
 import { TypePanel } from "./TypePanel";
 
 const MODES = [
@@ -24,6 +25,7 @@ export function SearchScreen() {
   return (
     <Screen title="Search" layout="fixed">
       <SearchModes />
+      <SearchWarmUp />
     </Screen>
   );
 }
