@@ -138,6 +138,12 @@ describe("studying", () => {
 describe("lists", () => {
   const createLayoutEvent = (height) => ({ nativeEvent: { layout: { width: 358, height } } });
 
+  test("the kanji page that Search warms up is not listed as recent", async () => {
+    await launchApp("/search");
+    await advanceTime(1_000);
+    expect(screen.queryByText("Recent")).toBeNull();
+  });
+
   test("search results beyond the first page follow a scroll", async () => {
     await launchApp("/search");
     const list = screen.getByLabelText("Results");
