@@ -23,7 +23,7 @@ export const PENALTIES = {
   laterMeaning: 4,
   regionalSpelling: 10,
   inflection: 55,
-  /** For a conjugation that is also another word, so that きた is 北 before it is 来た. */
+  /** Ranks a conjugated reading among the words, so that きた is 北 before it is 来た. */
   ambiguousConjugation: 100,
   /** As large as the rarity range, so that every ko ranks before any kō. */
   looseReading: 100,
