@@ -3,9 +3,14 @@ import { execFileSync } from "node:child_process";
 /** E2E_TARGET=dev runs the tests against a running `npm run dev`, not a web export. */
 export const IS_DEV_TARGET = process.env.E2E_TARGET === "dev";
 
-export const PORTS = IS_DEV_TARGET
-  ? { app: 8081, api: 3000, inbox: 1080, smtp: 1025 }
-  : { app: 3900, api: 3900, inbox: 3901, smtp: 3902 };
+const DEV_PORTS = {
+  app: Number(process.env.DEV_APP_PORT ?? 8081),
+  api: Number(process.env.PORT ?? 3000),
+  inbox: Number(process.env.DEV_INBOX_PORT ?? 1080),
+  smtp: Number(process.env.DEV_SMTP_PORT ?? 1025),
+};
+
+export const PORTS = IS_DEV_TARGET ? DEV_PORTS : { app: 3900, api: 3900, inbox: 3901, smtp: 3902 };
 
 export const APP_URL = `http://localhost:${PORTS.app}`;
 export const API_URL = `http://localhost:${PORTS.api}`;
