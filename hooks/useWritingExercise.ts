@@ -1,70 +1,53 @@
 import {
   createExercise,
+  getWritingOutcome,
+  isAttemptClean,
   isAttemptComplete,
   reduceExercise,
   type ExerciseOptions,
   type Point,
-  type ReviewResult,
   type WritingAction,
+  type WritingOutcome,
 } from "@sumizora/core";
-import {
-  useDeferredValue,
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useReducer,
-  type Dispatch,
-} from "react";
+import { useRef, useState } from "react";
+import { shallow } from "zustand/shallow";
 
 import { playMissHaptic, playSuccessHaptic } from "@/services/haptics";
 
 interface WritingExerciseOptions extends ExerciseOptions {
-  /** Called with "fail" at the first miss, and with "pass" at the first clean attempt. */
-  onResult: (result: ReviewResult) => void;
+  onOutcome: (outcome: WritingOutcome) => void;
 }
 
-export type WritingController = ReturnType<typeof useWritingExercise>["writing"];
+export type WritingController = ReturnType<typeof useWritingExercise>;
 
-/**
- * `writing` gives the verdict at once. `deferredWriting` follows after that frame, for the views
- * that are slow to update. Only `onResult` is read after the mount.
- */
-export function useWritingExercise({ onResult, ...options }: WritingExerciseOptions) {
-  const [exercise, dispatch] = useReducer(reduceExercise, options, createExercise);
-  const { attempt } = exercise;
-  const isComplete = isAttemptComplete(exercise);
-  const isClean = isComplete && attempt.missCount === 0;
-  const reportResult = useEffectEvent(onResult);
+/** Only `onOutcome` is read after the mount. */
+export function useWritingExercise({ onOutcome, ...options }: WritingExerciseOptions) {
+  const [exercise, setExercise] = useState(() => createExercise(options));
+  // Strokes come from the UI thread, so a second one can arrive before the first has rendered.
+  const latestExercise = useRef(exercise);
 
-  useEffect(() => {
-    if (attempt.missCount > 0) playMissHaptic();
-  }, [attempt.missCount]);
+  function dispatch(action: WritingAction): void {
+    const previous = latestExercise.current;
+    const next = reduceExercise(previous, action);
+    latestExercise.current = next;
+    setExercise(next);
 
-  useEffect(() => {
-    if (isClean) playSuccessHaptic();
-  }, [isClean]);
+    const outcome = getWritingOutcome(next);
+    if (outcome && !shallow(outcome, getWritingOutcome(previous))) onOutcome(outcome);
+    if (next.attempt.missCount > previous.attempt.missCount) playMissHaptic();
+    if (isAttemptClean(next) && !isAttemptClean(previous)) playSuccessHaptic();
+  }
 
-  // Stable, so that a verdict does not rebuild the gesture.
-  const actions = useMemo(() => createActions(dispatch), []);
-  const writing = useMemo(
-    () => ({ ...exercise, isComplete, isClean, actions }),
-    [exercise, isComplete, isClean, actions],
-  );
-  const deferredWriting = useDeferredValue(writing);
-
-  useEffect(() => {
-    if (deferredWriting.result) reportResult(deferredWriting.result);
-  }, [deferredWriting.result]);
-
-  return { writing, deferredWriting };
-}
-
-function createActions(dispatch: Dispatch<WritingAction>) {
   return {
-    drawStroke: (points: Point[], isMultiTouch: boolean) =>
-      dispatch({ type: "draw", points, isMultiTouch }),
-    restartAttempt: () => dispatch({ type: "restart" }),
-    startDemonstration: () => dispatch({ type: "startDemonstration" }),
-    endDemonstration: () => dispatch({ type: "endDemonstration" }),
+    ...exercise,
+    isComplete: isAttemptComplete(exercise),
+    isClean: isAttemptClean(exercise),
+    actions: {
+      drawStroke: (points: Point[], isMultiTouch: boolean) =>
+        dispatch({ type: "draw", points, isMultiTouch }),
+      restartAttempt: () => dispatch({ type: "restart" }),
+      startDemonstration: () => dispatch({ type: "startDemonstration" }),
+      endDemonstration: () => dispatch({ type: "endDemonstration" }),
+    },
   };
 }

@@ -1,8 +1,7 @@
-import type { Kanji, ReviewResult } from "@sumizora/core";
-import { useEffect, useState } from "react";
+import type { Kanji, WritingOutcome } from "@sumizora/core";
+import { useState } from "react";
 
 import { WritingCard } from "@/components/writing/WritingCard";
-import { useIsVisible } from "@/hooks/useIsVisible";
 import { useStudyService } from "@/hooks/useStudyService";
 import { getCurrentCard, getWritingResult } from "@/services/study/session-state";
 
@@ -12,36 +11,25 @@ interface SessionWritingCardProps {
 }
 
 export function SessionWritingCard({ kanji, getElapsedMs }: SessionWritingCardProps) {
-  const { store, answerCard, skipCard } = useStudyService();
-  const [latestResult, setLatestResult] = useState(() => {
+  const { store, answerCard, reportWriting, skipCard } = useStudyService();
+  const [result, setResult] = useState(() => {
     const { session } = store.getState();
     const isCurrent = session && getCurrentCard(session)?.kanjiId === kanji.id;
     return isCurrent ? getWritingResult(session) : undefined;
   });
+
+  function saveOutcome(outcome: WritingOutcome): void {
+    setResult(outcome.result);
+    reportWriting({ result: outcome.result, durationMs: getElapsedMs() });
+  }
+
   return (
-    <>
-      <WritingCard
-        kanji={kanji}
-        initialResult={latestResult}
-        onResult={setLatestResult}
-        onFinish={(result) => answerCard({ result, durationMs: getElapsedMs() })}
-        onSkip={skipCard}
-      />
-      {latestResult && <ResultReporter result={latestResult} getElapsedMs={getElapsedMs} />}
-    </>
+    <WritingCard
+      kanji={kanji}
+      hasGuide
+      outcome={result && { result }}
+      onOutcome={saveOutcome}
+      onContinue={() => (result ? answerCard({ result, durationMs: getElapsedMs() }) : skipCard())}
+    />
   );
-}
-
-interface ResultReporterProps extends Pick<SessionWritingCardProps, "getElapsedMs"> {
-  result: ReviewResult;
-}
-
-/** Saves `result` whenever its card is the current one: Undo hides the card but keeps its state. */
-function ResultReporter({ result, getElapsedMs }: ResultReporterProps) {
-  const { reportWriting } = useStudyService();
-  const isVisible = useIsVisible();
-  useEffect(() => {
-    if (isVisible) reportWriting({ result, durationMs: getElapsedMs() });
-  }, [getElapsedMs, isVisible, result, reportWriting]);
-  return null;
 }

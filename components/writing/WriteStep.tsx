@@ -21,10 +21,10 @@ interface WriteStepProps {
 /** Tracing, or writing from memory. Needs a new key when `hasGuide` changes. */
 export function WriteStep({ kanji, hasGuide, onPass, ...exitProps }: WriteStepProps) {
   const [earnedXp, setEarnedXp] = useState<number>();
-  const { writing, deferredWriting } = useWritingExercise({
-    strokes: kanji.strokes,
+  const writing = useWritingExercise({
+    kanji,
     hasGuide,
-    onResult: (result) => {
+    onOutcome: ({ result }) => {
       if (result === "pass") setEarnedXp(onPass());
     },
   });
@@ -36,19 +36,14 @@ export function WriteStep({ kanji, hasGuide, onPass, ...exitProps }: WriteStepPr
     <WritingLayout
       kanji={kanji}
       renderCanvas={(size) => (
-        <WritingCanvas
-          kanji={kanji}
-          writing={deferredWriting}
-          size={size}
-          showsEveryStart={hasGuide}
-        />
+        <WritingCanvas kanji={kanji} writing={writing} size={size} showsEveryStart={hasGuide} />
       )}
       progress={
         hasGuide && <StrokeProgress writtenCount={writtenCount} strokeCount={kanji.strokeCount} />
       }
       feedback={getFeedback(writing)}
       earnedXp={earnedXp}
-      buttons={<AttemptButtons writing={deferredWriting} {...exitProps} />}
+      buttons={<AttemptButtons writing={writing} {...exitProps} />}
     />
   );
 }

@@ -1,5 +1,4 @@
-import { REVIEW_XP, type Kanji, type ReviewResult } from "@sumizora/core";
-import { useCallback } from "react";
+import { REVIEW_XP, type Kanji, type WritingOutcome } from "@sumizora/core";
 
 import { TextButton } from "@/components/ui/TextButton";
 import { useWritingExercise } from "@/hooks/useWritingExercise";
@@ -12,42 +11,33 @@ import { WritingLayout } from "./WritingLayout";
 
 interface WritingCardProps {
   kanji: Kanji;
-  initialResult?: ReviewResult;
-  /** Reports the result so far, which is what counts if the session ends on this card. */
-  onResult: (result: ReviewResult) => void;
-  onFinish: (result: ReviewResult) => void;
-  /** The learner left before there was a result. */
-  onSkip: () => void;
+  hasGuide: boolean;
+  /** What the session has stored for this card. */
+  outcome?: WritingOutcome;
+  /** Called at each change of the outcome, which is what counts if the session ends on this card. */
+  onOutcome: (outcome: WritingOutcome) => void;
+  /** Skip, Move on or Continue. */
+  onContinue: () => void;
 }
 
 /** A session's writing card. Needs a new key for each kanji. */
-export function WritingCard({ kanji, onFinish, onSkip, ...resultProps }: WritingCardProps) {
-  const { writing, deferredWriting } = useWritingExercise({
-    strokes: kanji.strokes,
-    hasGuide: true,
-    ...resultProps,
-  });
-  const { result, attempt, isClean } = writing;
+export function WritingCard({ onContinue, ...options }: WritingCardProps) {
+  const writing = useWritingExercise(options);
+  const { kanji, result, attempt, isClean } = writing;
   const exitLabel = result ? { pass: "Continue", fail: "Move on" }[result] : "Skip";
-  const exitCard = useCallback(
-    () => (result ? onFinish(result) : onSkip()),
-    [result, onFinish, onSkip],
-  );
 
   return (
     <WritingLayout
       kanji={kanji}
       caption="Write"
-      cornerAction={
-        !deferredWriting.isComplete && <TextButton label={exitLabel} onPress={exitCard} />
-      }
-      renderCanvas={(size) => <WritingCanvas kanji={kanji} writing={deferredWriting} size={size} />}
+      cornerAction={!writing.isComplete && <TextButton label={exitLabel} onPress={onContinue} />}
+      renderCanvas={(size) => <WritingCanvas kanji={kanji} writing={writing} size={size} />}
       progress={
         <StrokeProgress writtenCount={attempt.accepted.length} strokeCount={kanji.strokeCount} />
       }
       feedback={getFeedback(writing)}
       earnedXp={isClean ? REVIEW_XP.writing.pass : undefined}
-      buttons={<AttemptButtons writing={deferredWriting} exitLabel={exitLabel} onExit={exitCard} />}
+      buttons={<AttemptButtons writing={writing} exitLabel={exitLabel} onExit={onContinue} />}
     />
   );
 }

@@ -42,14 +42,14 @@ export function getFeedback(writing: WritingController): Feedback {
   return { icon: "brush", color: "accent", title: instruction.title, detail };
 }
 
-function getInstruction({ attempt, hasGuide, strokes }: WritingController) {
+function getInstruction({ attempt, hasGuide, kanji }: WritingController) {
   const writtenCount = attempt.accepted.length;
   if (!hasGuide) {
     const title = writtenCount === 0 ? "Write it from memory" : "Keep going";
     return { title, detail: "Your own size is fine." };
   }
   const title = writtenCount === 0 ? "Trace the first stroke" : "Keep going";
-  return { title, detail: `Stroke ${writtenCount + 1} of ${strokes.length}` };
+  return { title, detail: `Stroke ${writtenCount + 1} of ${kanji.strokeCount}` };
 }
 
 function getCompletionFeedback({ attempt, hasGuide, isClean }: WritingController): Feedback {

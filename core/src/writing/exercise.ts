@@ -1,3 +1,4 @@
+import type { Kanji } from "../catalogue/types.ts";
 import type { ReviewResult } from "../contract/reviews.ts";
 import { checkUnguidedStroke } from "./alignment.ts";
 import { checkStroke } from "./check-stroke.ts";
@@ -5,6 +6,16 @@ import type { Polyline } from "./polyline.ts";
 import type { MissReason } from "./verdict.ts";
 
 const MISSES_PER_DEMONSTRATION = 3;
+
+/** What a writing card has established so far. It is what counts if the learner leaves now. */
+export interface WritingOutcome {
+  /** "pass" once any attempt is clean; until then, "fail" after a miss or a look at the answer. */
+  result: ReviewResult;
+  /** True only for a clean first attempt with no guide. Absent if the card began with its guide. */
+  remembered?: boolean;
+  /** The first look-alike that the learner wrote in place of the kanji. */
+  mistakenForId?: string;
+}
 
 /** One try at the whole kanji. */
 interface WritingAttempt {
@@ -17,11 +28,11 @@ interface WritingAttempt {
 }
 
 /** Any number of attempts at one kanji. */
-interface WritingExercise {
-  strokes: readonly string[];
+export interface WritingExercise extends Omit<WritingOutcome, "result"> {
+  kanji: Kanji;
   hasGuide: boolean;
   attempt: WritingAttempt;
-  /** "pass" once any attempt is completed without a miss; until then, "fail" after any miss. */
+  /** While this is null, `remembered` tells whether a pass would still count as remembering. */
   result: ReviewResult | null;
 }
 
@@ -29,22 +40,33 @@ export type WritingAction =
   /** `isMultiTouch` marks a stroke during which a second finger also moved. */
   | { type: "draw"; points: Polyline; isMultiTouch: boolean }
   | { type: "restart" }
+  | { type: "showGuide" }
   | { type: "startDemonstration" }
   | { type: "endDemonstration" };
 
 const EMPTY_ATTEMPT: WritingAttempt = { accepted: [], missCount: 0, miss: null, status: "ready" };
 
-export interface ExerciseOptions extends Pick<WritingExercise, "strokes" | "hasGuide"> {
-  /** The result of earlier attempts, when an exercise is resumed. */
-  initialResult?: ReviewResult;
+export interface ExerciseOptions extends Pick<WritingExercise, "kanji" | "hasGuide"> {
+  /** The outcome of earlier attempts, when an exercise is resumed. */
+  outcome?: WritingOutcome;
 }
 
-export function createExercise({ initialResult, ...options }: ExerciseOptions): WritingExercise {
-  return { ...options, attempt: EMPTY_ATTEMPT, result: initialResult ?? null };
+export function createExercise({ kanji, hasGuide, outcome }: ExerciseOptions): WritingExercise {
+  const undecided = { result: null, remembered: hasGuide ? undefined : true };
+  return { kanji, hasGuide, attempt: EMPTY_ATTEMPT, ...(outcome ?? undecided) };
 }
 
-export function isAttemptComplete({ attempt, strokes }: WritingExercise): boolean {
-  return attempt.accepted.length === strokes.length;
+export function getWritingOutcome(exercise: WritingExercise): WritingOutcome | undefined {
+  const { result, remembered, mistakenForId } = exercise;
+  return result ? { result, remembered, mistakenForId } : undefined;
+}
+
+export function isAttemptComplete({ attempt, kanji }: WritingExercise): boolean {
+  return attempt.accepted.length === kanji.strokes.length;
+}
+
+export function isAttemptClean(exercise: WritingExercise): boolean {
+  return isAttemptComplete(exercise) && exercise.attempt.missCount === 0;
 }
 
 export function reduceExercise(exercise: WritingExercise, action: WritingAction): WritingExercise {
@@ -52,9 +74,14 @@ export function reduceExercise(exercise: WritingExercise, action: WritingAction)
     case "draw":
       return applyStroke(exercise, action.points, action.isMultiTouch);
     case "restart":
-      return updateAttempt(exercise, EMPTY_ATTEMPT);
+      return restartAttempt(exercise);
+    case "showGuide":
+      // Ink in the learner's own frame would not lie on the guide, so the attempt starts again.
+      return { ...recordFailure(exercise), hasGuide: true, attempt: EMPTY_ATTEMPT };
     case "startDemonstration":
-      return updateAttempt(exercise, { status: "demonstrating" });
+      return updateAttempt(exercise.hasGuide ? exercise : recordFailure(exercise), {
+        status: "demonstrating",
+      });
     case "endDemonstration":
       if (exercise.attempt.status !== "demonstrating") return exercise;
       return updateAttempt(exercise, { status: "ready" });
@@ -68,6 +95,19 @@ function updateAttempt(
   return { ...exercise, attempt: { ...exercise.attempt, ...changes } };
 }
 
+function ruleOutRemembering(exercise: WritingExercise): WritingExercise {
+  return exercise.remembered && !exercise.result ? { ...exercise, remembered: false } : exercise;
+}
+
+function recordFailure(exercise: WritingExercise): WritingExercise {
+  return { ...ruleOutRemembering(exercise), result: exercise.result ?? "fail" };
+}
+
+function restartAttempt(exercise: WritingExercise): WritingExercise {
+  const hasStarted = exercise.attempt.accepted.length > 0;
+  return updateAttempt(hasStarted ? ruleOutRemembering(exercise) : exercise, EMPTY_ATTEMPT);
+}
+
 function applyStroke(
   exercise: WritingExercise,
   points: Polyline,
@@ -76,7 +116,7 @@ function applyStroke(
   if (isAttemptComplete(exercise)) return exercise;
   const { accepted } = exercise.attempt;
   const check = exercise.hasGuide ? checkStroke : checkUnguidedStroke;
-  const verdict = check(exercise.strokes, accepted.length, points, accepted);
+  const verdict = check(exercise.kanji.strokes, accepted.length, points, accepted);
 
   if (verdict.ok) return acceptStroke(exercise, points);
   if (isMultiTouch) return exercise;
@@ -87,16 +127,11 @@ function applyStroke(
 function acceptStroke(exercise: WritingExercise, points: Polyline): WritingExercise {
   const accepted = [...exercise.attempt.accepted, points];
   const next = updateAttempt(exercise, { accepted, miss: null, status: "accepted" });
-  return isAttemptComplete(next) && next.attempt.missCount === 0
-    ? { ...next, result: "pass" }
-    : next;
+  return isAttemptClean(next) ? { ...next, result: "pass" } : next;
 }
 
 function recordMiss(exercise: WritingExercise, miss: WritingAttempt["miss"]): WritingExercise {
   const missCount = exercise.attempt.missCount + 1;
   const status = missCount % MISSES_PER_DEMONSTRATION === 0 ? "demonstrating" : "missed";
-  return {
-    ...updateAttempt(exercise, { missCount, miss, status }),
-    result: exercise.result ?? "fail",
-  };
+  return updateAttempt(recordFailure(exercise), { missCount, miss, status });
 }

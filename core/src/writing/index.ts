@@ -2,10 +2,14 @@ export { checkUnguidedStroke, fitAlignment } from "./alignment.ts";
 export { checkStroke, warmUpStrokeCheck } from "./check-stroke.ts";
 export {
   createExercise,
+  getWritingOutcome,
+  isAttemptClean,
   isAttemptComplete,
   reduceExercise,
   type ExerciseOptions,
   type WritingAction,
+  type WritingExercise,
+  type WritingOutcome,
 } from "./exercise.ts";
 export { STROKE_BOX_SIZE, type Point } from "./point.ts";
 export {

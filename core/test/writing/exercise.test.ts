@@ -2,21 +2,23 @@ import { describe, expect, it } from "vitest";
 
 import {
   createExercise,
+  getWritingOutcome,
   isAttemptComplete,
   reduceExercise,
   type Polyline,
   type WritingAction,
+  type WritingOutcome,
 } from "../../src/writing/index.ts";
 import { getStrokes } from "./fixtures.ts";
 
-const { paths, traced } = getStrokes("十");
+const { kanji, traced } = getStrokes("十");
 
 function createDrawAction(points: Polyline, isMultiTouch = false): WritingAction {
   return { type: "draw", points, isMultiTouch };
 }
 
 function applyActions(...actions: WritingAction[]) {
-  return actions.reduce(reduceExercise, createExercise({ strokes: paths, hasGuide: true }));
+  return actions.reduce(reduceExercise, createExercise({ kanji, hasGuide: true }));
 }
 
 const first = createDrawAction(traced[0]);
@@ -81,5 +83,56 @@ describe("a writing exercise", () => {
 
   it("ignores strokes after the last one", () => {
     expect(applyActions(first, second, first)).toEqual(applyActions(first, second));
+  });
+});
+
+describe("the outcome of an exercise", () => {
+  const showGuide: WritingAction = { type: "showGuide" };
+
+  function writeFromMemory(actions: WritingAction[], outcome?: WritingOutcome) {
+    return actions.reduce(reduceExercise, createExercise({ kanji, hasGuide: false, outcome }));
+  }
+
+  it("is undefined before a miss or a finished attempt", () => {
+    expect(getWritingOutcome(writeFromMemory([first, restart]))).toBeUndefined();
+  });
+
+  it.each([
+    ["pass", [first, second]],
+    ["fail", [second]],
+  ])("leaves remembered out of a traced %s", (result, actions) => {
+    expect(getWritingOutcome(applyActions(...actions))).toEqual({ result });
+  });
+
+  it.each<[string, WritingAction[], string, boolean]>([
+    ["a clean first attempt", [first, second], "pass", true],
+    ["a miss after a clean first attempt", [first, second, restart, second], "pass", true],
+    ["the guide after a clean first attempt", [first, second, showGuide], "pass", true],
+    ["a miss", [second], "fail", false],
+    ["the guide", [showGuide], "fail", false],
+    ["a demonstration", [{ type: "startDemonstration" }], "fail", false],
+    ["a clean attempt after a miss", [second, restart, first, second], "pass", false],
+    ["a clean attempt after starting over", [first, restart, first, second], "pass", false],
+    ["tracing the guide", [showGuide, first, second], "pass", false],
+  ])("from memory, reflects %s", (_name, actions, result, remembered) => {
+    expect(getWritingOutcome(writeFromMemory(actions))).toEqual({ result, remembered });
+  });
+
+  it("clears the ink when the guide is shown", () => {
+    expect(writeFromMemory([first, showGuide])).toMatchObject({
+      hasGuide: true,
+      attempt: { accepted: [] },
+    });
+  });
+
+  it("does not count a resumed failure as remembered", () => {
+    const failure: WritingOutcome = { result: "fail", remembered: false, mistakenForId: "丁" };
+    const outcome = getWritingOutcome(writeFromMemory([first, second], failure));
+    expect(outcome).toEqual({ ...failure, result: "pass" });
+  });
+
+  it("keeps a resumed pass after a miss", () => {
+    const pass: WritingOutcome = { result: "pass", remembered: true };
+    expect(getWritingOutcome(writeFromMemory([second], pass))).toEqual(pass);
   });
 });

@@ -3,10 +3,10 @@ import { flattenPath, type Point, type Polyline } from "../../src/writing/index.
 
 export const catalogue = await loadCatalogue();
 
-/** Returns an item's stroke paths, and a perfect tracing of each. */
+/** Returns an item, its stroke paths, and a perfect tracing of each. */
 export function getStrokes(kanjiId: string) {
-  const paths = catalogue.itemsById.get(kanjiId)!.strokes;
-  return { paths, traced: paths.map(flattenPath) };
+  const kanji = catalogue.itemsById.get(kanjiId)!;
+  return { kanji, paths: kanji.strokes, traced: kanji.strokes.map(flattenPath) };
 }
 
 export function transformStroke(points: Polyline, { scale = 1, dx = 0, dy = 0 }): Point[] {
