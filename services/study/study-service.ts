@@ -2,7 +2,7 @@ import {
   buildPracticeRound,
   buildSession,
   isLearned,
-  isPracticeRecall,
+  isDue,
   type RandomSource,
   type ReviewKind,
   type SessionCard,
@@ -125,7 +125,7 @@ export function createStudyService(user: UserServices, { clock, createId, random
 
     isPracticeItem(kanjiId: string): boolean {
       const state = getScope().itemStates.get(kanjiId);
-      return state !== undefined && isPracticeRecall(state, clock.now());
+      return state !== undefined && !isDue(state, clock.now());
     },
 
     revealAnswer: () => updateSession((session) => ({ ...session, phase: "revealed" })),

@@ -1,86 +1,94 @@
-import type { Review } from "../contract/reviews.ts";
-import { isLearned, isPracticeRecall } from "./memory.ts";
-import type { ItemState } from "./types.ts";
+import type { Review, ReviewKind } from "../contract/reviews.ts";
+import { applyLesson, applyMark, applyRecall, getStageAndMastery, revertMark } from "./meaning.ts";
+import { createMemory, gradeMemory, isLearned, UNTAUGHT_MEMORY } from "./memory.ts";
+import type { ItemState, WordState } from "./types.ts";
+import { applyWriting } from "./writing.ts";
 
-const PASS_MULTIPLIER = 2.2;
-const FAIL_MULTIPLIER = 0.4;
+interface ItemRule {
+  subject: "item";
+  applyReview: (state: ItemState, review: Review) => void;
+}
 
-const MIN_STABILITY = 0.5;
-const LESSON_STABILITY = 2;
-const KNOWN_STABILITY = 21;
-const MASTERED_STABILITY = 60;
-const MAX_STABILITY = 3650;
+interface WordRule {
+  subject: "word";
+  applyReview: (state: WordState, review: Review) => void;
+}
+
+type ReviewRule = (ItemRule | WordRule) & {
+  xp: Record<Review["result"], number>;
+  /** A card that is left open must not count as hours of study. */
+  maxDurationMs: number;
+  /** Whether the review counts toward the totals, the heatmap and the streak. */
+  isStudy: boolean;
+};
+
+const NO_XP = { pass: 0, fail: 0 };
+const RECALL_VALUES = { xp: { pass: 5, fail: 1 }, maxDurationMs: 60_000, isStudy: true };
+const MARK_VALUES = { xp: NO_XP, maxDurationMs: 0, isStudy: false };
+
+export const REVIEW_RULES: Record<ReviewKind, ReviewRule> = {
+  lesson: {
+    subject: "item",
+    applyReview: applyLesson,
+    xp: { pass: 10, fail: 10 },
+    maxDurationMs: 180_000,
+    isStudy: true,
+  },
+  recall: {
+    subject: "item",
+    applyReview: (state, { result, at }) => applyRecall(state, result, Date.parse(at)),
+    ...RECALL_VALUES,
+  },
+  writing: {
+    subject: "item",
+    applyReview: applyWriting,
+    xp: { pass: 8, fail: 0 },
+    maxDurationMs: 180_000,
+    isStudy: true,
+  },
+  known: { subject: "item", applyReview: applyMark, ...MARK_VALUES },
+  unmark: { subject: "item", applyReview: revertMark, ...MARK_VALUES },
+  "word-lesson": { subject: "word", applyReview: applyWordLesson, ...RECALL_VALUES, xp: NO_XP },
+  "word-recall": { subject: "word", applyReview: applyWordRecall, ...RECALL_VALUES },
+};
+
+const RULES_BY_KIND = new Map(Object.entries(REVIEW_RULES));
+
+/** Returns undefined for a kind from a later release. */
+export function getReviewRule({ kind }: Pick<Review, "kind">): ReviewRule | undefined {
+  return RULES_BY_KIND.get(kind);
+}
+
+export function isStudyReview(review: Review): boolean {
+  return getReviewRule(review)?.isStudy ?? true;
+}
 
 export function createUnseenState(kanjiId: string): ItemState {
   return {
     kanjiId,
-    stage: "unseen",
-    stability: MIN_STABILITY,
-    lastReviewedAt: null,
+    ...UNTAUGHT_MEMORY,
+    ...getStageAndMastery(UNTAUGHT_MEMORY),
     reviews: 0,
-    lapses: 0,
     recallPasses: 0,
-    writingPasses: 0,
-    mastery: 0,
     learnedOn: null,
+    stateBeforeMark: null,
+    writingPasses: 0,
+    writing: null,
+    needsRecall: false,
+    mistakenForIds: [],
     lastOrder: 0,
   };
 }
 
-/** Returns the fields that are functions of `stability` and `lastReviewedAt`. */
-export function getStageAndMastery(
-  stability: number,
-  lastReviewedAt: number | null,
-): Pick<ItemState, "stage" | "mastery"> {
-  if (lastReviewedAt === null) return { stage: "unseen", mastery: 0 };
-  return {
-    stage: stability >= KNOWN_STABILITY ? "known" : "learning",
-    mastery: Math.min(1, stability / MASTERED_STABILITY),
-  };
+export function createUnseenWordState(): WordState {
+  return { ...UNTAUGHT_MEMORY, lastOrder: 0 };
 }
 
-/** Returns how many passes in a row, the lesson included, lead to `stability`. */
-export function getPassCount(stability: number): number {
-  return 1 + Math.log(stability / LESSON_STABILITY) / Math.log(PASS_MULTIPLIER);
+function applyWordLesson(state: WordState, { at }: Review): void {
+  if (!isLearned(state)) Object.assign(state, createMemory(Date.parse(at)));
 }
 
-/** Applies `review` to `state` in place, so that a replay allocates nothing per review. */
-export function gradeItem(state: ItemState, review: Review): void {
-  state.lastOrder = review.order;
-  switch (review.kind) {
-    case "lesson":
-      if (isLearned(state)) return;
-      state.reviews += 1;
-      setStability(state, LESSON_STABILITY, review);
-      return;
-    case "recall":
-      if (isLearned(state)) gradeRecall(state, review);
-      return;
-    case "writing":
-      if (review.result === "pass") state.writingPasses += 1;
-      return;
-    case "known":
-      if (state.stage !== "known") setStability(state, KNOWN_STABILITY, review);
-      return;
-  }
-}
-
-function gradeRecall(state: ItemState, review: Review): void {
-  state.reviews += 1;
-  if (review.result === "fail") {
-    state.lapses += 1;
-    setStability(state, state.stability * FAIL_MULTIPLIER, review);
-    return;
-  }
-  state.recallPasses += 1;
-  if (!isPracticeRecall(state, Date.parse(review.at))) {
-    setStability(state, state.stability * PASS_MULTIPLIER, review);
-  }
-}
-
-function setStability(state: ItemState, stability: number, review: Review): void {
-  state.stability = Math.min(MAX_STABILITY, Math.max(MIN_STABILITY, stability));
-  state.lastReviewedAt = Date.parse(review.at);
-  state.learnedOn ??= review.day;
-  Object.assign(state, getStageAndMastery(state.stability, state.lastReviewedAt));
+function applyWordRecall(state: WordState, review: Review): void {
+  applyWordLesson(state, review);
+  gradeMemory(state, review.result, Date.parse(review.at));
 }

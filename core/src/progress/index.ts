@@ -5,9 +5,18 @@ export {
   MS_PER_DAY,
   MS_PER_MINUTE,
 } from "./dates.ts";
-export { applyReviews, createEmptyProgress, foldReviews } from "./fold.ts";
-export { getRecallProbability, isLearned, isPracticeRecall } from "./memory.ts";
-export { createReview, REVIEW_XP, type ReviewInput } from "./review.ts";
-export { parseProgress, serializeProgress } from "./snapshot.ts";
+export {
+  appendReviews,
+  applyLateReviews,
+  applyReviews,
+  createEmptyProgress,
+  foldReviews,
+  getLateKanjiIds,
+} from "./fold.ts";
+export { REVIEW_RULES } from "./grading.ts";
+export { getRecallProbability, isDue, isLearned } from "./memory.ts";
+export { sequenceReviews } from "./order.ts";
+export { createReview, type ReviewInput } from "./review.ts";
+export { isSnapshotCurrent, parseProgress, serializeProgress } from "./snapshot.ts";
 export { getStreak } from "./streak.ts";
-export type { DayActivity, LocalDate, Progress } from "./types.ts";
+export type { DayActivity, ItemState, LocalDate, Progress } from "./types.ts";

@@ -1,25 +1,17 @@
 import { z } from "zod";
 
-import { getStageAndMastery } from "./grading.ts";
-import type { DayActivity, ItemState, LocalDate, Progress } from "./types.ts";
+import {
+  decodeItem,
+  decodeWord,
+  encodeItem,
+  encodeWord,
+  type ItemRow,
+  type WordRow,
+} from "./state-rows.ts";
+import type { DayActivity, LocalDate, Progress } from "./types.ts";
 
-/**
- * Increment when a grading rule changes. Older snapshots are then replayed, which needs a download
- * on a device that has evicted reviews, so prefer an optional column for a change of layout.
- */
-const SNAPSHOT_VERSION = 1;
-
-type ItemRow = [
-  kanjiId: string,
-  stability: number,
-  lastReviewedAt: number | null,
-  learnedOn: LocalDate | null,
-  lastOrder: number,
-  reviews: number,
-  lapses: number,
-  recallPasses: number,
-  writingPasses: number,
-];
+/** Increment when a grading rule or a row changes. New columns must be optional. */
+const SNAPSHOT_VERSION = 2;
 
 type DayRow = [
   date: LocalDate,
@@ -34,65 +26,41 @@ type DayRow = [
 
 // The version determines the row layout. Validating each field would slow every launch.
 const snapshotSchema = z.object({
-  version: z.literal(SNAPSHOT_VERSION),
+  version: z.int().min(1).max(SNAPSHOT_VERSION),
   items: z.custom<ItemRow[]>(Array.isArray),
+  words: z.custom<WordRow[]>(Array.isArray).default([]),
   days: z.custom<DayRow[]>(Array.isArray),
   totals: z.object({ reviews: z.number(), xp: z.number(), durationMs: z.number() }),
 });
 
-export function serializeProgress({ itemStates, days, totals }: Progress): string {
+export function serializeProgress({ itemStates, wordStates, days, totals }: Progress): string {
   return JSON.stringify({
     version: SNAPSHOT_VERSION,
     items: Array.from(itemStates.values(), encodeItem),
+    words: Array.from(wordStates, encodeWord),
     days: Array.from(days, encodeDay),
     totals,
   } satisfies z.infer<typeof snapshotSchema>);
 }
 
-/** Returns null when `text` is corrupt or has another version: call `foldReviews` instead. */
+/** Returns null when `text` is corrupt or from a later release: call `foldReviews` instead. */
 export function parseProgress(text: string): Progress | null {
   try {
-    const { items, days, totals } = snapshotSchema.parse(JSON.parse(text));
-    const itemStates = new Map<string, ItemState>();
-    const daysByDate = new Map<LocalDate, DayActivity>();
-    items.forEach((row) => itemStates.set(row[0], decodeItem(row)));
-    days.forEach((row) => daysByDate.set(row[0], decodeDay(row)));
-    return { itemStates, days: daysByDate, totals };
+    const { items, words, days, totals } = snapshotSchema.parse(JSON.parse(text));
+    return {
+      itemStates: new Map(items.map((row) => [row[0], decodeItem(row)])),
+      wordStates: new Map(words.map((row) => [row[0], decodeWord(row)])),
+      days: new Map(days.map((row) => [row[0], decodeDay(row)])),
+      totals,
+    };
   } catch {
     return null;
   }
 }
 
-function encodeItem(state: ItemState): ItemRow {
-  return [
-    state.kanjiId,
-    state.stability,
-    state.lastReviewedAt,
-    state.learnedOn,
-    state.lastOrder,
-    state.reviews,
-    state.lapses,
-    state.recallPasses,
-    state.writingPasses,
-  ];
-}
-
-// Indexed access: this runs at launch, and an interpreter destructures arrays through an iterator.
-function decodeItem(row: ItemRow): ItemState {
-  const { stage, mastery } = getStageAndMastery(row[1], row[2]);
-  return {
-    kanjiId: row[0],
-    stage,
-    stability: row[1],
-    lastReviewedAt: row[2],
-    reviews: row[5],
-    lapses: row[6],
-    recallPasses: row[7],
-    writingPasses: row[8],
-    mastery,
-    learnedOn: row[3],
-    lastOrder: row[4],
-  };
+/** An earlier release's snapshot parses with default values, until the log is replayed. */
+export function isSnapshotCurrent(text: string): boolean {
+  return text.startsWith(`{"version":${SNAPSHOT_VERSION},`);
 }
 
 function encodeDay([date, day]: [LocalDate, DayActivity]): DayRow {

@@ -3,24 +3,50 @@ type Stage = "unseen" | "learning" | "known";
 /** A calendar date in the learner's time zone, formatted as yyyy-MM-dd. */
 export type LocalDate = string;
 
-export interface ItemState {
-  kanjiId: string;
-  stage: Stage;
+/** The state of one skill: an item's meaning, a kanji's writing or a word's reading. */
+export interface Memory {
   /** In days. */
   stability: number;
-  /** Epoch milliseconds. */
+  /** Epoch milliseconds. Null until the skill has been taught. */
   lastReviewedAt: number | null;
-  /** The first lesson and every recall card. */
-  reviews: number;
-  /** Failed recall cards. */
   lapses: number;
+  /** Passes while due, since the last lapse. */
+  consecutivePasses: number;
+}
+
+export interface MeaningState extends Memory {
+  /** The first lesson and every recall. */
+  reviews: number;
   recallPasses: number;
-  writingPasses: number;
-  /** From 0 to 1. */
-  mastery: number;
   /** The date when the item left the "unseen" stage. */
   learnedOn: LocalDate | null;
+  /** The state that an "unmark" review restores. Null unless the item is marked as known. */
+  stateBeforeMark: MeaningState | null;
+}
+
+export interface WritingState extends Memory {
+  /** The date of the first writing pass. */
+  tracedOn: LocalDate;
+}
+
+export interface ItemState extends MeaningState {
+  kanjiId: string;
+  stage: Stage;
+  /** From 0 to 1. */
+  mastery: number;
+  writingPasses: number;
+  /** Null until the first writing pass. */
+  writing: WritingState | null;
+  /** True from a failed writing card until the item's next recall. */
+  needsRecall: boolean;
+  /** Look-alikes that were written in place of this item, until its writing is reliable again. */
+  mistakenForIds: readonly string[];
   /** The highest `order` among the item's applied reviews. */
+  lastOrder: number;
+}
+
+export interface WordState extends Memory {
+  /** The highest `order` among the word's applied reviews. */
   lastOrder: number;
 }
 
@@ -29,6 +55,9 @@ export interface ItemState {
  * Ids that the catalogue lacks, from another release of the dataset, may be present.
  */
 export type ItemStates = ReadonlyMap<string, ItemState>;
+
+/** Keyed by word id. A word with no entry has never been shown. */
+export type WordStates = ReadonlyMap<string, WordState>;
 
 export interface ActivityTotals {
   reviews: number;
@@ -44,6 +73,7 @@ export interface DayActivity extends ActivityTotals {
 /** Everything that is derived from the review log. Immutable. */
 export interface Progress {
   itemStates: ItemStates;
+  wordStates: WordStates;
   /** Holds only dates with at least one review, in no particular order. */
   days: ReadonlyMap<LocalDate, DayActivity>;
   totals: ActivityTotals;

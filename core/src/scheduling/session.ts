@@ -1,9 +1,4 @@
-import {
-  DUE_PROBABILITY,
-  getDecay,
-  getRecallProbability,
-  isPracticeRecall,
-} from "../progress/memory.ts";
+import { DUE_PROBABILITY, getDecay, getRecallProbability, isDue } from "../progress/memory.ts";
 import type { ItemState } from "../progress/types.ts";
 import { selectLessons } from "./lessons.ts";
 import { interleaveEvenly, sampleWeighted, selectLowest, shuffleValues } from "./sampling.ts";
@@ -32,7 +27,7 @@ export function buildPracticeRound(
 function buildStandardSession(options: SessionOptions): SessionCard[] {
   const { dailySize, priorityIds, now, random } = options;
   const learnedStates = getLearnedStates(options);
-  const dueStates = learnedStates.filter((state) => !isPracticeRecall(state, now));
+  const dueStates = learnedStates.filter((state) => isDue(state, now));
   const getWeight = (state: ItemState) => 1 - getRecallProbability(state, now);
 
   const reservedSlotCount = Math.min(dueStates.length, Math.floor(REVIEW_SHARE * dailySize));
@@ -44,7 +39,7 @@ function buildStandardSession(options: SessionOptions): SessionCard[] {
 
   const emptySlotCount = reviewSlotCount - reviews.length;
   if (emptySlotCount > 0) {
-    const practiceStates = learnedStates.filter((state) => isPracticeRecall(state, now));
+    const practiceStates = learnedStates.filter((state) => !isDue(state, now));
     const getScaledWeight = (state: ItemState) => getWeight(state) / (1 - DUE_PROBABILITY);
     reviews.push(...sampleWeighted(practiceStates, emptySlotCount, getScaledWeight, random));
   }

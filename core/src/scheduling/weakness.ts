@@ -1,5 +1,4 @@
-import { getPassCount } from "../progress/grading.ts";
-import { getDecay } from "../progress/memory.ts";
+import { getDecay, getPassCount } from "../progress/memory.ts";
 import type { ItemState } from "../progress/types.ts";
 
 /**

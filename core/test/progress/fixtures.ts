@@ -51,8 +51,10 @@ export const reviewLogArbitrary = fc
       result: fc.constantFrom(...REVIEW_RESULTS),
       durationMs: fc.nat(20_000),
       sessionId: fc.constantFrom(...SESSION_IDS),
+      remembered: fc.constantFrom(undefined, true, false),
+      mistakenForId: fc.constantFrom(undefined, "本"),
       now: fc.nat(60).map((step) => getTimeAfter(step / 4)),
     }),
     { selector: ({ id }) => id, maxLength: 40, size: "max" },
   )
-  .map((inputs) => inputs.map((input) => makeReview(input)));
+  .map((inputs) => inputs.map((input) => makeReview({ ...input, wordId: `${input.kanjiId}:き` })));

@@ -4,9 +4,11 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
 import {
+  applyLateReviews,
   applyReviews,
   createEmptyProgress,
   foldReviews,
+  getLateKanjiIds,
   parseProgress,
   serializeProgress,
 } from "../../src/progress/index.ts";
@@ -101,6 +103,18 @@ describe("applyReviews", () => {
     applyReviews(progress, [review]);
     expect(progress).toEqual(expected);
   });
+});
+
+test("applyLateReviews equals a full replay, given the history of the late kanji alone", () => {
+  fc.assert(
+    fc.property(reviewLogArbitrary, fc.nat(4), (log, lateCount) => {
+      const [reviews, appliedReviews] = [log.slice(0, lateCount), log.slice(lateCount)];
+      const progress = foldReviews(appliedReviews);
+      const lateKanjiIds = getLateKanjiIds(progress, reviews);
+      const history = appliedReviews.filter(({ kanjiId }) => lateKanjiIds.has(kanjiId));
+      expect(applyLateReviews(progress, reviews, history)).toEqual(foldReviews(log));
+    }),
+  );
 });
 
 describe("parseProgress", () => {

@@ -1,7 +1,8 @@
 import fc from "fast-check";
 
-import { createUnseenState, getStageAndMastery } from "../../src/progress/grading.ts";
+import { createUnseenState } from "../../src/progress/grading.ts";
 import { MS_PER_DAY } from "../../src/progress/index.ts";
+import { getStageAndMastery } from "../../src/progress/meaning.ts";
 import { createSeededRandom } from "../../src/random.ts";
 
 export const NOW = Date.parse("2026-03-01T12:00:00Z");
@@ -34,7 +35,7 @@ export function makeState(kanjiId, stability, elapsedDays, overrides = {}) {
   const lastReviewedAt = NOW - elapsedDays * MS_PER_DAY;
   return {
     ...createUnseenState(kanjiId),
-    ...getStageAndMastery(stability, lastReviewedAt),
+    ...getStageAndMastery({ stability, lastReviewedAt }),
     stability,
     lastReviewedAt,
     ...overrides,

@@ -6,7 +6,7 @@ import {
   getRecallProbability,
   type RandomSource,
   type Review,
-  type ReviewKind,
+  type SessionCard,
 } from "@sumizora/core";
 
 import { createFixedId } from "./fixed-id.ts";
@@ -14,11 +14,6 @@ import { createFixedId } from "./fixed-id.ts";
 const TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 const MEAN_DURATION_MS = { lesson: 24_000, recall: 7_000, writing: 19_000 };
 const MIN_PASS_PROBABILITY = 0.8;
-
-interface Card {
-  kanjiId: string;
-  kind: Exclude<ReviewKind, "known">;
-}
 
 /** Answers cards through the app's own rules, and collects the resulting review log. */
 export class SimulatedLearner {
@@ -28,7 +23,7 @@ export class SimulatedLearner {
   constructor(private readonly random: RandomSource) {}
 
   /** `startTime` is in epoch milliseconds. */
-  answerSession(cards: readonly Card[], startTime: number): void {
+  answerSession(cards: readonly SessionCard[], startTime: number): void {
     const sessionId = createFixedId(`session:${this.reviews.length}`);
     let now = startTime;
     const reviews = cards.map((card, index) => {
@@ -45,7 +40,7 @@ export class SimulatedLearner {
     this.progress = applyReviews(this.progress, reviews) ?? foldReviews(this.reviews);
   }
 
-  private getPassProbability({ kanjiId, kind }: Card, now: number): number {
+  private getPassProbability({ kanjiId, kind }: SessionCard, now: number): number {
     const state = this.progress.itemStates.get(kanjiId);
     if (kind === "lesson" || !state) return 1;
     return MIN_PASS_PROBABILITY + (1 - MIN_PASS_PROBABILITY) * getRecallProbability(state, now);
