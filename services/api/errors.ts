@@ -13,7 +13,7 @@ export class ApiError extends Error {
 
 /** No complete response arrived, so the server may or may not have processed the request. */
 export class ConnectionError extends Error {
-  constructor(route: string, reason: "timeout" | "network error") {
+  constructor(route: string, reason: "timeout" | "network error" | "truncated or foreign body") {
     super(`${route} failed with a ${reason}`);
     this.name = "ConnectionError";
   }

@@ -20,7 +20,9 @@ export type SendRequest = <ResponseBody>(
   request: ApiRequest<ResponseBody>,
 ) => Promise<ResponseBody>;
 
-export function createHttpClient({ apiUrl, fetch, clock }: Ports, token?: string): SendRequest {
+export function createHttpClient(ports: Ports, token?: string): SendRequest {
+  const { apiUrl, fetch, clock, network } = ports;
+
   async function fetchText({ method, path, body }: ApiRequest<unknown>, route: string) {
     const controller = new AbortController();
     const cancelTimeout = clock.startTimer(() => controller.abort(), REQUEST_TIMEOUT_MS);
@@ -45,18 +47,27 @@ export function createHttpClient({ apiUrl, fetch, clock }: Ports, token?: string
   return async function sendRequest(request) {
     const route = `${request.method} ${request.path}`;
     const { response, text } = await fetchText(request, route);
+    const json = response.status === 204 ? null : parseJson(text, z.unknown());
+    // Android's expo/fetch resolves with whatever part of a body has arrived, and a captive portal
+    // answers with a page of its own.
+    if (json === undefined && (response.ok || isJsonResponse(response))) {
+      throw new ConnectionError(route, "truncated or foreign body");
+    }
+    // The platform's report of being offline is only a hint, and a response disproves it.
+    if (!network.getState().isOnline) network.setState({ isOnline: true });
 
     if (response.ok) {
-      const responseBody = parseJson(
-        response.status === 204 ? "null" : text,
-        request.responseSchema,
-      );
-      if (responseBody !== undefined) return responseBody;
+      const result = request.responseSchema.safeParse(json);
+      if (result.success) return result.data;
     } else {
-      const errorBody = parseJson(text, apiErrorBodySchema);
-      if (errorBody) throw new ApiError(route, errorBody);
+      const result = apiErrorBodySchema.safeParse(json);
+      if (result.success) throw new ApiError(route, result.data);
     }
-    // A proxy or a captive portal responded. Its body stays out of crash reports.
+    // A proxy may have responded. Its body stays out of crash reports.
     throw new Error(`${route} returned status ${response.status} with a body outside the contract`);
   };
+}
+
+function isJsonResponse({ headers }: Response): boolean {
+  return headers.get("Content-Type")?.includes("application/json") ?? false;
 }
