@@ -1,27 +1,28 @@
-import type { DeleteAccountRequest } from "@sumizora/core";
+import type { Account, DeleteAccountRequest } from "@sumizora/core";
 
+import type { LocalCopies } from "@/services/account/local-copies";
 import { createUserServices } from "@/services/account/user-services";
 import { hasErrorCode } from "@/services/api/errors";
 import { createHttpClient, type SendRequest } from "@/services/api/http-client";
 import { createUserApi } from "@/services/api/user-api";
 import type { Ports } from "@/services/ports";
-import type { Credentials, DeviceStorage } from "@/services/storage/device-storage";
+import type { Credentials } from "@/services/storage/device-storage";
 
 export type Login = ReturnType<typeof openLogin>;
 export type LoginEndReason = "unauthorized" | "account_deleted";
 
 interface LoginOptions {
   ports: Ports;
-  deviceStorage: DeviceStorage;
+  localCopies: LocalCopies;
   credentials: Credentials;
   /** Called when the token is no longer valid on the server. */
-  onEnded(reason: LoginEndReason): void;
+  onEnded(reason: LoginEndReason, account: Account): void;
 }
 
 /** Opens a user's services for the lifetime of one token. */
-export function openLogin({ ports, deviceStorage, credentials, onEnded }: LoginOptions) {
+export function openLogin({ ports, localCopies, credentials, onEnded }: LoginOptions) {
   const { token, user: account } = credentials;
-  const storage = deviceStorage.openUserStorage(account.id);
+  const storage = localCopies.openCopy(account);
   const sendWithToken = createHttpClient(ports, token);
   let isOpen = true;
   let isDeleted = false;
@@ -39,15 +40,20 @@ export function openLogin({ ports, deviceStorage, credentials, onEnded }: LoginO
   const services = createUserServices({ ports, account, storage, sendRequest });
 
   function handleRequestError(error: unknown) {
-    if (hasErrorCode(error, "unauthorized")) onEnded("unauthorized");
+    if (hasErrorCode(error, "unauthorized")) handleRefusedToken();
     if (hasErrorCode(error, "account_deleted")) handleDeletion();
+  }
+
+  function handleRefusedToken() {
+    localCopies.pinCopy(account);
+    onEnded("unauthorized", account);
   }
 
   function handleDeletion() {
     isDeleted = true;
     // The token is removed last: after a kill in between, the next request erases again.
-    storage.erase();
-    onEnded("account_deleted");
+    localCopies.eraseCopy(account);
+    onEnded("account_deleted", account);
   }
 
   /** Rejects, and erases nothing, unless the server confirms the deletion. */
@@ -67,5 +73,5 @@ export function openLogin({ ports, deviceStorage, credentials, onEnded }: LoginO
     storage.close();
   }
 
-  return { token, services, revokeToken: api.revokeToken, deleteAccount, close };
+  return { services, deleteAccount, close };
 }

@@ -42,15 +42,21 @@ export function createDeviceStorage(ports: Ports) {
     return false;
   }
 
-  function evictOtherUsers(userId: string) {
+  function removeCacheKeys(shouldRemove: (key: string) => boolean) {
     for (const store of [checkpointStore, chunkStore]) {
-      const otherKeys = store.getAllKeys().filter((key) => !key.startsWith(userId));
-      otherKeys.forEach((key) => store.remove(key));
+      const keys = store.getAllKeys().filter(shouldRemove);
+      keys.forEach((key) => store.remove(key));
+      // MMKV appends removals to its file. Only this overwrites the old values.
+      if (keys.length > 0 && store.getAllKeys().length === 0) store.clearAll();
     }
   }
 
-  function openUserStorage(userId: string) {
-    const userStore = openStore(`${STORE_PREFIX}.user.${userId}`);
+  function evictCachesExcept(storageIds: string[]) {
+    removeCacheKeys((key) => !storageIds.some((storageId) => key.startsWith(storageId)));
+  }
+
+  function openUserStorage(storageId: string) {
+    const userStore = openStore(`${STORE_PREFIX}.user.${storageId}`);
     let isOpen = true;
 
     function openNamespace(store: EnumerableStore, namespace: string) {
@@ -64,10 +70,11 @@ export function createDeviceStorage(ports: Ports) {
       stories: openNamespace(userStore, "stories"),
       account: openNamespace(userStore, "account"),
       screens: openNamespace(userStore, "screens"),
-      checkpoint: openNamespace(checkpointStore, userId),
-      chunks: openNamespace(chunkStore, userId),
+      checkpoint: openNamespace(checkpointStore, storageId),
+      chunks: openNamespace(chunkStore, storageId),
       erase() {
-        [userStore, checkpointStore, chunkStore].forEach((store) => store.clearAll());
+        userStore.clearAll();
+        removeCacheKeys((key) => key.startsWith(storageId));
         ports.deleteSharedFile(EXPORT_FILE_NAME);
       },
       /** Refuses later writes: a screen that saves on unmount must not undo an erase. */
@@ -92,16 +99,19 @@ export function createDeviceStorage(ports: Ports) {
   }
 
   function writeCredentials(credentials: Credentials): void {
-    evictOtherUsers(credentials.user.id);
     const isSaved = setWithEviction(secureStore, CREDENTIALS_KEY, JSON.stringify(credentials));
     if (!isSaved) throw new StorageError(STORAGE_FULL_MESSAGE);
   }
 
   const guestStore = openStore(`${STORE_PREFIX}.guest`);
+  const setGuestText = (key: string, text: string) => trySet(guestStore, key, text);
   return {
     /** Holds what must outlast a relaunch before anyone has signed in. */
-    guest: createJsonStorage(guestStore, "auth", (key, text) => trySet(guestStore, key, text)),
+    guest: createJsonStorage(guestStore, "auth", setGuestText),
+    /** Says whose data each user storage holds. */
+    copies: createJsonStorage(guestStore, "copies", setGuestText),
     assertAllowed,
+    evictCachesExcept,
     openUserStorage,
     readCredentials,
     writeCredentials,
