@@ -1,4 +1,4 @@
-import { stripReadingMarks, type ExampleWord, type Kanji } from "@sumizora/core";
+import { stripReadingMarks, type Word, type Kanji } from "@sumizora/core";
 import { useState, type PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -13,7 +13,7 @@ import { SpeakButton } from "./SpeakButton";
 interface ReadingsCardProps {
   kanji: Kanji;
   /** Shown in the same card, below the readings. */
-  words?: readonly ExampleWord[];
+  words?: readonly Word[];
 }
 
 /** The main readings, with the rest behind a button. */
@@ -56,7 +56,7 @@ function ReadingRow({ label, readings }: { label: string; readings: string[] }) 
   );
 }
 
-export function WordRow({ word }: { word: ExampleWord }) {
+export function WordRow({ word }: { word: Word }) {
   return (
     <SpokenRow kana={word.reading}>
       <View style={[styles.text, styles.word]}>

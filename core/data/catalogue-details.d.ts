@@ -1,8 +1,10 @@
-/** `npm run content` writes the module. Both arrays are in path order. */
+/** `npm run content` writes the module. */
 declare const catalogueDetails: {
-  /** JSON of `DetailRow[]`. */
+  /** JSON of `DetailRow[]`, in path order. */
   detailsJson: string;
   /** JSON of `string[][]`. Separate because engines store an ASCII string in half the memory. */
   strokesJson: string;
+  /** JSON of `WordRow[]`. */
+  wordsJson: string;
 };
 export default catalogueDetails;

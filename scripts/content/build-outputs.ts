@@ -4,7 +4,7 @@ import { computeStarPositions } from "../constellation/layout.ts";
 import { buildSearchIndex } from "../search/build-index.ts";
 import { type CompiledItem, compileItems } from "./compile.ts";
 import type { Definitions } from "./definitions.ts";
-import { encodeDetails, encodeSummary } from "./encode.ts";
+import { encodeDetails, encodeSummary, encodeWord } from "./encode.ts";
 import { buildFonts } from "./fonts.ts";
 import { createDataModule, type OutputFile } from "./output-files.ts";
 import type { Content } from "./read-content.ts";
@@ -25,11 +25,13 @@ export async function buildOutputs(
   definitions: Definitions,
 ): Promise<OutputFile[]> {
   const items = finalizeItems(compileItems(content, definitions));
+  const words = [...new Set(items.flatMap((item) => item.words))].sort((a, b) => a.rank - b.rank);
   return [
     createDataModule("catalogue-index", JSON.stringify(items.map(encodeSummary))),
     createDataModule("catalogue-details", {
       detailsJson: JSON.stringify(items.map(encodeDetails)),
       strokesJson: JSON.stringify(items.map((item) => item.strokes)),
+      wordsJson: JSON.stringify(words.map(encodeWord)),
     }),
     createDataModule("search-index", buildSearchIndex(items, content.commonWords)),
     createDataModule("drawn-templates", encodeTemplates(items)),

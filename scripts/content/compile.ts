@@ -1,19 +1,14 @@
 import type { Kanji } from "../../core/src/catalogue/types.ts";
 import { type Definition, type Definitions, getComponents } from "./definitions.ts";
+import { groupByKeys } from "./group-by.ts";
 import { findFreeIds, orderPath } from "./path-order.ts";
 import type { Content } from "./read-content.ts";
 import { createRelatedLookup } from "./related.ts";
 import { createGlyphTest, readSourceFont } from "./sources/font-files.ts";
-import {
-  JOYO_IDS,
-  readFrequencyRanks,
-  readLookAlikePairs,
-  readReadings,
-} from "./sources/kanjidic.ts";
+import { readFrequencyRanks, readLookAlikePairs } from "./sources/kanjidic.ts";
 import { compileStory } from "./story-markup.ts";
-import { chooseExampleWords, parseExampleWords } from "./words/example-words.ts";
-import { rankReadings } from "./words/main-readings.ts";
-import { indexWordsByCharacter } from "./words/vocabulary.ts";
+import { compileWords } from "./words/compile-words.ts";
+import { compileReadings } from "./words/main-readings.ts";
 
 /** An item before the two slow steps: the constellation layout and the rounding of strokes. */
 export type CompiledItem = Omit<Kanji, "star">;
@@ -26,26 +21,27 @@ export function compileItems(content: Content, definitions: Definitions): Compil
     ...readLookAlikePairs(),
     ...content.lookAlikeGroups,
   ]);
-  const readingsById = new Map([...JOYO_IDS].map((id) => [id, readReadings(id)]));
-  const wordsByCharacter = indexWordsByCharacter(content.commonWords, readingsById);
+  const wordsById = compileWords(content);
+  const soundFamiliesById = groupByKeys(content.soundFamilies, (family) => family.kanjiIds);
   const glyphTests = [readSourceFont("KleeOne"), readSourceFont("NotoSansJP")].map(createGlyphTest);
 
   function compileItem(item: Definition, pathIndex: number): CompiledItem {
     const { id } = item;
-    const commonWords = item.isRadical ? [] : (wordsByCharacter.get(id) ?? []);
-    const exampleRow = content.examples.get(id);
+    const vocabularyRow = content.vocabulary.get(id);
+    const words = vocabularyRow?.words.flatMap((entry) => wordsById.get(entry.id) ?? []) ?? [];
+    const soundFamily = soundFamiliesById.get(id)?.[0];
     return {
       ...item,
-      ...rankReadings(id, readingsById.get(id) ?? { on: [], kun: [] }, commonWords),
+      ...compileReadings(vocabularyRow, words),
       ...compileStory(content.stories.get(id)?.story ?? "", getComponents(item, definitions)),
       ...getRelatedIds(item),
       strokeCount: item.strokes.length,
       pathOrder: pathIndex + 1,
       tier: freeIds.has(id) ? "free" : "paid",
       hasFontGlyph: glyphTests.every((hasGlyph) => hasGlyph(id)),
-      words: exampleRow
-        ? parseExampleWords(exampleRow.words)
-        : chooseExampleWords(item, commonWords, definitions),
+      words,
+      soundPartId: soundFamily?.partId,
+      soundPartReading: soundFamily?.reading,
       formNote: content.notes.get(id)?.note || undefined,
     };
   }

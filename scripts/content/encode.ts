@@ -1,5 +1,5 @@
-import type { DetailRow, SummaryRow } from "../../core/src/catalogue/rows.ts";
-import type { Kanji } from "../../core/src/catalogue/types.ts";
+import type { DetailRow, SummaryRow, WordRow } from "../../core/src/catalogue/rows.ts";
+import type { Kanji, Word } from "../../core/src/catalogue/types.ts";
 
 export function encodeSummary(item: Kanji): SummaryRow {
   return [
@@ -18,6 +18,25 @@ export function encodeSummary(item: Kanji): SummaryRow {
   ];
 }
 
+export function encodeWord(word: Word): WordRow {
+  return [
+    word.text,
+    word.reading,
+    word.gloss,
+    word.segments.map(({ text, reading, dictionaryReading = "" }) => [
+      text,
+      reading,
+      dictionaryReading,
+    ]),
+    word.kanjiIds.join(""),
+    word.speechText === word.text ? "" : word.speechText,
+  ];
+}
+
+function getWordIndex(word: Word): number {
+  return word.rank - 1;
+}
+
 export function encodeDetails(item: Kanji): DetailRow {
   return [
     item.meanings.slice(1),
@@ -29,10 +48,13 @@ export function encodeDetails(item: Kanji): DetailRow {
     item.parts.map(({ id, strokeIndexes }) => [id, strokeIndexes]),
     item.story,
     item.storyHighlights.map(({ start, end, componentId }) => [start, end, componentId]),
-    item.words.map(({ text, reading, gloss }) => [text, reading, gloss]),
+    item.words.map(getWordIndex),
     item.usedInIds.join(""),
     item.siblingIds.join(""),
     item.lookAlikeIds.join(""),
     item.formNote ?? "",
+    item.mainReadings.map(({ type, text, word }) => [type, text, word ? getWordIndex(word) : null]),
+    item.soundPartId ?? "",
+    item.soundPartReading ?? "",
   ];
 }

@@ -1,4 +1,3 @@
-import { checkExamples } from "./checks/examples.ts";
 import { checkFormulas } from "./checks/formulas.ts";
 import { checkGlyphs } from "./checks/glyphs.ts";
 import { checkSplitLimits } from "./checks/limits.ts";
@@ -33,7 +32,6 @@ export function loadContent(rootDirectory: string): LoadedContent {
   checkSplitLimits(definitions, reportError);
   checkOpening(content.openingIds, definitions, reportError);
   checkNames(definitions, reportError);
-  checkExamples(content.examples, definitions, reportError);
   checkGlyphs(content, definitions, reportError);
   checkMissingStories(content.stories, definitions, reportError);
   checkStories(content.stories, definitions, reportError);

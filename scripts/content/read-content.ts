@@ -2,9 +2,10 @@ import { existsSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import { type ReportError, WHOLE_FILE } from "./errors.ts";
-import { CONTENT_FILES, STORY_DIRECTORY } from "./files.ts";
+import { CONTENT_FILES, STORY_DIRECTORY, WORD_FILES } from "./files.ts";
 import { parseTsv, splitList, type TsvRow } from "./tsv.ts";
 import { COMMON_WORD_COLUMNS, parseCommonWords } from "./words/common-words.ts";
+import { parseVocabularyRow, VOCABULARY_COLUMNS } from "./words/vocabulary-rows.ts";
 
 export type Content = ReturnType<typeof readContent>;
 
@@ -64,7 +65,19 @@ export function readContent(rootDirectory: string, reportError: ReportError) {
     lookAlikeGroups: readTable(CONTENT_FILES.lookAlikes, ["group"]).map((row) =>
       splitList(row.group, " "),
     ),
-    examples: readItemTable(CONTENT_FILES.examples, ["words"]),
+    soundFamilies: readTable(CONTENT_FILES.soundParts, ["part", "reading", "kanji"]).map((row) => ({
+      partId: row.part,
+      reading: row.reading,
+      kanjiIds: splitList(row.kanji, " "),
+    })),
+    // A row of a level's table replaces the kanji's row in examples.tsv.
+    vocabulary: new Map(
+      [CONTENT_FILES.examples, ...WORD_FILES]
+        .filter((file) => existsSync(path.join(rootDirectory, file)))
+        .flatMap((file) => readTable(file, VOCABULARY_COLUMNS))
+        .map((row) => [row.item, parseVocabularyRow(row)]),
+    ),
+    irregularReadings: readTable(CONTENT_FILES.irregularReadings, ["text", "reading"]),
     commonWords: parseCommonWords(
       readTable(CONTENT_FILES.commonWords, COMMON_WORD_COLUMNS),
       reportError,

@@ -3,10 +3,13 @@ export { getPartName } from "./names.ts";
 export {
   JLPT_LEVELS,
   type Catalogue,
-  type ExampleWord,
   type JlptLevel,
   type Kanji,
   type KanjiSummary,
+  type MainReading,
+  type Word,
+  type WordSegment,
 } from "./types.ts";
 export { getItems } from "./lookup.ts";
-export { formatRomaji, stripReadingMarks } from "./readings.ts";
+export { formatRomaji, formatWordRomaji, stripReadingMarks } from "./readings.ts";
+export { getReadingInWord, type ReadingInWord } from "./words.ts";

@@ -1,4 +1,5 @@
-import type { JlptLevel, Kanji, KanjiSummary } from "./types.ts";
+import type { JlptLevel, Kanji, KanjiSummary, ReadingType, Word } from "./types.ts";
+import { getWordId } from "./words.ts";
 
 type Flag = 0 | 1;
 
@@ -29,11 +30,25 @@ export type DetailRow = [
   parts: [id: string, strokeIndexes: number[]][],
   story: string,
   storyHighlights: [start: number, end: number, componentId: string | null][],
-  words: [text: string, reading: string, gloss: string][],
+  wordIndexes: number[],
   usedInIds: string,
   siblingIds: string,
   lookAlikeIds: string,
   formNote: string,
+  mainReadings: [type: ReadingType, text: string, wordIndex: number | null][],
+  soundPartId: string,
+  soundPartReading: string,
+];
+
+/** The stored form of a `Word`. Rows are in rank order, and a `DetailRow` refers to them by index. */
+export type WordRow = [
+  text: string,
+  reading: string,
+  gloss: string,
+  segments: [text: string, reading: string, dictionaryReading: string][],
+  kanjiIds: string,
+  /** Empty when equal to `text`. */
+  speechText: string,
 ];
 
 export function decodeSummary(row: SummaryRow, pathIndex: number): KanjiSummary {
@@ -54,7 +69,29 @@ export function decodeSummary(row: SummaryRow, pathIndex: number): KanjiSummary 
   };
 }
 
-export function decodeKanji(summary: KanjiSummary, row: DetailRow, strokes: string[]): Kanji {
+export function decodeWord(row: WordRow, wordIndex: number): Word {
+  return {
+    id: getWordId(row[0], row[1]),
+    text: row[0],
+    reading: row[1],
+    gloss: row[2],
+    segments: row[3].map((segment) => ({
+      text: segment[0],
+      reading: segment[1],
+      dictionaryReading: segment[2] || undefined,
+    })),
+    kanjiIds: Array.from(row[4]),
+    rank: wordIndex + 1,
+    speechText: row[5] || row[0],
+  };
+}
+
+export function decodeKanji(
+  summary: KanjiSummary,
+  row: DetailRow,
+  strokes: string[],
+  words: readonly Word[],
+): Kanji {
   return {
     ...summary,
     meanings: [summary.keyword, ...row[0]],
@@ -67,10 +104,17 @@ export function decodeKanji(summary: KanjiSummary, row: DetailRow, strokes: stri
     parts: row[6].map(([id, strokeIndexes]) => ({ id, strokeIndexes })),
     story: row[7],
     storyHighlights: row[8].map(([start, end, componentId]) => ({ start, end, componentId })),
-    words: row[9].map(([text, reading, gloss]) => ({ text, reading, gloss })),
+    words: row[9].flatMap((wordIndex) => words[wordIndex] ?? []),
     usedInIds: Array.from(row[10]),
     siblingIds: Array.from(row[11]),
     lookAlikeIds: Array.from(row[12]),
     formNote: row[13] || undefined,
+    mainReadings: row[14].map(([type, text, wordIndex]) => ({
+      type,
+      text,
+      word: wordIndex === null ? undefined : words[wordIndex],
+    })),
+    soundPartId: row[15] || undefined,
+    soundPartReading: row[16] || undefined,
   };
 }

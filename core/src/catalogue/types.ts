@@ -52,10 +52,38 @@ interface StoryHighlight {
   componentId: string | null;
 }
 
-export interface ExampleWord {
+/** One kanji of a word, a run of kana, or several kanji that are read as a whole (今日). */
+export interface WordSegment {
+  text: string;
+  /** Equal to `text` for a run of kana. */
+  reading: string;
+  /** The on or kun reading that `reading` is a form of: ガク for がっ. Absent if irregular. */
+  dictionaryReading?: string;
+}
+
+export interface Word {
+  /** `${text}:${reading}`, which no edit of a gloss or an order changes. */
+  id: string;
   text: string;
   reading: string;
   gloss: string;
+  segments: WordSegment[];
+  /** Distinct, in written order. */
+  kanjiIds: string[];
+  /** One-based position in the order of usefulness. */
+  rank: number;
+  /** Input for text-to-speech: the written form if it has only one reading, otherwise kana. */
+  speechText: string;
+}
+
+export type ReadingType = "on" | "kun";
+
+export interface MainReading {
+  type: ReadingType;
+  /** In the notation of `onReadings` and `kunReadings`. */
+  text: string;
+  /** The one of the kanji's words that demonstrates this reading. */
+  word?: Word;
 }
 
 export interface Kanji extends KanjiSummary {
@@ -64,17 +92,24 @@ export interface Kanji extends KanjiSummary {
   aliases: string[];
   /** Katakana, main readings first. Components that are not jōyō kanji have no readings. */
   onReadings: string[];
-  /** Hiragana, main readings first. A dot precedes the okurigana: やす.む. */
+  /** Hiragana, main readings first. A dot precedes okurigana (やす.む); a hyphen marks an affix (あま-). */
   kunReadings: string[];
   mainOnReadingCount: number;
   mainKunReadingCount: number;
+  /** The readings to learn first, most useful first. */
+  mainReadings: MainReading[];
+  /** The component that gives this kanji an on reading: 青 for 晴. */
+  soundPartId?: string;
+  /** The main on reading that the sound part gives: セイ for 晴. */
+  soundPartReading?: string;
   /** SVG paths in the 0-109 box, in stroke order. */
   strokes: string[];
   parts: PartOccurrence[];
   /** Plain text. */
   story: string;
   storyHighlights: StoryHighlight[];
-  words: ExampleWord[];
+  /** The first shows the keyword and the first main reading. */
+  words: Word[];
   /** Items that have this one as a direct component, in path order. */
   usedInIds: string[];
   /** Kanji that share this one's main component, in path order. */
@@ -84,11 +119,17 @@ export interface Kanji extends KanjiSummary {
   formNote?: string;
 }
 
-export interface Catalogue<Item extends KanjiSummary = Kanji> {
+export interface ItemTable<Item extends KanjiSummary> {
   /** In path order. */
   items: readonly Item[];
   itemsById: ReadonlyMap<string, Item>;
 }
 
 /** The small part of the dataset that is available synchronously at launch. */
-export type CatalogueIndex = Catalogue<KanjiSummary>;
+export type CatalogueIndex = ItemTable<KanjiSummary>;
+
+export interface Catalogue extends ItemTable<Kanji> {
+  /** Every kanji's words, by rank. */
+  words: readonly Word[];
+  wordsById: ReadonlyMap<string, Word>;
+}

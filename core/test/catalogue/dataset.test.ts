@@ -99,7 +99,8 @@ describe("every jōyō kanji", () => {
       findIds(
         kanji,
         (item) =>
-          /[^ァ-ー]/.test(item.onReadings.join("")) || /[^ぁ-ゖ.]/.test(item.kunReadings.join("")),
+          /[^ァ-ー-]/.test(item.onReadings.join("")) ||
+          /[^ぁ-ゖ.-]/.test(item.kunReadings.join("")),
       ),
     ).toEqual([]);
   });

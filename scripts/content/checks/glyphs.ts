@@ -28,7 +28,9 @@ export function checkGlyphs(
   for (const item of definitions.values()) {
     checkText(getNamingFile(item), item.id, item.meanings.join("") + (item.partName ?? ""));
   }
-  for (const row of content.examples.values()) checkText(row.file, row.item, row.words);
+  for (const { file, item, words } of content.vocabulary.values()) {
+    checkText(file, item, words.map((word) => word.text + word.gloss).join(""));
+  }
   for (const row of content.notes.values()) checkText(row.file, row.item, row.note);
   for (const row of content.stories.values()) checkText(row.file, row.item, row.story);
 }

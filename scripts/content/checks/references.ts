@@ -32,7 +32,7 @@ export function checkReferences(
     content.keywords,
     content.parts,
     content.notes,
-    content.examples,
+    content.vocabulary,
     content.stories,
   ]) {
     for (const { file, item } of table.values()) checkIds(file, item);

@@ -1,13 +1,13 @@
 import path from "node:path";
 
 import { exitWithUsage, failWithErrors } from "../errors.ts";
-import { CONTENT_FILES, ROOT_DIRECTORY } from "../files.ts";
+import { CONTENT_FILES, ROOT_DIRECTORY, WORD_FILES } from "../files.ts";
 import { loadContent } from "../load-content.ts";
 import { listStoryFiles } from "../read-content.ts";
 
 function findContentFile(filePath: string): string {
   return (
-    [...Object.values(CONTENT_FILES), ...listStoryFiles(ROOT_DIRECTORY)].find(
+    [...Object.values(CONTENT_FILES), ...WORD_FILES, ...listStoryFiles(ROOT_DIRECTORY)].find(
       (file) => path.join(ROOT_DIRECTORY, file) === path.resolve(filePath),
     ) ?? exitWithUsage(`npm run content:check [FILE]\n${filePath} is not a table in content/.`)
   );

@@ -3,11 +3,6 @@ import kanjidic from "kanji";
 
 import { JLPT_LEVELS, type JlptLevel } from "../../../core/src/catalogue/types.ts";
 
-export interface Readings {
-  on: string[];
-  kun: string[];
-}
-
 export const JOYO_IDS: ReadonlySet<string> = new Set(joyoKanji.kanji);
 
 /** The official list has the key where dictionaries and keyboards have the value. */
@@ -46,9 +41,9 @@ export function readLookAlikePairs(): string[][] {
   );
 }
 
-/** Returns a jōyō kanji's readings in KANJIDIC's notation: やす.む, なま-, -び. */
-export function readReadings(id: string): Readings {
+/** Returns a jōyō kanji's readings in KANJIDIC's notation: キュウ, やす.む, なま-, -び. */
+export function readReadings(id: string): string[] {
   const { on, kun } = kanjidic.readings(COMMON_FORMS.get(id) ?? id);
   // A katakana kun-reading is an obsolete unit name, such as シリング for 志.
-  return { on, kun: kun.filter((reading) => !/[ァ-ヶ]/.test(reading)) };
+  return [...on, ...kun.filter((reading) => !/[ァ-ヶ]/.test(reading))];
 }

@@ -1,9 +1,6 @@
-import { toHiragana } from "wanakana";
+import { toHiragana, toKatakana } from "wanakana";
 
-import type { Readings } from "../sources/kanjidic.ts";
-
-/** Maps each kanji of a word to the dictionary reading that it has there. */
-export type Alignment = ReadonlyMap<string, string>;
+import type { WordSegment } from "../../../core/src/catalogue/types.ts";
 
 interface Pronunciation {
   /** In KANJIDIC's notation. */
@@ -15,12 +12,13 @@ interface Pronunciation {
 }
 
 const REPETITION_MARK = "々";
+const LEADING_KANA_PATTERN = /^[ぁ-ゖァ-ヴー]+/;
 const COMBINING_VOICING_MARKS = ["\u3099", "\u309a"];
 const VERB_ENDINGS = "うくぐすつぬぶむる";
 const CONTINUATIVE_ENDINGS = "いきぎしちにびみり";
 
 /** Returns the possible noun forms of a verb: やす.む → やす.み, う.まれる → う.まれ. */
-export function listContinuativeForms(reading: string): string[] {
+function listContinuativeForms(reading: string): string[] {
   const endingIndex = VERB_ENDINGS.indexOf(reading.slice(-1));
   if (!reading.includes(".") || endingIndex === -1) return [];
   const stem = reading.slice(0, -1);
@@ -29,7 +27,7 @@ export function listContinuativeForms(reading: string): string[] {
 }
 
 /** Returns `sound` with its first kana voiced, as inside a compound: ひ → び, ぴ. */
-export function listVoicedForms(sound: string): string[] {
+function listVoicedForms(sound: string): string[] {
   return COMBINING_VOICING_MARKS.map((mark) => (sound.charAt(0) + mark).normalize("NFC"))
     .filter((kana) => kana.length === 1)
     .map((kana) => kana + sound.slice(1));
@@ -37,19 +35,22 @@ export function listVoicedForms(sound: string): string[] {
 
 function listSoundChanges(sound: string): string[] {
   const sounds = [sound, ...listVoicedForms(sound)];
-  const geminated = sounds.map((variant) => variant.replace(/(?<=.)[つちくき]$/, "っ"));
+  const geminated = sounds.map((variant) => variant.replace(/(?<=.)[つちくきり]$/, "っ"));
   return [...new Set([...sounds, ...geminated])];
 }
 
 /** Returns every way that a kanji can sound in a word, longest okurigana first. */
-function listPronunciations({ on, kun }: Readings): Pronunciation[] {
-  return [...on, ...kun]
+function listPronunciations(readings: readonly string[]): Pronunciation[] {
+  return readings
     .flatMap((reading) => {
       const form = reading.replaceAll("-", "");
       const continuativeForms = listContinuativeForms(form);
       // Compounds may omit a noun form's okurigana: 受付 for 受け付け.
       const contractedForms = continuativeForms.map((variant) => variant.replace(".", ""));
-      return [form, ...continuativeForms, ...contractedForms].flatMap((variant, variantIndex) => {
+      // The bare stem starts derived words and compounds: 厚さ, 広場.
+      const bareStem = form.replace(/\..*/, "");
+      const variants = new Set([form, ...continuativeForms, ...contractedForms, bareStem]);
+      return [...variants].flatMap((variant, variantIndex) => {
         const [stem = "", okurigana = ""] = variant.split(".");
         return listSoundChanges(toHiragana(stem)).map((sound) => ({
           reading,
@@ -62,29 +63,56 @@ function listPronunciations({ on, kun }: Readings): Pronunciation[] {
     .sort((a, b) => b.okurigana.length - a.okurigana.length || a.variantIndex - b.variantIndex);
 }
 
-/** Returns a function that aligns a word with its reading, or gives null when it is irregular. */
-export function createReadingAligner(readingsById: ReadonlyMap<string, Readings>) {
+/** Ignores the script, because the reading of 消しゴム may be written けしごむ. */
+function isSameKana(first: string, second: string): boolean {
+  return toKatakana(first) === toKatakana(second);
+}
+
+/** Returns a function that splits a word into segments, or gives null if no readings fit it. */
+export function createReadingAligner(
+  readingsById: ReadonlyMap<string, readonly string[]>,
+  irregularReadings: readonly WordSegment[],
+) {
   const pronunciationsById = new Map(
     Array.from(readingsById, ([id, readings]) => [id, listPronunciations(readings)]),
   );
 
-  function alignCharacters(characters: readonly string[], kana: string): Alignment | null {
-    const [character, ...rest] = characters;
-    if (character === undefined) return kana === "" ? new Map() : null;
-    if (kana.startsWith(character)) return alignCharacters(rest, kana.slice(character.length));
-    const followingText = rest.join("");
-    for (const { reading, sound, okurigana } of pronunciationsById.get(character) ?? []) {
-      if (!kana.startsWith(sound) || !followingText.startsWith(okurigana)) continue;
-      const alignment = alignCharacters(rest, kana.slice(sound.length));
-      if (alignment) return new Map([...alignment, [character, reading]]);
-    }
-    return null;
+  /** Returns the segments that `text` can start with, in order of preference. */
+  function listFirstSegments(text: string, previousText: string): WordSegment[] {
+    const kanaRun = LEADING_KANA_PATTERN.exec(text)?.[0];
+    if (kanaRun) return [{ text: kanaRun, reading: kanaRun }];
+
+    const [character = ""] = text;
+    const id = character === REPETITION_MARK ? previousText : character;
+    return [
+      ...irregularReadings
+        .filter((irregular) => text.startsWith(irregular.text))
+        .map((irregular) => ({ text: irregular.text, reading: irregular.reading })),
+      ...(pronunciationsById.get(id) ?? [])
+        .filter(({ okurigana }) => text.startsWith(okurigana, character.length))
+        .map(({ reading, sound }) => ({
+          text: character,
+          reading: sound,
+          dictionaryReading: reading,
+        })),
+    ];
   }
 
-  return function alignReading(text: string, reading: string): Alignment | null {
-    const characters = [...text].map((character, index, all) =>
-      character === REPETITION_MARK ? (all[index - 1] ?? character) : character,
-    );
-    return alignCharacters(characters, reading);
+  return function alignReading(
+    text: string,
+    reading: string,
+    previousText = "",
+  ): WordSegment[] | null {
+    if (text === "") return reading === "" ? [] : null;
+    for (const segment of listFirstSegments(text, previousText)) {
+      if (!isSameKana(reading.slice(0, segment.reading.length), segment.reading)) continue;
+      const laterSegments = alignReading(
+        text.slice(segment.text.length),
+        reading.slice(segment.reading.length),
+        segment.text,
+      );
+      if (laterSegments) return [segment, ...laterSegments];
+    }
+    return null;
   };
 }

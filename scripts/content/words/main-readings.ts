@@ -1,53 +1,67 @@
-import { stripReadingMarks } from "../../../core/src/catalogue/readings.ts";
-import type { Kanji } from "../../../core/src/catalogue/types.ts";
-import type { Readings } from "../sources/kanjidic.ts";
-import { listContinuativeForms, listVoicedForms } from "./align-reading.ts";
-import type { AlignedWord } from "./vocabulary.ts";
+import { isKatakana, toHiragana } from "wanakana";
 
-type RankedReadings = Pick<
+import { stripReadingMarks } from "../../../core/src/catalogue/readings.ts";
+import type { Kanji, ReadingType, Word } from "../../../core/src/catalogue/types.ts";
+import { groupByKeys } from "../group-by.ts";
+import { readReadings } from "../sources/kanjidic.ts";
+import type { VocabularyRow } from "./vocabulary-rows.ts";
+
+type ReadingFields = Pick<
   Kanji,
-  "onReadings" | "kunReadings" | "mainOnReadingCount" | "mainKunReadingCount"
+  "onReadings" | "kunReadings" | "mainOnReadingCount" | "mainKunReadingCount" | "mainReadings"
 >;
 
-/** Drops prefix and suffix hyphens, and repeats that differ only in where the okurigana starts. */
-function cleanReadings(readings: readonly string[]): string[] {
-  const readingsBySound = new Map<string, string>();
-  for (const reading of readings) {
-    const sound = stripReadingMarks(reading);
-    if (!readingsBySound.has(sound)) readingsBySound.set(sound, reading.replaceAll("-", ""));
-  }
-  return [...readingsBySound.values()];
+function getReadingType(reading: string): ReadingType {
+  return isKatakana(stripReadingMarks(reading)) ? "on" : "kun";
 }
 
-function removeDerivedForms(kunReadings: readonly string[]): string[] {
-  const nounForms = kunReadings.flatMap(listContinuativeForms);
-  const voicedForms = [...kunReadings, ...nounForms].flatMap(listVoicedForms);
-  return kunReadings.filter(
-    (reading) => !nounForms.includes(reading) && !voicedForms.includes(reading),
+/** Of KANJIDIC's notations for one sound, returns the first that is not an affix, if any. */
+function selectNotation(notations: readonly string[]): string {
+  const notation = notations.find((reading) => !reading.includes("-")) ?? notations[0] ?? "";
+  // KANJIDIC leaves ジッ unmarked, although no word can end in it.
+  return notation.replace(/[っッ]$/, "$&-");
+}
+
+/** Returns the row's main readings, then the dictionary's others, with each sound once. */
+export function listReadings({ item, mainReadings }: VocabularyRow): string[] {
+  const notationsBySound = groupByKeys(readReadings(item), (reading) => [
+    stripReadingMarks(reading),
+  ]);
+  for (const reading of mainReadings) notationsBySound.delete(stripReadingMarks(reading));
+  return [...mainReadings, ...Array.from(notationsBySound.values(), selectNotation)];
+}
+
+/** True when kanji `id` has `reading` in `word`, perhaps voiced, geminated or inflected. */
+export function hasReading(word: Word, id: string, reading: string): boolean {
+  return word.segments.some(
+    ({ text, dictionaryReading }) => text === id && dictionaryReading === reading,
   );
 }
 
-/** Puts the main readings first: the first on-reading, and those that `words` use. */
-export function rankReadings(
-  id: string,
-  readings: Readings,
-  words: readonly AlignedWord[],
-): RankedReadings {
-  const usedReadings = new Set(
-    words.filter((word) => !word.isUsuallyKana).map((word) => word.alignment?.get(id)),
-  );
-  const mainOn = cleanReadings(
-    readings.on.filter((reading, index) => index === 0 || usedReadings.has(reading)),
-  );
-  const usedKun = removeDerivedForms(
-    cleanReadings(readings.kun.filter((reading) => usedReadings.has(reading))),
-  );
-  const mainKun =
-    mainOn.length + usedKun.length > 0 ? usedKun : cleanReadings(readings.kun).slice(0, 1);
+/** Prefers a word in which the reading is heard unchanged: 学生 to 学校 for ガク. */
+function findExampleWord(id: string, reading: string, words: readonly Word[]): Word | undefined {
+  const candidates = words.filter((word) => hasReading(word, id, reading));
+  const sound = toHiragana(stripReadingMarks(reading));
+  return candidates.find((word) => word.reading.includes(sound)) ?? candidates[0];
+}
+
+/** Returns an item's reading fields. Components that are not jōyō kanji have no `row`. */
+export function compileReadings(
+  row: VocabularyRow | undefined,
+  words: readonly Word[],
+): ReadingFields {
+  const readings = row ? listReadings(row) : [];
+  const mainReadings =
+    row?.mainReadings.map((text) => ({
+      type: getReadingType(text),
+      text,
+      word: findExampleWord(row.item, text, words),
+    })) ?? [];
   return {
-    onReadings: cleanReadings([...mainOn, ...readings.on]),
-    kunReadings: cleanReadings([...mainKun, ...readings.kun]),
-    mainOnReadingCount: mainOn.length,
-    mainKunReadingCount: mainKun.length,
+    onReadings: readings.filter((reading) => getReadingType(reading) === "on"),
+    kunReadings: readings.filter((reading) => getReadingType(reading) === "kun"),
+    mainOnReadingCount: mainReadings.filter(({ type }) => type === "on").length,
+    mainKunReadingCount: mainReadings.filter(({ type }) => type === "kun").length,
+    mainReadings,
   };
 }

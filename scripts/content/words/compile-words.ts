@@ -1,0 +1,64 @@
+import type { Word } from "../../../core/src/catalogue/types.ts";
+import { getWordId } from "../../../core/src/catalogue/words.ts";
+import { groupByKeys } from "../group-by.ts";
+import type { Content } from "../read-content.ts";
+import { JOYO_IDS, toOfficialForms } from "../sources/kanjidic.ts";
+import { createReadingAligner } from "./align-reading.ts";
+import { listReadings } from "./main-readings.ts";
+import { listGlossedEntries, type WordEntry } from "./vocabulary-rows.ts";
+
+type WordSources = Pick<Content, "vocabulary" | "irregularReadings" | "commonWords">;
+
+/** Returns every glossed word by id. A word whose reading cannot be aligned is one segment. */
+export function compileWords({
+  vocabulary,
+  irregularReadings,
+  commonWords,
+}: WordSources): Map<string, Word> {
+  const entriesById = new Map(
+    listGlossedEntries(vocabulary.values()).map((entry) => [entry.id, entry]),
+  );
+  const entries = [...entriesById.values()];
+  const commonWordsById = new Map(
+    commonWords.map((word) => [getWordId(toOfficialForms(word.text), word.reading), word]),
+  );
+  const homographsByText = groupByKeys([...entries, ...commonWords], (word) => [
+    toOfficialForms(word.text),
+  ]);
+  const alignReading = createReadingAligner(
+    new Map(Array.from(vocabulary, ([id, row]) => [id, listReadings(row)])),
+    irregularReadings,
+  );
+
+  function getFrequencyRank(entry: WordEntry): number {
+    return commonWordsById.get(entry.id)?.rank ?? commonWords.length + 1;
+  }
+
+  /** The written form gives a voice the pitch accent, but is safe only if it cannot be misread. */
+  function getSpeechText({ id, text, reading }: WordEntry): string {
+    const commonWord = commonWordsById.get(id);
+    const hasOneReading = homographsByText.get(text)?.every((word) => word.reading === reading);
+    return commonWord && hasOneReading ? commonWord.text : reading;
+  }
+
+  function compileWord(entry: WordEntry, index: number): Word {
+    const { id, text, reading, gloss } = entry;
+    return {
+      id,
+      text,
+      reading,
+      gloss,
+      segments: alignReading(text, reading) ?? [{ text, reading }],
+      kanjiIds: [...new Set(text)].filter((character) => JOYO_IDS.has(character)),
+      rank: index + 1,
+      speechText: getSpeechText(entry),
+    };
+  }
+
+  // The id breaks ties, so that the order of an editor's rows never changes the dataset.
+  entries.sort(
+    (a, b) =>
+      a.tier - b.tier || getFrequencyRank(a) - getFrequencyRank(b) || (a.id < b.id ? -1 : 1),
+  );
+  return new Map(entries.map((entry, index) => [entry.id, compileWord(entry, index)]));
+}
