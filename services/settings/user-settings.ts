@@ -26,6 +26,7 @@ export function createUserSettings({ ports, api, storage, requestSync }: UserCon
     return {
       dailySize: edits.dailySize?.value ?? DEFAULT_DAILY_SIZE,
       writingEnabled: edits.writingEnabled?.value ?? true,
+      guideAlwaysShown: edits.guideAlwaysShown?.value ?? false,
       romajiEnabled: edits.romajiEnabled?.value ?? false,
       timeZone: edits.timeZone?.value ?? ports.clock.getTimeZone(),
     };

@@ -10,6 +10,8 @@ export const DEFAULT_DAILY_SIZE = 15;
 export const settingsSchema = z.object({
   dailySize: z.int().min(MIN_DAILY_SIZE).max(MAX_DAILY_SIZE),
   writingEnabled: z.boolean(),
+  /** Writing cards keep their guide, instead of asking for the kanji from memory. */
+  guideAlwaysShown: z.boolean(),
   romajiEnabled: z.boolean(),
   /** An IANA name, such as Europe/Berlin. */
   timeZone: storableTextSchema.min(1).max(64),
@@ -20,6 +22,7 @@ export const settingEditsSchema = z
   .object({
     dailySize: createEditSchema(settingsSchema.shape.dailySize),
     writingEnabled: createEditSchema(settingsSchema.shape.writingEnabled),
+    guideAlwaysShown: createEditSchema(settingsSchema.shape.guideAlwaysShown),
     romajiEnabled: createEditSchema(settingsSchema.shape.romajiEnabled),
     timeZone: createEditSchema(settingsSchema.shape.timeZone),
   } satisfies Record<keyof Settings, z.ZodType>)
