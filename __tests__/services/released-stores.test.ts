@@ -56,6 +56,6 @@ describe("a device store from release 1.0.0", () => {
     device.setOnline(true);
     await device.clock.advanceBy(SYNC_DELAY_MS);
     expect(account.reviews).toHaveLength(24);
-    expect(account.storyLog).toHaveLength(2);
+    expect(account.editLogs.stories).toHaveLength(2);
   });
 });

@@ -2,6 +2,7 @@ import { type DynamicModule, Module, type Type } from "@nestjs/common";
 
 import { AccountsModule } from "./accounts/accounts.module.ts";
 import { AuthModule } from "./auth/auth.module.ts";
+import { CollectionsModule } from "./collections/collections.module.ts";
 import { SERVER_CONFIG, type ServerConfig } from "./config/server-config.ts";
 import { EntitlementsModule } from "./entitlements/entitlements.module.ts";
 import { HealthModule } from "./health/health.module.ts";
@@ -10,7 +11,6 @@ import { Mailer } from "./mail/mailer.ts";
 import { PurgeModule } from "./purge/purge.module.ts";
 import { ReviewsModule } from "./reviews/reviews.module.ts";
 import { SettingsModule } from "./settings/settings.module.ts";
-import { StoriesModule } from "./stories/stories.module.ts";
 import { WebModule } from "./web/web.module.ts";
 
 /** The dependencies that an entry point injects. */
@@ -35,7 +35,7 @@ export class AppModule {
         AccountsModule,
         ReviewsModule,
         SettingsModule,
-        StoriesModule,
+        CollectionsModule,
         EntitlementsModule,
         HealthModule,
         PurgeModule,

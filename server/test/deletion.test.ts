@@ -139,9 +139,9 @@ describeOnPostgres("stored records", (api) => {
     advanceClock({ days: 180 });
     await runScheduledPurge(api);
     expect(Object.keys(await readTables()).sort()).toEqual([
+      "collection_edits",
       "entitlements",
       "reviews",
-      "stories",
       "sync_heads",
       "users",
     ]);

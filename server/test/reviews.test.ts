@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { addToDigest, EMPTY_DIGEST, REVIEW_PAGE_SIZE } from "@sumizora/core";
 import { expect, it } from "vitest";
 
+import { MAX_EXTRA_FIELD_BYTES } from "../src/reviews/review-upload.ts";
 import { MAX_REVIEW_COUNT } from "../src/reviews/review.store.ts";
 import { downloadReviews, getIds, runInParallel } from "./support/api-client.ts";
 import { createTestReview, createTestReviews } from "./support/reviews.ts";
@@ -93,7 +94,7 @@ describeApi("reviews", (api) => {
 
   it.each([
     { id: "not-a-uuid" },
-    { kind: "quiz" },
+    { kind: "" },
     { xp: 2 ** 31 },
     { durationMs: 1.5 },
     { at: "2026-02-30T00:00:00Z" },
@@ -135,6 +136,26 @@ describeApi("reviews", (api) => {
     ].map(createTestReview);
     await account.post("/reviews/batch", reviews);
     expect((await downloadReviews(account)).reviews).toEqual(reviews);
+  });
+
+  it("stores unknown kinds and unknown fields unchanged", async () => {
+    const account = await api.createAccount();
+    const reviews = [
+      { kind: "listening", voice: { pitches: [0, 1], name: null } },
+      { kind: "NULL" },
+      { kind: "word-recall", wordId: "休日", timeZone: "Asia/Tokyo" },
+      { note: `\0 \uD800 "{},\\ $1`, toPostgres: 1, sequence: 0, extraFields: 0 },
+    ].map(createTestReview);
+    await account.post("/reviews/batch", reviews).expect(200);
+    expect((await downloadReviews(account)).reviews).toEqual(reviews);
+  });
+
+  it("refuses only a review whose extra fields are over the size limit", async () => {
+    const account = await api.createAccount();
+    const note = "x".repeat(MAX_EXTRA_FIELD_BYTES - '{"note":""}'.length);
+    const reviews = [{ note }, { note: `${note}x` }].map(createTestReview);
+    const { body } = await account.post("/reviews/batch", reviews).expect(200);
+    expect(body.rejected).toMatchObject([{ index: 1, reason: expect.stringContaining("bytes") }]);
   });
 
   it("refuses a batch of more than 200", async () => {
@@ -196,5 +217,29 @@ describeOnPostgres("the review count limit", (api) => {
     await account.post("/reviews/batch", createTestReviews(1)).expect(200);
     await account.post("/reviews/batch", createTestReviews(1)).expect(413);
     expect((await downloadReviews(account)).reviews).toHaveLength(1);
+  });
+});
+
+describeOnPostgres("a missing sync head", (api) => {
+  async function createAccountWithoutHead() {
+    const account = await api.createAccount();
+    const reviews = createTestReviews(3);
+    await account.post("/reviews/batch", reviews);
+    await api.database.query("DELETE FROM sync_heads");
+    return { account, reviews };
+  }
+
+  it("is rebuilt by a download", async () => {
+    const { account, reviews } = await createAccountWithoutHead();
+    const digest = addToDigest(EMPTY_DIGEST, getIds(reviews));
+    expect(await downloadReviews(account)).toMatchObject({ reviews, cursor: 3, digest });
+  });
+
+  it("is rebuilt once by parallel uploads", async () => {
+    const { account } = await createAccountWithoutHead();
+    await runInParallel(4, () => account.post("/reviews/batch", createTestReviews(2)).expect(200));
+    const { reviews, digest } = await downloadReviews(account);
+    expect(reviews).toHaveLength(11);
+    expect(digest).toEqual(addToDigest(EMPTY_DIGEST, getIds(reviews)));
   });
 });

@@ -1,6 +1,7 @@
-import { reviewSchema } from "@sumizora/core";
+import { COLLECTION_NAMES, reviewSchema, type CollectionName } from "@sumizora/core";
 import { z } from "zod";
 
+import { openCollectionEntries } from "@/services/collections/collection-entries";
 import { createReviewCache } from "@/services/reviews/review-cache";
 import type { UserStorage } from "@/services/storage/device-storage";
 
@@ -20,9 +21,13 @@ export function summarizeCopy(storage: UserStorage): CopySummary | null {
     .listKeys()
     .flatMap((id) => storage.queue.read(id, queueEntrySchema)?.review ?? []);
   const daysById = new Map([...cachedReviews, ...queuedReviews].map(({ id, day }) => [id, day]));
-  const storyCount = storage.stories.listKeys().length;
-  if (daysById.size + storyCount === 0) return null;
+  const hasValues = COLLECTION_NAMES.some((name) => countValues(storage, name) > 0);
+  if (daysById.size === 0 && !hasValues) return null;
 
   const lastStudyDate = [...new Set(daysById.values())].sort().at(-1);
-  return { reviewCount: daysById.size, storyCount, lastStudyDate };
+  return { reviewCount: daysById.size, storyCount: countValues(storage, "stories"), lastStudyDate };
+}
+
+function countValues(storage: UserStorage, name: CollectionName): number {
+  return openCollectionEntries(storage, name).listLiveEdits().length;
 }

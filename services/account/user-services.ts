@@ -6,6 +6,10 @@ import { subscribeToMinutes } from "@/services/account/subscribe-to-minutes";
 import type { UserContext } from "@/services/account/user-context";
 import type { SendRequest } from "@/services/api/http-client";
 import { createUserApi } from "@/services/api/user-api";
+import {
+  createSyncedCollections,
+  mapCollectionNames,
+} from "@/services/collections/synced-collection";
 import { createEntitlementCache } from "@/services/entitlement/entitlement-cache";
 import type { Ports } from "@/services/ports";
 import { createReviewLog } from "@/services/reviews/review-log";
@@ -35,12 +39,12 @@ export function createUserServices({ ports, account, storage, sendRequest }: Use
   const settings = createUserSettings(context);
   const getTimeZone = () => settings.store.getState().timeZone;
   const reviewLog = createReviewLog(context, getTimeZone);
-  const stories = createOwnStories(context);
+  const collections = createSyncedCollections(context);
   const entitlement = createEntitlementCache(context);
   const sync = createSyncScheduler(ports, storage, {
     reviews: reviewLog.sync,
     settings: settings.sync,
-    stories: stories.sync,
+    ...mapCollectionNames((name) => collections[name].sync),
     entitlement: entitlement.refresh,
   });
 
@@ -61,7 +65,10 @@ export function createUserServices({ ports, account, storage, sendRequest }: Use
       account,
       settings: settings.store.getState(),
       entitlement: entitlement.store.getState().entitlement,
-      stories: stories.listEdits().filter(({ value }) => value !== null),
+      ...mapCollectionNames((name) => collections[name].listLiveEdits()),
+      stories: collections.stories
+        .listLiveEdits()
+        .map(({ key, ...edit }) => ({ kanjiId: key, ...edit })),
       reviews: await reviewLog.loadAllReviews(),
       rejectedReviews: storage.rejected.listKeys().map((id) => storage.rejected.read(id, z.json())),
     };
@@ -70,7 +77,7 @@ export function createUserServices({ ports, account, storage, sendRequest }: Use
   /** Reads what another tab has written. */
   function reload() {
     const { unsentCount } = reviewLog.store.getState();
-    [settings, reviewLog, stories, entitlement].forEach((service) => service.reload());
+    [settings, reviewLog, entitlement].forEach((service) => service.reload());
     storage.screens.notifyListeners();
     // The tab that queued a review may close before it uploads it.
     if (reviewLog.store.getState().unsentCount > unsentCount) sync.requestSync("reviews");
@@ -86,7 +93,8 @@ export function createUserServices({ ports, account, storage, sendRequest }: Use
     storage: storage.screens,
     settings,
     reviewLog,
-    stories,
+    collections,
+    stories: createOwnStories(collections.stories),
     entitlement,
     sync,
     todayStore,

@@ -1,14 +1,15 @@
 import {
+  collectionBatchResponseSchema,
+  collectionPageSchema,
   entitlementSchema,
   reviewBatchResponseSchema,
   reviewPageSchema,
   settingEditsSchema,
-  storyBatchResponseSchema,
-  storyPageSchema,
+  type CollectionEdit,
+  type CollectionName,
   type DeleteAccountRequest,
   type Review,
   type SettingEdits,
-  type StoryEdit,
 } from "@sumizora/core";
 
 import { noContentSchema, type SendRequest } from "@/services/api/http-client";
@@ -29,16 +30,20 @@ export function createUserApi(send: SendRequest) {
     fetchReviewPage: (cursor: number) =>
       send({ method: "GET", path: `/reviews?after=${cursor}`, responseSchema: reviewPageSchema }),
 
-    uploadStories: (body: StoryEdit[]) =>
+    uploadEdits: (collection: CollectionName, body: CollectionEdit[]) =>
       send({
         method: "POST",
-        path: "/stories/batch",
+        path: `/collections/${collection}/batch`,
         body,
-        responseSchema: storyBatchResponseSchema,
+        responseSchema: collectionBatchResponseSchema,
       }),
 
-    fetchStoryPage: (cursor: number) =>
-      send({ method: "GET", path: `/stories?after=${cursor}`, responseSchema: storyPageSchema }),
+    fetchEditPage: (collection: CollectionName, cursor: number) =>
+      send({
+        method: "GET",
+        path: `/collections/${collection}?after=${cursor}`,
+        responseSchema: collectionPageSchema,
+      }),
 
     mergeSettings: (body: SettingEdits) =>
       send({ method: "PATCH", path: "/settings", body, responseSchema: settingEditsSchema }),

@@ -1,9 +1,8 @@
 import {
-  applyReviews,
+  appendReviews,
   createEmptyProgress,
   createReview,
-  type Progress,
-  type Review,
+  sequenceReviews,
   type ReviewInput,
 } from "@sumizora/core";
 import { createStore } from "zustand/vanilla";
@@ -72,26 +71,4 @@ export function createReviewLog(context: UserContext, getTimeZone: () => string)
     reload,
     sync: () => syncReviews().finally(publishState),
   };
-}
-
-/**
- * Applies `reviews` after everything in `progress`, which never needs a replay. A queued review
- * that precedes another device's takes its true position once it has been synced.
- */
-function appendReviews(progress: Progress, reviews: readonly Review[]): Progress {
-  if (reviews.length === 0) return progress;
-  const sortedReviews = [...reviews].sort((first, second) => first.order - second.order);
-  return applyReviews(progress, sequenceReviews(progress, sortedReviews)) as Progress;
-}
-
-/** Raises each `order` where needed, so that it follows the same kanji's earlier reviews. */
-function sequenceReviews({ itemStates }: Progress, reviews: readonly Review[]): Review[] {
-  const lastOrders = new Map<string, number>();
-  return reviews.map((review) => {
-    const { kanjiId } = review;
-    const lastOrder = lastOrders.get(kanjiId) ?? itemStates.get(kanjiId)?.lastOrder ?? -Infinity;
-    const order = Math.max(review.order, lastOrder + 1);
-    lastOrders.set(kanjiId, order);
-    return { ...review, order };
-  });
 }

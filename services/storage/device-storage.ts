@@ -1,4 +1,4 @@
-import { signInResponseSchema, type SignInResponse } from "@sumizora/core";
+import { signInResponseSchema, type CollectionName, type SignInResponse } from "@sumizora/core";
 
 import { parseJson } from "@/services/parse-json";
 import type { EnumerableStore, KeyValueStore, Ports } from "@/services/ports";
@@ -67,11 +67,11 @@ export function createDeviceStorage(ports: Ports) {
     return {
       queue: openNamespace(userStore, "queue"),
       rejected: openNamespace(userStore, "rejected"),
-      stories: openNamespace(userStore, "stories"),
       account: openNamespace(userStore, "account"),
       screens: openNamespace(userStore, "screens"),
       checkpoint: openNamespace(checkpointStore, storageId),
       chunks: openNamespace(chunkStore, storageId),
+      openCollection: (name: CollectionName) => openNamespace(userStore, name),
       erase() {
         userStore.clearAll();
         removeCacheKeys((key) => key.startsWith(storageId));

@@ -1,3 +1,4 @@
+import type { CollectionName } from "@sumizora/core";
 import { createStore } from "zustand/vanilla";
 
 import type { Dispose, Ports } from "@/services/ports";
@@ -11,7 +12,7 @@ const LAST_SYNCED_KEY = "last-synced-at";
 const FAILURE_MESSAGE = "Couldn’t sync. Your progress is safe on this device, and we’ll try again.";
 
 type SyncStatus = "synced" | "syncing" | "offline" | "failed";
-export type SyncTaskName = "reviews" | "settings" | "stories" | "entitlement";
+export type SyncTaskName = "reviews" | "settings" | "entitlement" | CollectionName;
 
 interface SyncState {
   status: SyncStatus;

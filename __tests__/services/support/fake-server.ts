@@ -1,7 +1,8 @@
 import {
   addToDigest,
+  COLLECTION_NAMES,
   EMPTY_DIGEST,
-  getStoryDigest,
+  getCollectionDigest,
   HTTP_STATUS_BY_ERROR_CODE,
   isLaterEdit,
   mergeSettingEdits,
@@ -34,7 +35,7 @@ export function createFakeServer({ pageSize = 500 } = {}) {
         user: { id, email, createdAt: START_DATE },
         isDeleted: false,
         reviews: [],
-        storyLog: [],
+        editLogs: Object.fromEntries(COLLECTION_NAMES.map((name) => [name, []])),
         settings: {},
         entitlement: { status: "none", plan: null, currentPeriodEnd: null, checkedAt: START_DATE },
       });
@@ -70,24 +71,25 @@ export function createFakeServer({ pageSize = 500 } = {}) {
     return { reviews: reviews.slice(after, cursor), cursor, hasMore: cursor < ids.length, digest };
   }
 
-  function findCurrentStory({ storyLog }, kanjiId: string) {
-    return storyLog.findLast((edit) => edit.kanjiId === kanjiId);
+  function findCurrentEdit(editLog, key: string) {
+    return editLog.findLast((edit) => edit.key === key);
   }
 
-  function mergeStories(account, edits) {
+  function mergeEdits(editLog, edits) {
     for (const edit of edits) {
-      if (isLaterEdit(edit, findCurrentStory(account, edit.kanjiId))) account.storyLog.push(edit);
+      if (isLaterEdit(edit, findCurrentEdit(editLog, edit.key))) editLog.push(edit);
     }
-    return { rejectedKanjiIds: [] };
+    return { rejectedKeys: [] };
   }
 
-  function readStoryPage(account, after: number) {
-    const isCurrent = (edit) => edit === findCurrentStory(account, edit.kanjiId);
+  function readEditPage(editLog, after: number) {
+    const isCurrent = (edit) => edit === findCurrentEdit(editLog, edit.key);
+    const cursor = Math.min(editLog.length, after + pageSize);
     return {
-      stories: account.storyLog.slice(after).filter(isCurrent),
-      cursor: account.storyLog.length,
-      hasMore: false,
-      digest: getStoryDigest(account.storyLog.filter(isCurrent)),
+      edits: editLog.slice(after, cursor).filter(isCurrent),
+      cursor,
+      hasMore: cursor < editLog.length,
+      digest: getCollectionDigest(editLog.filter(isCurrent)),
     };
   }
 
@@ -100,6 +102,7 @@ export function createFakeServer({ pageSize = 500 } = {}) {
     if (!account) return createErrorResponse("unauthorized");
     if (account.isDeleted) return createErrorResponse("account_deleted");
 
+    const name = route.split("/")[2];
     const handlers = {
       "/auth/signout": () => void accountsByToken.delete(token),
       "/account/delete": () => void (account.isDeleted = true),
@@ -107,8 +110,8 @@ export function createFakeServer({ pageSize = 500 } = {}) {
       "/reviews": () => readReviewPage(account, Number(after)),
       "/reviews/batch": () => insertReviews(account, body),
       "/settings": () => (account.settings = mergeSettingEdits(account.settings, body)),
-      "/stories": () => readStoryPage(account, Number(after)),
-      "/stories/batch": () => mergeStories(account, body),
+      [`/collections/${name}`]: () => readEditPage(account.editLogs[name], Number(after)),
+      [`/collections/${name}/batch`]: () => mergeEdits(account.editLogs[name], body),
     };
     const responseBody = handlers[route]();
     return { status: responseBody ? 200 : 204, body: responseBody };

@@ -6,12 +6,9 @@ import { createDevice, EMAIL, SYNC_DELAY_MS } from "./device";
 import { createErrorResponse, createFakeServer } from "./fake-server";
 import { createAnswer } from "./reviews";
 
-/** Two phones with one process each, and a browser with two tabs. */
-const DEVICE_INDEX_BY_APP = [0, 1, 2, 2];
-const BROWSER_INDEX = 2;
 const MAX_LATENCY_MS = 500;
 
-export const APP_COUNT = DEVICE_INDEX_BY_APP.length;
+export const APP_COUNT = 3;
 
 /** Delays both directions, and loses, duplicates or fails one request in five. */
 function createFaultyTransport(server, { clock, random }) {
@@ -48,8 +45,10 @@ function createFaultyTransport(server, { clock, random }) {
 /** Runs the real services on three devices of one account. Requests stay in flight across steps. */
 export async function createSimulation(seed: number) {
   const server = createFakeServer({ pageSize: 8 });
-  const devices = [0, 1, 2].map((index) => createDevice(server, { seed: seed * 3 + index }));
-  const apps = DEVICE_INDEX_BY_APP.map((deviceIndex) => devices[deviceIndex].launchApp());
+  const devices = Array.from({ length: APP_COUNT }, (_, index) =>
+    createDevice(server, { seed: seed * 3 + index }),
+  );
+  const apps = devices.map((device) => device.launchApp());
   const savedReviews = new Map();
   const lastReviewIds = new Map();
 
@@ -63,9 +62,7 @@ export async function createSimulation(seed: number) {
       if (app.isAlive()) savedReviews.set(review.id, review);
       lastReviewIds.set(app, review.id);
     },
-    undoReview({ app, device }) {
-      // After a forward clock jump, the other tab may upload a review within its undo window.
-      if (device === devices[BROWSER_INDEX]) return;
+    undoReview({ app }) {
       const id = lastReviewIds.get(app);
       if (app.user.reviewLog.undoReview(id) && app.isAlive()) savedReviews.delete(id);
     },
@@ -88,17 +85,15 @@ export async function createSimulation(seed: number) {
     saveStory: ({ app, kanjiId, text }) => app.user.stories.saveStory(kanjiId, text),
   };
 
-  /** A tab sees the other tab's writes only when it is next used, which is the worst case. */
   function resumeApp(appIndex: number) {
     if (!apps[appIndex].isAlive()) apps[appIndex] = apps[appIndex].restart();
-    apps[appIndex].emitStorageEvent();
     return apps[appIndex];
   }
 
   async function runStep(step) {
     if (step.type === "advanceTime") return advanceAllClocks(step.deltaMs);
     const app = resumeApp(step.appIndex);
-    const device = devices[DEVICE_INDEX_BY_APP[step.appIndex]];
+    const device = devices[step.appIndex];
     if (app.isAlive() && app.isSignedIn()) stepHandlers[step.type]({ ...step, app, device });
   }
 

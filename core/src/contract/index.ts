@@ -18,6 +18,21 @@ export {
   type SignUpRequest,
 } from "./auth.ts";
 export {
+  COLLECTION_NAMES,
+  collectionBatchResponseSchema,
+  collectionPageSchema,
+  COLLECTIONS,
+  createCollectionEditSchema,
+  getCollectionDigest,
+  MAX_COLLECTION_KEY_COUNT,
+  type CollectionBatchResponse,
+  type CollectionDefinition,
+  type CollectionEdit,
+  type CollectionName,
+  type CollectionPage,
+  type CollectionValue,
+} from "./collections.ts";
+export {
   deleteAccountRequestSchema,
   DELETION_CONFIRMATION,
   type DeleteAccountRequest,
@@ -30,6 +45,7 @@ export {
   type ApiErrorBody,
   type ApiErrorCode,
 } from "./errors.ts";
+export { getExtraFields, type ExtraFields } from "./extra-fields.ts";
 export { healthResponseSchema, type HealthResponse } from "./health.ts";
 export {
   MAX_REVIEW_BATCH_SIZE,
@@ -58,21 +74,14 @@ export {
   type SettingEdits,
   type Settings,
 } from "./settings.ts";
+export { MAX_OWN_STORY_LENGTH, ownStoryTextSchema } from "./stories.ts";
 export {
-  getStoryDigest,
-  MAX_OWN_STORY_COUNT,
-  MAX_OWN_STORY_LENGTH,
-  MAX_STORY_BATCH_SIZE,
-  ownStoryTextSchema,
-  STORY_PAGE_SIZE,
   storyBatchRequestSchema,
   storyBatchResponseSchema,
-  storyEditSchema,
   storyPageSchema,
   type StoryBatchResponse,
   type StoryEdit,
-  type StoryPage,
-} from "./stories.ts";
+} from "./story-routes.ts";
 export {
   addToDigest,
   areDigestsEqual,

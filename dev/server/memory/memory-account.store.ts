@@ -66,6 +66,5 @@ function createUserRecord(account: StoredAccount): UserRecord {
     settings: {},
     entitlement: null,
     reviews: createEmptyCollection(),
-    stories: createEmptyCollection(),
   };
 }

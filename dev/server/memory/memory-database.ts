@@ -3,7 +3,7 @@ import path from "node:path";
 import { deserialize, serialize } from "node:v8";
 
 import type { OnApplicationShutdown } from "@nestjs/common";
-import type { Review, SettingEdits, StoryEdit } from "@sumizora/core";
+import type { CollectionEdit, CollectionName, Review, SettingEdits } from "@sumizora/core";
 import {
   AccountNotFoundError,
   type DeletionRequest,
@@ -19,12 +19,14 @@ import type { MemoryCollection } from "./memory-collection.ts";
 
 const SAVE_DELAY_MS = 250;
 
-export interface UserRecord {
+/** Each collection is created at its first use. */
+type UserCollections = Partial<Record<CollectionName, MemoryCollection<CollectionEdit>>>;
+
+export interface UserRecord extends UserCollections {
   account: StoredAccount;
   settings: SettingEdits;
   entitlement: StoredEntitlement | null;
   reviews: MemoryCollection<Review>;
-  stories: MemoryCollection<StoryEdit>;
 }
 
 function createEmptyTables() {

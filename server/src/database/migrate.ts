@@ -2,9 +2,13 @@ import { QueryTypes, type Sequelize, type Transaction } from "sequelize";
 import { Umzug, type UmzugStorage } from "umzug";
 
 import { CREATE_SCHEMA_SQL } from "./migrations/001-create-schema.ts";
+import { GENERALIZE_SYNCED_DATA_SQL } from "./migrations/003-generalize-synced-data.ts";
 
 /** Append only: a released migration is never edited. */
-const MIGRATIONS = [{ name: "001-create-schema", sql: CREATE_SCHEMA_SQL }];
+const MIGRATIONS = [
+  { name: "001-create-schema", sql: CREATE_SCHEMA_SQL },
+  { name: "003-generalize-synced-data", sql: GENERALIZE_SYNCED_DATA_SQL },
+];
 
 const PREPARE_SQL = `
   SELECT pg_advisory_xact_lock(hashtext('sumizora:migrations'));

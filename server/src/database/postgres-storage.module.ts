@@ -13,6 +13,9 @@ import { SequelizeCodeStore } from "../auth/codes/sequelize-code.store.ts";
 import { SequelizeTokenStore } from "../auth/tokens/sequelize-token.store.ts";
 import { TokenModel } from "../auth/tokens/token.model.ts";
 import { TokenStore } from "../auth/tokens/token.store.ts";
+import { CollectionEditModel } from "../collections/collection-edit.model.ts";
+import { CollectionStore } from "../collections/collection.store.ts";
+import { SequelizeCollectionStore } from "../collections/sequelize-collection.store.ts";
 import { EntitlementModel } from "../entitlements/entitlement.model.ts";
 import { EntitlementStore } from "../entitlements/entitlement.store.ts";
 import { SequelizeEntitlementStore } from "../entitlements/sequelize-entitlement.store.ts";
@@ -26,9 +29,6 @@ import { ReviewStore } from "../reviews/review.store.ts";
 import { SequelizeReviewStore } from "../reviews/sequelize-review.store.ts";
 import { SequelizeSettingsStore } from "../settings/sequelize-settings.store.ts";
 import { SettingsStore } from "../settings/settings.store.ts";
-import { SequelizeStoryStore } from "../stories/sequelize-story.store.ts";
-import { StoryModel } from "../stories/story.model.ts";
-import { StoryStore } from "../stories/story.store.ts";
 import { SyncHeadModel } from "../sync/sync-head.model.ts";
 import { POSTGRES_CONNECT_TIMEOUT_MS, createConnectionError } from "./connection-error.ts";
 import { migrateDatabase } from "./migrate.ts";
@@ -36,11 +36,11 @@ import { QUERY_TIMEOUT_MS, setStatementTimeout } from "./query-timeout.ts";
 
 const MODELS = [
   CodeModel,
+  CollectionEditModel,
   DeletionRequestModel,
   EntitlementModel,
   RateLimitModel,
   ReviewModel,
-  StoryModel,
   SyncHeadModel,
   TokenModel,
   UserModel,
@@ -49,12 +49,12 @@ const MODELS = [
 const STORE_PROVIDERS = [
   { provide: AccountStore, useClass: SequelizeAccountStore },
   { provide: CodeStore, useClass: SequelizeCodeStore },
+  { provide: CollectionStore, useClass: SequelizeCollectionStore },
   { provide: EntitlementStore, useClass: SequelizeEntitlementStore },
   { provide: HealthStore, useClass: SequelizeHealthStore },
   { provide: RateLimitStore, useClass: SequelizeRateLimitStore },
   { provide: ReviewStore, useClass: SequelizeReviewStore },
   { provide: SettingsStore, useClass: SequelizeSettingsStore },
-  { provide: StoryStore, useClass: SequelizeStoryStore },
   { provide: TokenStore, useClass: SequelizeTokenStore },
 ];
 

@@ -37,7 +37,10 @@ export function configureHttp(app: NestExpressApplication, config: ServerConfig)
     maxAge: PREFLIGHT_MAX_AGE_SECONDS,
   });
   app.use(disableCaching);
-  app.getHttpAdapter().getInstance().get(["/reviews", "/stories"], compression());
+  app
+    .getHttpAdapter()
+    .getInstance()
+    .get(["/reviews", "/stories", "/collections/:name"], compression());
   app.useBodyParser("json", { limit: MAX_BODY_SIZE });
   app.useGlobalPipes(validationPipe);
   app.useGlobalFilters(new ApiErrorFilter());

@@ -1,12 +1,23 @@
 import { Injectable } from "@nestjs/common";
-import { CHECKSUM_MODULUS, hashId, type Review } from "@sumizora/core";
+import {
+  addToDigest,
+  CHECKSUM_MODULUS,
+  EMPTY_DIGEST,
+  getExtraFields,
+  hashId,
+  type Review,
+} from "@sumizora/core";
 import { QueryTypes } from "sequelize";
 import { Sequelize } from "sequelize-typescript";
 
-import { AccountNotFoundError } from "../accounts/account.store.ts";
 import { createRangeQuery } from "../sync/range-query.ts";
-import { readSyncHead } from "../sync/sync-head.model.ts";
-import type { Sequenced, SequenceRange, SyncHead } from "../sync/sync-store.ts";
+import { findSyncHead, withSyncHead } from "../sync/sync-head.model.ts";
+import {
+  FULL_RANGE,
+  type Sequenced,
+  type SequenceRange,
+  type SyncHead,
+} from "../sync/sync-store.ts";
 import { ReviewModel } from "./review.model.ts";
 import { MAX_REVIEW_COUNT, type ReviewStore } from "./review.store.ts";
 
@@ -18,15 +29,17 @@ const APPEND_REVIEWS_SQL = `
     WHERE user_id = $userId AND collection = 'reviews' FOR UPDATE
   ), inserted AS (
     INSERT INTO reviews (
-      user_id, sequence, id, kanji_id, kind, result, duration_ms, xp, at, day, "order", session_id
+      user_id, sequence,
+      id, kanji_id, kind, result, duration_ms, xp, at, day, "order", session_id, extra_fields
     )
     SELECT $userId, head.cursor + position,
-      id, kanji_id, kind, result, duration_ms, xp, at, day, "order", session_id
+      id, kanji_id, kind, result, duration_ms, xp, at, day, "order", session_id, extra_fields
     FROM head, unnest(
       $id::uuid[], $kanjiId::text[], $kind::text[], $result::text[], $durationMs::int[],
-      $xp::int[], $at::timestamptz[], $day::date[], $order::bigint[], $sessionId::uuid[]
+      $xp::int[], $at::timestamptz[], $day::date[], $order::bigint[], $sessionId::uuid[],
+      $extraFields::json[]
     ) WITH ORDINALITY AS batch (
-      id, kanji_id, kind, result, duration_ms, xp, at, day, "order", session_id, position
+      id, kanji_id, kind, result, duration_ms, xp, at, day, "order", session_id, extra_fields, position
     )
     WHERE head.has_capacity
     ON CONFLICT (user_id, id) DO NOTHING
@@ -49,41 +62,55 @@ export class SequelizeReviewStore implements ReviewStore {
   constructor(private readonly sequelize: Sequelize) {}
 
   async appendReviews(userId: string, reviews: Review[]): Promise<boolean> {
-    const [head] = await this.sequelize.query<{ hasCapacity: boolean }>(APPEND_REVIEWS_SQL, {
-      bind: { userId, ...toColumnArrays(reviews) },
-      type: QueryTypes.SELECT,
+    return this.withHead(userId, async () => {
+      const [head] = await this.sequelize.query<{ hasCapacity: boolean }>(APPEND_REVIEWS_SQL, {
+        bind: { userId, ...toColumnArrays(reviews) },
+        type: QueryTypes.SELECT,
+      });
+      return head?.hasCapacity;
     });
-    if (!head) throw new AccountNotFoundError();
-    return head.hasCapacity;
   }
 
   getHead(userId: string): Promise<SyncHead> {
-    return readSyncHead({ userId, collection: "reviews" });
+    return this.withHead(userId, () => findSyncHead({ userId, collection: "reviews" }));
   }
 
   async listRows(userId: string, range: SequenceRange): Promise<Sequenced<Review>[]> {
-    const records = await ReviewModel.findAll(createRangeQuery(userId, range));
+    const records = await ReviewModel.findAll(createRangeQuery({ userId }, range));
     return records.map((record) => ({ sequence: Number(record.sequence), row: toReview(record) }));
+  }
+
+  private withHead<Result>(userId: string, runOperation: () => Promise<Result | undefined>) {
+    return withSyncHead(
+      { userId, collection: "reviews" },
+      { runOperation, computeHead: () => computeHead(userId) },
+    );
   }
 }
 
-function toColumnArrays(reviews: Review[]): Record<keyof Review | "idHash", string | string[]> {
-  // pg escapes every element of an array, a sixth of an upload's CPU time. The schema allows no
-  // special character outside kanjiId, so the other columns are bound as ready-made literals.
-  const toLiteral = (getValue: (review: Review) => string | number) =>
-    `{${reviews.map(getValue).join()}}`;
+async function computeHead(userId: string): Promise<SyncHead> {
+  const records = await ReviewModel.findAll({
+    ...createRangeQuery({ userId }, FULL_RANGE),
+    attributes: ["id", "sequence"],
+  });
+  const ids = records.map(({ id }) => id);
+  return { cursor: Number(records.at(-1)?.sequence ?? 0), ...addToDigest(EMPTY_DIGEST, ids) };
+}
+
+function toColumnArrays(reviews: Review[]) {
   return {
+    id: reviews.map((review) => review.id),
+    idHash: reviews.map((review) => hashId(review.id)),
     kanjiId: reviews.map((review) => review.kanjiId),
-    id: toLiteral((review) => review.id),
-    idHash: toLiteral((review) => hashId(review.id)),
-    kind: toLiteral((review) => review.kind),
-    result: toLiteral((review) => review.result),
-    durationMs: toLiteral((review) => review.durationMs),
-    xp: toLiteral((review) => review.xp),
-    at: toLiteral((review) => review.at),
-    day: toLiteral((review) => review.day),
-    order: toLiteral((review) => review.order),
-    sessionId: toLiteral((review) => review.sessionId ?? "NULL"),
+    kind: reviews.map((review) => review.kind),
+    result: reviews.map((review) => review.result),
+    durationMs: reviews.map((review) => review.durationMs),
+    xp: reviews.map((review) => review.xp),
+    at: reviews.map((review) => review.at),
+    day: reviews.map((review) => review.day),
+    order: reviews.map((review) => review.order),
+    sessionId: reviews.map((review) => review.sessionId),
+    extraFields: reviews.map((review) => getExtraFields(review) ?? null),
   };
 }
 
@@ -99,5 +126,6 @@ function toReview(record: ReviewModel): Review {
     day: record.day,
     order: Number(record.order),
     sessionId: record.sessionId,
+    ...record.extraFields,
   };
 }

@@ -20,22 +20,28 @@ export interface SequenceRange {
   limit: number;
 }
 
-/** A per-user collection whose sequence numbers increase in commit order. */
-export abstract class SyncStore<Row> {
-  abstract getHead(userId: string): Promise<SyncHead>;
+export const FULL_RANGE: SequenceRange = {
+  after: 0,
+  through: Number.MAX_SAFE_INTEGER,
+  limit: Number.MAX_SAFE_INTEGER,
+};
+
+/** Holds rows whose sequence numbers increase in commit order within each `Scope`. */
+export abstract class SyncStore<Row, Scope> {
+  abstract getHead(scope: Scope): Promise<SyncHead>;
 
   /** Returns rows in ascending sequence order. */
-  abstract listRows(userId: string, range: SequenceRange): Promise<Sequenced<Row>[]>;
+  abstract listRows(scope: Scope, range: SequenceRange): Promise<Sequenced<Row>[]>;
 }
 
-export async function readPage<Row>(
-  store: SyncStore<Row>,
-  userId: string,
+export async function readPage<Row, Scope>(
+  store: SyncStore<Row, Scope>,
+  scope: Scope,
   { after, limit }: Omit<SequenceRange, "through">,
 ): Promise<DownloadPage & { rows: Row[] }> {
   // Bounding the range by the head keeps the rows consistent with its digest during uploads.
-  const { cursor: through, count, checksum } = await store.getHead(userId);
-  const entries = after < through ? await store.listRows(userId, { after, through, limit }) : [];
+  const { cursor: through, count, checksum } = await store.getHead(scope);
+  const entries = after < through ? await store.listRows(scope, { after, through, limit }) : [];
   const cursor = entries[limit - 1]?.sequence ?? through;
   return {
     rows: entries.map((entry) => entry.row),
