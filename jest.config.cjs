@@ -34,7 +34,7 @@ function createProject(platform) {
       [SOURCE_PATTERN]: [
         babelTransformer,
         {
-          caller: { ...babelOptions.caller, engine: "hermes" },
+          caller: { ...babelOptions.caller, engine: "hermes", supportsReactCompiler: true },
           // Like Metro's inline requires, this evaluates each module at its first use.
           presets: [["babel-preset-expo", { lazyImports: true }]],
         },

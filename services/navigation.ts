@@ -5,3 +5,8 @@ export function navigateBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace("/");
 }
+
+/** Pushes onto the stack of the current tab. */
+export function openKanjiPage(id: string): void {
+  router.push({ pathname: "/kanji/[id]", params: { id } });
+}

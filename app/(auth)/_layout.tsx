@@ -1,3 +1,3 @@
-export { PlainStack as default } from "@/components/navigation/PlainStack";
+export { AuthStack as default } from "@/components/navigation/AuthStack";
 
 export const unstable_settings = { anchor: "welcome" };

@@ -1,3 +1,1 @@
-import { getDeferredScreen } from "@/components/navigation/deferred-screen";
-
-export default getDeferredScreen("ConfirmCodeScreen");
+export { ConfirmCodeScreen as default } from "@/components/auth/ConfirmCodeScreen";

@@ -1,3 +1,1 @@
-import { getDeferredScreen } from "@/components/navigation/deferred-screen";
-
-export default getDeferredScreen("ResetPasswordScreen");
+export { ResetPasswordScreen as default } from "@/components/auth/ResetPasswordScreen";

@@ -6,7 +6,6 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/ListCard";
 import { Screen } from "@/components/ui/Screen";
-import { useApiForm } from "@/hooks/useApiForm";
 import { useServices } from "@/hooks/useServices";
 
 import { Form } from "./Form";
@@ -15,6 +14,7 @@ import { FormIntro } from "./FormIntro";
 import { FormMessage } from "./FormMessage";
 import { PasswordField } from "./PasswordField";
 import { ResendCodeButton } from "./ResendCodeButton";
+import { useApiForm } from "./useApiForm";
 
 /** The last step of both a sign-up and a password reset. */
 export function ConfirmCodeScreen() {

@@ -6,7 +6,6 @@ import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
 import { useAccess } from "@/hooks/useAccess";
-import { useApiForm } from "@/hooks/useApiForm";
 import { useServices } from "@/hooks/useServices";
 import { useUserServices } from "@/hooks/useUserServices";
 
@@ -14,6 +13,7 @@ import { Form } from "./Form";
 import { FormField } from "./FormField";
 import { FormIntro } from "./FormIntro";
 import { FormMessage } from "./FormMessage";
+import { useApiForm } from "./useApiForm";
 
 export function DeleteAccountScreen() {
   const { auth } = useServices();

@@ -22,7 +22,7 @@ export function FormField<Values extends FieldValues>({
   return (
     <TextField
       ref={ref}
-      value={value}
+      defaultValue={value}
       onChangeText={onChange}
       onBlur={onBlur}
       error={error}

@@ -2,7 +2,8 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { TextButton } from "@/components/ui/TextButton";
-import { useLegalPages } from "@/hooks/useLegalPages";
+
+import { useLegalPages } from "./useLegalPages";
 
 export function LegalLinks() {
   const { openLegalPage } = useLegalPages();

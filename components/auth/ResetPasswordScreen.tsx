@@ -4,13 +4,13 @@ import { router } from "expo-router";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/ListCard";
 import { Screen } from "@/components/ui/Screen";
-import { useApiForm } from "@/hooks/useApiForm";
 import { useServices } from "@/hooks/useServices";
 
 import { EmailField } from "./EmailField";
 import { Form } from "./Form";
 import { FormIntro } from "./FormIntro";
 import { FormMessage } from "./FormMessage";
+import { useApiForm } from "./useApiForm";
 
 export function ResetPasswordScreen() {
   const { codeFlow } = useServices().auth;

@@ -7,7 +7,6 @@ import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/ListCard";
 import { Segments } from "@/components/ui/Segments";
 import { TextButton } from "@/components/ui/TextButton";
-import { useApiForm } from "@/hooks/useApiForm";
 import { useServices } from "@/hooks/useServices";
 
 import { EmailField } from "./EmailField";
@@ -15,6 +14,7 @@ import { Form } from "./Form";
 import { FormMessage } from "./FormMessage";
 import { LegalLinks } from "./LegalLinks";
 import { PasswordField } from "./PasswordField";
+import { useApiForm } from "./useApiForm";
 
 const SIGN_UP_MODE = {
   label: "Create account",

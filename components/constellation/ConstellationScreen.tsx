@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { SkyFade, SkyGround } from "@/components/sky/SkyGradients";
 import { SkyStatusBar } from "@/components/sky/SkyStatusBar";
+import { useSky, type SkyFilter } from "@/components/sky/useSky";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Pill } from "@/components/ui/Pill";
@@ -12,7 +13,6 @@ import { COLUMN_STYLE, GAP, GUTTER } from "@/constants/layout";
 import { SKY_COLORS } from "@/constants/palette";
 import { useOpenTab } from "@/hooks/useOpenTab";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
-import { useSky, type SkyFilter } from "@/hooks/useSky";
 
 import { SkyExplorer, type SkyTarget } from "./SkyExplorer";
 

@@ -5,10 +5,10 @@ import Animated, { useAnimatedReaction, useAnimatedStyle } from "react-native-re
 import { scheduleOnRN } from "react-native-worklets";
 
 import { SkyCanvas, SkyDrawing } from "@/components/sky/SkyDrawing";
-import type { SkyCamera } from "@/hooks/useSkyCamera";
 import type { Dispose } from "@/services/ports";
 
 import { runAfterFrames } from "./run-after-frames";
+import type { SkyCamera } from "./useSkyCamera";
 
 /**
  * Screen points drawn beyond each edge. A browser rasterises only the tiles in view. Phones

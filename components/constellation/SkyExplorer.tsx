@@ -10,17 +10,16 @@ import {
   type Sky,
   type Star,
 } from "@sumizora/core";
+import { router } from "expo-router";
 import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { formatLevel } from "@/components/kanji/LevelBadge";
+import type { SkyFilter } from "@/components/sky/useSky";
 import { GestureArea } from "@/components/ui/GestureArea";
 import { COLUMN_STYLE, GAP, MIN_TOUCH_SIZE } from "@/constants/layout";
-import { useOpenKanjiPage } from "@/hooks/useOpenKanjiPage";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
-import type { SkyFilter } from "@/hooks/useSky";
-import { useSkyCamera } from "@/hooks/useSkyCamera";
-import { useSkyGestures } from "@/hooks/useSkyGestures";
+import { openKanjiPage } from "@/services/navigation";
 
 import { describeStar } from "./describe-star";
 import { MouseArea } from "./MouseArea";
@@ -28,7 +27,8 @@ import { MovingSky } from "./MovingSky";
 import { SkyControls } from "./SkyControls";
 import { StarCard } from "./StarCard";
 import { FirstStarMarker, StarFocus } from "./StarFocus";
-import { StarListSheet } from "./StarListSheet";
+import { useSkyCamera } from "./useSkyCamera";
+import { useSkyGestures } from "./useSkyGestures";
 
 /** The part of the height that the header and the tab bar leave clear. */
 const CLEAR_HEIGHT_RATIO = 0.68;
@@ -49,7 +49,6 @@ interface SkyExplorerProps {
 
 /** The interactive sky and its controls. Fills the window. */
 export function SkyExplorer({ sky, target, onReturnHome }: SkyExplorerProps) {
-  const openKanjiPage = useOpenKanjiPage();
   const size = useWindowDimensions();
   const { bottom } = useScreenInsets();
   const allPositions = useMemo(() => getCatalogueIndex().items.map(({ star }) => star), []);
@@ -57,7 +56,6 @@ export function SkyExplorer({ sky, target, onReturnHome }: SkyExplorerProps) {
   const camera = useSkyCamera(initialCamera, allPositions, size);
   const [selection, setSelection] = useState({ target, starId: target.starId });
   const [hoveredId, setHoveredId] = useState<string>();
-  const [listedStars, setListedStars] = useState<readonly Star[]>();
 
   const selectedId = selection.target === target ? selection.starId : target.starId;
   const selectStar = (starId?: string) => setSelection({ target, starId });
@@ -144,12 +142,14 @@ export function SkyExplorer({ sky, target, onReturnHome }: SkyExplorerProps) {
         <SkyControls
           onZoom={zoomByButton}
           onReturnHome={onReturnHome}
-          onListStars={() => setListedStars(cullSky(sky, camera.getCamera(), size).stars)}
+          onListStars={() =>
+            router.push({
+              pathname: "/stars",
+              params: { filter: target.filter, ...camera.getCamera() },
+            })
+          }
         />
       </View>
-      {listedStars && (
-        <StarListSheet stars={listedStars} onClose={() => setListedStars(undefined)} />
-      )}
     </>
   );
 }

@@ -8,7 +8,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Touchable } from "@/components/ui/Touchable";
 import { CARD_RADIUS, GAP, GUTTER } from "@/constants/layout";
 import { SKY_COLORS } from "@/constants/palette";
-import { useOpenKanjiPage } from "@/hooks/useOpenKanjiPage";
+import { openKanjiPage } from "@/services/navigation";
 
 interface StarCardProps {
   star: Star;
@@ -18,7 +18,6 @@ interface StarCardProps {
 
 /** Names the marked star and opens its page. */
 export function StarCard({ star: { item }, caption, onClear }: StarCardProps) {
-  const openKanjiPage = useOpenKanjiPage();
   return (
     <View style={styles.card}>
       <Touchable onPress={() => openKanjiPage(item.id)} style={styles.link}>

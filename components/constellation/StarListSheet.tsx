@@ -1,34 +1,38 @@
-import type { Star } from "@sumizora/core";
+import { cullSky, JLPT_LEVELS } from "@sumizora/core";
+import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
+import { useWindowDimensions } from "react-native";
+import { z } from "zod";
 
 import { KanjiRow } from "@/components/kanji/KanjiRow";
+import { useSky } from "@/components/sky/useSky";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ListCard } from "@/components/ui/ListCard";
 import { Sheet } from "@/components/ui/Sheet";
-import { useOpenKanjiPage } from "@/hooks/useOpenKanjiPage";
 
 import { describeStar } from "./describe-star";
 
 const PAGE_SIZE = 40;
 
-interface StarListSheetProps {
-  stars: readonly Star[];
-  onClose: () => void;
-}
+/** The sky's filter and camera. A link may hold anything. */
+const paramsSchema = z.object({
+  filter: z
+    .union([z.literal("learned"), z.coerce.number().pipe(z.literal(JLPT_LEVELS)), z.literal("all")])
+    .catch("all"),
+  x: z.coerce.number().catch(0),
+  y: z.coerce.number().catch(0),
+  scale: z.coerce.number().positive().catch(1),
+});
 
 /** The stars in view as a list, for screen readers and keyboards. */
-export function StarListSheet({ stars, onClose }: StarListSheetProps) {
-  const openKanjiPage = useOpenKanjiPage();
+export function StarListSheet() {
+  const { filter, ...camera } = paramsSchema.parse(useLocalSearchParams());
+  const { stars } = cullSky(useSky(filter), camera, useWindowDimensions());
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
 
-  function openStar(id: string): void {
-    onClose();
-    openKanjiPage(id);
-  }
-
   return (
-    <Sheet title={`Stars in view (${stars.length})`} onClose={onClose}>
+    <Sheet title={`Stars in view (${stars.length})`}>
       {stars.length === 0 && (
         <EmptyState
           icon="telescope-outline"
@@ -56,4 +60,9 @@ export function StarListSheet({ stars, onClose }: StarListSheetProps) {
       )}
     </Sheet>
   );
+}
+
+function openStar(id: string): void {
+  router.back();
+  router.push({ pathname: "/(signed-in)/(tabs)/(constellation)/kanji/[id]", params: { id } });
 }

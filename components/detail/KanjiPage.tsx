@@ -1,10 +1,10 @@
 import type { KanjiSummary } from "@sumizora/core";
 
+import { useRecordRecentKanji } from "@/components/search/useRecentKanji";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { useAccess } from "@/hooks/useAccess";
 import { useOpenTab } from "@/hooks/useOpenTab";
-import { useRecordRecentKanji } from "@/hooks/useRecentKanji";
 
 import { KanjiSections } from "./KanjiSections";
 import { LockedKanji } from "./LockedKanji";

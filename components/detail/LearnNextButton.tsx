@@ -2,8 +2,9 @@ import type { KanjiSummary } from "@sumizora/core";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { useLearnNext } from "@/hooks/useLearnNext";
 import { formatCount } from "@/services/format";
+
+import { useLearnNext } from "./useLearnNext";
 
 export function LearnNextButton({ item }: { item: KanjiSummary }) {
   const { canLearn, isNext, missingParts, toggleLearnNext } = useLearnNext(item);

@@ -9,7 +9,7 @@ import { ListCard } from "@/components/ui/ListCard";
 import { Section } from "@/components/ui/Section";
 import { useAccess } from "@/hooks/useAccess";
 import { useCardContentWidth } from "@/hooks/useCardContentWidth";
-import { useOpenKanjiPage } from "@/hooks/useOpenKanjiPage";
+import { openKanjiPage } from "@/services/navigation";
 
 const COLLAPSED_ROW_COUNT = 2;
 
@@ -36,7 +36,6 @@ function listOtherFormIds({ id, formOfId = id }: Kanji): string[] {
 }
 
 function RowSection({ title, ids }: RelatedSectionProps) {
-  const openKanjiPage = useOpenKanjiPage();
   const { isLocked } = useAccess();
   if (ids.length === 0) return null;
   return (

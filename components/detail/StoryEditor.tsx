@@ -1,7 +1,7 @@
 import { MAX_OWN_STORY_LENGTH, type Kanji } from "@sumizora/core";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { KanjiFigure } from "@/components/kanji/KanjiFigure";
 import { PartChips } from "@/components/kanji/PartChips";
@@ -9,44 +9,51 @@ import { StoryText } from "@/components/kanji/StoryText";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { confirmAction } from "@/components/ui/confirm-action";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { TextField } from "@/components/ui/TextField";
 import { GAP, GUTTER, MIN_TOUCH_SIZE } from "@/constants/layout";
-import { useStoryDraft } from "@/hooks/useStoryDraft";
 import { navigateBack } from "@/services/navigation";
+
+import { useStoryDraft } from "./useStoryDraft";
 
 export function StoryEditor({ kanji }: { kanji: Kanji }) {
   const draft = useStoryDraft(kanji.id);
-  const [phase, setPhase] = useState<"editing" | "confirmDiscard" | "confirmRestore" | "closing">(
-    "editing",
-  );
+  const [isClosing, setIsClosing] = useState(false);
 
-  function askQuestion(question: "confirmDiscard" | "confirmRestore"): void {
-    Keyboard.dismiss();
-    setPhase(question);
+  function confirmDiscard(): void {
+    confirmAction({
+      title: "Discard your changes?",
+      message: "What you typed hasn’t been saved.",
+      confirmLabel: "Discard",
+      cancelLabel: "Keep writing",
+      onConfirm() {
+        draft.discardDraft();
+        setIsClosing(true);
+      },
+    });
   }
 
-  usePreventRemove(draft.hasChanges && phase !== "closing", () => askQuestion("confirmDiscard"));
+  function confirmRestore(): void {
+    confirmAction({
+      title: "Delete your story?",
+      message: "Ours takes its place on all your devices.",
+      confirmLabel: "Delete my story",
+      onConfirm: () => setIsClosing(draft.restoreBundledStory()),
+    });
+  }
+
+  usePreventRemove(draft.hasChanges && !isClosing, confirmDiscard);
   // In an effect, so that the guard above is released first.
   useEffect(() => {
-    if (phase === "closing") navigateBack();
-  }, [phase]);
-
-  function discardAndClose(): void {
-    draft.discardDraft();
-    setPhase("closing");
-  }
-
-  function closeIfSaved(isSaved: boolean): void {
-    setPhase(isSaved ? "closing" : "editing");
-  }
+    if (isClosing) navigateBack();
+  }, [isClosing]);
 
   const saveButton = (
     <Button
       label="Save"
-      onPress={() => closeIfSaved(draft.saveDraft())}
+      onPress={() => setIsClosing(draft.saveDraft())}
       style={styles.saveButton}
     />
   );
@@ -66,7 +73,7 @@ export function StoryEditor({ kanji }: { kanji: Kanji }) {
           acceptsJapanese
           autoFocus
           multiline
-          value={draft.text}
+          defaultValue={draft.text}
           error={draft.error}
           onChangeText={draft.updateDraft}
           style={styles.input}
@@ -85,32 +92,9 @@ export function StoryEditor({ kanji }: { kanji: Kanji }) {
           <StoryText kanji={kanji} />
         </Card>
         {draft.hasOwnStory && (
-          <Button
-            label="Use our story again"
-            variant="danger"
-            onPress={() => askQuestion("confirmRestore")}
-          />
+          <Button label="Use our story again" variant="danger" onPress={confirmRestore} />
         )}
       </Section>
-      {phase === "confirmDiscard" && (
-        <ConfirmSheet
-          title="Discard your changes?"
-          message="What you typed hasn’t been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep writing"
-          onConfirm={discardAndClose}
-          onCancel={() => setPhase("editing")}
-        />
-      )}
-      {phase === "confirmRestore" && (
-        <ConfirmSheet
-          title="Delete your story?"
-          message="Ours takes its place on all your devices."
-          confirmLabel="Delete my story"
-          onConfirm={() => closeIfSaved(draft.restoreBundledStory())}
-          onCancel={() => setPhase("editing")}
-        />
-      )}
     </Screen>
   );
 }

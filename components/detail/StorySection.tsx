@@ -7,11 +7,11 @@ import { StoryText } from "@/components/kanji/StoryText";
 import { Card } from "@/components/ui/Card";
 import { Section } from "@/components/ui/Section";
 import { GAP } from "@/constants/layout";
-import { useOpenKanjiPage } from "@/hooks/useOpenKanjiPage";
-import { useOwnStory } from "@/hooks/useOwnStory";
+import { openKanjiPage } from "@/services/navigation";
+
+import { useOwnStory } from "./useOwnStory";
 
 export function StorySection({ kanji }: { kanji: Kanji }) {
-  const openKanjiPage = useOpenKanjiPage();
   const { story } = useOwnStory(kanji.id);
   const action = {
     label: story === null ? "Write your own" : "Edit",

@@ -2,10 +2,10 @@ import { getCatalogueIndex } from "@sumizora/core";
 import { router } from "expo-router";
 
 import { FinderPending } from "@/components/search/FinderPending";
+import { useFinder } from "@/components/search/useFinder";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
-import { useFinder } from "@/hooks/useFinder";
 
 import { KanjiPage } from "./KanjiPage";
 

@@ -3,7 +3,7 @@ import { useEffect } from "react";
 
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { Screen } from "@/components/ui/Screen";
+import { MessageScreen } from "@/components/ui/MessageScreen";
 import { useAccount } from "@/hooks/useAccount";
 import { useServices } from "@/hooks/useServices";
 import { AppThemeProvider } from "@/providers/AppThemeProvider";
@@ -25,7 +25,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
 
   return (
     <AppThemeProvider>
-      <Screen title="Sumizora">
+      <MessageScreen>
         <EmptyState
           icon="cloudy-night-outline"
           title="Something went wrong"
@@ -34,7 +34,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
           <Button label="Try again" onPress={retry} />
           <Button label="Go to the start" variant="secondary" onPress={navigateToStart} />
         </EmptyState>
-      </Screen>
+      </MessageScreen>
     </AppThemeProvider>
   );
 }

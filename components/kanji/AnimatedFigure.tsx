@@ -1,5 +1,5 @@
 import type { Kanji } from "@sumizora/core";
-import { memo, useState } from "react";
+import { useState } from "react";
 
 import { useTheme } from "@/hooks/useTheme";
 
@@ -17,12 +17,7 @@ interface AnimatedFigureProps {
 }
 
 /** A kanji that draws itself, stroke by stroke. Change its key to play it again. */
-export const AnimatedFigure = memo(function AnimatedFigure({
-  kanji,
-  size,
-  pace,
-  onFinish,
-}: AnimatedFigureProps) {
+export function AnimatedFigure({ kanji, size, pace, onFinish }: AnimatedFigureProps) {
   const theme = useTheme();
   const [drawnCount, setDrawnCount] = useState(0);
   const path = kanji.strokes[drawnCount];
@@ -45,4 +40,4 @@ export const AnimatedFigure = memo(function AnimatedFigure({
       )}
     </KanjiFigure>
   );
-});
+}

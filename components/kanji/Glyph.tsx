@@ -1,16 +1,16 @@
 import type { KanjiSummary } from "@sumizora/core";
-import { View } from "react-native";
+import { Text, View, type TextStyle } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-import { BaseText } from "@/components/ui/BaseText";
-import { getColorStyle, memoizeStyle } from "@/components/ui/registered-styles";
 import { FONT_FAMILIES } from "@/constants/typography";
 import { useKanji } from "@/hooks/useCatalogue";
 import { useTheme } from "@/hooks/useTheme";
 
 import { STROKE_PROPS, STROKE_VIEW_BOX } from "./stroke-props";
 
-const LINE_HEIGHT_RATIO = 1.25;
+const HEIGHT_RATIO = 1.25;
+/** Klee One's ascent plus descent, in ems. */
+const FONT_LINE_HEIGHT_RATIO = 1.448;
 
 interface GlyphProps {
   item: KanjiSummary;
@@ -24,13 +24,13 @@ export function Glyph({ item, size, color }: GlyphProps) {
   const inkColor = color ?? colors.text;
   if (!item.hasFontGlyph) return <DrawnGlyph item={item} size={size} color={inkColor} />;
   return (
-    <BaseText
+    <Text
       allowFontScaling={false}
       accessibilityLanguage="ja"
-      style={[getFontStyle(size), getColorStyle(inkColor)]}
+      style={[getFontStyle(size), { color: inkColor }]}
     >
       {item.id}
-    </BaseText>
+    </Text>
   );
 }
 
@@ -38,7 +38,7 @@ function DrawnGlyph({ item, size, color }: Required<GlyphProps>) {
   const kanji = useKanji(item.id);
   return (
     <View role="img" aria-label={item.id}>
-      <Svg width={size} height={getLineHeight(size)} viewBox={STROKE_VIEW_BOX}>
+      <Svg width={size} height={getHeight(size)} viewBox={STROKE_VIEW_BOX}>
         {kanji && <Path {...STROKE_PROPS} d={kanji.strokes.join("")} stroke={color} />}
       </Svg>
     </View>
@@ -46,13 +46,18 @@ function DrawnGlyph({ item, size, color }: Required<GlyphProps>) {
 }
 
 /** Whole points, because a fraction leaves seams between the rows of a virtualised list. */
-function getLineHeight(fontSize: number): number {
-  return Math.round(fontSize * LINE_HEIGHT_RATIO);
+function getHeight(fontSize: number): number {
+  return Math.round(fontSize * HEIGHT_RATIO);
 }
 
-const getFontStyle = memoizeStyle((fontSize: number) => ({
-  fontFamily: FONT_FAMILIES.kanji,
-  fontSize,
-  lineHeight: getLineHeight(fontSize),
-  includeFontPadding: false,
-}));
+/** iOS does not centre a line that is lower than the font's own, so margins trim the excess. */
+function getFontStyle(fontSize: number): TextStyle {
+  const excess = Math.ceil((fontSize * FONT_LINE_HEIGHT_RATIO - getHeight(fontSize)) / 2);
+  return {
+    fontFamily: FONT_FAMILIES.kanji,
+    fontSize,
+    lineHeight: getHeight(fontSize) + 2 * excess,
+    marginVertical: -excess,
+    includeFontPadding: false,
+  };
+}

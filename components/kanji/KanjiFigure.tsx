@@ -1,5 +1,5 @@
 import type { Kanji } from "@sumizora/core";
-import { memo, type PropsWithChildren } from "react";
+import { type PropsWithChildren } from "react";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
@@ -18,7 +18,7 @@ interface KanjiFigureProps extends PropsWithChildren {
 }
 
 /** A large kanji drawn from its strokes. Children are SVG overlays in the stroke box. */
-export const KanjiFigure = memo(function KanjiFigure({
+export function KanjiFigure({
   kanji,
   size,
   isPlain = false,
@@ -43,7 +43,7 @@ export const KanjiFigure = memo(function KanjiFigure({
       </Svg>
     </View>
   );
-});
+}
 
 /** Returns one path for each colour, which mounts faster than one for each stroke. */
 function joinByColor(strokes: readonly string[], getColor: (strokeIndex: number) => string) {

@@ -4,7 +4,7 @@ import { StyleSheet, View, type DimensionValue } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
-import { useOpenKanjiPage } from "@/hooks/useOpenKanjiPage";
+import { openKanjiPage } from "@/services/navigation";
 
 import { Glyph } from "./Glyph";
 import { formatItemLabel } from "./KanjiRow";
@@ -20,7 +20,6 @@ interface KanjiTileProps {
 
 /** A compact KanjiRow, for strips and grids. */
 export function KanjiTile({ item, isLocked, width = MIN_TILE_WIDTH }: KanjiTileProps) {
-  const openKanjiPage = useOpenKanjiPage();
   return (
     <Touchable
       aria-label={formatItemLabel(item, isLocked)}

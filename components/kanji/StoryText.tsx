@@ -1,8 +1,7 @@
 import type { Kanji } from "@sumizora/core";
-import { Platform, StyleSheet } from "react-native";
+import { Platform, StyleSheet, Text } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { BaseText } from "@/components/ui/BaseText";
 import { FONT_FAMILIES } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -29,12 +28,12 @@ export function StoryText({ kanji, ownStory }: StoryTextProps) {
     <AppText variant="story">
       {storyHighlights.flatMap(({ start, end, componentId }, index) => [
         story.slice(storyHighlights[index - 1]?.end, start),
-        <BaseText
+        <Text
           key={start}
           style={[styles.highlight, { color: getPartColor(theme, kanji, componentId) }]}
         >
           {story.slice(start, end)}
-        </BaseText>,
+        </Text>,
       ])}
       {story.slice(storyHighlights.at(-1)?.end)}
     </AppText>

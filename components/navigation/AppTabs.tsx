@@ -1,32 +1,39 @@
-import { Tabs } from "expo-router/js-tabs";
-import { useEffect } from "react";
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { NativeTabs } from "expo-router/unstable-native-tabs";
+import { Platform } from "react-native";
 
-import { usePreloadCount } from "@/hooks/usePreloadCount";
-import { catalogueResource } from "@/services/catalogue";
+import { useTheme } from "@/hooks/useTheme";
 
-import { preloadScreens } from "./deferred-screen";
-import { renderTabs } from "./navigator-layouts";
-import { TabBar } from "./TabBar";
 import { TABS } from "./tabs";
+import { useTabBarScheme } from "./useTabBarScheme";
 
-/** After the first screen, loads the other screens and the dataset, then the hidden tabs, one at a time. */
 export function AppTabs() {
-  const preloadCount = usePreloadCount(TABS.length);
-  useEffect(() => {
-    if (preloadCount !== 1) return;
-    preloadScreens();
-    catalogueResource.requestValue();
-  }, [preloadCount]);
-
+  const { colors } = useTheme();
+  const scheme = useTabBarScheme();
   return (
-    <Tabs
-      layout={renderTabs}
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
+    <NativeTabs
+      backgroundColor={colors[scheme.bar]}
+      indicatorColor={colors[scheme.selection]}
+      tintColor={colors[scheme.active]}
+      iconColor={{ default: colors[scheme.idle] }}
+      labelStyle={{ default: { color: colors[scheme.idle] } }}
+      labelVisibilityMode="labeled"
+      disableTransparentOnScrollEdge
     >
-      {TABS.map(({ routeName }, index) => (
-        <Tabs.Screen key={routeName} name={routeName} options={{ lazy: index >= preloadCount }} />
+      {TABS.map(({ routeName, label, icon, sfSymbol }) => (
+        <NativeTabs.Trigger
+          key={routeName}
+          name={routeName}
+          // iOS would inset whichever scroll view comes first, even one that pads itself.
+          disableAutomaticContentInsets={Platform.OS === "ios"}
+        >
+          <NativeTabs.Trigger.Label>{label}</NativeTabs.Trigger.Label>
+          <NativeTabs.Trigger.Icon
+            sf={sfSymbol}
+            src={<NativeTabs.Trigger.VectorIcon family={Ionicons} name={icon} />}
+          />
+        </NativeTabs.Trigger>
       ))}
-    </Tabs>
+    </NativeTabs>
   );
 }

@@ -2,13 +2,13 @@ import { router } from "expo-router";
 
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { Screen } from "@/components/ui/Screen";
+import { MessageScreen } from "@/components/ui/MessageScreen";
 import { useAccount } from "@/hooks/useAccount";
 
 export function NotFoundScreen() {
   const account = useAccount();
   return (
-    <Screen title="Sumizora">
+    <MessageScreen>
       <EmptyState
         icon="telescope-outline"
         title="Nothing in this part of the sky"
@@ -19,6 +19,6 @@ export function NotFoundScreen() {
           onPress={() => router.replace(account ? "/" : "/welcome")}
         />
       </EmptyState>
-    </Screen>
+    </MessageScreen>
   );
 }

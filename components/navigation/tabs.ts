@@ -1,8 +1,13 @@
-/** In tab bar order. `icon` names an Ionicon that also has an outline form. */
+/** In tab bar order. `icon` names an Ionicon that also has an outline form. iOS shows `sfSymbol`. */
 export const TABS = [
-  { routeName: "(study)", label: "Study", icon: "book" },
-  { routeName: "(constellation)", label: "Constellation", icon: "sparkles" },
-  { routeName: "(search)", label: "Search", icon: "search" },
-  { routeName: "(stats)", label: "Stats", icon: "stats-chart" },
-  { routeName: "(profile)", label: "Profile", icon: "person-circle" },
+  { routeName: "(study)", label: "Study", icon: "book", sfSymbol: "book.fill" },
+  { routeName: "(constellation)", label: "Constellation", icon: "sparkles", sfSymbol: "sparkles" },
+  { routeName: "(search)", label: "Search", icon: "search", sfSymbol: "magnifyingglass" },
+  { routeName: "(stats)", label: "Stats", icon: "stats-chart", sfSymbol: "chart.bar.fill" },
+  {
+    routeName: "(profile)",
+    label: "Profile",
+    icon: "person-circle",
+    sfSymbol: "person.circle.fill",
+  },
 ] as const;

@@ -2,6 +2,7 @@ import Constants from "expo-constants";
 import { openBrowserAsync } from "expo-web-browser";
 import { StyleSheet } from "react-native";
 
+import { useLegalPages } from "@/components/auth/useLegalPages";
 import { ShowcaseSky } from "@/components/sky/ShowcaseSky";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
@@ -11,7 +12,6 @@ import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { CREDIT_SECTIONS } from "@/constants/credits";
 import { SKY_COLORS } from "@/constants/palette";
-import { useLegalPages } from "@/hooks/useLegalPages";
 
 export function AboutScreen() {
   const { openLegalPage } = useLegalPages();

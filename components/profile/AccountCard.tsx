@@ -6,13 +6,14 @@ import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
 import { TextButton } from "@/components/ui/TextButton";
 import { PLAN_NAMES } from "@/components/upgrade/PlanOption";
+import { useBilling } from "@/components/upgrade/useBilling";
 import { useAccess } from "@/hooks/useAccess";
-import { useBilling } from "@/hooks/useBilling";
-import { useSyncState } from "@/hooks/useSyncState";
 import { useUserServices } from "@/hooks/useUserServices";
 import { formatCount } from "@/services/format";
 import { formatDate } from "@/services/format-date";
 import { showToast } from "@/services/toast";
+
+import { useSyncState } from "./useSyncState";
 
 const SYNC_STATUS_TEXTS = {
   synced: "Everything is synced",

@@ -39,7 +39,6 @@ export function TimeZoneScreen() {
           label="City or country"
           icon="search"
           autoCorrect={false}
-          value={query}
           onChangeText={setQuery}
         />
       </ListCard>

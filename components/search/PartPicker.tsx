@@ -1,5 +1,5 @@
 import { getCatalogueIndex, getItems, getPartName, type KanjiSummary } from "@sumizora/core";
-import { memo, useMemo } from "react";
+import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Glyph } from "@/components/kanji/Glyph";
@@ -105,13 +105,7 @@ interface PartCellProps {
   onToggle: (partId: string) => void;
 }
 
-const PartCell = memo(function PartCell({
-  part,
-  width,
-  isSelected,
-  isDisabled,
-  onToggle,
-}: PartCellProps) {
+function PartCell({ part, width, isSelected, isDisabled, onToggle }: PartCellProps) {
   const { colors } = useTheme();
   const inkColor = isDisabled ? colors.muted : colors.text;
   return (
@@ -126,7 +120,7 @@ const PartCell = memo(function PartCell({
       <Glyph item={part} size={26} color={isSelected ? colors.onButton : inkColor} />
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { flex: 1, padding: 0, overflow: "hidden" },

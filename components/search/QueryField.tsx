@@ -1,4 +1,4 @@
-import { memo, useRef, type RefObject } from "react";
+import { useRef, useState } from "react";
 import type { TextInput } from "react-native";
 
 import { ListCard } from "@/components/ui/ListCard";
@@ -12,12 +12,27 @@ interface QueryFieldProps {
   onChange: (query: string) => void;
 }
 
-/** Never rewrites the text, because that would end an input method's composition. */
 export function QueryField({ query, onChange }: QueryFieldProps) {
   const inputRef = useRef<TextInput>(null);
+  const [field, setField] = useState({ key: 0, text: query });
+  // A query that was not typed, such as an example, replaces the field.
+  if (query !== field.text) setField({ key: field.key + 1, text: query });
+
+  function handleChangeText(text: string): void {
+    setField({ key: field.key, text });
+    onChange(text);
+  }
+
+  function clearQuery(): void {
+    inputRef.current?.clear();
+    inputRef.current?.focus();
+    handleChangeText("");
+  }
+
   return (
     <ListCard>
       <TextField
+        key={field.key}
         ref={inputRef}
         role="searchbox"
         label="Search kanji"
@@ -28,25 +43,16 @@ export function QueryField({ query, onChange }: QueryFieldProps) {
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
-        value={query}
-        onChangeText={onChange}
-        trailing={<FieldButton isEmpty={query === ""} inputRef={inputRef} onChange={onChange} />}
+        defaultValue={query}
+        onChangeText={handleChangeText}
+        trailing={
+          query === "" ? (
+            <PasteButton onPaste={onChange} />
+          ) : (
+            <ClearButton label="Clear search" onPress={clearQuery} />
+          )
+        }
       />
     </ListCard>
   );
 }
-
-interface FieldButtonProps extends Pick<QueryFieldProps, "onChange"> {
-  isEmpty: boolean;
-  inputRef: RefObject<TextInput | null>;
-}
-
-const FieldButton = memo(function FieldButton({ isEmpty, inputRef, onChange }: FieldButtonProps) {
-  function clearQuery(): void {
-    onChange("");
-    inputRef.current?.focus();
-  }
-
-  if (isEmpty) return <PasteButton onPaste={onChange} />;
-  return <ClearButton label="Clear search" onPress={clearQuery} />;
-});

@@ -1,12 +1,4 @@
-import {
-  createContext,
-  memo,
-  use,
-  useDeferredValue,
-  useMemo,
-  useState,
-  type ReactNode,
-} from "react";
+import { createContext, use, useDeferredValue, useMemo, useState, type ReactNode } from "react";
 import { Platform, type LayoutChangeEvent } from "react-native";
 
 import { VirtualList } from "@/components/ui/VirtualList";
@@ -50,7 +42,7 @@ export function ResultList({ results, heading, footer }: ResultListProps) {
 }
 
 /** The rows after the first page are virtualised, and are added when the list is first scrolled. */
-const RemainingRows = memo(function RemainingRows({ results }: Pick<ResultListProps, "results">) {
+function RemainingRows({ results }: Pick<ResultListProps, "results">) {
   const { bottom } = useScreenInsets();
   const [pageSize, setPageSize] = useState(TOP_ROW_COUNT);
   const [scrolledResults, setScrolledResults] = useState<typeof results>();
@@ -87,7 +79,7 @@ const RemainingRows = memo(function RemainingRows({ results }: Pick<ResultListPr
       )}
     />
   );
-});
+}
 
 /** Keyed by rank, so that new results update the rows that are already mounted. */
 function renderRows(results: readonly ListedResult[], start: number, end: number) {

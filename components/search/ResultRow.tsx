@@ -1,12 +1,11 @@
 import { getCatalogueIndex, type SearchResult } from "@sumizora/core";
-import { memo } from "react";
 
 import { KanjiRow } from "@/components/kanji/KanjiRow";
 import { AppText } from "@/components/ui/AppText";
 import { GroupedRow } from "@/components/ui/GroupedRow";
 import { useAccess } from "@/hooks/useAccess";
-import { useOpenKanjiPage } from "@/hooks/useOpenKanjiPage";
 import { useSettings } from "@/hooks/useSettings";
+import { openKanjiPage } from "@/services/navigation";
 
 import { describeMatch } from "./describe-match";
 
@@ -19,8 +18,7 @@ interface ResultRowProps extends ListedResult {
 }
 
 /** Takes only primitives, so a row that a keystroke leaves unchanged is not rendered again. */
-export const ResultRow = memo(function ResultRow({ id, kind, text, ...position }: ResultRowProps) {
-  const openKanjiPage = useOpenKanjiPage();
+export function ResultRow({ id, kind, text, ...position }: ResultRowProps) {
   const { isLocked } = useAccess();
   const { romajiEnabled } = useSettings().settings;
   const item = getCatalogueIndex().itemsById.get(id)!;
@@ -45,4 +43,4 @@ export const ResultRow = memo(function ResultRow({ id, kind, text, ...position }
       />
     </GroupedRow>
   );
-});
+}

@@ -1,9 +1,8 @@
 import type { Point } from "@sumizora/core";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 
 import { Screen } from "@/components/ui/Screen";
 import { Segments } from "@/components/ui/Segments";
-import { useFinder } from "@/hooks/useFinder";
 
 import { DrawingField } from "./DrawingField";
 import { DrawPanel } from "./DrawPanel";
@@ -12,8 +11,8 @@ import { PartsField } from "./PartsField";
 import { PartsPanel } from "./PartsPanel";
 import { QueryField } from "./QueryField";
 import { ResponsiveStack } from "./ResponsiveStack";
-import { SearchWarmUp } from "./SearchWarmUp";
 import { TypePanel } from "./TypePanel";
+import { useFinder } from "./useFinder";
 
 const MODES = [
   { value: "type", label: "Type" },
@@ -25,7 +24,6 @@ export function SearchScreen() {
   return (
     <Screen title="Search" layout="fixed">
       <SearchModes />
-      <SearchWarmUp />
     </Screen>
   );
 }
@@ -37,10 +35,6 @@ function SearchModes() {
   const [query, setQuery] = useState("");
   const [partIds, setPartIds] = useState<string[]>([]);
   const [strokes, setStrokes] = useState<Point[][]>([]);
-  const modeSwitch = useMemo(
-    () => <Segments label="Search by" options={MODES} value={mode} onChange={setMode} />,
-    [mode],
-  );
 
   function renderPanel() {
     if (mode === "type")
@@ -57,7 +51,7 @@ function SearchModes() {
         {mode === "type" && <QueryField query={query} onChange={setQuery} />}
         {mode === "parts" && <PartsField partIds={partIds} onChange={setPartIds} />}
         {mode === "draw" && <DrawingField strokes={strokes} onChange={setStrokes} />}
-        {modeSwitch}
+        <Segments label="Search by" options={MODES} value={mode} onChange={setMode} />
       </ResponsiveStack>
       {renderPanel()}
     </>

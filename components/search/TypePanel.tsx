@@ -6,12 +6,12 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Section } from "@/components/ui/Section";
 import { GAP } from "@/constants/layout";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { useRecentKanji } from "@/hooks/useRecentKanji";
 import { formatNumber } from "@/services/format";
 
 import { ExampleQueries } from "./ExampleQueries";
 import { FinderPending } from "./FinderPending";
 import { ResultList } from "./ResultList";
+import { useRecentKanji } from "./useRecentKanji";
 
 const NO_MATCH = {
   icon: "search-outline",

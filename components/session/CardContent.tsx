@@ -1,5 +1,4 @@
 import type { SessionCard } from "@sumizora/core";
-import { memo } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { COLUMN_STYLE, GAP } from "@/constants/layout";
@@ -16,8 +15,7 @@ interface CardContentProps extends SessionCard {
   onOpenItem: (id: string) => void;
 }
 
-/** Memoised, so that showing a prerendered card does not render it again. */
-export const CardContent = memo(function CardContent({
+export function CardContent({
   kanjiId,
   kind,
   isRevealed,
@@ -39,7 +37,7 @@ export const CardContent = memo(function CardContent({
       <AnswerBar kind={kind} isRevealed={isRevealed} getElapsedMs={getElapsedMs} />
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   content: { ...COLUMN_STYLE, flexGrow: 1, gap: GAP },

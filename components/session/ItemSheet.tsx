@@ -1,4 +1,9 @@
+import { getCatalogueIndex } from "@sumizora/core";
+import { Redirect, router, useLocalSearchParams } from "expo-router";
+
+import { CataloguePending } from "@/components/kanji/CataloguePending";
 import { Sheet } from "@/components/ui/Sheet";
+import { useAccess } from "@/hooks/useAccess";
 import { useKanji } from "@/hooks/useCatalogue";
 import { formatCount } from "@/services/format";
 
@@ -7,23 +12,31 @@ import { IntroFigure } from "./IntroFigure";
 import { MeaningBlock } from "./MeaningBlock";
 import { StoryCard } from "./StoryCard";
 
-interface ItemSheetProps {
-  kanjiId: string;
-  onOpenItem: (id: string) => void;
-  onClose: () => void;
+/** A reminder of a learned item, shown without leaving the session. */
+export function ItemSheet() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { isLocked } = useAccess();
+  const summary = getCatalogueIndex().itemsById.get(id);
+  // Only a link can name an unknown or a locked item, and its page explains both.
+  if (!summary || isLocked(summary))
+    return <Redirect href={{ pathname: "/kanji/[id]", params: { id } }} />;
+  return (
+    <Sheet title="A reminder">
+      <ItemReminder key={id} id={id} />
+    </Sheet>
+  );
 }
 
-/** A reminder of a learned item, shown without leaving the session. */
-export function ItemSheet({ kanjiId, onOpenItem, onClose }: ItemSheetProps) {
-  const kanji = useKanji(kanjiId);
-  if (!kanji) return null;
+function ItemReminder({ id }: { id: string }) {
+  const kanji = useKanji(id);
+  if (!kanji) return <CataloguePending />;
   return (
-    <Sheet title="A reminder" onClose={onClose}>
-      <FigureCard key={kanji.id} kanji={kanji} caption={formatCount(kanji.strokeCount, "stroke")}>
+    <>
+      <FigureCard kanji={kanji} caption={formatCount(kanji.strokeCount, "stroke")}>
         <IntroFigure kanji={kanji} size={112} />
-        <MeaningBlock kanji={kanji} onPressPart={onOpenItem} />
+        <MeaningBlock kanji={kanji} onPressPart={(partId) => router.setParams({ id: partId })} />
       </FigureCard>
       <StoryCard kanji={kanji} note={kanji.formNote} />
-    </Sheet>
+    </>
   );
 }

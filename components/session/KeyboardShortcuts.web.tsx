@@ -5,7 +5,6 @@ import { useWindowDimensions } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { MAX_COLUMN_WIDTH } from "@/constants/layout";
-import { useIsVisible } from "@/hooks/useIsVisible";
 
 import type { KeyboardShortcutsProps } from "./KeyboardShortcuts";
 
@@ -14,11 +13,10 @@ const HAS_MOUSE = window.matchMedia("(pointer: fine)").matches;
 // Outlives a card, so that a double press does not answer the next one.
 let acceptedPress = { key: "", timeStamp: 0 };
 
-/** Binds `shortcuts` while visible, and lists them on a desktop. */
+/** Binds `shortcuts` while the screen is focused, and lists them on a desktop. */
 export function KeyboardShortcuts({ shortcuts }: KeyboardShortcutsProps) {
   const { width } = useWindowDimensions();
   const isFocused = useIsFocused();
-  const isActive = useIsVisible() && isFocused;
 
   const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
     const keyName = event.key === " " ? "Space" : event.key;
@@ -30,11 +28,11 @@ export function KeyboardShortcuts({ shortcuts }: KeyboardShortcutsProps) {
 
   // A passive effect would miss a key that is pressed just after the card is painted.
   useLayoutEffect(() => {
-    if (!isActive) return;
+    if (!isFocused) return;
     const listener = (event: KeyboardEvent) => handleKeyDown(event);
     document.addEventListener("keydown", listener);
     return () => document.removeEventListener("keydown", listener);
-  }, [isActive]);
+  }, [isFocused]);
 
   if (!HAS_MOUSE || width <= MAX_COLUMN_WIDTH) return null;
   return (

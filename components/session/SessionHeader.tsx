@@ -1,25 +1,20 @@
-import { memo, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { COLUMN_STYLE, GAP } from "@/constants/layout";
-import { useAndroidBack } from "@/hooks/useAndroidBack";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useStudyService, useStudyState } from "@/hooks/useStudyService";
+
+import { useAndroidBack } from "./useAndroidBack";
 
 interface SessionHeaderProps {
   cardIndex: number;
   cardCount: number;
 }
 
-/** Follows the card, so that it adds nothing to the frame that shows it. */
 export function SessionHeader({ cardIndex, cardCount }: SessionHeaderProps) {
-  return <HeaderRow cardIndex={useDeferredValue(cardIndex)} cardCount={cardCount} />;
-}
-
-const HeaderRow = memo(function HeaderRow({ cardIndex, cardCount }: SessionHeaderProps) {
   const position = `${cardIndex + 1} of ${cardCount}`;
   // Only the web honours `aria-live` on text.
   useAnnouncement(position);
@@ -37,15 +32,15 @@ const HeaderRow = memo(function HeaderRow({ cardIndex, cardCount }: SessionHeade
       <UndoButton />
     </View>
   );
-});
+}
 
-const EndButton = memo(function EndButton() {
+function EndButton() {
   const { endSession } = useStudyService();
   useAndroidBack(endSession);
   return <IconButton icon="close" label="End session" onPress={endSession} />;
-});
+}
 
-const UndoButton = memo(function UndoButton() {
+function UndoButton() {
   const { undoAnswer } = useStudyService();
   const canUndo = useStudyState(({ undoTarget }) => undoTarget !== null);
   return (
@@ -57,7 +52,7 @@ const UndoButton = memo(function UndoButton() {
       onPress={undoAnswer}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   header: {

@@ -1,24 +1,18 @@
-import { useFocusEffect } from "expo-router";
-import { useCallback, useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { router, useFocusEffect } from "expo-router";
+import { useCallback, useEffect } from "react";
 
-import { useScreenInsets } from "@/hooks/useScreenInsets";
+import { FullScreen } from "@/components/ui/FullScreen";
 import { useStudyService, useStudyState } from "@/hooks/useStudyService";
-import { useTheme } from "@/hooks/useTheme";
 import { navigateBack } from "@/services/navigation";
 import { getCurrentCard } from "@/services/study/session-state";
 
 import { CardStack } from "./CardStack";
-import { ItemSheet } from "./ItemSheet";
 import { SessionHeader } from "./SessionHeader";
 import { SummaryView } from "./SummaryView";
 
 export function SessionScreen() {
-  const { colors } = useTheme();
-  const { top, bottom, left, right } = useScreenInsets();
   const { resumeSession } = useStudyService();
   const session = useStudyState((state) => state.session);
-  const [sheetItemId, setSheetItemId] = useState<string>();
 
   const card = session && getCurrentCard(session);
   const hasSummary = session !== null && !card && session.reviews.length > 0;
@@ -31,33 +25,16 @@ export function SessionScreen() {
     }, [isEmpty]),
   );
 
-  const safePadding = {
-    paddingTop: top,
-    paddingBottom: bottom,
-    paddingLeft: left,
-    paddingRight: right,
-  };
-
+  if (hasSummary) return <SummaryView reviews={session.reviews} onOpenItem={openItemSheet} />;
+  if (!card) return null;
   return (
-    <View style={[styles.fill, { backgroundColor: colors.page }]}>
-      {card && (
-        <View style={[styles.fill, safePadding]}>
-          <SessionHeader cardIndex={session.cardIndex} cardCount={session.cards.length} />
-          <CardStack session={session} onOpenItem={setSheetItemId} />
-        </View>
-      )}
-      {hasSummary && <SummaryView reviews={session.reviews} onOpenItem={setSheetItemId} />}
-      {sheetItemId !== undefined && (
-        <ItemSheet
-          kanjiId={sheetItemId}
-          onOpenItem={setSheetItemId}
-          onClose={() => setSheetItemId(undefined)}
-        />
-      )}
-    </View>
+    <FullScreen>
+      <SessionHeader cardIndex={session.cardIndex} cardCount={session.cards.length} />
+      <CardStack session={session} onOpenItem={openItemSheet} />
+    </FullScreen>
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-});
+function openItemSheet(id: string): void {
+  router.push({ pathname: "/item/[id]", params: { id } });
+}

@@ -1,10 +1,10 @@
 import type { Kanji } from "@sumizora/core";
 import { StyleSheet } from "react-native";
 
+import { useOwnStory } from "@/components/detail/useOwnStory";
 import { StoryText } from "@/components/kanji/StoryText";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
-import { useOwnStory } from "@/hooks/useOwnStory";
 
 export function StoryCard({ kanji, note }: { kanji: Kanji; note?: string }) {
   const { story } = useOwnStory(kanji.id);

@@ -1,9 +1,8 @@
 import { fitCamera, getHomeStars, type ViewSize } from "@sumizora/core";
-import { memo, useCallback } from "react";
-
-import { useSky } from "@/hooks/useSky";
+import { useCallback } from "react";
 
 import { SkyBackdrop } from "./SkyBackdrop";
+import { useSky } from "./useSky";
 
 const MIN_SCALE = 0.2;
 const MAX_SCALE = 0.45;
@@ -11,7 +10,7 @@ const MAX_SCALE = 0.45;
 const STAR_BAND_RATIO = 0.44;
 
 /** The learner's own stars from afar, as a backdrop. The view widens as they learn. */
-export const LearnerSky = memo(function LearnerSky() {
+export function LearnerSky() {
   const sky = useSky();
   const getCamera = useCallback(
     ({ width, height }: ViewSize) => {
@@ -23,4 +22,4 @@ export const LearnerSky = memo(function LearnerSky() {
     [sky],
   );
   return <SkyBackdrop sky={sky} getCamera={getCamera} darkAt={0.6} />;
-});
+}

@@ -3,11 +3,10 @@ import { useMemo } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 
-import { useSky } from "@/hooks/useSky";
-
 import { LearnerSky } from "./LearnerSky";
 import { SkyBackdrop } from "./SkyBackdrop";
 import { SkyCanvas, SkyDrawing, type SkyView } from "./SkyDrawing";
+import { useSky } from "./useSky";
 
 /** A backdrop that lights up the stars of `kanjiIds`, close up. */
 export function SessionSky({ kanjiIds }: { kanjiIds: readonly string[] }) {

@@ -1,5 +1,4 @@
 import { createSky, getCatalogueIndex, type ViewSize } from "@sumizora/core";
-import { memo } from "react";
 
 import { SkyBackdrop } from "./SkyBackdrop";
 
@@ -7,7 +6,7 @@ import { SkyBackdrop } from "./SkyBackdrop";
 const VISIBLE_WIDTH = 1100;
 
 /** A backdrop of the sky as it looks `learnedFraction` of the way along the path. */
-export const ShowcaseSky = memo(function ShowcaseSky(props: { learnedFraction: number }) {
+export function ShowcaseSky(props: { learnedFraction: number }) {
   const { items } = getCatalogueIndex();
   const learnedCount = props.learnedFraction * items.length;
   const sky = createSky(items, {
@@ -16,7 +15,7 @@ export const ShowcaseSky = memo(function ShowcaseSky(props: { learnedFraction: n
       pathOrder > learnedCount ? 0 : 1 - 0.8 * Math.sqrt(pathOrder / learnedCount),
   });
   return <SkyBackdrop sky={sky} getCamera={getShowcaseCamera} />;
-});
+}
 
 function getShowcaseCamera({ width }: ViewSize) {
   return { x: 0, y: 0, scale: Math.min(width / VISIBLE_WIDTH, 0.7) };

@@ -1,5 +1,5 @@
 import { cullSky, isLinkLit, type Camera, type Sky, type ViewSize } from "@sumizora/core";
-import { memo, type PropsWithChildren } from "react";
+import { type PropsWithChildren } from "react";
 import { StyleSheet } from "react-native";
 import Svg from "react-native-svg";
 
@@ -30,7 +30,7 @@ export function SkyCanvas({ camera, size, children }: PropsWithChildren<SkyView>
 }
 
 /** The stars and links of `sky` that are in view, for a SkyCanvas. */
-export const SkyDrawing = memo(function SkyDrawing({ sky, camera, size }: SkyView & { sky: Sky }) {
+export function SkyDrawing({ sky, camera, size }: SkyView & { sky: Sky }) {
   const { stars, familyLinks, crossLinks } = cullSky(sky, camera, size);
   const groups = groupStarsByStyle(stars);
   const { scale } = camera;
@@ -65,7 +65,7 @@ export const SkyDrawing = memo(function SkyDrawing({ sky, camera, size }: SkyVie
       ))}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   canvas: { position: "absolute" },

@@ -4,7 +4,6 @@ import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { StatRow, StatTile } from "@/components/ui/StatTile";
 import { useAccess } from "@/hooks/useAccess";
-import { useHasAppeared } from "@/hooks/useHasAppeared";
 import { useProgress } from "@/hooks/useProgress";
 import { useToday } from "@/hooks/useToday";
 import { formatCount, formatDuration, formatNumber } from "@/services/format";
@@ -20,8 +19,6 @@ export function StatsScreen() {
   const { reviews, xp, durationMs } = progress.totals;
   const levels = getLevelProgress(getCatalogueIndex(), progress.itemStates);
   const { access } = useAccess();
-  // The insights are below the fold, so they do not delay the first frame.
-  const showsInsights = useHasAppeared();
 
   return (
     <Screen title="Stats">
@@ -48,11 +45,10 @@ export function StatsScreen() {
       <Section title="Levels">
         <LevelsCard levels={levels} />
       </Section>
-      {showsInsights && (
-        <Section title="Insights">
-          {access === "subscribed" ? <Insights levels={levels} /> : <LockedInsights />}
-        </Section>
-      )}
+
+      <Section title="Insights">
+        {access === "subscribed" ? <Insights levels={levels} /> : <LockedInsights />}
+      </Section>
     </Screen>
   );
 }

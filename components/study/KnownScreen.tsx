@@ -10,11 +10,11 @@ import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { TextField } from "@/components/ui/TextField";
 import { GUTTER } from "@/constants/layout";
-import { useKnownPlan } from "@/hooks/useKnownPlan";
 import { formatNumber } from "@/services/format";
 
 import { KnownPreview } from "./KnownPreview";
 import { LevelPicker } from "./LevelPicker";
+import { useKnownPlan } from "./useKnownPlan";
 
 export function KnownScreen() {
   const [levels, setLevels] = useState<readonly JlptLevel[]>([]);

@@ -1,5 +1,4 @@
 import { getLevelProgress, type JlptLevel } from "@sumizora/core";
-import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -15,7 +14,7 @@ interface LevelPickerProps {
   onChange: (levels: readonly JlptLevel[]) => void;
 }
 
-export const LevelPicker = memo(function LevelPicker({ levels, onChange }: LevelPickerProps) {
+export function LevelPicker({ levels, onChange }: LevelPickerProps) {
   const { colors } = useTheme();
   const { catalogue, itemStates } = useStudyScope();
 
@@ -46,7 +45,7 @@ export const LevelPicker = memo(function LevelPicker({ levels, onChange }: Level
       })}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: 8 },

@@ -11,14 +11,13 @@ import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { GAP } from "@/constants/layout";
 import { useKanji } from "@/hooks/useCatalogue";
-import { useOpenKanjiPage } from "@/hooks/useOpenKanjiPage";
 import { useStudyScope } from "@/hooks/useStudyScope";
 import { formatCount } from "@/services/format";
+import { openKanjiPage } from "@/services/navigation";
 
 const FIGURE_SIZE = 76;
 
 export function NextLessonCard({ item }: { item: KanjiSummary }) {
-  const openKanjiPage = useOpenKanjiPage();
   const kanji = useKanji(item.id);
   const { catalogue, itemStates } = useStudyScope();
   const currentLevel = getCurrentLevelProgress(catalogue, itemStates);

@@ -4,11 +4,11 @@ import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
 import { StatRow, StatTile } from "@/components/ui/StatTile";
-import type { StudyHome } from "@/hooks/useStudyHome";
 import { formatCount, formatNumber } from "@/services/format";
 
 import { NextLessonCard } from "./NextLessonCard";
 import { PathEndCard } from "./PathEndCard";
+import type { StudyHome } from "./useStudyHome";
 
 /** Everything below today's session on Study home. */
 export function StudySections(home: StudyHome) {

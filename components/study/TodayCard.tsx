@@ -7,22 +7,22 @@ import { Card } from "@/components/ui/Card";
 import { EqualRow } from "@/components/ui/EqualRow";
 import { GAP } from "@/constants/layout";
 import { SKY_COLORS } from "@/constants/palette";
-import { useHasAppeared } from "@/hooks/useHasAppeared";
 import { useSettings } from "@/hooks/useSettings";
-import type { StudyHome } from "@/hooks/useStudyHome";
 import { formatCount } from "@/services/format";
 
 import { DailySizeStepper } from "./DailySizeStepper";
+import type { StudyHome } from "./useStudyHome";
 
 export function TodayCard(home: StudyHome) {
   const { mainAction, isRestoring, startSession, resumeSession } = home;
   const { settings } = useSettings();
   const message = getMessage(home);
-  const hasAppeared = useHasAppeared();
 
   return (
     <Card style={styles.card}>
-      <View style={styles.sky}>{hasAppeared && <LearnerSky />}</View>
+      <View style={styles.sky}>
+        <LearnerSky />
+      </View>
       <View style={styles.sizeRow}>
         <View style={styles.size}>
           <AppText variant="caption" color="skyMuted">

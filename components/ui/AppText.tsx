@@ -1,12 +1,9 @@
 import { Children, type ReactNode } from "react";
-import { StyleSheet, type TextStyle } from "react-native";
+import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
 
 import type { ColorName } from "@/constants/palette";
 import { FONT_FAMILIES, TEXT_STYLES, type TextVariant } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
-
-import { BaseText, type BaseTextProps } from "./BaseText";
-import { getColorStyle, memoizeStyle } from "./registered-styles";
 
 // CJK blocks, surrogates of the ideographic planes, and full-width forms.
 const JAPANESE_RUN = /((?:[\u2E80-\u9FFF\uF900-\uFAFF\uFF00-\uFFEF]|[\uD840-\uD8BF].)+)/;
@@ -19,7 +16,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   heading: 2.75,
 };
 
-export interface AppTextProps extends BaseTextProps {
+export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle["textAlign"];
@@ -35,21 +32,19 @@ export function AppText({
 }: AppTextProps) {
   const { colors } = useTheme();
   return (
-    <BaseText
+    <Text
       style={[
         styles[variant],
-        getColorStyle(colors[color]),
-        align && getAlignStyle(align),
+        { color: colors[color] },
+        align && { textAlign: align },
         textProps.adjustsFontSizeToFit && styles.fitted,
         style,
       ]}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
     >
-      {Array.isArray(children)
-        ? Children.map(children, applyJapaneseFont)
-        : applyJapaneseFont(children)}
-    </BaseText>
+      {Children.map(children, applyJapaneseFont)}
+    </Text>
   );
 }
 
@@ -58,16 +53,14 @@ function applyJapaneseFont(child: ReactNode): ReactNode {
   if (typeof child !== "string" || !JAPANESE_RUN.test(child)) return child;
   return child.split(JAPANESE_RUN).map((run, index) =>
     JAPANESE_RUN.test(run) ? (
-      <BaseText key={index} style={styles.japanese} accessibilityLanguage="ja">
+      <Text key={index} style={styles.japanese} accessibilityLanguage="ja">
         {run}
-      </BaseText>
+      </Text>
     ) : (
       run
     ),
   );
 }
-
-const getAlignStyle = memoizeStyle((textAlign: TextStyle["textAlign"]) => ({ textAlign }));
 
 const styles = StyleSheet.create({
   ...TEXT_STYLES,

@@ -6,7 +6,6 @@ import { useTheme } from "@/hooks/useTheme";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
-import { getBackgroundStyle } from "./registered-styles";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 const VARIANTS = {
@@ -43,7 +42,7 @@ export function Button({
     <Touchable
       aria-busy={isLoading}
       disabled={disabled || isLoading}
-      style={[styles.button, getBackgroundStyle(colors[background]), style]}
+      style={[styles.button, { backgroundColor: colors[background] }, style]}
       {...touchableProps}
     >
       {isLoading && <ActivityIndicator color={colors[foreground]} aria-hidden />}

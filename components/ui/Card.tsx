@@ -3,11 +3,9 @@ import { StyleSheet, View, type ViewProps } from "react-native";
 import { CARD_RADIUS, GUTTER } from "@/constants/layout";
 import { useTheme } from "@/hooks/useTheme";
 
-import { getBackgroundStyle } from "./registered-styles";
-
 export function Card({ style, ...viewProps }: ViewProps) {
   const { colors } = useTheme();
-  return <View style={[styles.card, getBackgroundStyle(colors.card), style]} {...viewProps} />;
+  return <View style={[styles.card, { backgroundColor: colors.card }, style]} {...viewProps} />;
 }
 
 const styles = StyleSheet.create({

@@ -3,27 +3,18 @@ import { GestureDetector } from "react-native-gesture-handler";
 
 export function GestureArea(props: ComponentProps<typeof GestureDetector>) {
   return (
-    <div ref={consumeDrags} style={{ display: "contents" }}>
+    <div ref={preventFlings} style={{ display: "contents" }}>
       <GestureDetector {...props} />
     </div>
   );
 }
 
-/** Keeps a drag from React's root, which would search every ancestor for a handler at each move. */
-function consumeDrags(element: HTMLDivElement) {
-  const controller = new AbortController();
-  const options = { passive: false, signal: controller.signal };
-  element.addEventListener("pointermove", handlePointerMove, options);
-  element.addEventListener("touchmove", handleTouchMove, options);
-  return () => controller.abort();
+/** After a quick drag, Chromium runs a fling even where nothing scrolls, and drops the next tap. */
+function preventFlings(element: HTMLDivElement) {
+  element.addEventListener("touchmove", cancelEvent, { passive: false });
+  return () => element.removeEventListener("touchmove", cancelEvent);
 }
 
-function handlePointerMove(event: PointerEvent): void {
-  if (event.buttons !== 0) event.stopPropagation();
-}
-
-function handleTouchMove(event: TouchEvent): void {
-  event.stopPropagation();
-  // After a quick drag, Chromium runs a fling even where nothing scrolls, and drops the next tap.
+function cancelEvent(event: TouchEvent): void {
   if (event.cancelable) event.preventDefault();
 }

@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 import { CARD_RADIUS } from "@/constants/layout";
 import { useTheme } from "@/hooks/useTheme";
 
-import { getBackgroundStyle } from "./registered-styles";
 import { Separator } from "./Separator";
 
 interface GroupedRowProps extends PropsWithChildren {
@@ -16,7 +15,9 @@ interface GroupedRowProps extends PropsWithChildren {
 export function GroupedRow({ isFirst, isLast, children }: GroupedRowProps) {
   const { colors } = useTheme();
   return (
-    <View style={[getBackgroundStyle(colors.card), isFirst && styles.first, isLast && styles.last]}>
+    <View
+      style={[{ backgroundColor: colors.card }, isFirst && styles.first, isLast && styles.last]}
+    >
       {!isFirst && <Separator />}
       {children}
     </View>

@@ -5,7 +5,6 @@ import type { ColorName } from "@/constants/palette";
 import { useTheme } from "@/hooks/useTheme";
 
 import { Icon, type IconName } from "./Icon";
-import { getBackgroundStyle } from "./registered-styles";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 interface IconButtonProps extends Omit<TouchableProps, "children"> {
@@ -27,8 +26,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
-      isRepeatable
-      style={[styles.button, getBackgroundStyle(colors[background]), style]}
+      style={[styles.button, { backgroundColor: colors[background] }, style]}
       {...touchableProps}
     >
       <Icon name={icon} size={22} color={color} />

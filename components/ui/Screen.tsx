@@ -1,9 +1,8 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { Platform, ScrollView, StyleSheet, View, type ScrollViewProps } from "react-native";
 
 import { COLUMN_STYLE, GAP } from "@/constants/layout";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
-import { useTheme } from "@/hooks/useTheme";
 
 import { KeyboardAwareScrollView } from "./keyboard";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
@@ -21,28 +20,22 @@ interface ScreenProps extends PropsWithChildren, ScreenHeaderProps {
   footer?: ReactNode;
 }
 
-/** The grey page: a header, then a centred column of cards that is clear of every inset. */
+/** A page of a stack: the header, then a centred column of cards that is clear of every inset. */
 export function Screen({ layout = "scroll", footer, children, ...headerProps }: ScreenProps) {
-  const { colors } = useTheme();
-  const { top, bottom, left, right } = useScreenInsets();
-  const scrollProps = {
-    contentContainerStyle: [styles.content, { paddingBottom: footer ? 0 : bottom }],
-    keyboardShouldPersistTaps: "handled" as const,
+  const { bottom, left, right } = useScreenInsets();
+  // iOS adds the header and the bottom inset to a scroll view's content itself.
+  const paddingBottom = footer || Platform.OS === "ios" ? GAP : bottom;
+  const scrollProps: ScrollViewProps = {
+    contentInsetAdjustmentBehavior: "automatic",
+    contentContainerStyle: [styles.content, { paddingBottom }],
+    keyboardShouldPersistTaps: "handled",
     children,
   };
 
   return (
-    <View
-      style={[
-        styles.fill,
-        { backgroundColor: colors.page, paddingTop: top, paddingLeft: left, paddingRight: right },
-      ]}
-    >
-      {Boolean(headerProps.title ?? headerProps.exit) && (
-        <View style={styles.header}>
-          <ScreenHeader {...headerProps} />
-        </View>
-      )}
+    // Not collapsable: a large title follows only a scroll view that is a first child.
+    <View collapsable={false} style={[styles.fill, { paddingLeft: left, paddingRight: right }]}>
+      <ScreenHeader {...headerProps} isContentFixed={layout === "fixed"} />
       {layout === "scroll" && <ScrollView {...scrollProps} />}
       {layout === "form" && (
         <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...scrollProps} />
@@ -55,7 +48,6 @@ export function Screen({ layout = "scroll", footer, children, ...headerProps }: 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { ...COLUMN_STYLE, paddingBottom: 8 },
   content: { ...COLUMN_STYLE, gap: GAP },
   footer: { ...COLUMN_STYLE, gap: GAP, paddingTop: GAP },
 });

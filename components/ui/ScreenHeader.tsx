@@ -1,46 +1,39 @@
+import { Stack } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { GAP } from "@/constants/layout";
 import { navigateBack } from "@/services/navigation";
 
-import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 
-const EXIT_BUTTONS = {
-  back: { icon: "chevron-back", label: "Back" },
-  close: { icon: "close", label: "Close" },
-} as const;
-
 export interface ScreenHeaderProps {
-  /** Large on a tab's first screen; compact beside an exit button. */
+  /** Large on a tab's first screen, which has no `exit`. */
   title?: string;
-  exit?: keyof typeof EXIT_BUTTONS;
-  onExit?: () => void;
+  /** "close" is for a modal. */
+  exit?: "back" | "close";
   trailing?: ReactNode;
 }
 
-export function ScreenHeader({ title, exit, onExit = navigateBack, trailing }: ScreenHeaderProps) {
+/** Configures the native stack's header. */
+export function ScreenHeader({
+  title = "",
+  exit,
+  trailing,
+  isContentFixed,
+}: ScreenHeaderProps & { isContentFixed: boolean }) {
   return (
-    <View style={styles.header}>
-      {exit && <IconButton {...EXIT_BUTTONS[exit]} onPress={() => onExit()} />}
-      <View style={styles.title}>
-        {title !== undefined && (
-          <AppText
-            variant={exit ? "heading" : "largeTitle"}
-            role="heading"
-            maxFontSizeMultiplier={1.5}
-          >
-            {title}
-          </AppText>
-        )}
-      </View>
-      {trailing}
-    </View>
+    <Stack.Screen
+      options={{
+        title,
+        headerLargeTitleEnabled: !exit,
+        // iOS lays content out under a large title, and only a scroll view insets itself.
+        headerTransparent: isContentFixed ? false : undefined,
+        headerLeft: exit === "close" ? () => <CloseButton /> : undefined,
+        headerRight: trailing ? () => trailing : undefined,
+      }}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  header: { minHeight: 48, flexDirection: "row", alignItems: "center", gap: GAP },
-  title: { flex: 1 },
-});
+function CloseButton() {
+  return <IconButton icon="close" label="Close" background="transparent" onPress={navigateBack} />;
+}

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from "react";
+import { useState, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
 import { GUTTER } from "@/constants/layout";
@@ -8,7 +8,7 @@ import { useTheme } from "@/hooks/useTheme";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 
-export interface TextFieldProps extends TextInputProps {
+export interface TextFieldProps extends Omit<TextInputProps, "value"> {
   /** The accessible name, and the default placeholder. */
   label: string;
   icon?: IconName;
@@ -19,17 +19,23 @@ export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-/** An input row for a ListCard, with its error below it. */
+/**
+ * An input row for a ListCard, with its error below it. It is uncontrolled, because writing text
+ * back can end Japanese composition on iOS. To replace the text, change `key` and `defaultValue`.
+ */
 export function TextField({
   label,
   icon,
   error,
   trailing,
   acceptsJapanese = false,
+  defaultValue,
   style,
   ...inputProps
 }: TextFieldProps) {
   const { colors } = useTheme();
+  // TextInput sends a changed `defaultValue` to the native view, as it does a `value`.
+  const [initialValue] = useState(defaultValue);
   const fontFamily = acceptsJapanese ? FONT_FAMILIES.japanese : FONT_FAMILIES.regular;
   return (
     <View>
@@ -38,6 +44,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
+          defaultValue={initialValue}
           placeholder={label}
           placeholderTextColor={colors.muted}
           style={[styles.input, { color: colors.text, fontFamily }, style]}

@@ -1,43 +1,39 @@
-import { createDoubleTapFilter } from "@sumizora/core";
-import { StyleSheet, type GestureResponderEvent } from "react-native";
+import {
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type PressableProps,
+  type ViewProps,
+} from "react-native";
 
+import { PRESSED_OPACITY } from "@/constants/palette";
 import { playTapHaptic } from "@/services/haptics";
 
-import { PressableView, type PressableViewProps } from "./PressableView";
+import { useTapGuard } from "./useTapGuard";
 
-// Shared, because the second tap lands on whichever control the first one put under the finger.
-const acceptTap = createDoubleTapFilter();
+export type TouchableProps = Omit<PressableProps, "style"> & Pick<ViewProps, "style">;
 
-export interface TouchableProps extends Partial<PressableViewProps> {
-  /** Counts both taps of a double tap, as a stepper must. */
-  isRepeatable?: boolean;
-}
+/** The app's one pressable: a pressed state, a light haptic and the tap guard. */
+export function Touchable({ style, onPress, ...props }: TouchableProps) {
+  const acceptPress = useTapGuard();
 
-/** The app's one pressable: a pressed state, a light haptic, and one press for a double tap. */
-export function Touchable({ style, onPress, disabled, isRepeatable, ...props }: TouchableProps) {
   function handlePress(event: GestureResponderEvent): void {
-    if (!acceptPress(event) && !isRepeatable) return;
+    if (!acceptPress(event)) return;
     playTapHaptic();
     onPress?.(event);
   }
 
   return (
-    <PressableView
+    <Pressable
       role="button"
-      disabled={disabled}
       onPress={handlePress}
-      style={[style, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
       {...props}
     />
   );
 }
 
-function acceptPress({ nativeEvent, timeStamp }: GestureResponderEvent): boolean {
-  // A press by keyboard or screen reader has no position.
-  if (!nativeEvent?.pageX) return true;
-  return acceptTap({ x: nativeEvent.pageX, y: nativeEvent.pageY, timeStamp });
-}
-
 const styles = StyleSheet.create({
+  pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: 0.4 },
 });

@@ -7,14 +7,14 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { GAP } from "@/constants/layout";
-import { useCheckout } from "@/hooks/useCheckout";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { usePlans } from "@/hooks/usePlans";
 import type { Billing } from "@/services/billing";
 
 import { PlanOption } from "./PlanOption";
 import { RefreshAccessButton } from "./RefreshAccessButton";
 import { UpgradeLayout } from "./UpgradeLayout";
+import { useCheckout } from "./useCheckout";
+import { usePlans } from "./usePlans";
 
 export function CheckoutOffer({ billing }: { billing: Billing }) {
   const { plans, hasFailed, retry } = usePlans(billing);

@@ -1,8 +1,9 @@
 import { useTransition } from "react";
 
 import { Button } from "@/components/ui/Button";
-import { useBilling } from "@/hooks/useBilling";
 import { showToast } from "@/services/toast";
+
+import { useBilling } from "./useBilling";
 
 export function RefreshAccessButton() {
   const { refreshAccess } = useBilling();

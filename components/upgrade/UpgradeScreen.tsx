@@ -1,13 +1,13 @@
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useAccess } from "@/hooks/useAccess";
-import { useBilling } from "@/hooks/useBilling";
 import { navigateBack } from "@/services/navigation";
 
 import { CheckoutOffer } from "./CheckoutOffer";
 import { RefreshAccessButton } from "./RefreshAccessButton";
 import { ConnectPrompt } from "./UnlockPrompt";
 import { UpgradeLayout } from "./UpgradeLayout";
+import { useBilling } from "./useBilling";
 
 export function UpgradeScreen() {
   const { access } = useAccess();

@@ -1,9 +1,9 @@
-import { memo } from "react";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { EqualRow } from "@/components/ui/EqualRow";
-import type { WritingController } from "@/hooks/useWritingExercise";
+
+import type { WritingController } from "./useWritingExercise";
 
 interface AttemptButtonsProps {
   writing: WritingController;
@@ -12,11 +12,7 @@ interface AttemptButtonsProps {
   onExit: () => void;
 }
 
-export const AttemptButtons = memo(function AttemptButtons({
-  writing,
-  exitLabel,
-  onExit,
-}: AttemptButtonsProps) {
+export function AttemptButtons({ writing, exitLabel, onExit }: AttemptButtonsProps) {
   const { attempt, actions } = writing;
   if (writing.isClean) {
     return (
@@ -67,7 +63,7 @@ export const AttemptButtons = memo(function AttemptButtons({
       )}
     </EqualRow>
   );
-});
+}
 
 const styles = StyleSheet.create({
   longLabel: { paddingHorizontal: 4 },

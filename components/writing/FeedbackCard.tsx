@@ -5,7 +5,6 @@ import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { GAP } from "@/constants/layout";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { useIsVisible } from "@/hooks/useIsVisible";
 
 import type { Feedback } from "./feedback";
 import { MAX_FONT_SCALE, SINGLE_LINE_PROPS } from "./text-props";
@@ -23,7 +22,7 @@ export function FeedbackCard({ feedback, earnedXp, isCompact }: FeedbackCardProp
   const { icon, color, title, detail } = feedback;
   const { fontScale } = useWindowDimensions();
   const height = TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE) + (isCompact ? 16 : 32);
-  useAnnouncement(useIsVisible() ? `${title}. ${detail}` : undefined);
+  useAnnouncement(`${title}. ${detail}`);
 
   return (
     <Card role="status" style={[styles.card, { height }]}>

@@ -1,9 +1,8 @@
 import type { Polyline } from "@sumizora/core";
-import { memo, type PropsWithChildren } from "react";
+import { type PropsWithChildren } from "react";
 import { View } from "react-native";
 
 import { GestureArea } from "@/components/ui/GestureArea";
-import { useInkGesture, type StrokeHandler } from "@/hooks/useInkGesture";
 import { useTheme } from "@/hooks/useTheme";
 
 import { createInkPath } from "./ink-path";
@@ -11,6 +10,7 @@ import { LiveInk } from "./LiveInk";
 import { Paper } from "./Paper";
 import { StaticStroke } from "./StaticStroke";
 import { StrokeLayer } from "./StrokeLayer";
+import { useInkGesture, type StrokeHandler } from "./useInkGesture";
 
 interface InkCanvasProps extends PropsWithChildren {
   size: number;
@@ -28,7 +28,7 @@ export function InkCanvas({ onStroke, ...props }: InkCanvasProps) {
 type InkSurfaceProps = Omit<InkCanvasProps, "onStroke"> & ReturnType<typeof useInkGesture>;
 
 /** Memoised, because the gesture's hook renders its caller again after every stroke. */
-const InkSurface = memo(function InkSurface({
+function InkSurface({
   size,
   accessibilityLabel,
   strokes = [],
@@ -52,4 +52,4 @@ const InkSurface = memo(function InkSurface({
       </View>
     </GestureArea>
   );
-});
+}

@@ -1,16 +1,15 @@
-import { memo } from "react";
 import { useAnimatedProps } from "react-native-reanimated";
 
 import { AnimatedPath } from "@/components/kanji/AnimatedPath";
 import { STROKE_PROPS } from "@/components/kanji/stroke-props";
-import type { InkValues } from "@/hooks/useInkGesture";
 import { useTheme } from "@/hooks/useTheme";
 
 import { createInkPath } from "./ink-path";
 import { StrokeLayer } from "./StrokeLayer";
+import type { InkValues } from "./useInkGesture";
 
 /** The stroke under the pointer, drawn without a React render. */
-export const LiveInk = memo(function LiveInk({ traces, liftedPoints }: InkValues) {
+export function LiveInk({ traces, liftedPoints }: InkValues) {
   const { colors } = useTheme();
   const animatedProps = useAnimatedProps(() => ({
     d: createInkPath(liftedPoints.get()) + createInkPath(traces.get()[0]?.points ?? []),
@@ -25,4 +24,4 @@ export const LiveInk = memo(function LiveInk({ traces, liftedPoints }: InkValues
       />
     </StrokeLayer>
   );
-});
+}

@@ -1,5 +1,5 @@
 import { STROKE_BOX_SIZE } from "@sumizora/core";
-import { memo, type PropsWithChildren } from "react";
+import { type PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 import { Path } from "react-native-svg";
 
@@ -24,7 +24,7 @@ export function Paper({ size, children }: PropsWithChildren<{ size: number }>) {
   );
 }
 
-const Cross = memo(function Cross({ color }: { color: string }) {
+function Cross({ color }: { color: string }) {
   return (
     <StrokeLayer>
       <Path
@@ -36,7 +36,7 @@ const Cross = memo(function Cross({ color }: { color: string }) {
       />
     </StrokeLayer>
   );
-});
+}
 
 const styles = StyleSheet.create({
   paper: { borderRadius: CARD_RADIUS, overflow: "hidden", pointerEvents: "none" },

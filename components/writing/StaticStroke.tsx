@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { Path } from "react-native-svg";
 
 import { STROKE_PROPS } from "@/components/kanji/stroke-props";
@@ -9,6 +8,6 @@ interface StaticStrokeProps {
   testID?: string;
 }
 
-export const StaticStroke = memo(function StaticStroke({ path, color, testID }: StaticStrokeProps) {
+export function StaticStroke({ path, color, testID }: StaticStrokeProps) {
   return <Path {...STROKE_PROPS} d={path} stroke={color} testID={testID} />;
-});
+}

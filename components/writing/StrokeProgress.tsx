@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "@/hooks/useTheme";
@@ -31,7 +30,7 @@ export function StrokeProgress({ writtenCount, strokeCount }: StrokeProgressProp
   );
 }
 
-const Dot = memo(function Dot({ isWritten, isNext }: { isWritten: boolean; isNext: boolean }) {
+function Dot({ isWritten, isNext }: { isWritten: boolean; isNext: boolean }) {
   const { colors } = useTheme();
   return (
     <View
@@ -42,7 +41,7 @@ const Dot = memo(function Dot({ isWritten, isNext }: { isWritten: boolean; isNex
       ]}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", justifyContent: "center", gap: 6 },

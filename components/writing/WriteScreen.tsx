@@ -3,10 +3,12 @@ import { useLocalSearchParams } from "expo-router";
 
 import { CataloguePending } from "@/components/kanji/CataloguePending";
 import { NotFoundScreen } from "@/components/navigation/NotFoundScreen";
-import { Screen } from "@/components/ui/Screen";
+import { Button } from "@/components/ui/Button";
+import { MessageScreen } from "@/components/ui/MessageScreen";
 import { UnlockPrompt } from "@/components/upgrade/UnlockPrompt";
 import { useAccess } from "@/hooks/useAccess";
 import { useKanji } from "@/hooks/useCatalogue";
+import { navigateBack } from "@/services/navigation";
 
 import { WritingPractice } from "./WritingPractice";
 
@@ -19,7 +21,7 @@ export function WriteScreen() {
   if (!summary) return <NotFoundScreen />;
   if (kanji && !isLocked(kanji)) return <WritingPractice key={id} kanji={kanji} />;
   return (
-    <Screen title="Practise writing" exit="close">
+    <MessageScreen>
       {isLocked(summary) ? (
         <UnlockPrompt
           title={`“${summary.keyword}” is locked`}
@@ -28,6 +30,7 @@ export function WriteScreen() {
       ) : (
         <CataloguePending />
       )}
-    </Screen>
+      <Button label="Close" variant="plain" onPress={navigateBack} />
+    </MessageScreen>
   );
 }

@@ -1,11 +1,10 @@
 import type { Kanji } from "@sumizora/core";
 import { useState } from "react";
 
-import { useWritingExercise } from "@/hooks/useWritingExercise";
-
 import { AttemptButtons } from "./AttemptButtons";
 import { getFeedback } from "./feedback";
 import { StrokeProgress } from "./StrokeProgress";
+import { useWritingExercise } from "./useWritingExercise";
 import { WritingCanvas } from "./WritingCanvas";
 import { WritingLayout } from "./WritingLayout";
 

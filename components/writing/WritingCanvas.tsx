@@ -1,18 +1,18 @@
 import { fitAlignment, warmUpStrokeCheck, type Kanji } from "@sumizora/core";
-import { memo, useEffect } from "react";
+import { useEffect } from "react";
 import { View } from "react-native";
 import { G } from "react-native-svg";
 
 import { AnimatedFigure } from "@/components/kanji/AnimatedFigure";
 import { AnimatedStroke } from "@/components/kanji/AnimatedStroke";
 import { useTheme } from "@/hooks/useTheme";
-import type { WritingController } from "@/hooks/useWritingExercise";
 
 import { InkCanvas } from "./InkCanvas";
 import { MissedStroke } from "./MissedStroke";
 import { StartDot } from "./StartDot";
 import { StaticStroke } from "./StaticStroke";
 import { StrokeLayer } from "./StrokeLayer";
+import type { WritingController } from "./useWritingExercise";
 import { WrittenStrokes } from "./WrittenStrokes";
 
 const HINT_SPEED = 0.4;
@@ -24,10 +24,7 @@ interface AttemptProps {
   showsEveryStart?: boolean;
 }
 
-export const WritingCanvas = memo(function WritingCanvas({
-  size,
-  ...attemptProps
-}: AttemptProps & { size: number }) {
+export function WritingCanvas({ size, ...attemptProps }: AttemptProps & { size: number }) {
   const { kanji, writing } = attemptProps;
   const isDemonstrating = writing.attempt.status === "demonstrating";
   useEffect(() => warmUpStrokeCheck(kanji.strokes), [kanji.strokes]);
@@ -54,7 +51,7 @@ export const WritingCanvas = memo(function WritingCanvas({
       )}
     </InkCanvas>
   );
-});
+}
 
 function AttemptLayer({ kanji, writing, showsEveryStart = false }: AttemptProps) {
   const { colors } = useTheme();

@@ -1,11 +1,11 @@
 import { REVIEW_XP, type Kanji, type WritingOutcome } from "@sumizora/core";
 
 import { TextButton } from "@/components/ui/TextButton";
-import { useWritingExercise } from "@/hooks/useWritingExercise";
 
 import { AttemptButtons } from "./AttemptButtons";
 import { getFeedback } from "./feedback";
 import { StrokeProgress } from "./StrokeProgress";
+import { useWritingExercise } from "./useWritingExercise";
 import { WritingCanvas } from "./WritingCanvas";
 import { WritingLayout } from "./WritingLayout";
 

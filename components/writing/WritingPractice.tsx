@@ -2,13 +2,12 @@ import type { Kanji } from "@sumizora/core";
 import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { FullScreen } from "@/components/ui/FullScreen";
 import { IconButton } from "@/components/ui/IconButton";
 import { Segments } from "@/components/ui/Segments";
 import { COLUMN_STYLE, GAP } from "@/constants/layout";
 import { useForegroundTimer } from "@/hooks/useForegroundTimer";
-import { useReviewLog } from "@/hooks/useReviewLog";
-import { useScreenInsets } from "@/hooks/useScreenInsets";
-import { useTheme } from "@/hooks/useTheme";
+import { useUserServices } from "@/hooks/useUserServices";
 import { navigateBack } from "@/services/navigation";
 
 import { WatchStep } from "./WatchStep";
@@ -24,10 +23,8 @@ type Step = (typeof STEPS)[number]["value"];
 
 /** Watch, trace, then write from memory. A visit records at most one pass, and never a fail. */
 export function WritingPractice({ kanji }: { kanji: Kanji }) {
-  const { colors } = useTheme();
-  const { top, bottom, left, right } = useScreenInsets();
   const [step, setStep] = useState<Step>("watch");
-  const { recordReviews } = useReviewLog();
+  const { recordReviews } = useUserServices().reviewLog;
   const getElapsedMs = useForegroundTimer();
   const hasRecordedPass = useRef(false);
 
@@ -46,15 +43,9 @@ export function WritingPractice({ kanji }: { kanji: Kanji }) {
     return reviews?.[0]?.xp;
   }
 
-  const safePadding = {
-    paddingTop: top,
-    paddingBottom: bottom,
-    paddingLeft: left,
-    paddingRight: right,
-  };
   const stepProps = { kanji, onPass: recordFirstPass };
   return (
-    <View style={[styles.fill, safePadding, { backgroundColor: colors.page }]}>
+    <FullScreen>
       <View style={styles.header}>
         <IconButton icon="close" label="Close" onPress={navigateBack} />
         <View style={styles.fill}>
@@ -73,7 +64,7 @@ export function WritingPractice({ kanji }: { kanji: Kanji }) {
       {step === "memory" && (
         <WriteStep {...stepProps} hasGuide={false} exitLabel="Done" onExit={navigateBack} />
       )}
-    </View>
+    </FullScreen>
   );
 }
 

@@ -1,5 +1,4 @@
 import type { Kanji } from "@sumizora/core";
-import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ReadingsText } from "@/components/kanji/ReadingsText";
@@ -16,11 +15,7 @@ interface WritingPromptProps {
 }
 
 /** Names the kanji to write without showing it. */
-export const WritingPrompt = memo(function WritingPrompt({
-  kanji,
-  caption,
-  isCompact,
-}: WritingPromptProps) {
+export function WritingPrompt({ kanji, caption, isCompact }: WritingPromptProps) {
   const readings = [...kanji.onReadings.slice(0, 1), ...kanji.kunReadings.slice(0, 1)];
   return (
     <View style={styles.prompt}>
@@ -42,7 +37,7 @@ export const WritingPrompt = memo(function WritingPrompt({
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   prompt: { flex: 1 },

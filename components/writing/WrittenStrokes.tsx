@@ -2,10 +2,10 @@ import type { Kanji } from "@sumizora/core";
 
 import { getStrokeColor } from "@/components/kanji/part-colors";
 import { useTheme } from "@/hooks/useTheme";
-import type { WritingController } from "@/hooks/useWritingExercise";
 
 import { SettlingStroke } from "./SettlingStroke";
 import { StaticStroke } from "./StaticStroke";
+import type { WritingController } from "./useWritingExercise";
 
 /** The accepted strokes in the model's form. A clean attempt gets the parts' colours. */
 export function WrittenStrokes({ kanji, writing }: { kanji: Kanji; writing: WritingController }) {

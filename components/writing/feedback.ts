@@ -2,7 +2,8 @@ import type { MissReason } from "@sumizora/core";
 
 import type { IconName } from "@/components/ui/Icon";
 import type { ColorName } from "@/constants/palette";
-import type { WritingController } from "@/hooks/useWritingExercise";
+
+import type { WritingController } from "./useWritingExercise";
 
 export interface Feedback {
   icon: IconName;

@@ -2,7 +2,7 @@ import { create } from "zustand";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { Sheet } from "@/components/ui/Sheet";
+import { Dialog } from "@/components/ui/Dialog";
 import { AppThemeProvider } from "@/providers/AppThemeProvider";
 
 interface Prompt {
@@ -13,7 +13,7 @@ interface Prompt {
 
 const usePrompt = create<Prompt | null>(() => null);
 
-/** Resolves with the chosen value, or undefined when the tester closes the sheet. */
+/** Resolves with the chosen value, or undefined when the tester closes the dialog. */
 export function promptTester<Value>(title: string, choices: { label: string; value: Value }[]) {
   return new Promise<Value | undefined>((resolve) => {
     function closeWith(value?: Value): void {
@@ -31,12 +31,12 @@ export function TesterPrompt() {
   if (!prompt) return null;
   return (
     <AppThemeProvider>
-      <Sheet title={prompt.title} onClose={prompt.onClose}>
+      <Dialog title={prompt.title} onClose={prompt.onClose}>
         <AppText color="muted">No money moves. Pick the outcome to test.</AppText>
         {prompt.buttons.map((button) => (
           <Button key={button.label} variant="secondary" {...button} />
         ))}
-      </Sheet>
+      </Dialog>
     </AppThemeProvider>
   );
 }

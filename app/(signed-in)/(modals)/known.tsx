@@ -1,0 +1,1 @@
+export { KnownScreen as default } from "@/components/study/KnownScreen";

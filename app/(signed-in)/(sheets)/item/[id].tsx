@@ -1,0 +1,1 @@
+export { ItemSheet as default } from "@/components/session/ItemSheet";

@@ -1,0 +1,1 @@
+export { StarListSheet as default } from "@/components/constellation/StarListSheet";

@@ -1,0 +1,1 @@
+export { TimeZoneScreen as default } from "@/components/profile/TimeZoneScreen";

@@ -1,0 +1,3 @@
+export { TabStack as default } from "@/components/navigation/TabStack";
+
+export const unstable_settings = { anchor: "stats" };

@@ -1,0 +1,4 @@
+export { TabStack as default } from "@/components/navigation/TabStack";
+
+export const unstable_settings = {
+ anchor: "index", constellation: { anchor: "constellation" }, search: { anchor: "search" } };

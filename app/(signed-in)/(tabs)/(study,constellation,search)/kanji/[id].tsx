@@ -1,0 +1,1 @@
+export { KanjiScreen as default } from "@/components/detail/KanjiScreen";

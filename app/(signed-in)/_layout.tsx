@@ -1,0 +1,3 @@
+export { SignedInStack as default } from "@/components/navigation/SignedInStack";
+
+export const unstable_settings = { anchor: "(tabs)" };

@@ -1,3 +1,0 @@
-export { PlainStack as default } from "@/components/navigation/PlainStack";
-
-export const unstable_settings = { anchor: "profile" };

@@ -1,3 +1,0 @@
-import { getDeferredScreen } from "@/components/navigation/deferred-screen";
-
-export default getDeferredScreen("UpgradeScreen");

@@ -1,0 +1,54 @@
+import { ownStoryTextSchema } from "@sumizora/core";
+import { useState } from "react";
+import { z } from "zod";
+
+import { useUserServices } from "@/hooks/useUserServices";
+
+import { useOwnStory } from "./useOwnStory";
+
+/** The text of the story editor. Each change is stored, so it survives a reload or a crash. */
+export function useStoryDraft(kanjiId: string) {
+  const { storage } = useUserServices();
+  const { story, saveStory } = useOwnStory(kanjiId);
+  const storageKey = `draft.story.v1.${kanjiId}`;
+  const [draft, setDraft] = useState(() => storage.read(storageKey, z.string()));
+  const [error, setError] = useState<string>();
+  const savedText = story ?? "";
+  const text = draft ?? savedText;
+
+  function updateDraft(nextText: string): void {
+    // A stored copy of the saved story would hide a later edit from another device.
+    if (nextText.trim() === savedText) discardDraft();
+    else storage.write(storageKey, nextText);
+    setDraft(nextText);
+    setError(undefined);
+  }
+
+  function discardDraft(): void {
+    storage.remove(storageKey);
+  }
+
+  function commitStory(value: string | null): boolean {
+    const isSaved = saveStory(value);
+    if (isSaved) discardDraft();
+    return isSaved;
+  }
+
+  /** Returns false, and keeps the draft, when the text is invalid or cannot be stored. */
+  function saveDraft(): boolean {
+    const parsed = ownStoryTextSchema.safeParse(text);
+    setError(parsed.error?.issues[0]?.message);
+    return parsed.success && commitStory(parsed.data);
+  }
+
+  return {
+    text,
+    error,
+    hasOwnStory: story !== null,
+    hasChanges: text.trim() !== savedText,
+    updateDraft,
+    saveDraft,
+    discardDraft,
+    restoreBundledStory: () => commitStory(null),
+  };
+}
