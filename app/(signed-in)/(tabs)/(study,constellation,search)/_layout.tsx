@@ -1,4 +1,7 @@
 export { TabStack as default } from "@/components/navigation/TabStack";
 
 export const unstable_settings = {
- anchor: "index", constellation: { anchor: "constellation" }, search: { anchor: "search" } };
+  anchor: "index",
+  constellation: { anchor: "constellation" },
+  search: { anchor: "search" },
+};
