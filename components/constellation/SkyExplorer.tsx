@@ -1,5 +1,4 @@
 import {
-  cullSky,
   findNearestStar,
   fitCamera,
   getCatalogueIndex,

@@ -25,7 +25,7 @@ export function KnownScreen() {
   return (
     <Screen
       title="Kanji you already know"
-      exit="back"
+      exit="close"
       layout="form"
       footer={
         <Button

@@ -1,4 +1,4 @@
-import { REVIEW_XP, type Kanji, type WritingOutcome } from "@sumizora/core";
+import { REVIEW_RULES, type Kanji, type WritingOutcome } from "@sumizora/core";
 
 import { TextButton } from "@/components/ui/TextButton";
 
@@ -36,7 +36,7 @@ export function WritingCard({ onContinue, ...options }: WritingCardProps) {
         <StrokeProgress writtenCount={attempt.accepted.length} strokeCount={kanji.strokeCount} />
       }
       feedback={getFeedback(writing)}
-      earnedXp={isClean ? REVIEW_XP.writing.pass : undefined}
+      earnedXp={isClean ? REVIEW_RULES.writing.xp.pass : undefined}
       buttons={<AttemptButtons writing={writing} exitLabel={exitLabel} onExit={onContinue} />}
     />
   );
