@@ -29,12 +29,11 @@ export function createRelatedLookup(
       items.filter((other) => other !== item).map((other) => other.id);
     const mainPartId = mainPartIds.get(item);
     const mainPartUsers = mainPartId ? usersById.get(mainPartId) : [];
-    return {
-      usedInIds: listOtherIds(usersById.get(item.id)),
-      siblingIds: listOtherIds(
-        mainPartUsers?.filter((other) => !other.isRadical && mainPartIds.get(other) === mainPartId),
-      ),
-      lookAlikeIds: listOtherIds(lookAlikesById.get(item.id)),
-    };
+    const usedInIds = listOtherIds(usersById.get(item.id));
+    const lookAlikeIds = listOtherIds(lookAlikesById.get(item.id));
+    const siblingIds = listOtherIds(
+      mainPartUsers?.filter((other) => !other.isRadical && mainPartIds.get(other) === mainPartId),
+    ).filter((id) => !lookAlikeIds.includes(id));
+    return { usedInIds, siblingIds, lookAlikeIds };
   };
 }

@@ -8,6 +8,7 @@ const ITEMS = indexItems(
   createItem("寺", "temple"),
   createItem("時", "time", "日:1-4 寺:5-10"),
   createItem("持", "hold", "扌:1-3 寺:4-9"),
+  createItem("特", "special", "牛:1-4 寺:5-10"),
   createItem("晴", "clear up", "日:1-4 青:5-12"),
 );
 const getRelatedIds = createRelatedLookup(
@@ -24,7 +25,11 @@ test("usedInIds lists direct users in path order", () => {
 });
 
 test("siblingIds lists the kanji that share the part with the most strokes", () => {
-  expect(getRelatedIds(ITEMS.get("時")).siblingIds).toEqual(["持"]);
+  expect(getRelatedIds(ITEMS.get("特")).siblingIds).toEqual(["時", "持"]);
+});
+
+test("siblingIds leaves out look-alikes", () => {
+  expect(getRelatedIds(ITEMS.get("時")).siblingIds).toEqual(["特"]);
 });
 
 test("lookAlikeIds merges groups and drops characters outside the catalogue", () => {
