@@ -2,7 +2,7 @@ import type { Kanji } from "../../core/src/catalogue/types.ts";
 import { encodeTemplates } from "../../core/src/search/drawn/templates.ts";
 import { computeStarPositions } from "../constellation/layout.ts";
 import { buildSearchIndex } from "../search/build-index.ts";
-import { type CompiledItem, compileItems } from "./compile.ts";
+import { type CompiledItem, compileItems, listWords } from "./compile.ts";
 import type { Definitions } from "./definitions.ts";
 import { encodeDetails, encodeSummary, encodeWord } from "./encode.ts";
 import { buildFonts } from "./fonts.ts";
@@ -25,13 +25,12 @@ export async function buildOutputs(
   definitions: Definitions,
 ): Promise<OutputFile[]> {
   const items = finalizeItems(compileItems(content, definitions));
-  const words = [...new Set(items.flatMap((item) => item.words))].sort((a, b) => a.rank - b.rank);
   return [
     createDataModule("catalogue-index", JSON.stringify(items.map(encodeSummary))),
     createDataModule("catalogue-details", {
       detailsJson: JSON.stringify(items.map(encodeDetails)),
       strokesJson: JSON.stringify(items.map((item) => item.strokes)),
-      wordsJson: JSON.stringify(words.map(encodeWord)),
+      wordsJson: JSON.stringify(listWords(items).map(encodeWord)),
     }),
     createDataModule("search-index", buildSearchIndex(items, content.commonWords)),
     createDataModule("drawn-templates", encodeTemplates(items)),

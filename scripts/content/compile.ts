@@ -1,7 +1,7 @@
-import type { Kanji } from "../../core/src/catalogue/types.ts";
+import type { Kanji, Word } from "../../core/src/catalogue/types.ts";
 import { type Definition, type Definitions, getComponents } from "./definitions.ts";
 import { groupByKeys } from "./group-by.ts";
-import { findFreeIds, orderPath } from "./path-order.ts";
+import { findFreeIds, orderPath, rankKanjiByWords } from "./path-order.ts";
 import type { Content } from "./read-content.ts";
 import { createRelatedLookup } from "./related.ts";
 import { createGlyphTest, readSourceFont } from "./sources/font-files.ts";
@@ -15,14 +15,18 @@ export type CompiledItem = Omit<Kanji, "star">;
 
 /** Derives each item's remaining fields, and returns the items in path order. */
 export function compileItems(content: Content, definitions: Definitions): CompiledItem[] {
-  const path = orderPath(definitions, content.openingIds, readFrequencyRanks());
+  const wordsById = compileWords(content);
+  const path = orderPath(definitions, content.openingIds, {
+    frequency: readFrequencyRanks(),
+    everyday: rankKanjiByWords([...wordsById.values()]),
+  });
   const freeIds = findFreeIds(definitions);
   const getRelatedIds = createRelatedLookup(path, [
     ...readLookAlikePairs(),
     ...content.lookAlikeGroups,
   ]);
-  const wordsById = compileWords(content);
   const soundFamiliesById = groupByKeys(content.soundFamilies, (family) => family.kanjiIds);
+  const partNotesById = groupByKeys(content.partNotes, (row) => row.itemIds);
   const glyphTests = [readSourceFont("KleeOne"), readSourceFont("NotoSansJP")].map(createGlyphTest);
 
   function compileItem(item: Definition, pathIndex: number): CompiledItem {
@@ -43,8 +47,17 @@ export function compileItems(content: Content, definitions: Definitions): Compil
       soundPartId: soundFamily?.partId,
       soundPartReading: soundFamily?.reading,
       formNote: content.notes.get(id)?.note || undefined,
+      partNote: partNotesById
+        .get(id)
+        ?.map((row) => row.note)
+        .join(" "),
     };
   }
 
   return path.map(compileItem);
+}
+
+/** Returns the distinct words of `items`, by rank. */
+export function listWords(items: readonly Pick<Kanji, "words">[]): Word[] {
+  return [...new Set(items.flatMap((item) => item.words))].sort((a, b) => a.rank - b.rank);
 }

@@ -56,5 +56,6 @@ export function encodeDetails(item: Kanji): DetailRow {
     item.mainReadings.map(({ type, text, word }) => [type, text, word ? getWordIndex(word) : null]),
     item.soundPartId ?? "",
     item.soundPartReading ?? "",
+    item.partNote ?? "",
   ];
 }

@@ -1,6 +1,6 @@
 import path from "node:path";
 
-import { JLPT_LEVELS } from "../../core/src/catalogue/types.ts";
+import { JLPT_LEVELS, type JlptLevel } from "../../core/src/catalogue/types.ts";
 
 export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, "../..");
 
@@ -11,14 +11,18 @@ export const CONTENT_FILES = {
   parts: "content/parts.tsv",
   opening: "content/opening.tsv",
   notes: "content/notes.tsv",
+  partNotes: "content/part-notes.tsv",
   lookAlikes: "content/look-alikes.tsv",
   soundParts: "content/sound-parts.tsv",
-  examples: "content/words/examples.tsv",
   irregularReadings: "content/words/irregular.tsv",
   commonWords: "content/words/common.tsv",
 } as const;
 
-/** The tables of each kanji's main readings and words. */
-export const WORD_FILES = JLPT_LEVELS.map((level) => `content/words/n${level}.tsv`);
+/** Returns the table of main readings and words for the kanji of `level`. */
+export function getWordFile(level: JlptLevel): string {
+  return `content/words/n${level}.tsv`;
+}
+
+export const WORD_FILES = JLPT_LEVELS.map(getWordFile);
 
 export const STORY_DIRECTORY = "content/stories";

@@ -62,6 +62,10 @@ export function readContent(rootDirectory: string, reportError: ReportError) {
     parts: readItemTable(CONTENT_FILES.parts, ["parts"]),
     openingIds: [...readItemTable(CONTENT_FILES.opening, []).keys()],
     notes: readItemTable(CONTENT_FILES.notes, ["note"]),
+    partNotes: readTable(CONTENT_FILES.partNotes, ["items", "note"]).map((row) => ({
+      ...row,
+      itemIds: splitList(row.items, " "),
+    })),
     lookAlikeGroups: readTable(CONTENT_FILES.lookAlikes, ["group"]).map((row) =>
       splitList(row.group, " "),
     ),
@@ -70,14 +74,13 @@ export function readContent(rootDirectory: string, reportError: ReportError) {
       reading: row.reading,
       kanjiIds: splitList(row.kanji, " "),
     })),
-    // A row of a level's table replaces the kanji's row in examples.tsv.
-    vocabulary: new Map(
-      [CONTENT_FILES.examples, ...WORD_FILES]
-        .filter((file) => existsSync(path.join(rootDirectory, file)))
-        .flatMap((file) => readTable(file, VOCABULARY_COLUMNS))
-        .map((row) => [row.item, parseVocabularyRow(row)]),
+    vocabulary: indexByItem(
+      WORD_FILES.flatMap((file) => readTable(file, VOCABULARY_COLUMNS)).map(parseVocabularyRow),
+      reportError,
     ),
-    irregularReadings: readTable(CONTENT_FILES.irregularReadings, ["text", "reading"]),
+    irregularReadings: readTable(CONTENT_FILES.irregularReadings, ["text", "reading"]).map(
+      ({ text, reading }) => ({ text, reading }),
+    ),
     commonWords: parseCommonWords(
       readTable(CONTENT_FILES.commonWords, COMMON_WORD_COLUMNS),
       reportError,

@@ -19,11 +19,15 @@ const TEXT_COVERAGE_TARGETS = [
   { itemCount: 1000, minPercent: 80 },
 ];
 
-function compareWithMaximum(name: string, count: number, maximum: number): TargetResult {
+export function compareWithMaximum(name: string, count: number, maximum: number): TargetResult {
   return { name, measured: String(count), target: `≤ ${maximum}`, isMet: count <= maximum };
 }
 
-function compareWithMinimum(
+export function compareWithMinimum(name: string, count: number, minimum: number): TargetResult {
+  return { name, measured: String(count), target: `≥ ${minimum}`, isMet: count >= minimum };
+}
+
+export function compareWithMinPercent(
   name: string,
   count: number,
   total: number,
@@ -51,13 +55,13 @@ export function measureSplitLimits(items: readonly Definition[]): TargetResult[]
       MAX_COMPONENT_COUNT,
     ),
     compareWithMaximum("undivided kanji", kanji.length - divided.length, MAX_UNDIVIDED_KANJI_COUNT),
-    compareWithMinimum(
+    compareWithMinPercent(
       "divided kanji with every stroke in a part",
       fullyCovered.length,
       divided.length,
       MIN_FULLY_COVERED_PERCENT,
     ),
-    compareWithMinimum(
+    compareWithMinPercent(
       "divided kanji with three or fewer parts",
       withFewParts.length,
       divided.length,
@@ -95,7 +99,7 @@ export function measureTextCoverage(
   return TEXT_COVERAGE_TARGETS.map(({ itemCount, minPercent }) => {
     const taughtIds = new Set(path.slice(0, itemCount).map((item) => item.id));
     const coveredCount = sumCounts(rows.filter((row) => taughtIds.has(row.id)));
-    return compareWithMinimum(
+    return compareWithMinPercent(
       `text covered by ${itemCount} items`,
       coveredCount,
       sumCounts(rows),

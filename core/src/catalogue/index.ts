@@ -12,4 +12,5 @@ export {
 } from "./types.ts";
 export { getItems } from "./lookup.ts";
 export { formatRomaji, formatWordRomaji, stripReadingMarks } from "./readings.ts";
+export { findSoundFamily, groupUsersBySound, type SoundFamily } from "./sound-parts.ts";
 export { getReadingInWord, type ReadingInWord } from "./words.ts";

@@ -38,6 +38,7 @@ export type DetailRow = [
   mainReadings: [type: ReadingType, text: string, wordIndex: number | null][],
   soundPartId: string,
   soundPartReading: string,
+  partNote: string,
 ];
 
 /** The stored form of a `Word`. Rows are in rank order, and a `DetailRow` refers to them by index. */
@@ -116,5 +117,6 @@ export function decodeKanji(
     })),
     soundPartId: row[15] || undefined,
     soundPartReading: row[16] || undefined,
+    partNote: row[17] || undefined,
   };
 }

@@ -112,11 +112,13 @@ export interface Kanji extends KanjiSummary {
   words: Word[];
   /** Items that have this one as a direct component, in path order. */
   usedInIds: string[];
-  /** Kanji that share this one's main component, in path order. */
+  /** Kanji that share this one's main component, in path order, without its look-alikes. */
   siblingIds: string[];
   lookAlikeIds: string[];
   /** How the handwritten form differs from print. */
   formNote?: string;
+  /** What a part stands for, where its name misleads: 月 is flesh in 肌. */
+  partNote?: string;
 }
 
 export interface ItemTable<Item extends KanjiSummary> {

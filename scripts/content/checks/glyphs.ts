@@ -32,5 +32,6 @@ export function checkGlyphs(
     checkText(file, item, words.map((word) => word.text + word.gloss).join(""));
   }
   for (const row of content.notes.values()) checkText(row.file, row.item, row.note);
+  for (const row of content.partNotes) checkText(row.file, `line ${row.line}`, row.note);
   for (const row of content.stories.values()) checkText(row.file, row.item, row.story);
 }

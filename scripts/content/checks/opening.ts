@@ -4,7 +4,7 @@ import { CONTENT_FILES } from "../files.ts";
 import { findFreeIds } from "../path-order.ts";
 
 /** The default session size: the opening is a learner's first session. */
-const OPENING_LENGTH = 15;
+export const OPENING_LENGTH = 15;
 const SIMPLE_PART_COUNT = 6;
 const MAX_SIMPLE_STROKE_COUNT = 4;
 const MIN_BUILT_KANJI_COUNT = 3;

@@ -37,6 +37,7 @@ export function checkReferences(
   ]) {
     for (const { file, item } of table.values()) checkIds(file, item);
   }
+  for (const { file, line, itemIds } of content.partNotes) checkIds(file, `line ${line}`, itemIds);
   for (const id of content.openingIds) checkIds(CONTENT_FILES.opening, id);
   for (const group of content.lookAlikeGroups) {
     if (new Set(group).size > 1) checkIds(CONTENT_FILES.lookAlikes, group.join(" "), group);

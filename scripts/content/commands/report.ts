@@ -1,14 +1,27 @@
 import { readFileSync } from "node:fs";
+import { parseArgs } from "node:util";
 
 import { reportTargets } from "../../../bench/report.ts";
 import { JLPT_LEVELS } from "../../../core/src/catalogue/types.ts";
-import type { CompiledItem } from "../compile.ts";
+import { type CompiledItem, listWords } from "../compile.ts";
 import { ROOT_DIRECTORY } from "../files.ts";
 import { measureLevelTargets, measureSplitLimits, measureTextCoverage } from "../targets.ts";
 import { loadDraft } from "../tools/load-draft.ts";
+import {
+  measureJlptCoverage,
+  measureOfficialReadings,
+  measureWordTargets,
+} from "../words/targets.ts";
 
-const frequencyPath = process.argv[2];
+const {
+  values: paths,
+  positionals: [frequencyPath],
+} = parseArgs({
+  options: { readings: { type: "string" }, "jlpt-words": { type: "string" } },
+  allowPositionals: true,
+});
 const { items } = loadDraft(ROOT_DIRECTORY);
+const mainReadings = items.flatMap((item) => item.mainReadings);
 
 function countItems(predicate: (item: CompiledItem) => boolean): { count: number } {
   return { count: items.filter(predicate).length };
@@ -25,11 +38,16 @@ console.table({
   "items with look-alikes": countItems((item) => item.lookAlikeIds.length > 0),
   "items without a font glyph": countItems((item) => !item.hasFontGlyph),
   "kanji with two or more words": countItems((item) => item.words.length >= 2),
-  "kanji with no word": countItems((item) => !item.isRadical && item.words.length === 0),
+  words: { count: listWords(items).length },
+  "main readings": { count: mainReadings.length },
+  "main readings without a word": { count: mainReadings.filter(({ word }) => !word).length },
 });
 
 reportTargets([
   ...measureSplitLimits(items),
   ...measureLevelTargets(items),
   ...(frequencyPath ? measureTextCoverage(items, readFileSync(frequencyPath, "utf8")) : []),
+  ...measureWordTargets(items),
+  ...(paths.readings ? measureOfficialReadings(items, paths.readings) : []),
+  ...(paths["jlpt-words"] ? measureJlptCoverage(items, paths["jlpt-words"]) : []),
 ]);

@@ -2,8 +2,13 @@ import { toHiragana, toKatakana } from "wanakana";
 
 import type { WordSegment } from "../../../core/src/catalogue/types.ts";
 
+/** A kanji's readings, in KANJIDIC's notation. */
+export interface Readings {
+  main: readonly string[];
+  others: readonly string[];
+}
+
 interface Pronunciation {
-  /** In KANJIDIC's notation. */
   reading: string;
   /** The hiragana that the kanji itself stands for. */
   sound: string;
@@ -39,28 +44,39 @@ function listSoundChanges(sound: string): string[] {
   return [...new Set([...sounds, ...geminated])];
 }
 
-/** Returns every way that a kanji can sound in a word, longest okurigana first. */
+/** Returns the forms that a reading takes in words, the dictionary form first. */
+function listInflectedForms(reading: string): string[] {
+  const form = reading.replaceAll("-", "");
+  const continuativeForms = listContinuativeForms(form);
+  // Compounds may omit a noun form's okurigana: 受付 for 受け付け.
+  const contractedForms = continuativeForms.map((variant) => variant.replace(".", ""));
+  // The bare stem starts derived words and compounds: 厚さ, 広場.
+  const bareStem = form.replace(/\..*/, "");
+  return [...new Set([form, ...continuativeForms, ...contractedForms, bareStem])];
+}
+
+/** Returns every way that `readings` can sound in a word, the least changed first. */
 function listPronunciations(readings: readonly string[]): Pronunciation[] {
   return readings
-    .flatMap((reading) => {
-      const form = reading.replaceAll("-", "");
-      const continuativeForms = listContinuativeForms(form);
-      // Compounds may omit a noun form's okurigana: 受付 for 受け付け.
-      const contractedForms = continuativeForms.map((variant) => variant.replace(".", ""));
-      // The bare stem starts derived words and compounds: 厚さ, 広場.
-      const bareStem = form.replace(/\..*/, "");
-      const variants = new Set([form, ...continuativeForms, ...contractedForms, bareStem]);
-      return [...variants].flatMap((variant, variantIndex) => {
-        const [stem = "", okurigana = ""] = variant.split(".");
-        return listSoundChanges(toHiragana(stem)).map((sound) => ({
+    .flatMap((reading) =>
+      listInflectedForms(reading).flatMap((form, formIndex) => {
+        const [stem = "", okurigana = ""] = form.split(".");
+        return listSoundChanges(toHiragana(stem)).map((sound, soundIndex) => ({
           reading,
           sound,
           okurigana,
-          variantIndex,
+          changeCost: formIndex + soundIndex,
         }));
-      });
-    })
-    .sort((a, b) => b.okurigana.length - a.okurigana.length || a.variantIndex - b.variantIndex);
+      }),
+    )
+    .sort((a, b) => a.changeCost - b.changeCost);
+}
+
+/** Prefers the longest okurigana, and then a main reading. */
+function rankPronunciations({ main, others }: Readings): Pronunciation[] {
+  return [main, others]
+    .flatMap(listPronunciations)
+    .sort((a, b) => b.okurigana.length - a.okurigana.length);
 }
 
 /** Ignores the script, because the reading of 消しゴム may be written けしごむ. */
@@ -70,11 +86,11 @@ function isSameKana(first: string, second: string): boolean {
 
 /** Returns a function that splits a word into segments, or gives null if no readings fit it. */
 export function createReadingAligner(
-  readingsById: ReadonlyMap<string, readonly string[]>,
+  readingsById: ReadonlyMap<string, Readings>,
   irregularReadings: readonly WordSegment[],
 ) {
   const pronunciationsById = new Map(
-    Array.from(readingsById, ([id, readings]) => [id, listPronunciations(readings)]),
+    Array.from(readingsById, ([id, readings]) => [id, rankPronunciations(readings)]),
   );
 
   /** Returns the segments that `text` can start with, in order of preference. */
@@ -84,18 +100,16 @@ export function createReadingAligner(
 
     const [character = ""] = text;
     const id = character === REPETITION_MARK ? previousText : character;
-    return [
-      ...irregularReadings
-        .filter((irregular) => text.startsWith(irregular.text))
-        .map((irregular) => ({ text: irregular.text, reading: irregular.reading })),
-      ...(pronunciationsById.get(id) ?? [])
-        .filter(({ okurigana }) => text.startsWith(okurigana, character.length))
-        .map(({ reading, sound }) => ({
-          text: character,
-          reading: sound,
-          dictionaryReading: reading,
-        })),
-    ];
+    const regularSegments = (pronunciationsById.get(id) ?? [])
+      .filter(({ okurigana }) => text.startsWith(okurigana, character.length))
+      .map(({ reading, sound }) => ({
+        text: character,
+        reading: sound,
+        dictionaryReading: reading,
+      }));
+    const irregularSegments = irregularReadings.filter((segment) => text.startsWith(segment.text));
+    // A listed compound stays whole even if its kanji happen to fit: 一人 is not ひと + り.
+    return [...regularSegments, ...irregularSegments].sort((a, b) => b.text.length - a.text.length);
   }
 
   return function alignReading(

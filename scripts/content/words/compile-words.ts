@@ -16,7 +16,7 @@ export function compileWords({
   commonWords,
 }: WordSources): Map<string, Word> {
   const entriesById = new Map(
-    listGlossedEntries(vocabulary.values()).map((entry) => [entry.id, entry]),
+    [...vocabulary.values()].flatMap(listGlossedEntries).map((entry) => [entry.id, entry]),
   );
   const entries = [...entriesById.values()];
   const commonWordsById = new Map(

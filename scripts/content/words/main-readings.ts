@@ -4,6 +4,7 @@ import { stripReadingMarks } from "../../../core/src/catalogue/readings.ts";
 import type { Kanji, ReadingType, Word } from "../../../core/src/catalogue/types.ts";
 import { groupByKeys } from "../group-by.ts";
 import { readReadings } from "../sources/kanjidic.ts";
+import type { Readings } from "./align-reading.ts";
 import type { VocabularyRow } from "./vocabulary-rows.ts";
 
 type ReadingFields = Pick<
@@ -22,19 +23,22 @@ function selectNotation(notations: readonly string[]): string {
   return notation.replace(/[っッ]$/, "$&-");
 }
 
-/** Returns the row's main readings, then the dictionary's others, with each sound once. */
-export function listReadings({ item, mainReadings }: VocabularyRow): string[] {
+/** Returns the row's main readings and the dictionary's others, with each sound once. */
+export function listReadings({ item, mainReadings }: VocabularyRow): Readings {
   const notationsBySound = groupByKeys(readReadings(item), (reading) => [
     stripReadingMarks(reading),
   ]);
   for (const reading of mainReadings) notationsBySound.delete(stripReadingMarks(reading));
-  return [...mainReadings, ...Array.from(notationsBySound.values(), selectNotation)];
+  return { main: mainReadings, others: Array.from(notationsBySound.values(), selectNotation) };
 }
 
 /** True when kanji `id` has `reading` in `word`, perhaps voiced, geminated or inflected. */
 export function hasReading(word: Word, id: string, reading: string): boolean {
+  // KANJIDIC lists 異なる as こと.なる, where the official table has only こと.
+  const sound = stripReadingMarks(reading);
   return word.segments.some(
-    ({ text, dictionaryReading }) => text === id && dictionaryReading === reading,
+    (segment) =>
+      segment.text === id && (segment.dictionaryReading === reading || segment.reading === sound),
   );
 }
 
@@ -50,7 +54,8 @@ export function compileReadings(
   row: VocabularyRow | undefined,
   words: readonly Word[],
 ): ReadingFields {
-  const readings = row ? listReadings(row) : [];
+  const { main, others } = row ? listReadings(row) : { main: [], others: [] };
+  const readings = [...main, ...others];
   const mainReadings =
     row?.mainReadings.map((text) => ({
       type: getReadingType(text),

@@ -40,7 +40,6 @@ export function parseVocabularyRow(
   };
 }
 
-/** Returns the entries that have a gloss and a tier: one for each word. */
-export function listGlossedEntries(rows: Iterable<VocabularyRow>): WordEntry[] {
-  return [...rows].flatMap((row) => row.words).filter((entry) => entry.gloss !== "");
+export function listGlossedEntries(row: VocabularyRow): WordEntry[] {
+  return row.words.filter((entry) => entry.gloss !== "");
 }

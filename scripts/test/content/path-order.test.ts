@@ -12,8 +12,12 @@ const DEFINITIONS = indexItems(
   createItem("林", "grove", "木:1-4 木:5-8", { jlptLevel: 4 }),
 );
 
-function orderIds(ranks, openingIds = []) {
-  return orderPath(DEFINITIONS, openingIds, new Map(Object.entries(ranks)))
+function orderIds(frequencyRanks, openingIds = [], everydayRanks = {}) {
+  const ranks = {
+    frequency: new Map(Object.entries(frequencyRanks)),
+    everyday: new Map(Object.entries(everydayRanks)),
+  };
+  return orderPath(DEFINITIONS, openingIds, ranks)
     .map((item) => item.id)
     .join("");
 }
@@ -35,6 +39,14 @@ describe("orderPath", () => {
     expect(orderIds({ 林: 1, 日: 800, 休: 900 })).toBe("日亻木休林");
   });
 
+  test("puts an everyday kanji before one that only newspapers use more", () => {
+    expect(orderIds({ 休: 1500, 日: 900 }, [], { 休: 100, 日: 1500 })).toBe("亻木休日林");
+  });
+
+  test("keeps the commonest kanji of text before an everyday kanji", () => {
+    expect(orderIds({ 休: 1500, 日: 100 }, [], { 休: 1, 日: 1500 })).toBe("日亻木休林");
+  });
+
   test("lists every item of any acyclic graph once, after its parts", () => {
     const nodeArbitrary = fc.record({
       jlptLevel: fc.integer({ min: 1, max: 5 }),
@@ -48,7 +60,8 @@ describe("orderPath", () => {
           id: String(index),
           componentIds: node.partIndexes.filter((partIndex) => partIndex < index).map(String),
         }));
-        const ranks = new Map(items.map((item) => [item.id, item.rank]));
+        const frequency = new Map(items.map((item) => [item.id, item.rank]));
+        const ranks = { frequency, everyday: frequency };
         const ids = orderPath(indexItems(...items), [], ranks).map((item) => item.id);
         expect(ids).toHaveLength(items.length);
         expect(
