@@ -39,6 +39,13 @@ describeApi("entitlements", (api) => {
     expect((await getEntitlement(account)).status).toBe(status);
   });
 
+  it("tells a cancelled subscription from a renewing one", async () => {
+    const account = await createSubscriber();
+    expect((await getEntitlement(account)).cancelAtPeriodEnd).toBe(false);
+    await account.post("/dev/entitlement/cancel").expect(200);
+    expect((await getEntitlement(account)).cancelAtPeriodEnd).toBe(true);
+  });
+
   it("reactivates on a new purchase", async () => {
     const account = await createSubscriber();
     advanceClock({ days: 60 });

@@ -2,17 +2,22 @@ import {
   entitlementSchema,
   getAccess,
   MS_PER_MINUTE,
+  type Access,
   type CachedEntitlement,
 } from "@sumizora/core";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 
 import type { UserContext } from "@/services/account/user-context";
+import type { Billing } from "@/services/billing";
+import { waitAtMost } from "@/services/wait-at-most";
 
 const ENTITLEMENT_KEY = "entitlement";
 const PAID_AT_KEY = "paid-at";
 /** After this, a payment that the server has not confirmed no longer blocks another. */
 const PAYMENT_TIMEOUT_MS = 60 * MS_PER_MINUTE;
+/** The longest that a learner waits for the entitlement. Its request may still finish later. */
+const MAX_WAIT_MS = 3_000;
 
 const cacheSchema = z.object({
   entitlement: entitlementSchema,
@@ -20,11 +25,16 @@ const cacheSchema = z.object({
   latestSeenAt: z.number(),
 }) satisfies z.ZodType<CachedEntitlement>;
 
-export function createEntitlementCache({ ports: { clock }, api, storage }: UserContext) {
+export function createEntitlementCache({
+  ports: { clock },
+  api,
+  storage,
+  requestSync,
+}: UserContext) {
   let cache = readCache();
   let lastRequestNumber = 0;
   let lastAppliedNumber = 0;
-  const store = createStore(computeState);
+  const store = createStore(() => ({ ...computeState(), isRevalidating: false }));
 
   function readCache() {
     return storage.account.read(ENTITLEMENT_KEY, cacheSchema);
@@ -44,8 +54,22 @@ export function createEntitlementCache({ ports: { clock }, api, storage }: UserC
     store.setState(computeState());
   }
 
+  /** A session waits while `isRevalidating`, since it would leave out a subscriber's kanji. */
+  function startRevalidation() {
+    store.setState({ isRevalidating: true });
+    clock.startTimer(endRevalidation, MAX_WAIT_MS);
+  }
+
+  function endRevalidation() {
+    store.setState({ isRevalidating: false });
+  }
+
   /** Rejects, and keeps the cache, when the request fails. */
-  async function refresh() {
+  function refresh() {
+    return fetchEntitlement().finally(endRevalidation);
+  }
+
+  async function fetchEntitlement() {
     const requestNumber = ++lastRequestNumber;
     const entitlement = await api.fetchEntitlement();
     // A slow response from before a purchase must not replace the response from after it.
@@ -53,6 +77,15 @@ export function createEntitlementCache({ ports: { clock }, api, storage }: UserC
     lastAppliedNumber = requestNumber;
     saveCache({ entitlement, fetchedAt: clock.now(), latestSeenAt: clock.now() });
     if (store.getState().access === "subscribed") storage.account.remove(PAID_AT_KEY);
+  }
+
+  /** Asks the vendor, then the server. Resolves to undefined if the server does not answer in time. */
+  function checkAccess(billing?: Pick<Billing, "refreshEntitlement">): Promise<Access | undefined> {
+    const access = Promise.allSettled([billing?.refreshEntitlement()])
+      .then(refresh)
+      .then(() => store.getState().access)
+      .catch(() => void requestSync("entitlement"));
+    return waitAtMost(clock, MAX_WAIT_MS, access);
   }
 
   /** Records the time, so that a clock that is later set back can be detected. */
@@ -72,5 +105,9 @@ export function createEntitlementCache({ ports: { clock }, api, storage }: UserC
   }
 
   observeClock();
-  return { store, refresh, observeClock, recordPayment, reload };
+  if (store.getState().access === "stale") startRevalidation();
+  store.subscribe(({ access }, previous) => {
+    if (access === "stale" && previous.access !== "stale") startRevalidation();
+  });
+  return { store, refresh, checkAccess, observeClock, recordPayment, reload };
 }

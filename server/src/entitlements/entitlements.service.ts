@@ -15,6 +15,7 @@ export class EntitlementsService {
       status: stored ? getReportedStatus(stored, now) : "none",
       plan: stored?.plan ?? null,
       currentPeriodEnd: stored?.currentPeriodEnd.toISOString() ?? null,
+      cancelAtPeriodEnd: stored?.status === "canceled",
       checkedAt: now.toISOString(),
     };
   }
