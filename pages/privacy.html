@@ -29,8 +29,8 @@
         </dd>
         <dt>Your answers</dt>
         <dd>
-          For each card: the kanji, the kind of card, how it went, when you answered and how long it
-          took. Your sky, streak and statistics are worked out from these.
+          For each card: the kanji, the kind of card, how it went, when and in which time zone you
+          answered, and how long it took. Your sky, streak and statistics are worked out from these.
         </dd>
         <dt>Your settings and stories</dt>
         <dd>
@@ -42,8 +42,8 @@
         <dt>What keeps others out</dt>
         <dd>
           A hash of each device's sign-in and of each code that we email. To stop guessing, we count
-          sign-in attempts under a hash of the email address and of the IP address. Those counts are
-          gone after about a day.
+          sign-in attempts and emails under hashes of the email address and of the IP address. Those
+          counts are gone after about a day.
         </dd>
       </dl>
 
@@ -51,8 +51,8 @@
       <div class="card">
         <p>
           Your handwriting is checked on your device and is never uploaded. Nor are your searches.
-          The app also keeps a copy of your progress there, so that it works offline. It uses no
-          cookies.
+          The app also keeps a copy of your progress there, with your email address, so that it
+          works offline and nothing is lost when you sign out. It uses no cookies.
         </p>
         <p>Readings are spoken by your device's or browser's own voice service.</p>
       </div>
@@ -95,7 +95,7 @@
       </dl>
     </main>
     <footer>
-      <span>Last updated 8 January 2027</span>
+      <span>Last updated 9 January 2027</span>
       <a href="/terms">Terms of use</a>
     </footer>
   </body>

@@ -66,7 +66,7 @@ export function ConfirmCodeScreen() {
           onPress={submitForm}
         />
         <ResendCodeButton
-          sendCode={() => auth.codeFlow.resendCode(form.getValues("password"))}
+          sendCode={auth.codeFlow.resendCode}
           onError={showRequestError}
         />
       </Form>

@@ -79,7 +79,14 @@ describeApi("account deletion", (api) => {
     expect((await tablet.get("/reviews").expect(401)).body.code).toBe(code);
   });
 
-  it("either applies a concurrent upload or reports the deletion", async () => {
+  it("reports the deletion to a device whose token an earlier reset revoked", async () => {
+    const phone = await api.createAccount();
+    await api.guest.post("/auth/reset", { email: phone.email });
+    await deleteAccount(createClient(api.url, (await api.confirmCode(phone.email)).body.token));
+    expect((await phone.get("/reviews").expect(401)).body.code).toBe("account_deleted");
+  });
+
+  it("applies a concurrent upload, reports the deletion or asks for a retry", async () => {
     const account = await api.createAccount();
     const upload = () => account.post("/reviews/batch", createTestReviews(50));
     const [earlier, , later] = await Promise.all([
@@ -88,7 +95,7 @@ describeApi("account deletion", (api) => {
       runInParallel(6, upload),
     ]);
     for (const { body } of [...earlier, ...later]) {
-      expect(body.code).toBeOneOf([undefined, "account_deleted"]);
+      expect(body.code).toBeOneOf([undefined, "account_deleted", "unavailable"]);
     }
   });
 });
@@ -112,11 +119,11 @@ describeOnPostgres("stored records", (api) => {
     api.database.query("TRUNCATE users, codes, rate_limits, deletion_requests CASCADE"),
   );
 
-  it("keeps only the request, its token hashes and the IP counter after a deletion", async () => {
+  it("keeps only the request, its token hashes and the two IP counters after a deletion", async () => {
     await deleteAccount(await createAccountWithData(api));
     expect(await readTables()).toEqual({
       deletion_requests: [expect.objectContaining({ token_hashes: [expect.any(String)] })],
-      rate_limits: [expect.anything()],
+      rate_limits: [expect.anything(), expect.anything()],
     });
   });
 
@@ -135,7 +142,7 @@ describeOnPostgres("stored records", (api) => {
   });
 
   it("purges expired codes, tokens and counters, and nothing else", async () => {
-    await createAccountWithData(api);
+    await api.confirmCode((await createAccountWithData(api)).email).expect(200);
     advanceClock({ days: 180 });
     await runScheduledPurge(api);
     expect(Object.keys(await readTables()).sort()).toEqual([

@@ -65,6 +65,13 @@ describeApi(
       expect(apiErrorBodySchema.parse(body).code).toBe(code);
     });
 
+    it("keeps an idle connection for longer than a proxy's ten minutes", async () => {
+      await api.guest
+        .get("/health")
+        .set("Connection", "keep-alive")
+        .expect("Keep-Alive", "timeout=620");
+    });
+
     it("sends security headers, and forbids caching", async () => {
       const { headers } = await api.guest.get("/health");
       expect(headers).toMatchObject({
@@ -98,11 +105,13 @@ describeApi(
       expect(text + logEntry).not.toContain(email);
     });
 
-    it("tells the learner when the mail could not be sent", async () => {
+    it("reports a failed mail without blaming the address", async () => {
       vi.spyOn(Logger.prototype, "error").mockReturnValue();
       vi.spyOn(api.mailer, "sendMail").mockRejectedValue(new MailDeliveryError("EAUTH"));
       const { body } = await api.guest.post("/auth/reset", { email: createEmail() }).expect(503);
-      expect(body.message).toContain("couldn't send the email");
+      expect(body.message).toBe(
+        "We couldn't send the email just now. Please try again in a moment.",
+      );
     });
   },
   { CORS_ORIGINS: [APP_ORIGIN] },

@@ -86,10 +86,44 @@ describeApi("sign-up", (api) => {
     expect(Object.keys((await signUp(email).expect(400)).body.fieldErrors)).toEqual(["email"]);
   });
 
-  it("accepts a code once, even in parallel", async () => {
+  it("sets one password with a code, even in parallel", async () => {
     const { email } = await startSignUp();
-    const responses = await runInParallel(3, () => api.confirmCode(email));
+    const responses = await runInParallel(3, (index) =>
+      api.confirmCode(email, { password: `${PASSWORD} ${index}` }),
+    );
     expect(responses.map((response) => response.status).sort()).toEqual([200, 400, 400]);
+  });
+
+  it("refuses a redeemed code with another password", async () => {
+    const { email } = await startSignUp();
+    await api.confirmCode(email).expect(200);
+    await api.confirmCode(email, { password: OTHER_PASSWORD }).expect(400);
+  });
+
+  it("accepts a repeated confirmation, even of the last try", async () => {
+    const { email, wrongCode } = await startSignUp();
+    await runInParallel(4, () => api.confirmCode(email, { code: wrongCode }));
+    const { body } = await api.confirmCode(email).expect(200);
+    expect((await api.confirmCode(email).expect(200)).body.user).toEqual(body.user);
+  });
+
+  it("revokes no token on a repeated confirmation", async () => {
+    const { email } = await startSignUp();
+    const { body } = await api.confirmCode(email);
+    await api.confirmCode(email).expect(200);
+    await createClient(api.url, body.token).get("/entitlement").expect(200);
+  });
+
+  it("sends another code without the password", async () => {
+    const { email } = await startSignUp();
+    await api.guest.post("/auth/signup", { email }).expect(202);
+    await api.confirmCode(email).expect(200);
+  });
+
+  it("mails an international domain in Punycode", async () => {
+    await signUp("x@bücher.example").expect(202);
+    const code = api.getMailedCode("x@xn--bcher-kva.example");
+    await api.confirmCode("x@bücher.example", { code }).expect(200);
   });
 
   it.each([

@@ -1,12 +1,12 @@
 import { once } from "node:events";
-import { request } from "node:http";
+import { Agent, request } from "node:http";
 
 import { Logger } from "@nestjs/common";
 import pg from "pg";
 import { Sequelize } from "sequelize-typescript";
 import { expect, it, onTestFinished, vi } from "vitest";
 
-import { QUERY_TIMEOUT_MS } from "../src/database/query-timeout.ts";
+import { QUERY_TIMEOUT_MS } from "../src/database/timeouts.ts";
 import { SHUTDOWN_TIMEOUT_MS } from "../src/http/shutdown-deadline.ts";
 import { describeInMemory, describeOnPostgres } from "./support/test-api.ts";
 
@@ -33,6 +33,26 @@ describeInMemory("shutdown", (api) => {
   });
 });
 
+describeInMemory("shutdown with a keep-alive client", (api) => {
+  it("closes the connection as soon as its request has ended", async () => {
+    const slowRequest = request(`${api.url}/auth/signin`, {
+      method: "POST",
+      headers: { "content-type": "application/json" },
+      agent: new Agent({ keepAlive: true }),
+    });
+    slowRequest.write("{");
+    const server = api.app.getHttpServer();
+    await once(server, "request");
+
+    const closeAllConnections = vi.spyOn(server, "closeAllConnections");
+    const closing = api.app.close();
+    await expect.poll(() => server.listening, { timeout: 30_000 }).toBe(false);
+    slowRequest.end("}");
+    await closing;
+    expect(closeAllConnections).not.toHaveBeenCalled();
+  });
+});
+
 describeOnPostgres("a query", (api) => {
   /** Starts a request whose query waits for a lock. */
   async function startBlockedRequest() {
@@ -50,14 +70,25 @@ describeOnPostgres("a query", (api) => {
     return { lockHolder, status };
   }
 
-  it("has a time limit in PostgreSQL", async () => {
-    const settings = await api.app.get(Sequelize).query("SHOW statement_timeout", { plain: true });
-    expect(settings).toEqual({ statement_timeout: "1min" });
+  it.each([
+    ["statement_timeout", "1min"],
+    ["idle_in_transaction_session_timeout", "15s"],
+  ])("runs with %s = %s", async (name, value) => {
+    const settings = await api.app.get(Sequelize).query(`SHOW ${name}`, { plain: true });
+    expect(settings).toEqual({ [name]: value });
   });
 
-  it("gives a 503 when PostgreSQL cancels it", async () => {
+  it.each(["pg_cancel_backend", "pg_terminate_backend"])("gives a 503 after %s", async (name) => {
     const { lockHolder, status } = await startBlockedRequest();
-    await lockHolder.query(`SELECT pg_cancel_backend(pid) ${BLOCKED_QUERIES_SQL}`);
+    await lockHolder.query(`SELECT ${name}(pid) ${BLOCKED_QUERIES_SQL}`);
+    expect(await status).toBe(503);
+  });
+
+  it("gives a 503 when its socket closes without a reply", async () => {
+    const query = vi.spyOn(pg.Client.prototype, "query");
+    const { status } = await startBlockedRequest();
+    const callIndex = query.mock.calls.findIndex(([sql]) => /FROM "entitlements"/.test(sql));
+    query.mock.contexts[callIndex].connection.stream.destroy();
     expect(await status).toBe(503);
   });
 

@@ -2,7 +2,7 @@ import {
   CODE_LIFETIME_MINUTES,
   MS_PER_MINUTE,
   type ResetRequest,
-  type SignUpRequest,
+  type SignUpCodeRequest,
 } from "@sumizora/core";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
@@ -39,9 +39,9 @@ export function createCodeFlow(api: AuthApi, storage: JsonStorage, clock: Clock)
     store.setState({ email, purpose, password });
   }
 
-  async function sendSignUpCode({ email, password }: SignUpRequest) {
+  async function sendSignUpCode({ email, password }: SignUpCodeRequest) {
     await api.requestSignUpCode({ email, password });
-    recordSentCode(email, "sign-up", password);
+    recordSentCode(email, "sign-up", password ?? null);
   }
 
   async function sendResetCode({ email }: ResetRequest) {
@@ -49,9 +49,10 @@ export function createCodeFlow(api: AuthApi, storage: JsonStorage, clock: Clock)
     recordSentCode(email, "reset", null);
   }
 
-  function resendCode(password: string) {
-    const { email, purpose } = store.getState();
-    return purpose === "reset" ? sendResetCode({ email }) : sendSignUpCode({ email, password });
+  function resendCode() {
+    const { email, purpose, password } = store.getState();
+    if (purpose === "reset") return sendResetCode({ email });
+    return sendSignUpCode({ email, password: password ?? undefined });
   }
 
   /** Discards the flow. `email` prefills the next one. */

@@ -4,7 +4,7 @@ import {
   type ConfirmRequest,
   type ResetRequest,
   type SignInRequest,
-  type SignUpRequest,
+  type SignUpCodeRequest,
 } from "@sumizora/core";
 
 import type { SendRequest } from "@/services/api/http-client";
@@ -14,7 +14,7 @@ export type AuthApi = ReturnType<typeof createAuthApi>;
 /** The routes that need no token. */
 export function createAuthApi(send: SendRequest) {
   return {
-    requestSignUpCode: (body: SignUpRequest) =>
+    requestSignUpCode: (body: SignUpCodeRequest) =>
       send({ method: "POST", path: "/auth/signup", body, responseSchema: codeSentResponseSchema }),
 
     requestResetCode: (body: ResetRequest) =>

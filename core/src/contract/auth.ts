@@ -1,29 +1,15 @@
 import { z } from "zod";
 
+import { emailSchema } from "./email.ts";
+import { normalizeTypedText } from "./text.ts";
+
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 128;
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
 
-const MAX_EMAIL_LENGTH = 254;
-const INVALID_EMAIL_MESSAGE = "Enter an email address, like name@example.com.";
 const INVALID_CODE_MESSAGE = `Enter the ${CODE_LENGTH}-digit code from the email.`;
 const MISSING_PASSWORD_MESSAGE = "Enter your password.";
-
-/** Converts a Japanese keyboard's full-width forms, and removes whitespace and zero-width marks. */
-function normalizeTypedText(text: string): string {
-  return text.normalize("NFKC").replace(/[\s\u200B-\u200F\u2060]/g, "");
-}
-
-export const emailSchema = z
-  .string(INVALID_EMAIL_MESSAGE)
-  .overwrite((email) => normalizeTypedText(email).toLowerCase())
-  .max(MAX_EMAIL_LENGTH, INVALID_EMAIL_MESSAGE)
-  .pipe(
-    z
-      .email({ pattern: z.regexes.html5Email, error: INVALID_EMAIL_MESSAGE })
-      .regex(/@.+\./, INVALID_EMAIL_MESSAGE),
-  );
 
 const passwordSchema = z
   .string(MISSING_PASSWORD_MESSAGE)
@@ -36,10 +22,13 @@ export const newPasswordSchema = passwordSchema.min(
 
 const codeSchema = z
   .string(INVALID_CODE_MESSAGE)
-  .overwrite((code) => normalizeTypedText(code).replace(/-/g, ""))
+  .overwrite((code) => normalizeTypedText(code).replace(/[-ー−‐]/g, ""))
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), INVALID_CODE_MESSAGE);
 
 export const signUpRequestSchema = z.object({ email: emailSchema, password: newPasswordSchema });
+
+/** The password is only validated at this step, so a request for another code may omit it. */
+export const signUpCodeRequestSchema = signUpRequestSchema.partial({ password: true });
 
 export const signInRequestSchema = z.object({
   email: emailSchema,
@@ -54,6 +43,7 @@ export const confirmRequestSchema = signUpRequestSchema.extend({ code: codeSchem
 export const codeSentResponseSchema = z.object({ expiresInSeconds: z.int() });
 
 export type SignUpRequest = z.infer<typeof signUpRequestSchema>;
+export type SignUpCodeRequest = z.infer<typeof signUpCodeRequestSchema>;
 export type SignInRequest = z.infer<typeof signInRequestSchema>;
 export type ResetRequest = z.infer<typeof resetRequestSchema>;
 export type ConfirmRequest = z.infer<typeof confirmRequestSchema>;

@@ -4,17 +4,18 @@ export {
   CODE_LIFETIME_MINUTES,
   codeSentResponseSchema,
   confirmRequestSchema,
-  emailSchema,
   MAX_PASSWORD_LENGTH,
   MIN_PASSWORD_LENGTH,
   newPasswordSchema,
   resetRequestSchema,
   signInRequestSchema,
+  signUpCodeRequestSchema,
   signUpRequestSchema,
   type CodeSentResponse,
   type ConfirmRequest,
   type ResetRequest,
   type SignInRequest,
+  type SignUpCodeRequest,
   type SignUpRequest,
 } from "./auth.ts";
 export {
@@ -38,6 +39,7 @@ export {
   type DeleteAccountRequest,
 } from "./deletion.ts";
 export { createEdit, isLaterEdit } from "./edits.ts";
+export { emailSchema, formatEmail } from "./email.ts";
 export { entitlementSchema, planIdSchema, type Entitlement, type PlanId } from "./entitlement.ts";
 export {
   apiErrorBodySchema,

@@ -7,3 +7,8 @@ export const storableTextSchema = z
 
 /** Not checked against the catalogue, since an app can be newer than its server. */
 export const kanjiIdSchema = storableTextSchema.min(1).max(16);
+
+/** Converts a Japanese keyboard's full-width forms, and removes whitespace and zero-width marks. */
+export function normalizeTypedText(text: string): string {
+  return text.normalize("NFKC").replace(/[\s\u200B-\u200F\u2060]/g, "");
+}

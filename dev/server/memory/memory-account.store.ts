@@ -6,7 +6,12 @@ import type {
 } from "@sumizora/server/accounts/account.store.ts";
 
 import { createEmptyCollection } from "./memory-collection.ts";
-import { deleteExpiredRows, MemoryDatabase, type UserRecord } from "./memory-database.ts";
+import {
+  deleteExpiredRows,
+  deleteRows,
+  MemoryDatabase,
+  type UserRecord,
+} from "./memory-database.ts";
 
 @Injectable()
 export class MemoryAccountStore implements AccountStore {
@@ -23,16 +28,22 @@ export class MemoryAccountStore implements AccountStore {
   async saveCredentials(account: StoredAccount) {
     const user = this.findUser(account.email) ?? createUserRecord(account);
     user.account = { ...user.account, passwordHash: account.passwordHash };
-    this.database.tables.users.set(user.account.id, user);
-    this.deleteTokens(user.account.id);
+    const { users, tokens, revokedTokens } = this.database.tables;
+    users.set(user.account.id, user);
+    for (const token of deleteRows(tokens, ({ userId }) => userId === user.account.id)) {
+      revokedTokens.set(token.tokenHash, token);
+    }
     this.database.saveNow();
     return user.account;
   }
 
   async deleteAccount(userId: string, request: NewDeletionRequest) {
-    const { users, deletionRequests } = this.database.tables;
+    const { users, tokens, revokedTokens, deletionRequests } = this.database.tables;
     users.delete(this.database.getUser(userId).account.id);
-    deletionRequests.set(request.id, { ...request, tokenHashes: this.deleteTokens(userId) });
+    const tokenHashes = [tokens, revokedTokens]
+      .flatMap((table) => deleteRows(table, (token) => token.userId === userId))
+      .map((token) => token.tokenHash);
+    deletionRequests.set(request.id, { ...request, tokenHashes });
     this.database.saveNow();
   }
 
@@ -47,16 +58,6 @@ export class MemoryAccountStore implements AccountStore {
 
   private findUser(email: string) {
     return [...this.database.tables.users.values()].find((user) => user.account.email === email);
-  }
-
-  /** Returns the hashes of the deleted tokens. */
-  private deleteTokens(userId: string): string[] {
-    const { tokens } = this.database.tables;
-    const tokenHashes = [...tokens.values()]
-      .filter((token) => token.userId === userId)
-      .map((token) => token.tokenHash);
-    for (const tokenHash of tokenHashes) tokens.delete(tokenHash);
-    return tokenHashes;
   }
 }
 

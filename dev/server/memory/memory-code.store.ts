@@ -1,30 +1,47 @@
 import { Injectable } from "@nestjs/common";
-import type { CodeStore, StoredCode } from "@sumizora/server/auth/codes/code.store.ts";
+import type {
+  AttemptCounter,
+  CodeStore,
+  StoredCode,
+} from "@sumizora/server/auth/codes/code.store.ts";
 
-import { deleteExpiredRows, MemoryDatabase } from "./memory-database.ts";
+import { deleteExpiredRows, deleteRows, MemoryDatabase } from "./memory-database.ts";
 
+/** `sourceHash` covers the address too, so it is the table's key. */
 @Injectable()
 export class MemoryCodeStore implements CodeStore {
   constructor(private readonly database: MemoryDatabase) {}
 
   async saveCode(code: StoredCode) {
-    this.database.tables.codes.set(code.emailHash, code);
+    this.database.tables.codes.set(code.sourceHash, code);
     this.database.scheduleSave();
   }
 
-  async claimAttempt(emailHash: string, now: Date) {
-    const code = this.database.tables.codes.get(emailHash);
-    if (!code || code.remainingAttempts === 0 || code.expiresAt <= now) return null;
-    code.remainingAttempts--;
-    this.database.scheduleSave();
-    return code.codeHash;
+  async listUnexpiredCodes(emailHash: string, now: Date) {
+    const codes = [...this.database.tables.codes.values()];
+    return codes.filter((code) => code.emailHash === emailHash && code.expiresAt > now);
   }
 
-  async deleteCode({ emailHash, codeHash }: { emailHash: string; codeHash?: string }) {
+  async claimAttempt({ sourceHash, codeHash }: StoredCode, counter: AttemptCounter) {
+    const stored = this.database.tables.codes.get(sourceHash);
+    if (stored?.codeHash !== codeHash || stored[counter] === 0) return false;
+    stored[counter]--;
+    this.database.scheduleSave();
+    return true;
+  }
+
+  async saveRedeemedCode(code: StoredCode) {
     const { codes } = this.database.tables;
-    if (codeHash && codes.get(emailHash)?.codeHash !== codeHash) return false;
+    const stored = codes.get(code.sourceHash);
+    if (stored?.codeHash !== code.codeHash || stored.passwordHash) return false;
+    deleteRows(codes, ({ emailHash }) => emailHash === code.emailHash);
+    await this.saveCode(code);
+    return true;
+  }
+
+  async deleteCodes(emailHash: string) {
+    deleteRows(this.database.tables.codes, (code) => code.emailHash === emailHash);
     this.database.scheduleSave();
-    return codes.delete(emailHash);
   }
 
   async deleteExpired(now: Date) {

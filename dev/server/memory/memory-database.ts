@@ -33,6 +33,7 @@ function createEmptyTables() {
   return {
     users: new Map<string, UserRecord>(),
     tokens: new Map<string, StoredToken>(),
+    revokedTokens: new Map<string, StoredToken>(),
     codes: new Map<string, StoredCode>(),
     rateLimits: new Map<string, RateLimitCounter>(),
     deletionRequests: new Map<string, DeletionRequest>(),
@@ -43,7 +44,7 @@ type Tables = ReturnType<typeof createEmptyTables>;
 
 function readTables(filePath: string): Tables {
   try {
-    return deserialize(readFileSync(filePath));
+    return { ...createEmptyTables(), ...deserialize(readFileSync(filePath)) };
   } catch {
     throw new OperatorError(`Cannot read DEV_DATA_FILE. Delete ${filePath} to start afresh.`);
   }
@@ -84,6 +85,13 @@ export class MemoryDatabase implements OnApplicationShutdown {
   }
 }
 
+/** Returns the deleted rows. */
+export function deleteRows<Row>(table: Map<string, Row>, isMatch: (row: Row) => boolean): Row[] {
+  const entries = [...table].filter(([, row]) => isMatch(row));
+  for (const [key] of entries) table.delete(key);
+  return entries.map(([, row]) => row);
+}
+
 export function deleteExpiredRows(table: Map<string, { expiresAt: Date }>, now: Date): void {
-  for (const [key, row] of table) if (row.expiresAt <= now) table.delete(key);
+  deleteRows(table, (row) => row.expiresAt <= now);
 }

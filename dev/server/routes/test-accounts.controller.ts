@@ -10,6 +10,7 @@ import {
 import { AccountStore } from "@sumizora/server/accounts/account.store.ts";
 import { Public } from "@sumizora/server/auth/auth.decorators.ts";
 import { AuthService } from "@sumizora/server/auth/auth.service.ts";
+import { hashSecret } from "@sumizora/server/hashing.ts";
 import { ApiError } from "@sumizora/server/http/api-error.ts";
 import { Operation } from "@sumizora/server/http/operation.decorator.ts";
 import { z } from "zod";
@@ -44,6 +45,7 @@ export class TestAccountsController {
     if (await this.accountStore.findByEmail(email)) {
       throw ApiError.forField("invalid_request", "email", "That address has an account.");
     }
-    return { ...(await this.authService.setPasswordAndSignIn(email, password)), password };
+    const passwordHash = await hashSecret(password);
+    return { ...(await this.authService.setPasswordAndSignIn(email, passwordHash)), password };
   }
 }

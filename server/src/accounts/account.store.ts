@@ -9,14 +9,16 @@ export interface DeletionRequest {
   id: string;
   requestedAt: Date;
   expiresAt: Date;
-  /** The deleted account's tokens, by which its other devices learn of the deletion. */
+  /** The deleted account's tokens, revoked or not, by which its devices learn of the deletion. */
   tokenHashes: string[];
 }
 
 export type NewDeletionRequest = Omit<DeletionRequest, "tokenHashes">;
 
-/** Thrown by any store when the account was deleted after the request was authenticated. */
-export class AccountNotFoundError extends Error {}
+/** Thrown by any store that lacks an authenticated account: it is being deleted, or restored. */
+export class AccountNotFoundError extends Error {
+  override readonly name = "AccountNotFoundError";
+}
 
 export abstract class AccountStore {
   abstract findById(id: string): Promise<StoredAccount | null>;
@@ -25,7 +27,7 @@ export abstract class AccountStore {
 
   /**
    * Inserts `account`. If its address has an account already, atomically replaces that account's
-   * password hash and deletes its tokens instead. Returns the stored account.
+   * password hash and revokes its tokens instead. Returns the stored account.
    */
   abstract saveCredentials(account: StoredAccount): Promise<StoredAccount>;
 

@@ -2,6 +2,7 @@ import { Injectable } from "@nestjs/common";
 import { Op } from "sequelize";
 import { Sequelize } from "sequelize-typescript";
 
+import { RevokedTokenModel } from "../auth/tokens/revoked-token.model.ts";
 import { TokenModel } from "../auth/tokens/token.model.ts";
 import { SYNC_COLLECTIONS, SyncHeadModel } from "../sync/sync-head.model.ts";
 import { EMPTY_HEAD } from "../sync/sync-store.ts";
@@ -18,6 +19,10 @@ const UPSERT_USER_SQL = `
   INSERT INTO users (id, email, password_hash, created_at)
   VALUES ($id, $email, $passwordHash, $createdAt)
   ON CONFLICT (email) DO UPDATE SET password_hash = excluded.password_hash`;
+
+const REVOKE_TOKENS_SQL = `
+  WITH revoked AS (DELETE FROM tokens WHERE user_id = $userId RETURNING *)
+  INSERT INTO revoked_tokens SELECT token_hash, user_id, expires_at FROM revoked`;
 
 @Injectable()
 export class SequelizeAccountStore implements AccountStore {
@@ -45,7 +50,7 @@ export class SequelizeAccountStore implements AccountStore {
         const heads = SYNC_COLLECTIONS.map((collection) => ({ userId, collection, ...EMPTY_HEAD }));
         await SyncHeadModel.bulkCreate(heads, { transaction });
       } else {
-        await TokenModel.destroy({ where: { userId }, transaction });
+        await this.sequelize.query(REVOKE_TOKENS_SQL, { bind: { userId }, transaction });
       }
       return user;
     });
@@ -59,7 +64,8 @@ export class SequelizeAccountStore implements AccountStore {
       if (!user) throw new AccountNotFoundError();
 
       const tokens = await TokenModel.findAll({ where: { userId }, transaction });
-      const tokenHashes = tokens.map((token) => token.tokenHash);
+      const revokedTokens = await RevokedTokenModel.findAll({ where: { userId }, transaction });
+      const tokenHashes = [...tokens, ...revokedTokens].map((token) => token.tokenHash);
       await DeletionRequestModel.create({ ...request, tokenHashes }, { transaction });
       await user.destroy({ transaction });
     });

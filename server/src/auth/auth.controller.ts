@@ -8,12 +8,13 @@ import {
   type SignInRequest,
   signInRequestSchema,
   signInResponseSchema,
-  type SignUpRequest,
-  signUpRequestSchema,
+  type SignUpCodeRequest,
+  signUpCodeRequestSchema,
 } from "@sumizora/core";
 
 import { Operation } from "../http/operation.decorator.ts";
 import { IpRateLimitGuard } from "../rate-limits/ip-rate-limit.guard.ts";
+import { RequestSource } from "../rate-limits/request-source.ts";
 import { BearerToken, Public } from "./auth.decorators.ts";
 import { AuthService } from "./auth.service.ts";
 import { TokenService } from "./tokens/token.service.ts";
@@ -29,32 +30,44 @@ export class AuthController {
   @Public()
   @UseGuards(IpRateLimitGuard)
   @Operation({ summary: "Mail a sign-up code", response: codeSentResponseSchema, status: 202 })
-  requestSignUp(@Body({ schema: signUpRequestSchema }) request: SignUpRequest) {
-    return this.authService.requestSignUp(request);
+  requestSignUp(
+    @Body({ schema: signUpCodeRequestSchema }) request: SignUpCodeRequest,
+    @RequestSource() source: string,
+  ) {
+    return this.authService.requestSignUp(request, source);
   }
 
   @Post("reset")
   @Public()
   @UseGuards(IpRateLimitGuard)
   @Operation({ summary: "Mail a reset code", response: codeSentResponseSchema, status: 202 })
-  requestReset(@Body({ schema: resetRequestSchema }) request: ResetRequest) {
-    return this.authService.requestReset(request);
+  requestReset(
+    @Body({ schema: resetRequestSchema }) request: ResetRequest,
+    @RequestSource() source: string,
+  ) {
+    return this.authService.requestReset(request, source);
   }
 
   @Post("confirm")
   @Public()
   @UseGuards(IpRateLimitGuard)
   @Operation({ summary: "Redeem a code to set the password", response: signInResponseSchema })
-  confirmCode(@Body({ schema: confirmRequestSchema }) request: ConfirmRequest) {
-    return this.authService.confirmCode(request);
+  confirmCode(
+    @Body({ schema: confirmRequestSchema }) request: ConfirmRequest,
+    @RequestSource() source: string,
+  ) {
+    return this.authService.confirmCode(request, source);
   }
 
   @Post("signin")
   @Public()
   @UseGuards(IpRateLimitGuard)
   @Operation({ summary: "Sign in with a password", response: signInResponseSchema })
-  signIn(@Body({ schema: signInRequestSchema }) request: SignInRequest) {
-    return this.authService.signIn(request);
+  signIn(
+    @Body({ schema: signInRequestSchema }) request: SignInRequest,
+    @RequestSource() source: string,
+  ) {
+    return this.authService.signIn(request, source);
   }
 
   @Post("signout")

@@ -8,22 +8,20 @@ import {
   type ResetRequest,
   type SignInRequest,
   type SignInResponse,
-  type SignUpRequest,
+  type SignUpCodeRequest,
 } from "@sumizora/core";
 
 import { AccountStore, type StoredAccount } from "../accounts/account.store.ts";
 import { hashSecret, verifySecret } from "../hashing.ts";
 import { ApiError } from "../http/api-error.ts";
-import { Mailer } from "../mail/mailer.ts";
-import { RateLimiter } from "../rate-limits/rate-limiter.ts";
-import { ADDRESS_RULES, CODE_REQUEST_RULES, SIGN_IN_RULE } from "../rate-limits/rules.ts";
+import { AuthLimits } from "../rate-limits/auth-limits.ts";
 import {
   createExistingAccountMail,
   createResetMail,
   createUnknownAccountMail,
   createWelcomeMail,
 } from "./auth-mail.ts";
-import { CodeService } from "./codes/code.service.ts";
+import { CodeService, generateCode } from "./codes/code.service.ts";
 import { assertUncommonPassword } from "./password-policy.ts";
 import { TokenService } from "./tokens/token.service.ts";
 
@@ -38,65 +36,69 @@ export class AuthService {
     private readonly accountStore: AccountStore,
     private readonly codeService: CodeService,
     private readonly tokenService: TokenService,
-    private readonly rateLimiter: RateLimiter,
-    private readonly mailer: Mailer,
+    private readonly limits: AuthLimits,
   ) {}
 
   /** The password is only validated here. It is stored when it arrives again with the code. */
-  async requestSignUp({ email, password }: SignUpRequest): Promise<CodeSentResponse> {
-    assertUncommonPassword(password, email);
-    await this.rateLimiter.enforceLimits(CODE_REQUEST_RULES, email);
-    const account = await this.accountStore.findByEmail(email);
-    const code = await this.codeService.issueCode(email);
-    const mail = account ? createExistingAccountMail(code) : createWelcomeMail(code);
-    await this.mailer.sendMail(email, mail);
+  async requestSignUp({ email, password }: SignUpCodeRequest, source: string) {
+    if (password) assertUncommonPassword(password, email);
+    const requester = { email, source };
+    await this.limits.limitMail(requester, async () => {
+      const account = await this.accountStore.findByEmail(email);
+      const code = generateCode();
+      const mail = account ? createExistingAccountMail(code) : createWelcomeMail(code);
+      await this.codeService.issueCode(requester, code, mail);
+    });
     return CODE_SENT_RESPONSE;
   }
 
-  async requestReset({ email }: ResetRequest): Promise<CodeSentResponse> {
-    await this.rateLimiter.enforceLimits(CODE_REQUEST_RULES, email);
-    if (await this.accountStore.findByEmail(email)) {
-      await this.mailer.sendMail(email, createResetMail(await this.codeService.issueCode(email)));
-    } else {
-      await this.codeService.issueDummyCode(email);
-      await this.mailer.sendMail(email, createUnknownAccountMail());
-    }
+  async requestReset({ email }: ResetRequest, source: string) {
+    const requester = { email, source };
+    await this.limits.limitMail(requester, async () => {
+      const account = await this.accountStore.findByEmail(email);
+      // No input matches a UUID, but a guess at it takes as long as one at a real code.
+      const code = account ? generateCode() : randomUUID();
+      const mail = account ? createResetMail(code) : createUnknownAccountMail();
+      await this.codeService.issueCode(requester, code, mail);
+    });
     return CODE_SENT_RESPONSE;
   }
 
   /** Completes a sign-up or a reset: both prove control of the mailbox, then set the password. */
-  async confirmCode({ email, code, password }: ConfirmRequest): Promise<SignInResponse> {
+  async confirmCode({ email, code, password }: ConfirmRequest, source: string) {
     assertUncommonPassword(password, email);
-    await this.codeService.redeemCode(email, code);
-    await this.rateLimiter.resetLimits(ADDRESS_RULES, email);
-    return this.setPasswordAndSignIn(email, password);
+    const requester = { email, source };
+    const passwordHash = await this.limits.limitCodeCheck(requester, () =>
+      this.codeService.redeemCode(requester, code, password),
+    );
+    if (!passwordHash) throw ApiError.forField("invalid_code", "code");
+    await this.limits.resetAddress(email);
+    return this.setPasswordAndSignIn(email, passwordHash);
   }
 
   /** Creates the account if `email` has none. The caller must have verified the address. */
-  async setPasswordAndSignIn(email: string, password: string): Promise<SignInResponse> {
-    const account = await this.accountStore.saveCredentials({
-      id: randomUUID(),
-      email,
-      passwordHash: await hashSecret(password),
-      createdAt: new Date(),
+  async setPasswordAndSignIn(email: string, passwordHash: string): Promise<SignInResponse> {
+    const stored = await this.accountStore.findByEmail(email);
+    // A repeated confirmation must not revoke the tokens that were issued since the first.
+    if (stored?.passwordHash === passwordHash) return this.createSignInResponse(stored);
+    const account = { id: randomUUID(), email, passwordHash, createdAt: new Date() };
+    return this.createSignInResponse(await this.accountStore.saveCredentials(account));
+  }
+
+  async signIn({ email, password }: SignInRequest, source: string): Promise<SignInResponse> {
+    const account = await this.limits.limitPasswordCheck({ email, source }, async () => {
+      const stored = await this.accountStore.findByEmail(email);
+      const passwordHash = stored?.passwordHash ?? (await this.dummyPasswordHash);
+      return (await verifySecret(passwordHash, password)) ? stored : null;
     });
+    if (!account) throw new ApiError("invalid_credentials");
     return this.createSignInResponse(account);
   }
 
-  async signIn({ email, password }: SignInRequest): Promise<SignInResponse> {
-    await this.rateLimiter.enforceLimits([SIGN_IN_RULE], email);
-    const account = await this.accountStore.findByEmail(email);
-    const passwordHash = account?.passwordHash ?? (await this.dummyPasswordHash);
-    const isPasswordValid = await verifySecret(passwordHash, password);
-    if (!account || !isPasswordValid) throw new ApiError("invalid_credentials");
-    await this.rateLimiter.resetLimits([SIGN_IN_RULE], email);
-    return this.createSignInResponse(account);
-  }
-
-  /** Deletes the pending code and the rate limit counters that are keyed by `email`. */
+  /** Deletes the codes and the rate limit counters that are keyed by `email`. */
   async deleteAddressRecords(email: string): Promise<void> {
-    await this.codeService.revokeCode(email);
-    await this.rateLimiter.resetLimits(ADDRESS_RULES, email);
+    await this.codeService.revokeCodes(email);
+    await this.limits.resetAddress(email);
   }
 
   private async createSignInResponse(account: StoredAccount): Promise<SignInResponse> {

@@ -36,7 +36,7 @@ export const environmentSchema = z.object({
     ),
   ),
   TRUSTED_PROXIES: listSchema.pipe(z.array(proxySchema)),
-  IP_RATE_LIMIT: rateLimitSchema.default(100),
+  IP_RATE_LIMIT: rateLimitSchema.default(400),
   ACCOUNT_RATE_LIMIT: rateLimitSchema.default(2_000),
   WEB_DIRECTORY: z.string().optional(),
   EXPO_PUBLIC_SENTRY_DSN: z.url("must be a URL").optional(),

@@ -2,11 +2,13 @@ import { QueryTypes, type Sequelize, type Transaction } from "sequelize";
 import { Umzug, type UmzugStorage } from "umzug";
 
 import { CREATE_SCHEMA_SQL } from "./migrations/001-create-schema.ts";
+import { TRACK_AUTH_SOURCES_SQL } from "./migrations/002-track-auth-sources.ts";
 import { GENERALIZE_SYNCED_DATA_SQL } from "./migrations/003-generalize-synced-data.ts";
 
 /** Append only: a released migration is never edited. */
 const MIGRATIONS = [
   { name: "001-create-schema", sql: CREATE_SCHEMA_SQL },
+  { name: "002-track-auth-sources", sql: TRACK_AUTH_SOURCES_SQL },
   { name: "003-generalize-synced-data", sql: GENERALIZE_SYNCED_DATA_SQL },
 ];
 

@@ -10,6 +10,7 @@ import { UserModel } from "../accounts/user.model.ts";
 import { CodeModel } from "../auth/codes/code.model.ts";
 import { CodeStore } from "../auth/codes/code.store.ts";
 import { SequelizeCodeStore } from "../auth/codes/sequelize-code.store.ts";
+import { RevokedTokenModel } from "../auth/tokens/revoked-token.model.ts";
 import { SequelizeTokenStore } from "../auth/tokens/sequelize-token.store.ts";
 import { TokenModel } from "../auth/tokens/token.model.ts";
 import { TokenStore } from "../auth/tokens/token.store.ts";
@@ -32,7 +33,7 @@ import { SettingsStore } from "../settings/settings.store.ts";
 import { SyncHeadModel } from "../sync/sync-head.model.ts";
 import { POSTGRES_CONNECT_TIMEOUT_MS, createConnectionError } from "./connection-error.ts";
 import { migrateDatabase } from "./migrate.ts";
-import { QUERY_TIMEOUT_MS, setStatementTimeout } from "./query-timeout.ts";
+import { QUERY_TIMEOUT_MS, setSessionTimeouts } from "./timeouts.ts";
 
 const MODELS = [
   CodeModel,
@@ -41,6 +42,7 @@ const MODELS = [
   EntitlementModel,
   RateLimitModel,
   ReviewModel,
+  RevokedTokenModel,
   SyncHeadModel,
   TokenModel,
   UserModel,
@@ -71,7 +73,7 @@ export class PostgresStorageModule implements OnModuleInit {
         query_timeout: QUERY_TIMEOUT_MS,
         keepAlive: true,
       },
-      hooks: { afterConnect: setStatementTimeout },
+      hooks: { afterConnect: setSessionTimeouts },
       // Logged statements would hold email addresses.
       logging: false,
     });

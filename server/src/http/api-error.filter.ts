@@ -7,10 +7,9 @@ import {
 } from "@nestjs/common";
 import { type ApiErrorCode, HTTP_STATUS_BY_ERROR_CODE } from "@sumizora/core";
 import type { Request, Response } from "express";
-import { ConnectionError } from "sequelize";
 
 import { AccountNotFoundError } from "../accounts/account.store.ts";
-import { isQueryTimeout } from "../database/query-timeout.ts";
+import { isTransientDatabaseError } from "../database/transient-error.ts";
 import { MailDeliveryError } from "../mail/mailer.ts";
 import { ApiError } from "./api-error.ts";
 import { describeError } from "./describe-error.ts";
@@ -38,10 +37,11 @@ export class ApiErrorFilter implements ExceptionFilter {
 
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
-  if (error instanceof AccountNotFoundError) return new ApiError("account_deleted");
-  if (error instanceof ConnectionError || isQueryTimeout(error)) return new ApiError("unavailable");
+  // A missing row does not prove a deletion. If one was recorded, AuthGuard reports it to the retry.
+  if (error instanceof AccountNotFoundError) return new ApiError("unavailable");
+  if (isTransientDatabaseError(error)) return new ApiError("unavailable");
   if (error instanceof MailDeliveryError) {
-    const message = "We couldn't send the email. Check the address, then try again.";
+    const message = "We couldn't send the email just now. Please try again in a moment.";
     return new ApiError("unavailable", { message });
   }
   return new ApiError(getFrameworkErrorCode(error));

@@ -8,6 +8,8 @@ import { validationPipe } from "./validation.pipe.ts";
 
 const MAX_BODY_SIZE = "256kb";
 const PREFLIGHT_MAX_AGE_SECONDS = 7_200;
+/** Outlasts the idle timeout of common proxies, so that none reuses a socket as it closes. */
+const KEEP_ALIVE_TIMEOUT_MS = 620_000;
 
 const disableCaching: RequestHandler = (_request, response, next) => {
   response.set("Cache-Control", "no-store");
@@ -18,6 +20,7 @@ export function configureHttp(app: NestExpressApplication, config: ServerConfig)
   const { CORS_ORIGINS, EXPO_PUBLIC_SENTRY_DSN, TRUSTED_PROXIES } = config;
   const sentryOrigins = EXPO_PUBLIC_SENTRY_DSN ? [new URL(EXPO_PUBLIC_SENTRY_DSN).origin] : [];
 
+  app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   app.set("trust proxy", TRUSTED_PROXIES);
   app.set("etag", false);
   app.useSecurityHeaders({

@@ -4,6 +4,7 @@ import { type BeforeApplicationShutdown, Injectable } from "@nestjs/common";
 import { HttpAdapterHost } from "@nestjs/core";
 
 export const SHUTDOWN_TIMEOUT_MS = 20_000;
+const IDLE_CHECK_INTERVAL_MS = 250;
 
 /** A closing server stops enforcing its request timeout, so a stalled client would keep it open. */
 @Injectable()
@@ -12,6 +13,8 @@ export class ShutdownDeadline implements BeforeApplicationShutdown {
 
   beforeApplicationShutdown(): void {
     const server: Server = this.adapterHost.httpAdapter.getHttpServer();
+    // A connection whose request ends after `close()` would otherwise be kept alive.
+    setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
     setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
   }
 }

@@ -3,32 +3,61 @@ import { Injectable } from "@nestjs/common";
 import { hashKey } from "../hashing.ts";
 import { ApiError } from "../http/api-error.ts";
 import { addMinutes } from "../time.ts";
-import { RateLimitStore } from "./rate-limit.store.ts";
-import type { RateLimitRule } from "./rules.ts";
+import { type CounterKey, type RateLimitCounter, RateLimitStore } from "./rate-limit.store.ts";
 
 const relativeTimeFormat = new Intl.RelativeTimeFormat("en-GB");
+
+/** Allows `subject` `maxHits` hits of `rule`, in a fixed window that starts at its first hit. */
+export interface RateLimit {
+  subject: string;
+  rule: string;
+  maxHits: number;
+  windowMinutes: number;
+}
 
 @Injectable()
 export class RateLimiter {
   constructor(private readonly store: RateLimitStore) {}
 
-  /** Counts a hit by `subject` against each rule, and throws at the first that is exceeded. */
-  async enforceLimits(rules: RateLimitRule[], subject: string): Promise<void> {
+  /**
+   * Runs `action` unless one of `limits` is exceeded. The hit is counted first, so that parallel
+   * calls cannot exceed a limit. It is refunded after a refusal, an error, or a result for which
+   * `shouldCount` is false.
+   */
+  async runLimited<Result>(
+    limits: RateLimit[],
+    action: () => Promise<Result>,
+    shouldCount: (result: Result) => boolean = () => true,
+  ): Promise<Result> {
     const now = new Date();
-    for (const rule of rules) {
-      const windowEnd = addMinutes(now, rule.windowMinutes);
-      const counter = await this.store.incrementCounter(getKey(rule, subject), now, windowEnd);
-      if (counter.hitCount > rule.maxHits) throw createRateLimitError(now, counter.expiresAt);
+    const counters: RateLimitCounter[] = [];
+    let isCounted = false;
+    try {
+      for (const limit of limits) {
+        const windowEnd = addMinutes(now, limit.windowMinutes);
+        const counter = await this.store.incrementCounter(getKey(limit), now, windowEnd);
+        counters.push(counter);
+        if (counter.hitCount > limit.maxHits) throw createRateLimitError(now, counter.expiresAt);
+      }
+      const result = await action();
+      isCounted = shouldCount(result);
+      return result;
+    } finally {
+      if (!isCounted) for (const counter of counters) await this.store.decrementCounter(counter);
     }
   }
 
-  resetLimits(rules: RateLimitRule[], subject: string): Promise<void> {
-    return this.store.deleteCounters(rules.map((rule) => getKey(rule, subject)));
+  async resetLimits(limits: RateLimit[]): Promise<void> {
+    for (const limit of limits) await this.store.deleteCounters(getKey(limit));
+  }
+
+  resetSubject(subject: string): Promise<void> {
+    return this.store.deleteCounters({ subjectHash: hashKey(subject) });
   }
 }
 
-function getKey(rule: RateLimitRule, subject: string): string {
-  return hashKey(`${rule.name}:${subject}`);
+function getKey({ subject, rule }: RateLimit): CounterKey {
+  return { subjectHash: hashKey(subject), ruleHash: hashKey(`${subject} ${rule}`) };
 }
 
 export function createRateLimitError(now: Date, retryAt: Date): ApiError {

@@ -1,6 +1,7 @@
 import { Module } from "@nestjs/common";
 
+import { AuthLimits } from "./auth-limits.ts";
 import { RateLimiter } from "./rate-limiter.ts";
 
-@Module({ providers: [RateLimiter], exports: [RateLimiter] })
+@Module({ providers: [AuthLimits, RateLimiter], exports: [AuthLimits] })
 export class RateLimitsModule {}

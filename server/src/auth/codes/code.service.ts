@@ -1,51 +1,72 @@
-import { randomInt, randomUUID } from "node:crypto";
+import { randomInt } from "node:crypto";
 
 import { Injectable } from "@nestjs/common";
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from "@sumizora/core";
 
 import { hashKey, hashSecret, verifySecret } from "../../hashing.ts";
-import { ApiError } from "../../http/api-error.ts";
+import { type Mail, Mailer } from "../../mail/mailer.ts";
+import type { Requester } from "../../rate-limits/auth-limits.ts";
 import { addMinutes } from "../../time.ts";
-import { CodeStore } from "./code.store.ts";
+import { CodeStore, type StoredCode } from "./code.store.ts";
 
-const MAX_CODE_ATTEMPTS = 5;
+/** Nobody else can spend the requester's tries. The shared ones allow for a change of network. */
+const INITIAL_ATTEMPTS = { sourceAttempts: 5, sharedAttempts: 5 };
 
+export function generateCode(): string {
+  return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
+}
+
+/** An address has one code for each source, so a stranger's request never voids the owner's. */
 @Injectable()
 export class CodeService {
-  constructor(private readonly codeStore: CodeStore) {}
+  constructor(
+    private readonly codeStore: CodeStore,
+    private readonly mailer: Mailer,
+  ) {}
 
-  async issueCode(email: string): Promise<string> {
-    const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
-    await this.saveCode(email, code);
-    return code;
-  }
-
-  /** Stores a code that no input matches, so that a guess takes as long as against a real one. */
-  issueDummyCode(email: string): Promise<void> {
-    return this.saveCode(email, randomUUID());
-  }
-
-  /** The attempt is claimed before the comparison, so parallel guesses cannot exceed the limit. */
-  async redeemCode(email: string, code: string): Promise<void> {
-    const emailHash = hashKey(email);
-    const codeHash = await this.codeStore.claimAttempt(emailHash, new Date());
-    const isRedeemed =
-      codeHash !== null &&
-      (await verifySecret(codeHash, code)) &&
-      (await this.codeStore.deleteCode({ emailHash, codeHash }));
-    if (!isRedeemed) throw ApiError.forField("invalid_code", "code");
-  }
-
-  async revokeCode(email: string): Promise<void> {
-    await this.codeStore.deleteCode({ emailHash: hashKey(email) });
-  }
-
-  private async saveCode(email: string, code: string): Promise<void> {
+  /** Stores `code` only once `mail` is sent, so that a failure leaves the earlier code valid. */
+  async issueCode(requester: Requester, code: string, mail: Mail): Promise<void> {
+    const codeHash = await hashSecret(code);
+    await this.mailer.sendMail(requester.email, mail);
     await this.codeStore.saveCode({
-      emailHash: hashKey(email),
-      codeHash: await hashSecret(code),
-      remainingAttempts: MAX_CODE_ATTEMPTS,
+      ...hashRequester(requester),
+      ...INITIAL_ATTEMPTS,
+      codeHash,
+      passwordHash: null,
       expiresAt: addMinutes(new Date(), CODE_LIFETIME_MINUTES),
     });
   }
+
+  /**
+   * Returns the hash of `password`, or null if `code` is not valid. A redeemed code stays valid for
+   * that password alone, so that a client whose response was lost can repeat its request.
+   */
+  async redeemCode(requester: Requester, code: string, password: string): Promise<string | null> {
+    const stored = await this.findMatchingCode(requester, code);
+    if (!stored) return null;
+    if (stored.passwordHash) {
+      return (await verifySecret(stored.passwordHash, password)) ? stored.passwordHash : null;
+    }
+    const redeemed = { ...stored, ...INITIAL_ATTEMPTS, passwordHash: await hashSecret(password) };
+    return (await this.codeStore.saveRedeemedCode(redeemed)) ? redeemed.passwordHash : null;
+  }
+
+  revokeCodes(email: string): Promise<void> {
+    return this.codeStore.deleteCodes(hashKey(email));
+  }
+
+  /** Each try is claimed before its comparison, so parallel guesses cannot exceed the limit. */
+  private async findMatchingCode(requester: Requester, code: string): Promise<StoredCode | null> {
+    const { emailHash, sourceHash } = hashRequester(requester);
+    for (const stored of await this.codeStore.listUnexpiredCodes(emailHash, new Date())) {
+      const counter = stored.sourceHash === sourceHash ? "sourceAttempts" : "sharedAttempts";
+      const isClaimed = await this.codeStore.claimAttempt(stored, counter);
+      if (isClaimed && (await verifySecret(stored.codeHash, code))) return stored;
+    }
+    return null;
+  }
+}
+
+function hashRequester({ email, source }: Requester) {
+  return { emailHash: hashKey(email), sourceHash: hashKey(`${email} ${source}`) };
 }

@@ -2,7 +2,12 @@ import { Injectable } from "@nestjs/common";
 import { literal, Op } from "sequelize";
 
 import { CodeModel } from "./code.model.ts";
-import type { CodeStore, StoredCode } from "./code.store.ts";
+import type { AttemptCounter, CodeStore, StoredCode } from "./code.store.ts";
+
+const DECREMENTS = {
+  sourceAttempts: literal("source_attempts - 1"),
+  sharedAttempts: literal("shared_attempts - 1"),
+};
 
 @Injectable()
 export class SequelizeCodeStore implements CodeStore {
@@ -10,19 +15,28 @@ export class SequelizeCodeStore implements CodeStore {
     await CodeModel.upsert(code);
   }
 
-  async claimAttempt(emailHash: string, now: Date): Promise<string | null> {
-    const [, [code]] = await CodeModel.update(
-      { remainingAttempts: literal("remaining_attempts - 1") },
-      {
-        where: { emailHash, remainingAttempts: { [Op.gt]: 0 }, expiresAt: { [Op.gt]: now } },
-        returning: true,
-      },
-    );
-    return code?.codeHash ?? null;
+  listUnexpiredCodes(emailHash: string, now: Date): Promise<StoredCode[]> {
+    return CodeModel.findAll({ where: { emailHash, expiresAt: { [Op.gt]: now } }, raw: true });
   }
 
-  async deleteCode(key: { emailHash: string; codeHash?: string }): Promise<boolean> {
-    return (await CodeModel.destroy({ where: key })) > 0;
+  async claimAttempt({ emailHash, codeHash }: StoredCode, counter: AttemptCounter) {
+    const [updatedCount] = await CodeModel.update(
+      { [counter]: DECREMENTS[counter] },
+      { where: { emailHash, codeHash, [counter]: { [Op.gt]: 0 } } },
+    );
+    return updatedCount > 0;
+  }
+
+  async saveRedeemedCode({ emailHash, codeHash, ...values }: StoredCode): Promise<boolean> {
+    const where = { emailHash, codeHash, passwordHash: null };
+    const [updatedCount] = await CodeModel.update(values, { where });
+    if (updatedCount === 0) return false;
+    await CodeModel.destroy({ where: { emailHash, codeHash: { [Op.ne]: codeHash } } });
+    return true;
+  }
+
+  async deleteCodes(emailHash: string): Promise<void> {
+    await CodeModel.destroy({ where: { emailHash } });
   }
 
   async deleteExpired(now: Date): Promise<void> {

@@ -3,6 +3,7 @@ import { Op, QueryTypes } from "sequelize";
 import { Sequelize } from "sequelize-typescript";
 
 import { UserModel } from "../../accounts/user.model.ts";
+import { RevokedTokenModel } from "./revoked-token.model.ts";
 import { TokenModel } from "./token.model.ts";
 import type { StoredToken, TokenStore } from "./token.store.ts";
 
@@ -44,6 +45,8 @@ export class SequelizeTokenStore implements TokenStore {
   }
 
   async deleteExpired(now: Date): Promise<void> {
-    await TokenModel.destroy({ where: { expiresAt: { [Op.lte]: now } } });
+    const where = { expiresAt: { [Op.lte]: now } };
+    await TokenModel.destroy({ where });
+    await RevokedTokenModel.destroy({ where });
   }
 }
