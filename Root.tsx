@@ -1,5 +1,6 @@
 import { ExpoRoot } from "expo-router";
 
+import { ActiveTabGate } from "@/components/navigation/ActiveTabGate";
 import { ServicesProvider } from "@/providers/ServicesProvider";
 import type { Services } from "@/services/create-services";
 
@@ -9,7 +10,9 @@ const routes = require.context("./app", true, /\.tsx$/);
 export function Root({ services }: { services: Services }) {
   return (
     <ServicesProvider services={services}>
-      <ExpoRoot context={routes} />
+      <ActiveTabGate>
+        <ExpoRoot context={routes} />
+      </ActiveTabGate>
     </ServicesProvider>
   );
 }

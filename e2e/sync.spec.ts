@@ -1,12 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import {
-  callApi,
-  createAccount,
-  downloadReviews,
-  listPathLessons,
-  seedHistory,
-} from "./support/api.ts";
+import { callApi, downloadReviews, listPathLessons, seedHistory } from "./support/api.ts";
 import { getButton, getHeading, launchApp, openTab, signIn } from "./support/app.ts";
 import { IS_DEV_TARGET } from "./support/environment.ts";
 import { expect, test } from "./support/fixtures.ts";
@@ -133,39 +127,47 @@ test("a 401 signs out, and the next sign-in uploads the unsent review", async ({
   await expectServerReviewCount(account, 1);
 });
 
-test("a second tab shows the answers of the first, and uploads them after it closes", async ({
-  page,
-  context,
-  account,
-}) => {
-  await launchApp(page, account);
-  const secondTab = await context.newPage();
-  await secondTab.goto("/stats");
-  await expect(getTile(secondTab, "Reviews: 0")).toBeVisible();
+test.describe("a newer tab", () => {
+  async function openNewerTab(context, path = "/stats") {
+    const tab = await context.newPage();
+    await tab.goto(path);
+    return tab;
+  }
 
-  await startSession(page);
-  await context.setOffline(true);
-  await answerCards(page, 2);
-  await expect(getTile(secondTab, "Reviews: 2")).toBeVisible();
+  async function answerWithoutUploading(page: Page, account) {
+    await launchApp(page, account);
+    await page.route("**/reviews/batch", () => {});
+    await startSession(page);
+    await answerCards(page, 2);
+  }
 
-  await page.close();
-  await context.setOffline(false);
-  await expectServerReviewCount(account, 2);
-});
+  test("takes over the unsent answers of a frozen one", async ({ page, context, account }) => {
+    await answerWithoutUploading(page, account);
+    const cdpSession = await context.newCDPSession(page);
+    await cdpSession.send("Page.setWebLifecycleState", { state: "frozen" });
+    await expect(getTile(await openNewerTab(context), "Reviews: 2")).toBeVisible();
+    await expectServerReviewCount(account, 2);
 
-test("a switch of accounts in another tab discards this tab's typed text", async ({
-  page,
-  context,
-  account,
-}) => {
-  const storyBox = page.getByRole("textbox", { name: "Your story" });
-  await launchApp(page, account, "/story/山");
-  await storyBox.fill("Private");
+    await cdpSession.send("Page.setWebLifecycleState", { state: "active" });
+    await expect(getButton(page, "Use here")).toBeVisible();
+  });
 
-  const otherAccount = await createAccount();
-  const otherTab = await context.newPage();
-  await launchApp(otherTab, otherAccount);
-  await expect(storyBox).toHaveValue("");
+  test("gives the session back to a tab that asks for it", async ({ page, context, account }) => {
+    await answerWithoutUploading(page, account);
+    const card = await getCurrentCard(page);
+    const newerTab = await openNewerTab(context);
+    await getButton(page, "Use here").click();
+    await expect(getCard(page, card)).toBeVisible();
+    await expect(getButton(newerTab, "Use here")).toBeVisible();
+  });
+
+  test("restores typed text, labelled as a draft", async ({ page, context, account }) => {
+    await launchApp(page, account, "/story/山");
+    await page.getByRole("textbox", { name: "Your story" }).fill("Three peaks");
+    const newerTab = await openNewerTab(context, "/story/山");
+    await expect(newerTab.getByRole("textbox", { name: "Your story" })).toHaveValue("Three peaks");
+    await expect(newerTab.getByText("Unsaved draft")).toBeVisible();
+  });
 });
 
 test("a full store loses no answer silently", async ({ page, context, account }) => {

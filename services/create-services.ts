@@ -3,9 +3,9 @@ import { randomUUID } from "expo-crypto";
 import { createAuth } from "@/services/account/auth";
 import type { BillingFactory } from "@/services/billing";
 import { startCrashReporter } from "@/services/crash-reports/start-reporter";
+import { restrictToActiveTab } from "@/services/platform/active-tab";
 import { systemClock } from "@/services/platform/clock";
-import { subscribeToExternalWrites } from "@/services/platform/external-writes";
-import { subscribeToForeground } from "@/services/platform/foreground";
+import { isInForeground, subscribeToForeground } from "@/services/platform/foreground";
 import { openMmkvStore } from "@/services/platform/mmkv";
 import { createNetworkStore } from "@/services/platform/network";
 import { secureStore } from "@/services/platform/secure-store";
@@ -36,22 +36,24 @@ export function createServices(options: ServicesOptions) {
   const network = createNetworkStore();
   const createId = () => randomUUID();
 
-  const auth = createAuth({
+  const ports = restrictToActiveTab({
     apiUrl,
     fetch: (url, init) => fetch(url, init),
     openStore: openMmkvStore,
     secureStore,
     isStorageAllowed,
     deleteSharedFile,
-    subscribeToExternalWrites,
+    isInForeground,
     subscribeToForeground,
     network,
     clock: systemClock,
+    yieldToUi: () => new Promise((resolve) => setTimeout(resolve)),
     createId,
     random: Math.random,
     showToast,
     crashReporter,
   });
+  const auth = createAuth(ports);
 
   return { apiUrl, auth, network, crashReporter, createId, createBilling: options.createBilling };
 }

@@ -1,3 +1,5 @@
+import { MS_PER_MINUTE } from "@sumizora/core";
+
 /** Groups thousands. Hermes's Intl is too slow to call while rendering. */
 export function formatNumber(value: number): string {
   return String(value).replace(/\B(?=(\d{3})+$)/g, ",");
@@ -15,6 +17,15 @@ export function formatDuration(durationMs: number): string {
   if (seconds < 60) return `${seconds} s`;
   const minutes = roundAmount(seconds / 60);
   return minutes < 60 ? `${minutes} min` : `${formatNumber(roundAmount(seconds / 3600))} h`;
+}
+
+/** Returns "just now", "5 minutes ago", "1 hour ago" or "12 days ago". */
+export function formatTimeAgo(elapsedMs: number): string {
+  const minutes = Math.floor(elapsedMs / MS_PER_MINUTE);
+  const hours = Math.floor(minutes / 60);
+  if (hours >= 24) return `${formatCount(Math.floor(hours / 24), "day")} ago`;
+  if (hours >= 1) return `${formatCount(hours, "hour")} ago`;
+  return minutes >= 1 ? `${formatCount(minutes, "minute")} ago` : "just now";
 }
 
 /** Returns "New York" for America/New_York. */

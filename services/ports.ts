@@ -39,11 +39,13 @@ export interface Ports {
   isStorageAllowed(): boolean;
   /** Deletes the copy that was made for the share sheet, if there is one. */
   deleteSharedFile(fileName: string): void;
-  /** Fires when another browser tab has written to the stores. */
-  subscribeToExternalWrites: Subscribe;
+  isInForeground(): boolean;
   subscribeToForeground: Subscribe;
+  /** Only a hint: no request is withheld because of it, and any response corrects it. */
   network: StoreApi<{ isOnline: boolean }>;
   clock: Clock;
+  /** Resolves in a later task, after pending input and rendering have had their turn. */
+  yieldToUi(): Promise<void>;
   /** Returns a lower-case UUID. */
   createId(): string;
   random(): number;

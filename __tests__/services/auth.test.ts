@@ -61,7 +61,7 @@ describe.each([
   async function endLoginWithUnsentData() {
     const setup = await createSignedInApp();
     const reviews = setup.app.recordReviews(createAnswers(3));
-    setup.app.user.stories.saveStory("木", "My own tree.");
+    setup.app.user.collections.stories.setValue("木", "My own tree.");
     endLogin(setup);
     await setup.device.clock.advanceBy(SYNC_DELAY_MS);
     return { ...setup, reviews };
@@ -85,8 +85,11 @@ describe.each([
     const { app, server } = await endLoginWithUnsentData();
     await app.signIn(OTHER_EMAIL);
     expect(app.getProgress()).toEqual(foldReviews([]));
-    expect(app.user.stories.getStory("木")).toBeNull();
-    expect(server.getAccount(OTHER_EMAIL)).toMatchObject({ reviews: [], storyLog: [] });
+    expect(app.user.collections.stories.listLiveEdits()).toEqual([]);
+    expect(server.getAccount(OTHER_EMAIL)).toMatchObject({
+      reviews: [],
+      editLogs: { stories: [] },
+    });
   });
 });
 

@@ -23,7 +23,7 @@ async function restoreOlderBackup({ app, device }) {
 async function loseAccount() {
   const { app, device, account: lostAccount } = await createSignedInApp();
   const reviews = app.recordReviews(createAnswers(3));
-  app.user.stories.saveStory("木", "My own tree.");
+  app.user.collections.stories.setValue("木", "My own tree.");
   app.user.settings.updateSettings({ dailySize: 30 });
   await app.syncNow();
   reviews.push(...app.recordReviews(createAnswers(2)));
@@ -105,7 +105,7 @@ describe("an adopted copy", () => {
     const { device, account } = await adoptCopy();
     const server = { handleRequest: device.transport, getAccount: () => account };
     const { user } = (await createSignedInApp({ server, seed: 2 })).app;
-    expect(user.stories.getStory("木")).toBe("My own tree.");
+    expect(user.collections.stories.store.getState().values.get("木")).toBe("My own tree.");
     expect(user.settings.store.getState().dailySize).toBe(30);
   });
 

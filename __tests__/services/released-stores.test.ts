@@ -1,3 +1,4 @@
+import { foldReviews } from "@sumizora/core";
 import { describe, expect, test } from "vitest";
 
 import entries from "./fixtures/device-store-1.0.0.json";
@@ -29,7 +30,7 @@ describe("a device store from release 1.0.0", () => {
       dailySize: 25,
       timeZone: "Europe/Berlin",
     });
-    expect(user.stories.getStory("休")).toBe("An unsent story.");
+    expect(user.collections.stories.store.getState().values.get("休")).toBe("An unsent story.");
     expect(user.entitlement.store.getState().access).toBe("subscribed");
   });
 
@@ -48,6 +49,26 @@ describe("a device store from release 1.0.0", () => {
     const { device } = createUpgradedDevice();
     device.disk.removeKeys("chunks");
     expect(device.launchApp().getProgress().totals).toEqual(EXPECTED_TOTALS);
+  });
+
+  test("replays its log under this release's rules just after launch, offline", async () => {
+    const { device } = createUpgradedDevice();
+    const app = device.launchApp();
+    await device.clock.advanceBy(SYNC_DELAY_MS);
+    const { reviews } = await app.user.reviewLog.exportReviews();
+    expect(app.restart().getProgress()).toEqual(foldReviews(reviews));
+  });
+
+  test("downloads its log for that replay when the chunks were evicted", async () => {
+    const { reviewLog } = createUpgradedDevice().device.launchApp().user;
+    const { device, account } = createUpgradedDevice();
+    account.reviews = (await reviewLog.exportReviews()).reviews;
+    device.disk.removeKeys("chunks");
+    device.setOnline(true);
+    const app = device.launchApp();
+    expect(app.getProgress()).not.toEqual(foldReviews(account.reviews));
+    await app.syncNow();
+    expect(app.getProgress()).toEqual(foldReviews(account.reviews));
   });
 
   test("uploads everything to an empty server", async () => {

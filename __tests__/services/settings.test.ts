@@ -1,7 +1,12 @@
 import { MS_PER_DAY } from "@sumizora/core";
 import { describe, expect, test } from "vitest";
 
-import { createSignedInApp, createSignedInPair, SYNC_DELAY_MS } from "./support/device";
+import {
+  createDevice,
+  createSignedInApp,
+  createSignedInPair,
+  SYNC_DELAY_MS,
+} from "./support/device";
 
 /** Applies `earlierEdit` and, a minute later, `laterEdit` offline. The later edit syncs first. */
 async function editConcurrently(earlierEdit, laterEdit) {
@@ -30,6 +35,37 @@ describe("settings", () => {
       expect(settings.store.getState()).toMatchObject({ dailySize: 20, writingEnabled: false });
     }
   });
+
+  test("keep a newer edit when a later one changes nothing", async () => {
+    const users = await editConcurrently(
+      ({ settings }) => settings.updateSettings({ timeZone: "Asia/Tokyo" }),
+      ({ settings }) => settings.updateSettings({ timeZone: "UTC" }),
+    );
+    users.forEach(({ settings }) => expect(settings.store.getState().timeZone).toBe("Asia/Tokyo"));
+  });
+
+  test.each([
+    [{ dailySize: 30 }, 30],
+    [{}, 16],
+  ])(
+    "after %j, a step from the default size before the first sync gives %i",
+    async (edit, size) => {
+      const { server, app: firstApp } = await createSignedInApp();
+      firstApp.user.settings.updateSettings(edit);
+      await firstApp.syncNow();
+
+      const device = createDevice(server, { seed: 2 });
+      const { transport } = device;
+      device.transport = (request) => (request.token ? Promise.reject() : transport(request));
+      device.clock.shiftWallTime(60_000);
+      const app = device.launchApp();
+      await app.signIn();
+      app.user.settings.updateSettings({ dailySize: 16 });
+      device.transport = transport;
+      await app.syncNow();
+      expect(app.user.settings.store.getState().dailySize).toBe(size);
+    },
+  );
 
   test("can be edited after the clock is set back", async () => {
     const { app, device, account } = await createSignedInApp();

@@ -25,6 +25,7 @@ const COMMON_STEPS = [
     undoable: fc.boolean(),
   }),
   defineStep(12, "advanceTime", { deltaMs: fc.constantFrom(100, 400, 1_000, 6_000, 30_000) }),
+  defineStep(1, "uploadUnknownReview", { kanjiId }),
   defineStep(2, "undoReview"),
   defineStep(3, "enterForeground"),
   defineStep(2, "setOnline", { isOnline: fc.boolean() }),
@@ -35,7 +36,7 @@ const COMMON_STEPS = [
   }),
   defineStep(1, "signOutAndIn"),
   defineStep(1, "updateSettings", { dailySize: fc.integer({ min: 5, max: 50 }) }),
-  defineStep(1, "saveStory", { kanjiId, text: fc.constantFrom("A tale.", "A fable.", null) }),
+  defineStep(3, "saveStory", { kanjiId, text: fc.constantFrom("A tale.", "A fable.", null) }),
 ];
 
 async function checkHistory(seed: number, steps) {
@@ -51,11 +52,17 @@ async function checkHistory(seed: number, steps) {
   const expectedLog = { progress: foldReviews(expectedReviews), unsentCount: 0, rejectedCount: 0 };
   const readEdits = ({ user }) => [
     user.settings.store.getState(),
-    KANJI_IDS.map(user.stories.getStory),
+    user.collections.stories.store.getState().values,
   ];
   for (const app of apps) {
     expect(app.user.reviewLog.store.getState()).toEqual(expectedLog);
     expect(readEdits(app)).toEqual(readEdits(apps[0]));
+    const { reviews, omissions } = await app.user.exportData();
+    expect(reviews.toSorted(compareIds)).toEqual(expectedReviews.toSorted(compareIds));
+    expect(omissions).toBeNull();
+  }
+  for (const { key, editedAt } of apps[0].user.collections.stories.listLiveEdits()) {
+    expect(editedAt).toBe(simulation.latestEditTimes.get(key));
   }
 }
 

@@ -2,10 +2,12 @@ import { describe, expect, test } from "vitest";
 
 import { REQUEST_TIMEOUT_MS } from "@/services/api/http-client";
 import { getRetryDelay } from "@/services/sync/backoff";
+import { SYNC_INTERVAL_MS } from "@/services/sync/sync-scheduler";
 
-import { createSignedInApp, SYNC_DELAY_MS } from "./support/device";
+import { createDevice, createSignedInApp, SYNC_DELAY_MS } from "./support/device";
 import { createErrorResponse } from "./support/fake-server";
 import { createAnswer, createHistory } from "./support/reviews";
+import { failAfterRequests } from "./support/transports";
 
 const TEN_MINUTES_MS = 600_000;
 
@@ -25,6 +27,87 @@ test("syncs on return to the foreground", async () => {
   app.emitForeground();
   await device.clock.advanceBy(0);
   expect(app.getProgress().totals.reviews).toBe(3);
+});
+
+describe("an app that is left open", () => {
+  test("keeps fetching the reviews of other devices", async () => {
+    const { app, device, account } = await createSignedInApp();
+    await device.clock.advanceBy(TEN_MINUTES_MS);
+    account.reviews = createHistory(3);
+    await device.clock.advanceBy(SYNC_INTERVAL_MS + 1_000);
+    expect(app.getProgress().totals.reviews).toBe(3);
+  });
+
+  test("sends nothing in the background", async () => {
+    const { device } = await createSignedInApp();
+    device.isInForeground = false;
+    device.requests.length = 0;
+    await device.clock.advanceBy(TEN_MINUTES_MS);
+    expect(device.requests).toEqual([]);
+  });
+});
+
+describe("the time of the last sync", () => {
+  const getLastSyncTime = (app) => app.user.sync.store.getState().lastSyncedAt;
+
+  test("survives a restart", async () => {
+    const { app, device } = await createSignedInApp();
+    expect(getLastSyncTime(app.restart())).toBe(device.clock.now());
+  });
+
+  test("is not advanced by a run that fetches only the settings", async () => {
+    const { app, device } = await createSignedInApp();
+    const signInTime = device.clock.now();
+    app.user.settings.updateSettings({ dailySize: 20 });
+    await device.clock.advanceBy(SYNC_DELAY_MS);
+    expect(getLastSyncTime(app)).toBe(signInTime);
+  });
+});
+
+describe("an interrupted first sync", () => {
+  async function interruptFirstSync() {
+    const { server, account } = await createSignedInApp();
+    account.reviews = createHistory(1_200);
+    const device = createDevice(server, { seed: 2 });
+    failAfterRequests(device, "/reviews", 2);
+    const app = device.launchApp();
+    await app.signIn();
+    return { app, device };
+  }
+
+  test("reports how much it has downloaded", async () => {
+    const { downloadStore } = (await interruptFirstSync()).app.user.reviewLog;
+    expect(downloadStore.getState()).toEqual({ downloadedCount: 1_000, totalCount: 1_200 });
+  });
+
+  test("does not count as a sync after a restart", async () => {
+    const { app } = await interruptFirstSync();
+    expect(app.restart().user.sync.store.getState().hasSynced).toBe(false);
+  });
+
+  test("does not say that the progress is on this device", async () => {
+    const { device } = await interruptFirstSync();
+    expect(device.toasts).toEqual([expect.not.stringContaining("this device")]);
+  });
+});
+
+describe("a false offline report", () => {
+  test("does not stop an upload", async () => {
+    const { app, device, account } = await createSignedInApp();
+    device.network.setState({ isOnline: false });
+    app.recordReviews([createAnswer()]);
+    await device.clock.advanceBy(SYNC_DELAY_MS);
+    expect([account.reviews.length, app.getSyncStatus()]).toEqual([1, "synced"]);
+  });
+
+  test("that outlasts a real outage is ended by a retry", async () => {
+    const { app, device } = await createSignedInApp();
+    device.setOnline(false);
+    await device.clock.advanceBy(TEN_MINUTES_MS);
+    device.isConnected = true;
+    await device.clock.advanceBy(TEN_MINUTES_MS / 2);
+    expect(app.getSyncStatus()).toBe("synced");
+  });
 });
 
 describe("offline", () => {

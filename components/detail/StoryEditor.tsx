@@ -16,6 +16,7 @@ import { TextField } from "@/components/ui/TextField";
 import { GAP, GUTTER, MIN_TOUCH_SIZE } from "@/constants/layout";
 import { navigateBack } from "@/services/navigation";
 
+import { DraftNotice } from "./DraftNotice";
 import { useStoryDraft } from "./useStoryDraft";
 
 export function StoryEditor({ kanji }: { kanji: Kanji }) {
@@ -66,6 +67,7 @@ export function StoryEditor({ kanji }: { kanji: Kanji }) {
           <PartChips item={kanji} />
         </View>
       </Card>
+      {draft.isRestored && <DraftNotice savedStory={draft.savedStory} />}
       <Card style={styles.field}>
         <TextField
           label="Your story"
@@ -91,7 +93,7 @@ export function StoryEditor({ kanji }: { kanji: Kanji }) {
         <Card>
           <StoryText kanji={kanji} />
         </Card>
-        {draft.hasOwnStory && (
+        {draft.savedStory !== null && (
           <Button label="Use our story again" variant="danger" onPress={confirmRestore} />
         )}
       </Section>

@@ -11,16 +11,18 @@ export function useStoryDraft(kanjiId: string) {
   const { storage } = useUserServices();
   const { story, saveStory } = useOwnStory(kanjiId);
   const storageKey = `draft.story.v1.${kanjiId}`;
-  const [draft, setDraft] = useState(() => storage.read(storageKey, z.string()));
+  // Fixed when the editor opens, so that a story that syncs meanwhile is not taken for a change.
+  const [savedText] = useState(story ?? "");
+  const [initialText] = useState(() => storage.read(storageKey, z.string()) ?? savedText);
+  const [text, setText] = useState(initialText);
   const [error, setError] = useState<string>();
-  const savedText = story ?? "";
-  const text = draft ?? savedText;
+  const hasChanges = text.trim() !== savedText;
 
   function updateDraft(nextText: string): void {
     // A stored copy of the saved story would hide a later edit from another device.
     if (nextText.trim() === savedText) discardDraft();
     else storage.write(storageKey, nextText);
-    setDraft(nextText);
+    setText(nextText);
     setError(undefined);
   }
 
@@ -38,14 +40,18 @@ export function useStoryDraft(kanjiId: string) {
   function saveDraft(): boolean {
     const parsed = ownStoryTextSchema.safeParse(text);
     setError(parsed.error?.issues[0]?.message);
-    return parsed.success && commitStory(parsed.data);
+    if (!parsed.success) return false;
+    if (hasChanges) return commitStory(parsed.data);
+    discardDraft();
+    return true;
   }
 
   return {
     text,
     error,
-    hasOwnStory: story !== null,
-    hasChanges: text.trim() !== savedText,
+    savedStory: story,
+    isRestored: initialText.trim() !== savedText,
+    hasChanges,
     updateDraft,
     saveDraft,
     discardDraft,

@@ -63,11 +63,8 @@ export function createAuth(ports: Ports) {
     store.setState({ account: login?.services.account ?? null, userServices, earlierCopy });
   }
 
-  /** Makes the login follow the stored credentials, which all tabs share. */
   function loadStoredLogin() {
-    const storedCredentials = deviceStorage.readCredentials();
-    if (storedCredentials?.token === credentials?.token) return login?.services.reload();
-    replaceLogin(storedCredentials);
+    replaceLogin(deviceStorage.readCredentials());
     login?.services.sync.syncAfter(LAUNCH_SYNC_DELAY_MS);
     publishLogin();
   }
@@ -98,10 +95,9 @@ export function createAuth(ports: Ports) {
   }
 
   function endLogin() {
-    // Another tab may already have stored the token of a later sign-in.
-    const storedToken = deviceStorage.readCredentials()?.token;
-    if (!storedToken || storedToken === credentials?.token) deviceStorage.removeCredentials();
-    loadStoredLogin();
+    deviceStorage.removeCredentials();
+    replaceLogin(undefined);
+    publishLogin();
   }
 
   function handleLoginEnded(reason: LoginEndReason, { email }: Account) {
@@ -120,7 +116,6 @@ export function createAuth(ports: Ports) {
   }
 
   loadStoredLogin();
-  ports.subscribeToExternalWrites(loadStoredLogin);
 
   return {
     store,

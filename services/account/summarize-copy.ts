@@ -2,7 +2,7 @@ import { COLLECTION_NAMES, reviewSchema, type CollectionName } from "@sumizora/c
 import { z } from "zod";
 
 import { openCollectionEntries } from "@/services/collections/collection-entries";
-import { createReviewCache } from "@/services/reviews/review-cache";
+import { readCachedReviewsSync } from "@/services/reviews/review-cache";
 import type { UserStorage } from "@/services/storage/device-storage";
 
 const queueEntrySchema = z.object({ review: reviewSchema });
@@ -16,7 +16,7 @@ export interface CopySummary {
 
 /** Counts what `storage` could upload. Returns null when it holds nothing. */
 export function summarizeCopy(storage: UserStorage): CopySummary | null {
-  const cachedReviews = createReviewCache(storage.chunks).readReviews();
+  const cachedReviews = readCachedReviewsSync(storage.chunks).reviews;
   const queuedReviews = storage.queue
     .listKeys()
     .flatMap((id) => storage.queue.read(id, queueEntrySchema)?.review ?? []);

@@ -1,22 +1,14 @@
 import { getLocalDate, type Account } from "@sumizora/core";
-import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 
+import { exportData } from "@/services/account/export-data";
 import { subscribeToMinutes } from "@/services/account/subscribe-to-minutes";
+import { createSyncedServices } from "@/services/account/synced-services";
 import type { UserContext } from "@/services/account/user-context";
 import type { SendRequest } from "@/services/api/http-client";
 import { createUserApi } from "@/services/api/user-api";
-import {
-  createSyncedCollections,
-  mapCollectionNames,
-} from "@/services/collections/synced-collection";
-import { createEntitlementCache } from "@/services/entitlement/entitlement-cache";
 import type { Ports } from "@/services/ports";
-import { createReviewLog } from "@/services/reviews/review-log";
-import { createUserSettings } from "@/services/settings/user-settings";
 import type { UserStorage } from "@/services/storage/device-storage";
-import { createOwnStories } from "@/services/stories/own-stories";
-import { createSyncScheduler } from "@/services/sync/sync-scheduler";
 
 export type UserServices = ReturnType<typeof createUserServices>;
 
@@ -32,23 +24,15 @@ interface UserServicesOptions {
 export function createUserServices({ ports, account, storage, sendRequest }: UserServicesOptions) {
   const context: UserContext = {
     ports,
+    account,
     storage,
     api: createUserApi(sendRequest),
     requestSync: (taskName) => sync.requestSync(taskName),
   };
-  const settings = createUserSettings(context);
-  const getTimeZone = () => settings.store.getState().timeZone;
-  const reviewLog = createReviewLog(context, getTimeZone);
-  const collections = createSyncedCollections(context);
-  const entitlement = createEntitlementCache(context);
-  const sync = createSyncScheduler(ports, storage, {
-    reviews: reviewLog.sync,
-    settings: settings.sync,
-    ...mapCollectionNames((name) => collections[name].sync),
-    entitlement: entitlement.refresh,
-  });
+  const syncedServices = createSyncedServices(context);
+  const { settings, entitlement, sync } = syncedServices;
 
-  const getToday = () => getLocalDate(ports.clock.now(), getTimeZone());
+  const getToday = () => getLocalDate(ports.clock.now(), settings.store.getState().timeZone);
   const todayStore = createStore(getToday);
   settings.store.subscribe(() => todayStore.setState(getToday()));
   const unsubscribeFromMinutes = subscribeToMinutes(ports, () => {
@@ -58,31 +42,6 @@ export function createUserServices({ ports, account, storage, sendRequest }: Use
     if (access === "stale" || isPaymentPending) sync.requestSync("entitlement");
   });
 
-  /** Rejects when part of the review log must be downloaded and the request fails. */
-  async function exportData() {
-    return {
-      exportedAt: new Date(ports.clock.now()).toISOString(),
-      account,
-      settings: settings.store.getState(),
-      entitlement: entitlement.store.getState().entitlement,
-      ...mapCollectionNames((name) => collections[name].listLiveEdits()),
-      stories: collections.stories
-        .listLiveEdits()
-        .map(({ key, ...edit }) => ({ kanjiId: key, ...edit })),
-      reviews: await reviewLog.loadAllReviews(),
-      rejectedReviews: storage.rejected.listKeys().map((id) => storage.rejected.read(id, z.json())),
-    };
-  }
-
-  /** Reads what another tab has written. */
-  function reload() {
-    const { unsentCount } = reviewLog.store.getState();
-    [settings, reviewLog, entitlement].forEach((service) => service.reload());
-    storage.screens.notifyListeners();
-    // The tab that queued a review may close before it uploads it.
-    if (reviewLog.store.getState().unsentCount > unsentCount) sync.requestSync("reviews");
-  }
-
   function dispose() {
     sync.dispose();
     unsubscribeFromMinutes();
@@ -91,16 +50,10 @@ export function createUserServices({ ports, account, storage, sendRequest }: Use
   return {
     account,
     storage: storage.screens,
-    settings,
-    reviewLog,
-    collections,
-    stories: createOwnStories(collections.stories),
-    entitlement,
-    sync,
+    ...syncedServices,
     todayStore,
     sendRequest,
-    exportData,
-    reload,
+    exportData: () => exportData(context, syncedServices),
     dispose,
   };
 }

@@ -99,15 +99,10 @@ export function createEntitlementCache({
     store.setState(computeState());
   }
 
-  function reload() {
-    cache = readCache() ?? cache;
-    store.setState(computeState());
-  }
-
   observeClock();
   if (store.getState().access === "stale") startRevalidation();
   store.subscribe(({ access }, previous) => {
     if (access === "stale" && previous.access !== "stale") startRevalidation();
   });
-  return { store, refresh, checkAccess, observeClock, recordPayment, reload };
+  return { store, refresh, checkAccess, observeClock, recordPayment };
 }

@@ -8,3 +8,7 @@ export const subscribeToForeground: Subscribe = (listener) => {
   });
   return () => subscription.remove();
 };
+
+export function isInForeground(): boolean {
+  return AppState.currentState !== "background";
+}

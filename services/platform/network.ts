@@ -4,6 +4,10 @@ import { createStore } from "zustand/vanilla";
 import { subscribeToForeground } from "@/services/platform/foreground";
 import type { Ports } from "@/services/ports";
 
+/**
+ * The state is only a hint. expo-network reports no connection for a transport that it does not
+ * know, after a probe's timeout, and at times after the app was suspended.
+ */
 export function createNetworkStore(): Ports["network"] {
   const store = createStore(() => ({ isOnline: true }));
 
@@ -13,7 +17,7 @@ export function createNetworkStore(): Ports["network"] {
   }
 
   function queryNetworkState() {
-    void getNetworkStateAsync().then(updateStore);
+    getNetworkStateAsync().then(updateStore, () => updateStore({}));
   }
 
   addNetworkStateListener(updateStore);

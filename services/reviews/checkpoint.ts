@@ -1,6 +1,8 @@
 import {
   addToDigest,
+  CHECKSUM_MODULUS,
   EMPTY_DIGEST,
+  isSnapshotCurrent,
   parseProgress,
   serializeProgress,
   syncDigestSchema,
@@ -17,6 +19,8 @@ const headerSchema = z.object({
   digest: syncDigestSchema,
   /** Queued reviews that `progress` includes. A kill can leave their keys behind. */
   dequeuedIds: z.array(z.string()),
+  /** Part of `progress` was folded by an earlier release, under other rules. */
+  needsReplay: z.boolean().default(false),
 });
 
 /** The fold of the server's log up to `cursor`. It is one value, so it is written atomically. */
@@ -30,11 +34,19 @@ export function decodeCheckpoint(text: string): Checkpoint | undefined {
   const [headerText, progressText = ""] = text.split("\n");
   const header = parseJson(headerText, headerSchema);
   const progress = parseProgress(progressText);
-  return header && progress ? { ...header, progress } : undefined;
+  if (!header || !progress) return undefined;
+  const needsReplay = header.needsReplay || !isSnapshotCurrent(progressText);
+  return { ...header, needsReplay, progress };
 }
 
 export function getReviewDigest(reviews: readonly Review[], base = EMPTY_DIGEST): SyncDigest {
   return addToDigest(base, getReviewIds(reviews));
+}
+
+/** Returns the digest of the union of two disjoint sets. */
+export function addDigests(first: SyncDigest, second: SyncDigest): SyncDigest {
+  const checksum = (first.checksum + second.checksum) % CHECKSUM_MODULUS;
+  return { count: first.count + second.count, checksum };
 }
 
 export function getReviewIds(reviews: readonly Review[]): string[] {

@@ -1,13 +1,14 @@
 import {
-  applyReviews,
   areDigestsEqual,
   createEmptyProgress,
   EMPTY_DIGEST,
   foldReviews,
-  type Progress,
+  getLateKanjiIds,
   type Review,
+  type ReviewPage,
 } from "@sumizora/core";
 
+import type { Ports } from "@/services/ports";
 import {
   decodeCheckpoint,
   encodeCheckpoint,
@@ -15,98 +16,92 @@ import {
   getReviewIds,
   type Checkpoint,
 } from "@/services/reviews/checkpoint";
-import { createReviewCache } from "@/services/reviews/review-cache";
+import { foldInSlices } from "@/services/reviews/fold-in-slices";
+import type { ServerLog } from "@/services/reviews/log-download";
+import { createReviewCache, readCachedReviewsSync } from "@/services/reviews/review-cache";
 import type { ReviewQueue } from "@/services/reviews/review-queue";
 import type { UserStorage } from "@/services/storage/device-storage";
-import type { Download } from "@/services/sync/download-pages";
 
 const CHECKPOINT_KEY = "checkpoint";
 
+export type ReviewHistory = ReturnType<typeof createReviewHistory>;
+
 /** The device's copy of the server's log: a checkpoint for launch, and chunks for replays. */
-export function createReviewHistory(storage: UserStorage, queue: ReviewQueue) {
-  const cache = createReviewCache(storage.chunks);
-  let storedText: string | null = null;
-  let checkpoint: Checkpoint = {
+export function createReviewHistory(
+  { yieldToUi }: Ports,
+  storage: UserStorage,
+  queue: ReviewQueue,
+) {
+  const cache = createReviewCache(storage.chunks, yieldToUi);
+  const storedCheckpoint = decodeCheckpoint(storage.checkpoint.readText(CHECKPOINT_KEY) ?? "");
+  let checkpoint: Checkpoint = storedCheckpoint ?? {
     cursor: 0,
     digest: EMPTY_DIGEST,
     dequeuedIds: [],
+    needsReplay: false,
     progress: createEmptyProgress(),
   };
 
-  function writeCheckpoint(): boolean {
+  /** `addedReviews` are those that the previous checkpoint may lack. */
+  function commitCheckpoint(changes: Partial<Checkpoint>, addedReviews: readonly Review[]) {
+    const dequeuedIds = getReviewIds(addedReviews).filter(queue.hasReview);
+    checkpoint = { ...checkpoint, ...changes, dequeuedIds };
     const text = encodeCheckpoint(checkpoint);
     const isSaved = storage.checkpoint.writeText(CHECKPOINT_KEY, text);
-    if (isSaved) storedText = text;
-    return isSaved;
-  }
-
-  function commitCheckpoint({ rows, cursor, digest }: Download<Review>, progress: Progress) {
-    const dequeuedIds = getReviewIds(rows).filter(queue.hasReview);
-    checkpoint = { cursor, digest, dequeuedIds, progress };
-    const isSaved = writeCheckpoint();
     dequeuedIds.forEach(queue.removeReview);
     // When the queue has filled the device, the checkpoint fits only after the dequeue.
-    if (!isSaved) writeCheckpoint();
+    if (!isSaved) storage.checkpoint.writeText(CHECKPOINT_KEY, text);
   }
 
   /** The cursor is an estimate, which the next sync's digest comparison verifies. */
   function recoverFromCache() {
-    const rows = cache.readReviews();
-    if (rows.length === 0) return;
-    const download = { rows, cursor: rows.length, digest: getReviewDigest(rows) };
-    commitCheckpoint(download, foldReviews(rows));
-  }
-
-  function replayCacheWith(reviews: readonly Review[]): Progress | undefined {
-    const cachedReviews = cache.readReviews();
-    const isComplete = areDigestsEqual(getReviewDigest(cachedReviews), checkpoint.digest);
-    return isComplete ? foldReviews([...cachedReviews, ...reviews]) : undefined;
-  }
-
-  /** Reads the stored checkpoint, which another tab may have changed. Returns whether it did. */
-  function reload(): boolean {
-    const text = storage.checkpoint.readText(CHECKPOINT_KEY) ?? "";
-    if (text === storedText) return false;
-    storedText = text;
-
-    const storedCheckpoint = decodeCheckpoint(text);
-    if (storedCheckpoint) {
-      checkpoint = storedCheckpoint;
-      checkpoint.dequeuedIds.filter(queue.hasReview).forEach(queue.removeReview);
-    } else {
-      recoverFromCache();
-    }
-    return true;
+    const { reviews, digest } = readCachedReviewsSync(storage.chunks);
+    if (reviews.length === 0) return;
+    commitCheckpoint({ cursor: reviews.length, digest, progress: foldReviews(reviews) }, reviews);
   }
 
   /**
-   * Adds the reviews that follow the checkpoint's cursor. Returns false, and changes nothing, when
-   * the digests differ or a replay needs reviews that are not cached.
+   * Adds the page that follows the checkpoint's cursor. Returns false, and changes nothing, when
+   * the last page's digest differs or a late review needs earlier ones that are not cached.
    */
-  function extend(download: Download<Review>): boolean {
-    const { rows, digest } = download;
-    if (!areDigestsEqual(getReviewDigest(rows, checkpoint.digest), digest)) return false;
-    if (rows.length === 0) return true;
+  async function addPage(page: ReviewPage): Promise<boolean> {
+    const { reviews, cursor } = page;
+    const digest = getReviewDigest(reviews, checkpoint.digest);
+    if (!page.hasMore && !areDigestsEqual(digest, page.digest)) return false;
+    if (reviews.length === 0) return true;
 
-    const progress = applyReviews(checkpoint.progress, rows) ?? replayCacheWith(rows);
-    if (!progress) return false;
-    cache.appendReviews(rows);
-    commitCheckpoint(download, progress);
+    const lateKanjiIds = [...getLateKanjiIds(checkpoint.progress, reviews)];
+    const history =
+      lateKanjiIds.length > 0 ? await cache.readKanjiReviews(lateKanjiIds, checkpoint.digest) : [];
+    if (!history) return false;
+    const progress = await foldInSlices(checkpoint.progress, { reviews, history }, yieldToUi);
+    cache.appendReviews(reviews);
+    commitCheckpoint({ cursor, digest, progress }, reviews);
     return true;
   }
 
-  function replace(fullDownload: Download<Review>) {
-    cache.replaceReviews(fullDownload.rows);
-    commitCheckpoint(fullDownload, foldReviews(fullDownload.rows));
+  async function replaceLog({ reviews, cursor, digest }: ServerLog) {
+    const progress = await foldInSlices(createEmptyProgress(), { reviews, history: [] }, yieldToUi);
+    await cache.replaceReviews(reviews);
+    commitCheckpoint({ cursor, digest, progress, needsReplay: false }, reviews);
   }
 
+  /** Replays an earlier release's checkpoint. Returns false when the cache lacks some of its log. */
+  async function replayIfNeeded(): Promise<boolean> {
+    if (!checkpoint.needsReplay) return true;
+    const cachedLog = await cache.readReviews();
+    if (!areDigestsEqual(cachedLog.digest, checkpoint.digest)) return false;
+    await replaceLog({ ...cachedLog, cursor: checkpoint.cursor });
+    return true;
+  }
+
+  checkpoint.dequeuedIds.filter(queue.hasReview).forEach(queue.removeReview);
+  if (!storedCheckpoint) recoverFromCache();
   return {
-    reload,
-    extend,
-    replace,
+    addPage,
+    replaceLog,
+    replayIfNeeded,
     getCheckpoint: () => checkpoint,
     readCachedReviews: cache.readReviews,
   };
 }
-
-export type ReviewHistory = ReturnType<typeof createReviewHistory>;

@@ -1,13 +1,8 @@
-import {
-  appendReviews,
-  createEmptyProgress,
-  createReview,
-  sequenceReviews,
-  type ReviewInput,
-} from "@sumizora/core";
+import { appendReviews, createReview, sequenceReviews, type ReviewInput } from "@sumizora/core";
 import { createStore } from "zustand/vanilla";
 
 import type { UserContext } from "@/services/account/user-context";
+import { createReviewExport } from "@/services/reviews/review-export";
 import { createReviewHistory } from "@/services/reviews/review-history";
 import { createReviewQueue } from "@/services/reviews/review-queue";
 import { createReviewSync } from "@/services/reviews/review-sync";
@@ -17,26 +12,20 @@ import { STORAGE_FULL_MESSAGE } from "@/services/storage/device-storage";
 export function createReviewLog(context: UserContext, getTimeZone: () => string) {
   const { ports, api, storage, requestSync } = context;
   const queue = createReviewQueue(ports, storage, () => requestSync("reviews"));
-  const history = createReviewHistory(storage, queue);
-  const { syncReviews, loadAllReviews } = createReviewSync({ api, queue, history, reload });
-  const store = createStore(() => ({
-    progress: createEmptyProgress(),
-    unsentCount: 0,
-    rejectedCount: 0,
-  }));
+  const history = createReviewHistory(ports, storage, queue);
+  const { syncReviews, downloadStore } = createReviewSync(api, queue, history);
+  const store = createStore(computeState);
 
-  function publishState() {
-    store.setState({
+  function computeState() {
+    return {
       progress: appendReviews(history.getCheckpoint().progress, queue.listReviews()),
       unsentCount: queue.getSize(),
       rejectedCount: storage.rejected.listKeys().length,
-    });
+    };
   }
 
-  function reload() {
-    const hasQueueChanged = queue.reload();
-    const hasHistoryChanged = history.reload();
-    if (hasQueueChanged || hasHistoryChanged) publishState();
+  function publishState() {
+    store.setState(computeState());
   }
 
   /** Saves the answers before it returns. Returns null, and saves none, when the device is full. */
@@ -62,13 +51,12 @@ export function createReviewLog(context: UserContext, getTimeZone: () => string)
     return isUndone;
   }
 
-  reload();
   return {
     store,
+    downloadStore,
     recordReviews,
     undoReview,
-    loadAllReviews,
-    reload,
+    exportReviews: createReviewExport(api, queue, history),
     sync: () => syncReviews().finally(publishState),
   };
 }

@@ -69,21 +69,14 @@ export function createReviewQueue(
     if (rejections.length > 0) showToast({ message: REJECTED_MESSAGE });
   }
 
-  /** Reads the stored keys, which another tab may have changed. Returns whether any did. */
-  function reload(): boolean {
-    const storedIds = new Set(storage.queue.listKeys());
-    const removedIds = [...reviewsById.keys()].filter((id) => !storedIds.has(id));
-    const addedIds = [...storedIds].filter((id) => !reviewsById.has(id));
+  function loadEntries() {
     const rejections: Rejection[] = [];
-
-    removedIds.forEach(untrackEntry);
-    for (const id of addedIds) {
+    for (const id of storage.queue.listKeys()) {
       const entry = storage.queue.read(id, entrySchema);
       if (entry?.review.id === id) trackEntry(entry);
       else rejections.push({ id, reason: "corrupt queue entry" });
     }
     rejectReviews(rejections);
-    return removedIds.length + addedIds.length > 0;
   }
 
   /** Saves all of `reviews` or, when the device is full, none. */
@@ -106,8 +99,14 @@ export function createReviewQueue(
     return true;
   }
 
+  /** Sorted by `order`, so that no batch is late for the devices that have the one before it. */
+  function listUploadable(): Review[] {
+    const reviews = [...reviewsById.values()].filter(({ id }) => !undoTimersById.has(id));
+    return reviews.sort((first, second) => first.order - second.order);
+  }
+
+  loadEntries();
   return {
-    reload,
     addReviews,
     undoReview,
     removeReview,
@@ -115,6 +114,6 @@ export function createReviewQueue(
     hasReview: (id: string) => reviewsById.has(id),
     getSize: () => reviewsById.size,
     listReviews: () => [...reviewsById.values()],
-    listUploadable: () => [...reviewsById.values()].filter(({ id }) => !undoTimersById.has(id)),
+    listUploadable,
   };
 }

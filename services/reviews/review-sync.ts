@@ -1,23 +1,20 @@
-import { areDigestsEqual, MAX_REVIEW_BATCH_SIZE, type Review } from "@sumizora/core";
+import { MAX_REVIEW_BATCH_SIZE, type Review } from "@sumizora/core";
+import { createStore } from "zustand/vanilla";
 
 import type { UserApi } from "@/services/api/user-api";
-import { getReviewDigest, getReviewIds } from "@/services/reviews/checkpoint";
+import { getReviewIds } from "@/services/reviews/checkpoint";
+import { createLogDownload } from "@/services/reviews/log-download";
 import type { ReviewHistory } from "@/services/reviews/review-history";
 import type { ReviewQueue } from "@/services/reviews/review-queue";
 import { splitIntoBatches } from "@/services/split-into-batches";
-import { downloadPages } from "@/services/sync/download-pages";
 
-interface ReviewSyncOptions {
-  api: UserApi;
-  queue: ReviewQueue;
-  history: ReviewHistory;
-  /** Updates `queue` and `history` from storage. */
-  reload(): void;
-}
+export function createReviewSync(api: UserApi, queue: ReviewQueue, history: ReviewHistory) {
+  const downloadStore = createStore(() => ({ downloadedCount: 0, totalCount: 0 }));
+  const fullDownload = createLogDownload(api, reportProgress);
+  let needsFullSync = false;
 
-export function createReviewSync({ api, queue, history, reload }: ReviewSyncOptions) {
-  function downloadReviews(cursor: number) {
-    return downloadPages(api.fetchReviewPage, (page) => page.reviews, cursor);
+  function reportProgress(downloadedCount: number, totalCount: number) {
+    downloadStore.setState({ downloadedCount, totalCount });
   }
 
   /** Returns the ids that the server rejected. */
@@ -32,57 +29,54 @@ export function createReviewSync({ api, queue, history, reload }: ReviewSyncOpti
     return rejectedIds;
   }
 
-  /** Returns false when the history cannot be extended and needs a full sync. */
+  /** Stores each page. Returns false when the history cannot be extended. */
+  async function downloadNewReviews(cursor = history.getCheckpoint().cursor): Promise<boolean> {
+    const page = await api.fetchReviewPage(cursor);
+    if (!(await history.addPage(page))) return false;
+    reportProgress(history.getCheckpoint().digest.count, page.digest.count);
+    return page.hasMore ? downloadNewReviews(page.cursor) : true;
+  }
+
+  /**
+   * A review leaves the queue only when it comes back in a download. One follows each batch, so an
+   * interrupted upload resumes. Returns false when a full sync is needed.
+   */
   async function syncIncrementally(): Promise<boolean> {
-    const checkpoint = history.getCheckpoint();
-    const download = await downloadReviews(checkpoint.cursor);
-    reload();
-    const hasOtherTabSynced = history.getCheckpoint() !== checkpoint;
-    return hasOtherTabSynced ? syncIncrementally() : history.extend(download);
+    const batches = splitIntoBatches(queue.listUploadable(), MAX_REVIEW_BATCH_SIZE);
+    if (batches.length === 0) return downloadNewReviews();
+    for (const batch of batches) {
+      await uploadReviews(batch);
+      if (!(await downloadNewReviews()) || getReviewIds(batch).some(queue.hasReview)) return false;
+    }
+    return true;
   }
 
   /** Downloads the whole log and resends what it lacks, which repairs a restored server. */
   async function syncFully() {
-    const serverLog = await downloadReviews(0);
-    const serverIds = new Set(getReviewIds(serverLog.rows));
-    const localReviews = [...history.readCachedReviews(), ...queue.listUploadable()];
-    const rejectedIds = await uploadReviews(localReviews.filter(({ id }) => !serverIds.has(id)));
+    const serverIds = new Set(getReviewIds((await fullDownload.downloadRemainingPages()).reviews));
+    const { reviews: cachedReviews } = await history.readCachedReviews();
+    const localReviews = [...cachedReviews, ...queue.listUploadable()];
+    const missingReviews = localReviews.filter(({ id }) => !serverIds.has(id));
+    const rejectedIds = await uploadReviews(missingReviews);
 
-    const remainder = await downloadReviews(serverLog.cursor);
-    const rows = [...serverLog.rows, ...remainder.rows];
-    if (!areDigestsEqual(getReviewDigest(rows), remainder.digest)) {
-      throw new Error(
-        `Digest mismatch after a full sync: ${rows.length} reviews, expected ${remainder.digest.count}`,
-      );
-    }
+    const log = await fullDownload.downloadRemainingPages();
     // After another restore during this sync, the cache may hold a review's only copy.
-    const settledIds = new Set([...getReviewIds(rows), ...rejectedIds]);
-    if (history.readCachedReviews().some(({ id }) => !settledIds.has(id))) {
-      throw new Error("A cached review is missing from the server's log after a full sync");
+    const settledIds = new Set([
+      ...getReviewIds(log.reviews.slice(serverIds.size)),
+      ...rejectedIds,
+    ]);
+    if (missingReviews.some(({ id }) => !settledIds.has(id))) {
+      throw new Error("An uploaded review is missing from the server's log after a full sync");
     }
-    reload();
-    history.replace({ ...remainder, rows });
+    await history.replaceLog(log);
+    fullDownload.discardPages();
   }
 
   async function syncReviews() {
-    const uploads = queue.listUploadable();
-    await uploadReviews(uploads);
-    const isExtended = await syncIncrementally();
-    // A review leaves the queue only when it comes back in a download.
-    if (!isExtended || getReviewIds(uploads).some(queue.hasReview)) await syncFully();
+    needsFullSync ||= !(await history.replayIfNeeded()) || !(await syncIncrementally());
+    if (needsFullSync) await syncFully();
+    needsFullSync = false;
   }
 
-  /** Returns the whole log, downloading it when chunks have been evicted. */
-  async function loadAllReviews(): Promise<Review[]> {
-    const cachedReviews = history.readCachedReviews();
-    const queuedReviews = queue.listReviews();
-    const { digest } = history.getCheckpoint();
-    const syncedReviews = areDigestsEqual(getReviewDigest(cachedReviews), digest)
-      ? cachedReviews
-      : (await downloadReviews(0)).rows;
-    const syncedIds = new Set(getReviewIds(syncedReviews));
-    return [...syncedReviews, ...queuedReviews.filter(({ id }) => !syncedIds.has(id))];
-  }
-
-  return { syncReviews, loadAllReviews };
+  return { syncReviews, downloadStore };
 }

@@ -14,7 +14,10 @@ import { STORAGE_FULL_MESSAGE } from "@/services/storage/device-storage";
 
 const SETTINGS_KEY = "settings";
 
-export function createUserSettings({ ports, api, storage, requestSync }: UserContext) {
+export function createUserSettings(
+  { ports, api, storage, requestSync }: UserContext,
+  hasSynced: () => boolean,
+) {
   const store = createStore(readSettings);
 
   function readEdits(): SettingEdits {
@@ -32,24 +35,32 @@ export function createUserSettings({ ports, api, storage, requestSync }: UserCon
     };
   }
 
-  function reload() {
+  function publishSettings() {
     const settings = readSettings();
     if (!shallow(settings, store.getState())) store.setState(settings);
   }
 
   function saveEdits(edits: SettingEdits): boolean {
     const isSaved = storage.account.write(SETTINGS_KEY, mergeSettingEdits(readEdits(), edits));
-    reload();
+    publishSettings();
     return isSaved;
+  }
+
+  /**
+   * The session size is stepped from the value on screen. Before the first sync that may be the
+   * default, so the edit is dated to supersede only what this device has seen.
+   */
+  function getEditTime(name: keyof Settings): number {
+    return name === "dailySize" && !hasSynced() ? 0 : ports.clock.now();
   }
 
   /** Returns false when the device is full. Throws for a value outside the contract. */
   function updateSettings(changes: Partial<Settings>): boolean {
     const previousEdits = readEdits();
-    const entries = Object.entries(changes).map(([name, value]) => [
-      name,
-      createEdit(value, ports.clock.now(), previousEdits[name as keyof Settings]),
-    ]);
+    // An edit that changes nothing would still supersede a newer one from another device.
+    const entries = (Object.keys(changes) as (keyof Settings)[])
+      .filter((name) => changes[name] !== previousEdits[name]?.value)
+      .map((name) => [name, createEdit(changes[name], getEditTime(name), previousEdits[name])]);
     const isSaved = saveEdits(settingEditsSchema.parse(Object.fromEntries(entries)));
     if (isSaved) requestSync("settings");
     else ports.showToast({ message: STORAGE_FULL_MESSAGE });
@@ -64,5 +75,5 @@ export function createUserSettings({ ports, api, storage, requestSync }: UserCon
     saveEdits(await api.mergeSettings({ timeZone: createEdit(ports.clock.getTimeZone(), 0) }));
   }
 
-  return { store, updateSettings, reload, sync };
+  return { store, updateSettings, sync };
 }

@@ -60,8 +60,8 @@ export function createDeviceStorage(ports: Ports) {
     let isOpen = true;
 
     function openNamespace(store: EnumerableStore, namespace: string) {
-      const setText = (key: string, text: string) => isOpen && setWithEviction(store, key, text);
-      return createJsonStorage(store, namespace, setText);
+      const setText = (key: string, text: string) => setWithEviction(store, key, text);
+      return createJsonStorage(store, namespace, setText, () => isOpen);
     }
 
     return {
@@ -77,7 +77,8 @@ export function createDeviceStorage(ports: Ports) {
         removeCacheKeys((key) => key.startsWith(storageId));
         ports.deleteSharedFile(EXPORT_FILE_NAME);
       },
-      /** Refuses later writes: a screen that saves on unmount must not undo an erase. */
+      isOpen: () => isOpen,
+      /** Refuses later changes, from a screen that saves on unmount or a sync in progress. */
       close() {
         isOpen = false;
       },

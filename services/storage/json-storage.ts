@@ -13,14 +13,13 @@ export interface JsonStorage {
   remove(key: string): void;
   listKeys(): string[];
   subscribe(listener: () => void): Dispose;
-  /** Reports a change that did not go through this object. */
-  notifyListeners(): void;
 }
 
 export function createJsonStorage(
   store: EnumerableStore,
   namespace: string,
   setText: (key: string, text: string) => boolean,
+  isWritable = () => true,
 ): JsonStorage {
   const prefix = `${namespace}/`;
   const listeners = new Set<() => void>();
@@ -34,7 +33,7 @@ export function createJsonStorage(
   }
 
   function writeText(key: string, text: string) {
-    const isSaved = setText(prefix + key, text);
+    const isSaved = isWritable() && setText(prefix + key, text);
     if (isSaved) notifyListeners();
     return isSaved;
   }
@@ -45,6 +44,7 @@ export function createJsonStorage(
     readText,
     writeText,
     remove(key) {
+      if (!isWritable()) return;
       store.remove(prefix + key);
       notifyListeners();
     },
@@ -57,6 +57,5 @@ export function createJsonStorage(
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    notifyListeners,
   };
 }

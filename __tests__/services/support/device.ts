@@ -22,28 +22,34 @@ export function createDevice(server, { seed = 1, timeZone = "UTC", entries = {} 
     random: createSeededRandom(seed),
     createId: createIdSource(seed),
     isStorageAllowed: true,
+    isInForeground: true,
+    /** The real link. `network` is only what the platform reports. */
+    isConnected: true,
+    yieldToUi: async () => {},
     requests: [],
     toasts: [],
     reportedErrors: [],
     /** Tests replace this to inject latency and faults. */
     transport: async (request) => server.handleRequest(request),
-    setOnline: (isOnline: boolean) => device.network.setState({ isOnline }),
+    setOnline: (isOnline: boolean) => {
+      device.isConnected = isOnline;
+      device.network.setState({ isOnline });
+    },
     launchApp: () => launchApp(device),
   };
   return device;
 }
 
-/** Runs the real services in one process or browser tab. */
+/** Runs the real services in one process. */
 function launchApp(device) {
   const foregroundEvents = createStore(() => 0);
-  const storageEvents = createStore(() => 0);
   let remainingWrites = Infinity;
 
   const isAlive = () => remainingWrites >= 0;
   const openStore = (id: string) => device.disk.openStore(id, () => --remainingWrites >= 0);
 
   async function fetch(path: string, { headers, body, signal }) {
-    if (!isAlive() || !device.network.getState().isOnline) throw new TypeError("Failed to fetch");
+    if (!isAlive() || !device.isConnected) throw new TypeError("Failed to fetch");
     const token = headers.Authorization?.replace("Bearer ", "");
     const request = { path, token, body: body && JSON.parse(body), time: device.clock.now() };
     device.requests.push(request);
@@ -60,7 +66,7 @@ function launchApp(device) {
     secureStore: openStore("sumizora.secure"),
     isStorageAllowed: () => device.isStorageAllowed,
     deleteSharedFile() {},
-    subscribeToExternalWrites: storageEvents.subscribe,
+    isInForeground: () => device.isInForeground,
     subscribeToForeground: foregroundEvents.subscribe,
     network: device.network,
     clock: {
@@ -68,6 +74,7 @@ function launchApp(device) {
       startTimer: (callback, delayMs) =>
         device.clock.startTimer(() => isAlive() && callback(), delayMs),
     },
+    yieldToUi: () => device.yieldToUi(),
     createId: device.createId,
     random: device.random,
     showToast: ({ message }) => isAlive() && device.toasts.push(message),
@@ -90,7 +97,6 @@ function launchApp(device) {
     recordReviews: (inputs, options?) => app.user.reviewLog.recordReviews(inputs, options),
     syncNow: () => app.user.sync.syncNow(),
     emitForeground: () => foregroundEvents.setState((count) => count + 1),
-    emitStorageEvent: () => storageEvents.setState((count) => count + 1),
     /** The process completes `writeCount` more writes, and dies during the one after them. */
     killAfterWrites: (writeCount: number) => void (remainingWrites = writeCount),
     restart() {

@@ -117,5 +117,5 @@ export function createFakeServer({ pageSize = 500 } = {}) {
     return { status: responseBody ? 200 : 204, body: responseBody };
   }
 
-  return { getAccount, handleRequest, accountsByToken, refusedKanjiIds };
+  return { getAccount, handleRequest, insertReviews, accountsByToken, refusedKanjiIds };
 }

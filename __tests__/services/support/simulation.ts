@@ -4,7 +4,7 @@ import { REQUEST_TIMEOUT_MS } from "@/services/api/http-client";
 
 import { createDevice, EMAIL, SYNC_DELAY_MS } from "./device";
 import { createErrorResponse, createFakeServer } from "./fake-server";
-import { createAnswer } from "./reviews";
+import { createAnswer, createHistory } from "./reviews";
 
 const MAX_LATENCY_MS = 500;
 
@@ -51,6 +51,9 @@ export async function createSimulation(seed: number) {
   const apps = devices.map((device) => device.launchApp());
   const savedReviews = new Map();
   const lastReviewIds = new Map();
+  const unknownReviews = [];
+  const latestEditTimes = new Map();
+  let editCount = 0;
 
   async function advanceAllClocks(deltaMs: number) {
     await Promise.all(devices.map(({ clock }) => clock.advanceBy(deltaMs)));
@@ -58,9 +61,19 @@ export async function createSimulation(seed: number) {
 
   const stepHandlers = {
     recordReview({ app, kanjiId, kind, result, undoable }) {
-      const [review] = app.recordReviews([createAnswer(kanjiId, { kind, result })], { undoable });
+      const wordId = kind.startsWith("word") ? `${kanjiId}曜` : undefined;
+      const answer = createAnswer(kanjiId, { kind, result, wordId });
+      const [review] = app.recordReviews([answer], { undoable });
       if (app.isAlive()) savedReviews.set(review.id, review);
       lastReviewIds.set(app, review.id);
+    },
+    /** A device with a later release uploads it, and resends it in `settle`. */
+    uploadUnknownReview({ device, kanjiId }) {
+      const [base] = createHistory(1);
+      const review = { ...base, id: device.createId(), kanjiId, kind: "listening", pitch: [0, 1] };
+      unknownReviews.push(review);
+      savedReviews.set(review.id, review);
+      server.getAccount(EMAIL).reviews.push(review);
     },
     undoReview({ app }) {
       const id = lastReviewIds.get(app);
@@ -68,6 +81,7 @@ export async function createSimulation(seed: number) {
     },
     restoreServer({ lostRowCount }) {
       server.getAccount(EMAIL).reviews.splice(-lostRowCount);
+      server.getAccount(EMAIL).editLogs.stories.splice(-lostRowCount);
     },
     signOutAndIn({ app }) {
       app.auth.signOut();
@@ -82,7 +96,15 @@ export async function createSimulation(seed: number) {
     shiftClock: ({ device, deltaMs }) => device.clock.shiftWallTime(deltaMs),
     corruptValue: ({ device, store }) => device.disk.corruptValue(store),
     updateSettings: ({ app, dailySize }) => app.user.settings.updateSettings({ dailySize }),
-    saveStory: ({ app, kanjiId, text }) => app.user.stories.saveStory(kanjiId, text),
+    saveStory({ app, device, kanjiId, text }) {
+      // Digests cannot tell apart two edits of one key in the same millisecond.
+      device.clock.shiftWallTime(++editCount * 7);
+      const { stories } = app.user.collections;
+      stories.setValue(kanjiId, text);
+      const edit = stories.listLiveEdits().find(({ key }) => key === kanjiId);
+      if (!edit || !app.isAlive()) return;
+      latestEditTimes.set(kanjiId, Math.max(edit.editedAt, latestEditTimes.get(kanjiId) ?? 0));
+    },
   };
 
   function resumeApp(appIndex: number) {
@@ -109,8 +131,10 @@ export async function createSimulation(seed: number) {
     apps.filter((app) => app.isAlive()).forEach((app) => app.killAfterWrites(Infinity));
     for (const device of devices) {
       device.transport = async (request) => server.handleRequest(request);
+      device.yieldToUi = async () => {};
       device.setOnline(true);
     }
+    server.insertReviews(server.getAccount(EMAIL), unknownReviews);
     await advanceAllClocks(REQUEST_TIMEOUT_MS);
     // A kill during sign-out leaves a revoked token, which this sync discovers.
     for (const appIndex of apps.keys()) resumeApp(appIndex).emitForeground();
@@ -123,6 +147,16 @@ export async function createSimulation(seed: number) {
   }
 
   await signInAllApps();
-  for (const device of devices) device.transport = createFaultyTransport(server, device);
-  return { server, runStep, settle, listSavedReviews: () => [...savedReviews.values()] };
+  for (const device of devices) {
+    device.transport = createFaultyTransport(server, device);
+    // Lets steps run in the middle of a replay.
+    device.yieldToUi = () => new Promise((resolve) => device.clock.startTimer(resolve, 200));
+  }
+  return {
+    server,
+    runStep,
+    settle,
+    latestEditTimes,
+    listSavedReviews: () => [...savedReviews.values()],
+  };
 }

@@ -1,0 +1,53 @@
+import { applyLateReviews, applyReviews, type Progress, type Review } from "@sumizora/core";
+
+import type { Ports } from "@/services/ports";
+
+/** A slice ends with the kanji that brings it to this many reviews. */
+const SLICE_SIZE = 2_000;
+
+interface FoldInput {
+  reviews: Review[];
+  /** The applied reviews of each kanji that has a late one in `reviews`. */
+  history: Review[];
+}
+
+/** Adds reviews to `base`, and yields between slices so that a long log never blocks the screen. */
+export async function foldInSlices(
+  base: Progress,
+  input: FoldInput,
+  yieldToUi: Ports["yieldToUi"],
+): Promise<Progress> {
+  let progress = base;
+  for (const [index, { reviews, history }] of splitByKanji(input).entries()) {
+    if (index > 0) await yieldToUi();
+    progress = applyReviews(progress, reviews) ?? applyLateReviews(progress, reviews, history);
+  }
+  return progress;
+}
+
+/** The order of reviews matters only within one kanji id, so the slices are independent. */
+function splitByKanji({ reviews, history }: FoldInput): FoldInput[] {
+  const historyByKanji = groupByKanji(history);
+  const slices: FoldInput[] = [];
+  for (const [kanjiId, kanjiReviews] of groupByKanji(reviews)) {
+    const kanjiHistory = historyByKanji.get(kanjiId) ?? [];
+    const slice = slices.at(-1);
+    if (slice && slice.reviews.length + slice.history.length < SLICE_SIZE) {
+      slice.reviews = slice.reviews.concat(kanjiReviews);
+      slice.history = slice.history.concat(kanjiHistory);
+    } else {
+      slices.push({ reviews: kanjiReviews, history: kanjiHistory });
+    }
+  }
+  return slices;
+}
+
+function groupByKanji(reviews: readonly Review[]): Map<string, Review[]> {
+  const groups = new Map<string, Review[]>();
+  for (const review of reviews) {
+    const group = groups.get(review.kanjiId);
+    if (group) group.push(review);
+    else groups.set(review.kanjiId, [review]);
+  }
+  return groups;
+}
