@@ -1,6 +1,6 @@
 import type { Point } from "@sumizora/core";
-import { Platform, type GestureResponderEvent } from "react-native";
-import { Gesture, type TouchData } from "react-native-gesture-handler";
+import type { GestureResponderEvent } from "react-native";
+import { Gesture } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 
 import { useTapGuard } from "@/components/ui/useTapGuard";
@@ -9,19 +9,6 @@ import type { SkyCamera } from "./useSkyCamera";
 
 const MIN_PAN_DISTANCE = 10;
 const LONG_PRESS_DURATION_MS = 350;
-const IS_WEB = Platform.OS === "web";
-
-/** The midpoint of two fingers, and the distance between them. */
-interface Pinch extends Point {
-  span: number;
-}
-
-function measurePinch([first, second]: TouchData[]): Pinch | null {
-  "worklet";
-  if (!first || !second) return null;
-  const span = Math.max(1, Math.hypot(first.x - second.x, first.y - second.y));
-  return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2, span };
-}
 
 /** Gets a point in window coordinates. */
 type PointHandler = (point: Point) => void;
@@ -33,48 +20,25 @@ export function useSkyGestures(
 ) {
   const acceptPress = useTapGuard();
   const hasMoved = useSharedValue(false);
-  const latestPinch = useSharedValue<Pinch | null>(null);
-  const appliedPinch = useSharedValue<Pinch | null>(null);
 
-  const applyPinch = () => {
-    "worklet";
-    const previous = appliedPinch.get();
-    const current = latestPinch.get();
-    appliedPinch.set(current);
-    if (!previous || !current || previous === current) return;
-    panBy(current.x - previous.x, current.y - previous.y);
-    zoomAbout(current, current.span / previous.span);
-  };
-
-  const resetPinch = (pinch: Pinch | null) => {
-    "worklet";
-    latestPinch.set(pinch);
-    appliedPinch.set(pinch);
-  };
-
-  // One handler also does the pinch: a second would double the web's work for each pointer move.
-  const gesture = Gesture.Pan()
+  const pan = Gesture.Pan()
     .minDistance(MIN_PAN_DISTANCE)
     .averageTouches(true)
     .onBegin(() => {
       hasMoved.set(false);
       stopMomentum();
     })
-    .onStart(() => hasMoved.set(true))
-    .onChange(({ numberOfPointers, changeX, changeY }) => {
-      if (numberOfPointers < 2) panBy(changeX, changeY);
+    .onTouchesMove(({ numberOfTouches }, stateManager) => {
+      // Two fingers are never a tap, so the sky follows them from their first move.
+      if (numberOfTouches > 1 && !hasMoved.get()) stateManager.activate();
     })
-    .onEnd((event) => startMomentum(event.velocityX, event.velocityY))
-    .onTouchesDown(({ allTouches }) => resetPinch(measurePinch(allTouches)))
-    .onTouchesUp(() => resetPinch(null))
-    .onTouchesMove(({ allTouches }) => {
-      if (allTouches.length < 2) return;
-      latestPinch.set(measurePinch(allTouches));
-      hasMoved.set(true);
-      // A browser reports each finger separately, and would restyle the sky between the two.
-      if (IS_WEB) requestAnimationFrame(applyPinch);
-      else applyPinch();
-    });
+    .onStart(() => hasMoved.set(true))
+    .onChange(({ changeX, changeY }) => panBy(changeX, changeY))
+    .onEnd(({ velocityX, velocityY }) => startMomentum(velocityX, velocityY));
+
+  const pinch = Gesture.Pinch().onChange(({ focalX, focalY, scaleChange }) =>
+    zoomAbout({ x: focalX, y: focalY }, scaleChange),
+  );
 
   function createPressHandler(handlePoint: PointHandler) {
     return (event: GestureResponderEvent) => {
@@ -85,7 +49,7 @@ export function useSkyGestures(
   }
 
   return {
-    gesture,
+    gesture: Gesture.Simultaneous(pan, pinch),
     pressableProps: {
       onPress: createPressHandler(onTap),
       onLongPress: createPressHandler(onLongPress),

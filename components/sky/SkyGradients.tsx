@@ -1,23 +1,15 @@
-import { useId } from "react";
-import { StyleSheet } from "react-native";
-import Svg, { Defs, LinearGradient, RadialGradient, Rect, Stop } from "react-native-svg";
+// Not SVG: Android draws one in software, and again each time that its screen is attached.
+import { LinearGradient } from "expo-linear-gradient";
+import { Platform, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { SKY_COLORS } from "@/constants/palette";
 
+const { skyCenter, skyEdge } = SKY_COLORS;
+const GROUND_GRADIENT = `radial-gradient(ellipse 65% 65% at 50% 45%, ${skyCenter}, ${skyEdge})`;
+
 /** Fills its parent with the night sky's colour. */
 export function SkyGround() {
-  const gradientId = useId();
-  return (
-    <Svg width="100%" height="100%" style={styles.overlay} aria-hidden>
-      <Defs>
-        <RadialGradient id={gradientId} cx="50%" cy="45%" r="65%">
-          <Stop offset={0} stopColor={SKY_COLORS.skyCenter} />
-          <Stop offset={1} stopColor={SKY_COLORS.skyEdge} />
-        </RadialGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-    </Svg>
-  );
+  return <View style={[styles.overlay, styles.ground]} />;
 }
 
 interface SkyFadeProps {
@@ -28,20 +20,21 @@ interface SkyFadeProps {
 
 /** Dims the stars behind text. */
 export function SkyFade({ clearAt, darkAt }: SkyFadeProps) {
-  const gradientId = useId();
+  const [clear, dark] = [`${skyEdge}00`, `${skyEdge}F5`];
+  const darkensDownwards = clearAt < darkAt;
   return (
-    <Svg width="100%" height="100%" style={styles.overlay} aria-hidden>
-      <Defs>
-        <LinearGradient id={gradientId} x1={0} x2={0} y1={clearAt} y2={darkAt}>
-          <Stop offset={0} stopColor={SKY_COLORS.skyEdge} stopOpacity={0} />
-          <Stop offset={1} stopColor={SKY_COLORS.skyEdge} stopOpacity={0.96} />
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-    </Svg>
+    <LinearGradient
+      colors={darkensDownwards ? [clear, dark] : [dark, clear]}
+      locations={darkensDownwards ? [clearAt, darkAt] : [darkAt, clearAt]}
+      style={styles.overlay}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: "absolute", pointerEvents: "none" },
+  overlay: { position: "absolute", inset: 0, pointerEvents: "none" },
+  ground: Platform.select<ViewStyle>({
+    web: { backgroundImage: GROUND_GRADIENT },
+    default: { experimental_backgroundImage: GROUND_GRADIENT },
+  }),
 });
