@@ -19,6 +19,7 @@ function createProject(platform) {
   const [babelTransformer, babelOptions] = preset.transform[SOURCE_PATTERN];
   return {
     ...preset,
+    displayName: platform,
     roots: ["<rootDir>/__tests__/screens"],
     resolver: "react-native-worklets/jest/resolver.js",
     moduleNameMapper: { ...preset.moduleNameMapper, "^@/(.*)": "<rootDir>/$1" },

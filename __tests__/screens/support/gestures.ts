@@ -1,20 +1,21 @@
 import { flattenPath, loadCatalogue, STROKE_BOX_SIZE, type Point } from "@sumizora/core";
-import { act, screen } from "expo-router/testing-library";
+import { act } from "expo-router/testing-library";
 import { Dimensions } from "react-native";
 import { GestureDetector, State } from "react-native-gesture-handler";
 import { fireGestureHandler } from "react-native-gesture-handler/jest-utils";
 
 import { advanceTime } from "./app";
+import { getVisibleByType } from "./navigation";
 
 /** The `eventType` values of Gesture Handler's touch events, which it does not export. */
 const TOUCH_EVENT_TYPES = { down: 1, move: 2, up: 3 };
 
 export function getGestures() {
-  return screen.UNSAFE_getByType(GestureDetector).props.gesture.toGestureArray();
+  return getVisibleByType(GestureDetector).flatMap(({ props }) => props.gesture.toGestureArray());
 }
 
 /** Sends `events` to the gesture of type `handlerName` on the current screen. */
-async function fireGesture(handlerName: string, events: object[]) {
+export async function fireGesture(handlerName: string, events: object[]) {
   const gesture = getGestures().find((candidate) => candidate.handlerName === handlerName);
   act(() => fireGestureHandler(gesture, events));
   await advanceTime();

@@ -1,6 +1,6 @@
 import "expo-router/testing-library";
 
-import { Dimensions, Platform, View } from "react-native";
+import { Alert, Dimensions, Platform, View } from "react-native";
 
 // Metro inlines this. expo-router is not transformed here, and reads it at run time.
 Object.assign(process.env, { EXPO_OS: Platform.OS });
@@ -10,10 +10,20 @@ jest.dontMock("react-native-reanimated");
 
 // MMKV keeps its stores in memory under Jest, but still imports Nitro.
 jest.mock("react-native-nitro-modules", () => ({ NitroModules: {} }));
+jest.mock("react-native-mmkv", () => ({ createMMKV: jest.fn() }));
 
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );
+
+// A phone shows only the selected tab, but React renders all of them.
+jest.mock("react-native-screens", () => {
+  const screens = jest.requireActual("react-native-screens");
+  const { createElement } = jest.requireActual("react");
+  const Screen = (props) =>
+    createElement(screens.Tabs.Screen, { ...props, "aria-hidden": props.pointerEvents === "none" });
+  return { ...screens, __esModule: true, Tabs: { ...screens.Tabs, Screen } };
+});
 
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 
@@ -24,7 +34,7 @@ jest.mock("expo-secure-store", () => ({
 }));
 
 jest.mock("expo-network", () => ({
-  getNetworkStateAsync: async () => ({ isConnected: true }),
+  getNetworkStateAsync: jest.fn(),
   addNetworkStateListener: jest.fn(),
 }));
 
@@ -36,6 +46,8 @@ jest.mock("expo-haptics", () => ({
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 jest.mock("expo-speech", () => ({ getAvailableVoicesAsync: async () => [{ language: "ja-JP" }] }));
+
+beforeEach(() => void jest.spyOn(Alert, "alert").mockReset());
 
 const WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: WINDOW, screen: WINDOW });

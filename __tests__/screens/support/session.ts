@@ -10,13 +10,17 @@ const BUTTON_NAMES = {
   writing: ["Continue"],
 };
 
+export function getCurrentCard() {
+  const [, kind, kanjiId] = screen.getByTestId(CARD_TEST_ID).props.testID.split(":");
+  return { kind, kanjiId };
+}
+
 /** Passes the current card, and returns it. */
 export async function passCard() {
-  const { testID } = screen.getByTestId(CARD_TEST_ID).props;
-  const [, kind, kanjiId] = testID.split(":");
+  const { kind, kanjiId } = getCurrentCard();
   if (kind === "writing") await writeKanji(kanjiId);
   await pressButtons(...BUTTON_NAMES[kind]);
-  expect(screen.queryByTestId(testID)).toBeNull();
+  expect(screen.queryByTestId(`card:${kind}:${kanjiId}`)).toBeNull();
   return { kind, kanjiId };
 }
 

@@ -1,0 +1,37 @@
+import { screen } from "expo-router/testing-library";
+
+import { expectText, launchApp, pressButtons, setOnline, SUBSCRIPTION } from "./support/app";
+
+/** Opens the Paywall from a locked kanji, with a vendor whose checkout ends in `result`. */
+async function openPaywall(result: string) {
+  const billing = {
+    getPlans: async () => [{ id: "yearly", price: "$39.99", pricePerMonth: "$3.33" }],
+    refreshEntitlement: async () => {},
+    async startCheckout() {
+      if (result === "success") Object.assign(account.entitlement, SUBSCRIPTION);
+      return result;
+    },
+  };
+  const { account } = await launchApp("/kanji/鬱", { createBilling: () => billing });
+  await pressButtons("Upgrade");
+}
+
+test("a completed checkout unlocks the page below the Paywall", async () => {
+  await openPaywall("success");
+  await pressButtons("Continue to checkout", "Continue");
+  expectText("Stroke order");
+});
+
+test.each(["failed", "cancelled"])("a %s checkout leaves the page locked", async (result) => {
+  await openPaywall(result);
+  await pressButtons("Continue to checkout");
+  expectText("Payment not completed");
+  await pressButtons("Close");
+  expectText("Upgrade");
+});
+
+test("the checkout is disabled offline", async () => {
+  await openPaywall("success");
+  await setOnline(false);
+  expect(screen.getByRole("button", { name: "Connect to subscribe" })).toBeDisabled();
+});

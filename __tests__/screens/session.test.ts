@@ -1,0 +1,92 @@
+import { screen } from "expo-router/testing-library";
+
+import { SYNC_DELAY_MS } from "../services/support/device";
+import {
+  advanceTime,
+  expectText,
+  launchApp,
+  pressButtons,
+  relaunchApp,
+  setOnline,
+  SUBSCRIPTION,
+} from "./support/app";
+import { openTab } from "./support/navigation";
+import { finishSession, getCurrentCard, passCard } from "./support/session";
+
+const SHORT_SESSIONS = { dailySize: { value: 5, editedAt: 1 } };
+
+test("a completed session uploads a pass for each card", async () => {
+  const { account } = await launchApp("/", { settings: SHORT_SESSIONS });
+  await pressButtons("Start");
+  const cards = await finishSession();
+  await advanceTime(SYNC_DELAY_MS);
+
+  expectText("5 new stars");
+  expect(account.reviews).toMatchObject(cards.map((card) => ({ ...card, result: "pass" })));
+});
+
+test("a written card is uploaded as a pass", async () => {
+  const { account } = await launchApp("/");
+  await pressButtons("Start", "Write it");
+  const { kanjiId } = await passCard();
+  await advanceTime(SYNC_DELAY_MS);
+  expect(account.reviews.at(-1)).toMatchObject({ kanjiId, kind: "writing", result: "pass" });
+});
+
+test("a recalled card is uploaded as a pass", async () => {
+  const { account } = await launchApp("/");
+  await pressButtons("Start", "Got it", "End session", "Practise these");
+  const { kanjiId } = await passCard();
+  await advanceTime(SYNC_DELAY_MS);
+  expect(account.reviews.at(-1)).toMatchObject({ kanjiId, kind: "recall", result: "pass" });
+});
+
+test("a subscriber's charts show a lesson", async () => {
+  await launchApp("/", { entitlement: SUBSCRIPTION });
+  await pressButtons("Start", "Got it", "End session", "Done");
+  await openTab("Stats");
+  expect(screen.getByRole("img", { name: "Chart: Kanji learned" })).toBeOnTheScreen();
+});
+
+describe("Undo", () => {
+  async function undoFirstRecall() {
+    const { account } = await launchApp("/");
+    await pressButtons("Start", "Got it", "Got it", "End session", "Practise these");
+    const card = await passCard();
+    await pressButtons("Undo");
+    return { account, card };
+  }
+
+  test("returns to the answered card", async () => {
+    const { card } = await undoFirstRecall();
+    expect(getCurrentCard()).toEqual(card);
+  });
+
+  test("keeps the answer from the server", async () => {
+    const { account } = await undoFirstRecall();
+    await advanceTime(SYNC_DELAY_MS);
+    expect(account.reviews.map(({ kind }) => kind)).toEqual(["lesson", "lesson"]);
+  });
+});
+
+test("a relaunch resumes at the same card", async () => {
+  await launchApp("/");
+  await pressButtons("Start", "Got it");
+  const card = getCurrentCard();
+  await relaunchApp();
+  expect(getCurrentCard()).toEqual(card);
+});
+
+test("offline answers survive a relaunch, and are uploaded once on reconnection", async () => {
+  const { account } = await launchApp("/", { settings: SHORT_SESSIONS });
+  await setOnline(false);
+  await pressButtons("Start");
+  const cards = await finishSession();
+  await relaunchApp();
+  await advanceTime(SYNC_DELAY_MS);
+  expect(account.reviews).toEqual([]);
+
+  await setOnline(true);
+  await advanceTime(SYNC_DELAY_MS);
+  expect(account.reviews).toMatchObject(cards);
+});
