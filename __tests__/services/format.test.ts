@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { formatCount, formatDuration } from "@/services/format";
+import { formatCount, formatDuration, formatTimeAgo } from "@/services/format";
 
 test.each([
   [0, "0 s"],
@@ -19,4 +19,14 @@ test.each([
   [1_234_567, "1,234,567 days"],
 ])("formatCount(%i) is %s", (count, expected) => {
   expect(formatCount(count, "day")).toBe(expected);
+});
+
+test.each([
+  [-5_000_000, "just now"],
+  [59_999, "just now"],
+  [60_000, "1 minute ago"],
+  [7_200_000, "2 hours ago"],
+  [86_400_000, "1 day ago"],
+])("%i ms in the past is %j", (elapsedMs, expectedText) => {
+  expect(formatTimeAgo(elapsedMs)).toBe(expectedText);
 });

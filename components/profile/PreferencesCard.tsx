@@ -22,6 +22,12 @@ export function PreferencesCard() {
         onChange={(writingEnabled) => updateSettings({ writingEnabled })}
       />
       <SwitchRow
+        label="Always show the guide"
+        detail="Trace kanji instead of writing from memory"
+        value={settings.guideAlwaysShown}
+        onChange={(guideAlwaysShown) => updateSettings({ guideAlwaysShown })}
+      />
+      <SwitchRow
         label="Romaji beside readings"
         detail="みず mizu"
         value={settings.romajiEnabled}

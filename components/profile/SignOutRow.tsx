@@ -1,9 +1,8 @@
+import { useSyncState } from "@/components/sync/useSyncState";
 import { confirmAction } from "@/components/ui/confirm-action";
 import { ListRow } from "@/components/ui/ListRow";
 import { useServices } from "@/hooks/useServices";
 import { formatCount } from "@/services/format";
-
-import { useSyncState } from "./useSyncState";
 
 export function SignOutRow() {
   const { signOut } = useServices().auth;

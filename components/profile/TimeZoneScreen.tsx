@@ -1,10 +1,9 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 
 import { AppText } from "@/components/ui/AppText";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { GroupedRow } from "@/components/ui/GroupedRow";
 import { ListCard } from "@/components/ui/ListCard";
-import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
 import { TextField } from "@/components/ui/TextField";
 import { VirtualList } from "@/components/ui/VirtualList";
@@ -15,15 +14,20 @@ import { navigateBack } from "@/services/navigation";
 import { systemClock } from "@/services/platform/clock";
 import { filterTimeZones, listTimeZones } from "@/services/settings/time-zones";
 
+import { TimeZoneRow } from "./TimeZoneRow";
+import { useCurrentMinute } from "./useCurrentMinute";
+
 export function TimeZoneScreen() {
   const { settings, updateSettings } = useSettings();
   const { bottom } = useScreenInsets();
   const [query, setQuery] = useState("");
-  const allZones = useMemo(() => listTimeZones(), []);
-  const zones = useMemo(() => {
-    const deviceZone = { name: systemClock.getTimeZone(), description: "This device’s time zone" };
-    return query.trim() === "" ? [deviceZone, ...allZones] : filterTimeZones(allZones, query);
-  }, [allZones, query]);
+  const now = useCurrentMinute();
+  // The list scrolls to its top when its data changes, so that must not happen each minute.
+  const [openedAt] = useState(now);
+  const [allZones] = useState(listTimeZones);
+  const deviceZone = { name: systemClock.getTimeZone(), description: "This device’s time zone" };
+  const zones =
+    query.trim() === "" ? [deviceZone, ...allZones] : filterTimeZones(allZones, query, openedAt);
 
   function selectZone(timeZone: string): void {
     if (updateSettings({ timeZone })) navigateBack();
@@ -50,10 +54,10 @@ export function TimeZoneScreen() {
         contentContainerStyle={{ paddingBottom: bottom }}
         renderItem={({ item, index }) => (
           <GroupedRow isFirst={index === 0} isLast={index === zones.length - 1}>
-            <ListRow
-              label={formatZoneCity(item.name)}
-              detail={item.description}
-              value={item.name === settings.timeZone ? "Current" : undefined}
+            <TimeZoneRow
+              zone={item}
+              now={now}
+              isCurrent={item.name === settings.timeZone}
               onPress={() => selectZone(item.name)}
             />
           </GroupedRow>
@@ -62,7 +66,7 @@ export function TimeZoneScreen() {
           <EmptyState
             icon="earth"
             title="No time zone matches"
-            message="Try a larger city nearby, or your country."
+            message="Try a larger city nearby, your country, or an offset such as UTC+9."
           />
         }
       />

@@ -1,3 +1,4 @@
+import { FirstSyncGate } from "@/components/sync/FirstSyncGate";
 import { Screen } from "@/components/ui/Screen";
 
 import { StudySections } from "./StudySections";
@@ -8,8 +9,10 @@ export function StudyScreen() {
   const home = useStudyHome();
   return (
     <Screen title="Study">
-      <TodayCard {...home} />
-      <StudySections {...home} />
+      <FirstSyncGate isSkippable>
+        <TodayCard {...home} />
+        <StudySections {...home} />
+      </FirstSyncGate>
     </Screen>
   );
 }
