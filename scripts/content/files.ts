@@ -15,6 +15,7 @@ export const CONTENT_FILES = {
   lookAlikes: "content/look-alikes.tsv",
   soundParts: "content/sound-parts.tsv",
   irregularReadings: "content/words/irregular.tsv",
+  homographs: "content/words/homographs.tsv",
   commonWords: "content/words/common.tsv",
 } as const;
 

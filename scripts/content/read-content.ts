@@ -81,6 +81,7 @@ export function readContent(rootDirectory: string, reportError: ReportError) {
     irregularReadings: readTable(CONTENT_FILES.irregularReadings, ["text", "reading"]).map(
       ({ text, reading }) => ({ text, reading }),
     ),
+    homographs: readTable(CONTENT_FILES.homographs, ["text", "reading"]),
     commonWords: parseCommonWords(
       readTable(CONTENT_FILES.commonWords, COMMON_WORD_COLUMNS),
       reportError,

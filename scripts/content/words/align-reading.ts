@@ -1,4 +1,4 @@
-import { toHiragana, toKatakana } from "wanakana";
+import { isKatakana, toHiragana, toKatakana } from "wanakana";
 
 import type { WordSegment } from "../../../core/src/catalogue/types.ts";
 
@@ -65,7 +65,8 @@ function listPronunciations(readings: readonly string[]): Pronunciation[] {
           reading,
           sound,
           okurigana,
-          changeCost: formIndex + soundIndex,
+          // A changed sound more likely comes from an on reading: ヒツ, not ひき, in 匹敵.
+          changeCost: formIndex + soundIndex * (isKatakana(form) ? 0.9 : 1),
         }));
       }),
     )

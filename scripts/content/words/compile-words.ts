@@ -2,17 +2,18 @@ import type { Word } from "../../../core/src/catalogue/types.ts";
 import { getWordId } from "../../../core/src/catalogue/words.ts";
 import { groupByKeys } from "../group-by.ts";
 import type { Content } from "../read-content.ts";
-import { JOYO_IDS, toOfficialForms } from "../sources/kanjidic.ts";
+import { COMMON_FORMS, JOYO_IDS, toOfficialForms } from "../sources/kanjidic.ts";
 import { createReadingAligner } from "./align-reading.ts";
 import { listReadings } from "./main-readings.ts";
 import { listGlossedEntries, type WordEntry } from "./vocabulary-rows.ts";
 
-type WordSources = Pick<Content, "vocabulary" | "irregularReadings" | "commonWords">;
+type WordSources = Pick<Content, "vocabulary" | "irregularReadings" | "homographs" | "commonWords">;
 
 /** Returns every glossed word by id. A word whose reading cannot be aligned is one segment. */
 export function compileWords({
   vocabulary,
   irregularReadings,
+  homographs,
   commonWords,
 }: WordSources): Map<string, Word> {
   const entriesById = new Map(
@@ -22,7 +23,7 @@ export function compileWords({
   const commonWordsById = new Map(
     commonWords.map((word) => [getWordId(toOfficialForms(word.text), word.reading), word]),
   );
-  const homographsByText = groupByKeys([...entries, ...commonWords], (word) => [
+  const homographsByText = groupByKeys([...entries, ...homographs, ...commonWords], (word) => [
     toOfficialForms(word.text),
   ]);
   const alignReading = createReadingAligner(
@@ -35,10 +36,9 @@ export function compileWords({
   }
 
   /** The written form gives a voice the pitch accent, but is safe only if it cannot be misread. */
-  function getSpeechText({ id, text, reading }: WordEntry): string {
-    const commonWord = commonWordsById.get(id);
-    const hasOneReading = homographsByText.get(text)?.every((word) => word.reading === reading);
-    return commonWord && hasOneReading ? commonWord.text : reading;
+  function getSpeechText({ text, reading }: WordEntry): string {
+    if (homographsByText.get(text)?.some((word) => word.reading !== reading)) return reading;
+    return Array.from(text, (character) => COMMON_FORMS.get(character) ?? character).join("");
   }
 
   function compileWord(entry: WordEntry, index: number): Word {

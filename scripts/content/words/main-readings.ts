@@ -42,11 +42,15 @@ export function hasReading(word: Word, id: string, reading: string): boolean {
   );
 }
 
-/** Prefers a word in which the reading is heard unchanged: 学生 to 学校 for ガク. */
+/** Prefers a kun reading's own word, then an unchanged sound: 学生 to 学校 for ガク. */
 function findExampleWord(id: string, reading: string, words: readonly Word[]): Word | undefined {
   const candidates = words.filter((word) => hasReading(word, id, reading));
-  const sound = toHiragana(stripReadingMarks(reading));
-  return candidates.find((word) => word.reading.includes(sound)) ?? candidates[0];
+  const sound = stripReadingMarks(reading);
+  return (
+    candidates.find((word) => word.reading === sound) ??
+    candidates.find((word) => word.reading.includes(toHiragana(sound))) ??
+    candidates[0]
+  );
 }
 
 /** Returns an item's reading fields. Components that are not jōyō kanji have no `row`. */

@@ -7,6 +7,7 @@ import { createWordContent } from "./word-fixtures.ts";
 describe("a word's segments", () => {
   const MAIN_READINGS = {
     神: "シン ジン",
+    匹: "-ひき ヒツ",
     恵: "めぐ.む",
     日: "ひ ニチ",
     付: "つ.ける",
@@ -30,6 +31,7 @@ describe("a word's segments", () => {
 
   test.each([
     ["gemination", "学校", "がっこう", "学:がっ:ガク 校:こう:コウ"],
+    ["a geminate that two readings fit", "匹敵", "ひってき", "匹:ひっ:ヒツ 敵:てき:テキ"],
     ["voicing", "手紙", "てがみ", "手:て:て 紙:がみ:かみ"],
     ["a voiced reading of its own", "神社", "じんじゃ", "神:じん:ジン 社:じゃ:シャ"],
     ["two readings of one kanji", "日曜日", "にちようび", "日:にち:ニチ 曜:よう:ヨウ 日:び:ひ"],
@@ -69,11 +71,16 @@ describe("compileWords", () => {
   test.each([
     ["the written form if it has one reading", "橋|はし", ["橋:はし", "箸:はし"], "橋"],
     ["kana if the written form has two readings", "角|かど", ["角:かど", "角:つの"], "かど"],
-    ["kana if the dictionary lacks the word", "礎|いしずえ", [], "いしずえ"],
     ["the common form of an official character", "𠮟る|しかる", ["叱る:しかる"], "叱る"],
   ])("gives the voice %s", (_name, entry, commonEntries, expected) => {
     const [word] = compile({ [[...entry][0]]: ["", `${entry}|gloss|1`] }, commonEntries);
     expect(word.speechText).toBe(expected);
+  });
+
+  test("gives the voice kana for a listed homograph", () => {
+    const homographs = [{ text: "便", reading: "べん" }];
+    const content = createWordContent({ 便: ["ビン", "便|びん|flight|3"] }, { homographs });
+    expect(compileWords(content).get("便:びん").speechText).toBe("びん");
   });
 });
 
@@ -101,6 +108,11 @@ describe("compileReadings", () => {
 
   test("marks a reading that ends in a geminate as a prefix", () => {
     expect(compile("十", "ジュウ").onReadings).toContain("ジッ-");
+  });
+
+  test("demonstrates a kun reading with its own word", () => {
+    const { mainReadings } = compile("白", "しろ.い しろ", "白い|しろい|white|1; 白|しろ|white|1");
+    expect(mainReadings.map((reading) => reading.word.text)).toEqual(["白い", "白"]);
   });
 
   test("demonstrates a reading with a word in which its sound is unchanged", () => {
