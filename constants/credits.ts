@@ -25,7 +25,7 @@ export const CREDIT_SECTIONS = [
         url: "https://wordnet.princeton.edu/license-and-commercial-use",
       },
       {
-        name: "JLPT levels",
+        name: "JLPT levels and words",
         description:
           "From lists by Jonathan Waller and Peter van der Woude. No official list exists.",
         url: "https://www.tanos.co.uk/jlpt/",
@@ -33,7 +33,7 @@ export const CREDIT_SECTIONS = [
       {
         name: "Sumizora’s dataset",
         description:
-          "Adapted from the sources above, with model-written stories, keywords and part names. CC BY-SA 4.0.",
+          "Adapted from the sources above, with model-written stories, keywords, glosses and part names. CC BY-SA 4.0.",
         url: "https://creativecommons.org/licenses/by-sa/4.0/",
       },
     ],
