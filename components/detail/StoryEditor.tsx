@@ -70,6 +70,8 @@ export function StoryEditor({ kanji }: { kanji: Kanji }) {
       {draft.isRestored && <DraftNotice savedStory={draft.savedStory} />}
       <Card style={styles.field}>
         <TextField
+          // The field is uncontrolled, so it must remount to show a story that has just synced.
+          key={draft.savedText}
           label="Your story"
           placeholder={`Picture one scene that ends in “${kanji.keyword}”.`}
           acceptsJapanese
@@ -90,7 +92,7 @@ export function StoryEditor({ kanji }: { kanji: Kanji }) {
         </AppText>
       </Card>
       <Section title="Our story">
-        <Card>
+        <Card style={styles.story}>
           <StoryText kanji={kanji} />
         </Card>
         {draft.savedStory !== null && (
@@ -105,6 +107,7 @@ const styles = StyleSheet.create({
   saveButton: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 20 },
   prompt: { flexDirection: "row", alignItems: "center", gap: GAP },
   names: { flex: 1, gap: 6 },
+  story: { gap: GAP },
   field: { padding: 0 },
   input: { minHeight: 140, paddingTop: GUTTER, textAlignVertical: "top" },
   counter: { paddingHorizontal: GUTTER, paddingBottom: GAP },

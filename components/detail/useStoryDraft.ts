@@ -48,6 +48,7 @@ export function useStoryDraft(kanjiId: string) {
 
   return {
     text,
+    savedText,
     error,
     savedStory: story,
     isRestored: initialText.trim() !== savedText,
