@@ -57,6 +57,28 @@ test("a kanji's page opens by URL and links onwards", async ({ page }) => {
   });
 });
 
+test("a kanji's readings come with words and a sound part", async ({ page }) => {
+  await page.goto("/kanji/時");
+  await expect(page.getByText("寺 gives the sound ジ, as in 持 侍")).toBeVisible();
+
+  await test.step("the part's page lists its sound family and the exceptions", async () => {
+    await getButton(page, "Part: temple").click();
+    await expect(getHeading(page, "Sound family")).toBeVisible();
+    await expect(getHeading(page, /^Exceptions/)).toBeVisible();
+    await expect(getButton(page, /^待,/)).toHaveCount(1);
+    await expectAccessible(page);
+  });
+
+  await test.step("rarer readings wait behind a button", async () => {
+    await page.goto("/kanji/午");
+    await expect(page.getByText("ゴ", { exact: true })).toBeVisible();
+    await expect(page.getByText("うま")).toHaveCount(0);
+    await getButton(page, "More readings").click();
+    await expect(page.getByText("These readings are rarer.")).toBeVisible();
+    await expect(page.getByText("うま")).toBeVisible();
+  });
+});
+
 test("an own story is never lost, replaces ours in a lesson, syncs and can be reset", async ({
   page,
   context,

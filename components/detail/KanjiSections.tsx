@@ -1,5 +1,7 @@
 import { CataloguePending } from "@/components/kanji/CataloguePending";
-import { ReadingsCard, WordRow } from "@/components/kanji/ReadingsCard";
+import { ReadingsCard } from "@/components/kanji/ReadingsCard";
+import { SpokenRow } from "@/components/kanji/SpokenRow";
+import { WordText } from "@/components/kanji/WordText";
 import { ListCard } from "@/components/ui/ListCard";
 import { Section } from "@/components/ui/Section";
 import { useKanji } from "@/hooks/useCatalogue";
@@ -25,7 +27,9 @@ export function KanjiSections({ id }: { id: string }) {
         <Section title="Words">
           <ListCard>
             {kanji.words.map((word) => (
-              <WordRow key={word.text + word.reading} word={word} />
+              <SpokenRow key={word.id} speechText={word.speechText}>
+                <WordText word={word} />
+              </SpokenRow>
             ))}
           </ListCard>
         </Section>

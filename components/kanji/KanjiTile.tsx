@@ -15,14 +15,17 @@ export const MIN_TILE_WIDTH = 76;
 interface KanjiTileProps {
   item: KanjiSummary;
   isLocked: boolean;
+  /** Shown in place of the level. */
+  detail?: string;
   width?: DimensionValue;
 }
 
 /** A compact KanjiRow, for strips and grids. */
-export function KanjiTile({ item, isLocked, width = MIN_TILE_WIDTH }: KanjiTileProps) {
+export function KanjiTile({ item, isLocked, detail, width = MIN_TILE_WIDTH }: KanjiTileProps) {
+  const label = formatItemLabel(item, isLocked);
   return (
     <Touchable
-      aria-label={formatItemLabel(item, isLocked)}
+      aria-label={detail ? `${label}, ${detail}` : label}
       onPress={() => openKanjiPage(item.id)}
       style={[styles.tile, { width }]}
     >
@@ -39,7 +42,7 @@ export function KanjiTile({ item, isLocked, width = MIN_TILE_WIDTH }: KanjiTileP
       <View style={styles.level}>
         {isLocked && <Icon name="lock-closed" size={10} color="muted" />}
         <AppText variant="micro" color="muted" maxFontSizeMultiplier={1.2}>
-          {formatLevel(item)}
+          {detail ?? formatLevel(item)}
         </AppText>
       </View>
     </Touchable>

@@ -45,20 +45,28 @@ interface PartChipProps {
   onPress?: (id: string) => void;
 }
 
-function PartChip({ part, color, onPress }: PartChipProps) {
+export function PartChip({ part, color, onPress }: PartChipProps) {
   const name = getPartName(part);
+  const label = part.partName === undefined ? name : `${name}, meaning ${part.keyword}`;
   const style = [styles.chip, { backgroundColor: color + TINT_ALPHA_HEX }];
   const content = (
     <>
       <Glyph item={part} size={22} color={color} />
-      <AppText variant="calloutStrong" style={[styles.name, { color }]}>
-        {name}
-      </AppText>
+      <View style={styles.names}>
+        <AppText variant="calloutStrong" style={{ color }}>
+          {name}
+        </AppText>
+        {part.partName !== undefined && (
+          <AppText variant="caption" style={[styles.keyword, { color }]}>
+            {part.keyword}
+          </AppText>
+        )}
+      </View>
     </>
   );
   if (!onPress) return <View style={style}>{content}</View>;
   return (
-    <Touchable aria-label={`Part: ${name}`} onPress={() => onPress(part.id)} style={style}>
+    <Touchable aria-label={`Part: ${label}`} onPress={() => onPress(part.id)} style={style}>
       {content}
     </Touchable>
   );
@@ -77,5 +85,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 6,
   },
-  name: { flexShrink: 1 },
+  names: { flexShrink: 1, paddingVertical: 4 },
+  keyword: { marginTop: -3 },
 });

@@ -1,40 +1,55 @@
-import { stripReadingMarks, type Word, type Kanji } from "@sumizora/core";
-import { useState, type PropsWithChildren } from "react";
+import { findSoundFamily, stripReadingMarks, type Kanji, type MainReading } from "@sumizora/core";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { ListCard } from "@/components/ui/ListCard";
 import { TextButton } from "@/components/ui/TextButton";
 import { GAP, GUTTER } from "@/constants/layout";
+import { useCatalogue } from "@/hooks/useCatalogue";
 
 import { ReadingsText } from "./ReadingsText";
-import { SpeakButton } from "./SpeakButton";
+import { SoundPartRow } from "./SoundPartRow";
+import { SpokenRow } from "./SpokenRow";
+import { WordText } from "./WordText";
 
-interface ReadingsCardProps {
-  kanji: Kanji;
-  /** Shown in the same card, below the readings. */
-  words?: readonly Word[];
-}
+const TYPE_LABELS = { on: "On", kun: "Kun" };
 
-/** The main readings, with the rest behind a button. */
-export function ReadingsCard({ kanji, words = [] }: ReadingsCardProps) {
+/** Each main reading beside its word, then the sound part, with rarer readings behind a button. */
+export function ReadingsCard({ kanji }: { kanji: Kanji }) {
+  const catalogue = useCatalogue();
   const [isExpanded, setIsExpanded] = useState(false);
-  const onReadings = kanji.onReadings.slice(0, isExpanded ? undefined : kanji.mainOnReadingCount);
-  const kunReadings = kanji.kunReadings.slice(
-    0,
-    isExpanded ? undefined : kanji.mainKunReadingCount,
-  );
-  const readingCount = kanji.onReadings.length + kanji.kunReadings.length;
+  if (kanji.mainReadings.length === 0) return null;
 
-  if (readingCount === 0) return null;
+  const soundFamily = catalogue && findSoundFamily(kanji, catalogue);
+  const rarerGroups = [
+    { label: TYPE_LABELS.on, readings: kanji.onReadings.slice(kanji.mainOnReadingCount) },
+    { label: TYPE_LABELS.kun, readings: kanji.kunReadings.slice(kanji.mainKunReadingCount) },
+  ].filter(({ readings }) => readings.length > 0);
+
   return (
     <ListCard>
-      {onReadings.length > 0 && <ReadingRow label="On" readings={onReadings} />}
-      {kunReadings.length > 0 && <ReadingRow label="Kun" readings={kunReadings} />}
-      {words.map((word) => (
-        <WordRow key={word.text + word.reading} word={word} />
+      {kanji.mainReadings.map((reading) => (
+        <MainReadingRow key={reading.text} reading={reading} />
       ))}
-      {readingCount > kanji.mainOnReadingCount + kanji.mainKunReadingCount && (
+      {soundFamily && <SoundPartRow kanji={kanji} family={soundFamily} />}
+      {isExpanded && (
+        <View>
+          <AppText variant="caption" color="muted" style={styles.note}>
+            These readings are rarer. Learn them when you meet them in a word.
+          </AppText>
+          {rarerGroups.map(({ label, readings }) => (
+            <SpokenRow
+              key={label}
+              label={label}
+              speechText={readings.map(stripReadingMarks).join("、")}
+            >
+              <ReadingsText readings={readings} />
+            </SpokenRow>
+          ))}
+        </View>
+      )}
+      {rarerGroups.length > 0 && (
         <TextButton
           label={isExpanded ? "Fewer readings" : "More readings"}
           aria-expanded={isExpanded}
@@ -45,50 +60,16 @@ export function ReadingsCard({ kanji, words = [] }: ReadingsCardProps) {
   );
 }
 
-function ReadingRow({ label, readings }: { label: string; readings: string[] }) {
+function MainReadingRow({ reading: { type, text, word } }: { reading: MainReading }) {
+  const kana = stripReadingMarks(text);
   return (
-    <SpokenRow kana={readings.map(stripReadingMarks).join("、")}>
-      <AppText variant="callout" color="muted" style={styles.label}>
-        {label}
-      </AppText>
-      <ReadingsText readings={readings} style={styles.text} />
+    <SpokenRow label={TYPE_LABELS[type]} speechText={word?.speechText ?? kana}>
+      <ReadingsText readings={[text]} />
+      {word && <WordText word={word} variant="callout" showsReading={word.reading !== kana} />}
     </SpokenRow>
-  );
-}
-
-export function WordRow({ word }: { word: Word }) {
-  return (
-    <SpokenRow kana={word.reading}>
-      <View style={[styles.text, styles.word]}>
-        <AppText>{word.text}</AppText>
-        <ReadingsText readings={[word.reading]} variant="callout" color="muted" />
-        <AppText variant="callout" color="muted" style={styles.gloss}>
-          {word.gloss}
-        </AppText>
-      </View>
-    </SpokenRow>
-  );
-}
-
-function SpokenRow({ kana, children }: PropsWithChildren<{ kana: string }>) {
-  return (
-    <View style={styles.row}>
-      {children}
-      <SpeakButton kana={kana} />
-    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 52,
-    flexDirection: "row",
-    alignItems: "center",
-    paddingLeft: GUTTER,
-    paddingRight: 6,
-  },
-  label: { minWidth: 46, paddingRight: 8 },
-  text: { flex: 1, paddingVertical: 10 },
-  word: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: GAP },
-  gloss: { flexShrink: 1 },
+  note: { paddingHorizontal: GUTTER, paddingTop: GAP },
 });

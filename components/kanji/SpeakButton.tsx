@@ -4,8 +4,8 @@ import { useStore } from "zustand";
 import { IconButton } from "@/components/ui/IconButton";
 import { detectJapaneseVoice, speakJapanese, voiceStore } from "@/services/speech";
 
-/** Reads `kana` aloud. Renders nothing on a device without a Japanese voice. */
-export function SpeakButton({ kana }: { kana: string }) {
+/** Reads `text` aloud. Renders nothing on a device without a Japanese voice. */
+export function SpeakButton({ text }: { text: string }) {
   const hasJapaneseVoice = useStore(voiceStore, (state) => state.hasJapaneseVoice);
   useEffect(() => detectJapaneseVoice(), []);
 
@@ -13,10 +13,10 @@ export function SpeakButton({ kana }: { kana: string }) {
   return (
     <IconButton
       icon="volume-medium-outline"
-      label={`Listen to ${kana}`}
+      label={`Listen to ${text}`}
       color="accent"
       background="transparent"
-      onPress={() => void speakJapanese(kana)}
+      onPress={() => void speakJapanese(text)}
     />
   );
 }

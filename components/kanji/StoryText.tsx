@@ -13,16 +13,29 @@ interface StoryTextProps {
   ownStory?: string | null;
 }
 
-/** A story, with each part's name in that part's colour and the keyword in bold. */
+/** A story, and any note on what one of its parts really stands for. */
 export function StoryText({ kanji, ownStory }: StoryTextProps) {
-  const theme = useTheme();
-  if (ownStory)
-    return (
-      <AppText variant="story" style={styles.ownStory}>
-        {ownStory}
-      </AppText>
-    );
+  return (
+    <>
+      {ownStory ? (
+        <AppText variant="story" style={styles.ownStory}>
+          {ownStory}
+        </AppText>
+      ) : (
+        <BundledStory kanji={kanji} />
+      )}
+      {kanji.partNote !== undefined && (
+        <AppText variant="caption" color="muted">
+          {kanji.partNote}
+        </AppText>
+      )}
+    </>
+  );
+}
 
+/** Shows each part's name in that part's colour, and the keyword in bold. */
+function BundledStory({ kanji }: { kanji: Kanji }) {
+  const theme = useTheme();
   const { story, storyHighlights } = kanji;
   return (
     <AppText variant="story">

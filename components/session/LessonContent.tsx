@@ -9,8 +9,6 @@ import { IntroFigure } from "./IntroFigure";
 import { MeaningBlock } from "./MeaningBlock";
 import { StoryCard } from "./StoryCard";
 
-const EXAMPLE_WORD_COUNT = 1;
-
 interface LessonContentProps {
   kanji: Kanji;
   onOpenItem: (id: string) => void;
@@ -25,7 +23,7 @@ export function LessonContent({ kanji, onOpenItem }: LessonContentProps) {
         <MeaningBlock kanji={kanji} onPressPart={onOpenItem} />
       </FigureCard>
       <StoryCard kanji={kanji} note={kanji.formNote} />
-      <ReadingsCard kanji={kanji} words={kanji.words.slice(0, EXAMPLE_WORD_COUNT)} />
+      <ReadingsCard kanji={kanji} />
       <TextButton label="I already know this" onPress={markCardKnown} />
     </>
   );

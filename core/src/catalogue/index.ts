@@ -12,5 +12,10 @@ export {
 } from "./types.ts";
 export { getItems } from "./lookup.ts";
 export { formatRomaji, formatWordRomaji, stripReadingMarks } from "./readings.ts";
-export { findSoundFamily, groupUsersBySound, type SoundFamily } from "./sound-parts.ts";
+export {
+  findSoundFamily,
+  groupUsersBySound,
+  selectSoundExamples,
+  type SoundFamily,
+} from "./sound-parts.ts";
 export { getReadingInWord, type ReadingInWord } from "./words.ts";

@@ -1,6 +1,8 @@
 import { getItems } from "./lookup.ts";
 import type { Catalogue, Kanji } from "./types.ts";
 
+const MAX_EXAMPLE_COUNT = 3;
+
 /** The kanji to which one part gives one on reading. */
 export interface SoundFamily {
   part: Kanji;
@@ -31,6 +33,19 @@ export function findSoundFamily(kanji: Kanji, catalogue: Catalogue): SoundFamily
   return part && kanji.soundPartReading
     ? getSoundFamily(part, kanji.soundPartReading, catalogue)
     : undefined;
+}
+
+/** Returns the ids of a few members of `family` other than `kanjiId`, learned ones first. */
+export function selectSoundExamples(
+  family: SoundFamily,
+  kanjiId: string,
+  isLearned: (id: string) => boolean,
+): string[] {
+  const ids = family.members.map((member) => member.id).filter((id) => id !== kanjiId);
+  return [...ids.filter(isLearned), ...ids.filter((id) => !isLearned(id))].slice(
+    0,
+    MAX_EXAMPLE_COUNT,
+  );
 }
 
 /** Puts each item of `part.usedInIds` in exactly one group. */

@@ -5,6 +5,7 @@ import {
   formatRomaji,
   groupUsersBySound,
   loadCatalogue,
+  selectSoundExamples,
 } from "../../src/catalogue/index.ts";
 
 const catalogue = await loadCatalogue();
@@ -71,6 +72,15 @@ describe("findSoundFamily", () => {
   test("returns undefined for a kanji without a sound part", () => {
     expect(findSoundFamily(getItem("休"), catalogue)).toBeUndefined();
   });
+});
+
+test("selectSoundExamples names three other members, learned ones first", () => {
+  const family = { members: [..."晴清精請静"].map(getItem) };
+  expect(selectSoundExamples(family, "晴", (id) => "晴静".includes(id))).toEqual([
+    "静",
+    "清",
+    "精",
+  ]);
 });
 
 describe("groupUsersBySound", () => {
