@@ -57,7 +57,9 @@ function listInflectedForms(reading: string): string[] {
 
 /** Returns every way that `readings` can sound in a word, the least changed first. */
 function listPronunciations(readings: readonly string[]): Pronunciation[] {
+  // On readings win ties: the ひっ of 匹敵 is ヒツ, not ひき.
   return readings
+    .toSorted((a, b) => Number(isKatakana(b)) - Number(isKatakana(a)))
     .flatMap((reading) =>
       listInflectedForms(reading).flatMap((form, formIndex) => {
         const [stem = "", okurigana = ""] = form.split(".");
@@ -65,8 +67,7 @@ function listPronunciations(readings: readonly string[]): Pronunciation[] {
           reading,
           sound,
           okurigana,
-          // A changed sound more likely comes from an on reading: ヒツ, not ひき, in 匹敵.
-          changeCost: formIndex + soundIndex * (isKatakana(form) ? 0.9 : 1),
+          changeCost: formIndex + soundIndex,
         }));
       }),
     )

@@ -10,5 +10,5 @@ export function createWordContent(rows, overrides = {}) {
       parseVocabularyRow({ file: WORD_FILE, line: 2, item, readings, words }),
     ]),
   );
-  return { vocabulary, irregularReadings: [], commonWords: [], ...overrides };
+  return { vocabulary, irregularReadings: [], homographs: [], commonWords: [], ...overrides };
 }
