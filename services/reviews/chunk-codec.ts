@@ -4,7 +4,8 @@ import { getReviewDigest } from "@/services/reviews/checkpoint";
 import { decodeRows, encodeRows } from "@/services/reviews/row-codec";
 
 // A chunk is a header line followed by one row per review. The header holds the rows' checksum,
-// the summary's checksum and the summary, separated by tabs. Release 1.0 wrote only the first.
+// the summary's checksum and the summary, separated by tabs. Release 1.0 wrote only the first, and
+// computed it with `hashId`.
 
 /** Lets a reader verify that it has every chunk, and skip those that it does not need. */
 interface ChunkSummary {
@@ -19,20 +20,32 @@ export function encodeChunk(reviews: readonly Review[]): string {
     digest: getReviewDigest(reviews),
     kanjiIds: [...new Set(reviews.map(({ kanjiId }) => kanjiId))].join(""),
   } satisfies ChunkSummary);
-  return `${hashId(body)}\t${hashId(summary)}\t${summary}\n${body}`;
+  return `${computeChecksum(body)}\t${computeChecksum(summary)}\t${summary}\n${body}`;
 }
 
 /** With `kanjiIds`, decodes only their reviews. Returns undefined when the rows are corrupt. */
 export function decodeChunk(text: string, kanjiIds?: readonly string[]): Review[] | undefined {
-  const [checksum] = readHeader(text);
+  const [checksum, summaryChecksum] = readHeader(text);
   const body = text.slice(text.indexOf("\n") + 1);
-  return checksum === String(hashId(body)) ? decodeRows(body.split("\n"), kanjiIds) : undefined;
+  const expectedChecksum = summaryChecksum === undefined ? hashId(body) : computeChecksum(body);
+  return checksum === String(expectedChecksum) ? decodeRows(body.split("\n"), kanjiIds) : undefined;
 }
 
 /** Returns undefined when the summary is missing or corrupt. */
 export function decodeChunkSummary(text: string): ChunkSummary | undefined {
   const [, checksum, summary = ""] = readHeader(text);
-  return checksum === String(hashId(summary)) ? (JSON.parse(summary) as ChunkSummary) : undefined;
+  return checksum === String(computeChecksum(summary))
+    ? (JSON.parse(summary) as ChunkSummary)
+    : undefined;
+}
+
+/** A polynomial hash. Without a JIT, `hashId` would take most of a replay's time. */
+function computeChecksum(text: string): number {
+  let checksum = 0;
+  for (let index = 0; index < text.length; index++) {
+    checksum = (checksum * 31 + text.charCodeAt(index)) | 0;
+  }
+  return checksum;
 }
 
 function readHeader(text: string): string[] {
