@@ -4,6 +4,7 @@ import { downloadReviews, grantSubscription, listPathLessons, seedHistory } from
 import { expectAccessible, getButton, getHeading, launchApp } from "./support/app.ts";
 import { expect, test } from "./support/fixtures.ts";
 import {
+  answerCard,
   answerCards,
   closeSummary,
   finishSession,
@@ -38,7 +39,9 @@ test("acceptance 1: a new account learns parts before the kanji built from them"
   await expect(getHeading(page, "15 new stars")).toBeVisible();
   await closeSummary(page);
   await expect(getTile(page, "Streak: 1 day")).toBeVisible();
-  await expect.poll(() => downloadReviews(account)).toHaveLength(15);
+  await expect(page.getByText("Done for today")).toBeVisible();
+  // Each item has a lesson and a recall card in a quick check.
+  await expect.poll(() => downloadReviews(account)).toHaveLength(30);
 });
 
 test("acceptance 2: a session after a 10-day gap holds dailySize items, with no overdue count", async ({
@@ -55,7 +58,7 @@ test("acceptance 2: a session after a 10-day gap holds dailySize items, with no 
   const kinds = (await finishSession(page)).map(({ kind }) => kind);
   expect(kinds).toHaveLength(15);
   expect(kinds.filter((kind) => kind === "lesson")).toHaveLength(6);
-  expect(kinds.filter((kind) => kind === "writing")).toHaveLength(3);
+  expect(kinds.filter((kind) => kind === "writing")).toHaveLength(1);
 });
 
 test("acceptance 3: Forgot multiplies stability by 0.4, adds a lapse and earns 1 XP", async ({
@@ -72,9 +75,9 @@ test("acceptance 3: Forgot multiplies stability by 0.4, adds a lapse and earns 1
   expect(await loadItemState()).toMatchObject({ stability: expect.closeTo(9.68), lapses: 0 });
 
   await launchApp(page, account);
-  await startSession(page, "Strengthen");
-  await getButton(page, "Show answer").click();
-  await getButton(page, "Forgot").click();
+  await startSession(page, "Meanings");
+  await answerCard(page, "fail");
+  await finishSession(page);
   await expect(getTile(page, "XP: +1")).toBeVisible();
   await expect(getHeading(page, "Worth another look")).toBeVisible();
   await expectAccessible(page);
@@ -82,15 +85,17 @@ test("acceptance 3: Forgot multiplies stability by 0.4, adds a lapse and earns 1
   await expect.poll(loadItemState).toMatchObject({ stability: expect.closeTo(3.872), lapses: 1 });
 });
 
-test("Strengthen leads when a session's worth of items is weak", async ({ page, account }) => {
-  await seedHistory(account, [...listPathLessons(14, 5), { kanjiId: "木", kind: "writing" }]);
+test("Strengthen leads when weak items outnumber Start's review slots", async ({
+  page,
+  account,
+}) => {
+  await seedHistory(account, [...listPathLessons(9, 5), { kanjiId: "木", kind: "writing" }]);
   await launchApp(page, account);
-  const suggestion = page.getByText("brighten your stars");
-  await expect(getButton(page, "Strengthen")).toBeVisible();
-  await expect(suggestion).toBeHidden();
+  await expect(getButton(page, "Start")).toBeVisible();
+  await expect(getButton(page, "Strengthen")).toBeHidden();
 
   await getButton(page, "Fewer items").click();
-  await expect(suggestion).toBeVisible();
+  await expect(page.getByText("mostly review, with 5 new")).toBeVisible();
   await expect(getButton(page, "Start")).toBeVisible();
   await startSession(page, "Strengthen");
   await expect(page.getByText("1 of 14", { exact: true })).toBeVisible();
@@ -99,10 +104,23 @@ test("Strengthen leads when a session's worth of items is weak", async ({ page, 
 test("Learn this next teaches a kanji's parts, then the kanji", async ({ page, account }) => {
   await launchApp(page, account, "/kanji/聞");
   await getButton(page, "Learn this next").click();
+  await expect(page.getByText("In your next session, after 2 parts.")).toBeVisible();
   await page.goto("/");
   await startSession(page);
   const cards = await answerCards(page, 3);
   expect(cards.map(({ kanjiId }) => kanjiId)).toEqual(["門", "耳", "聞"]);
+});
+
+test("a beginner who cannot read kana gets romaji and an explanation of the readings", async ({
+  page,
+  account,
+}) => {
+  await launchApp(page, account);
+  await page.getByRole("tab", { name: "Not yet" }).click();
+  await expectAccessible(page);
+  await startSession(page);
+  await expect(page.getByText("moku").first()).toBeVisible();
+  await expect(page.getByText("Kun is how")).toBeVisible();
 });
 
 test("pasted kanji are previewed, then marked with their parts", async ({ page, account }) => {

@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useRef } from "react";
+import { useEffect, useRef } from "react";
 import { AppState, type AppStateStatus } from "react-native";
 
 interface TimerState {
@@ -11,12 +11,11 @@ function getElapsedMs({ accumulatedMs, resumedAt }: TimerState): number {
   return accumulatedMs + (resumedAt === null ? 0 : performance.now() - resumedAt);
 }
 
-/** Returns a function that gives the milliseconds in the foreground since `resetKey` changed. */
-export function useForegroundTimer(resetKey?: string): () => number {
+/** Returns a function that gives the milliseconds in the foreground since the caller mounted. */
+export function useForegroundTimer(): () => number {
   const timer = useRef<TimerState>({ accumulatedMs: 0, resumedAt: null });
 
-  // A layout effect, so that the effects of children read the new timer.
-  useLayoutEffect(() => {
+  useEffect(() => {
     function handleStatus(status: AppStateStatus): void {
       timer.current = {
         accumulatedMs: getElapsedMs(timer.current),
@@ -26,7 +25,7 @@ export function useForegroundTimer(resetKey?: string): () => number {
     timer.current = { accumulatedMs: 0, resumedAt: performance.now() };
     const subscription = AppState.addEventListener("change", handleStatus);
     return () => subscription.remove();
-  }, [resetKey]);
+  }, []);
 
-  return useCallback(() => getElapsedMs(timer.current), []);
+  return () => getElapsedMs(timer.current);
 }

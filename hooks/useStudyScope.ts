@@ -1,14 +1,33 @@
-import { getCatalogueIndex, type StudyScope } from "@sumizora/core";
-import { useMemo } from "react";
+import {
+  getCatalogueIndex,
+  type PlanOptions,
+  type StudyScope,
+  type WordScope,
+} from "@sumizora/core";
+import { useStore } from "zustand";
 
 import { useAccess } from "./useAccess";
+import { useNow } from "./useCalendar";
+import { useCatalogue } from "./useCatalogue";
 import { useProgress } from "./useProgress";
+import { useSettings } from "./useSettings";
+import { useStudyService } from "./useStudyService";
 
 export function useStudyScope(): StudyScope {
   const { itemStates } = useProgress();
   const { isLocked } = useAccess();
-  return useMemo(
-    () => ({ catalogue: getCatalogueIndex(), itemStates, isLocked }),
-    [itemStates, isLocked],
-  );
+  return { catalogue: getCatalogueIndex(), itemStates, isLocked };
+}
+
+/** `words` is empty until the full dataset has loaded. */
+export function useWordScope(): WordScope {
+  const { wordStates } = useProgress();
+  return { ...useStudyScope(), wordStates, words: useCatalogue()?.words ?? [] };
+}
+
+/** Returns what determines the next session's lessons. */
+export function usePlanOptions(): Required<PlanOptions> {
+  const choices = useStore(useStudyService().lessonChoices.store);
+  const { dailySize } = useSettings().settings;
+  return { ...useStudyScope(), ...choices, dailySize, now: useNow() };
 }

@@ -35,7 +35,7 @@ test("a written card is uploaded as a pass", async () => {
 
 test("a recalled card is uploaded as a pass", async () => {
   const { account } = await launchApp("/");
-  await pressButtons("Start", "Got it", "End session", "Practise these");
+  await pressButtons("Start", "Got it", "End session", "Done", "Meanings");
   const { kanjiId } = await passCard();
   await advanceTime(SYNC_DELAY_MS);
   expect(account.reviews.at(-1)).toMatchObject({ kanjiId, kind: "recall", result: "pass" });
@@ -51,7 +51,7 @@ test("a subscriber's charts show a lesson", async () => {
 describe("Undo", () => {
   async function undoFirstRecall() {
     const { account } = await launchApp("/");
-    await pressButtons("Start", "Got it", "Got it", "End session", "Practise these");
+    await pressButtons("Start", "Got it", "Got it", "End session", "Done", "Meanings");
     const card = await passCard();
     await pressButtons("Undo");
     return { account, card };

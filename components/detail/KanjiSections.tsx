@@ -8,6 +8,7 @@ import { useKanji } from "@/hooks/useCatalogue";
 
 import { OverviewCard } from "./OverviewCard";
 import { RelatedSections } from "./RelatedSections";
+import { SkillsSection } from "./SkillsSection";
 import { StorySection } from "./StorySection";
 import { StrokeOrderSection } from "./StrokeOrderSection";
 
@@ -34,6 +35,7 @@ export function KanjiSections({ id }: { id: string }) {
           </ListCard>
         </Section>
       )}
+      <SkillsSection kanji={kanji} />
       <StrokeOrderSection kanji={kanji} />
       <RelatedSections kanji={kanji} />
     </>

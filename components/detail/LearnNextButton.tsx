@@ -1,29 +1,45 @@
-import type { KanjiSummary } from "@sumizora/core";
+import {
+  countSessionsUntilPick,
+  getMissingParts,
+  isLearned,
+  type KanjiSummary,
+  type PlanOptions,
+} from "@sumizora/core";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { usePlanOptions } from "@/hooks/useStudyScope";
+import { useStudyService } from "@/hooks/useStudyService";
 import { formatCount } from "@/services/format";
 
-import { useLearnNext } from "./useLearnNext";
-
 export function LearnNextButton({ item }: { item: KanjiSummary }) {
-  const { canLearn, isNext, missingParts, toggleLearnNext } = useLearnNext(item);
-  if (!canLearn) return null;
+  const options = usePlanOptions();
+  const { togglePick } = useStudyService().lessonChoices;
+  if (options.isLocked(item) || isLearned(options.itemStates.get(item.id))) return null;
+
+  const isPicked = options.pickedIds.includes(item.id);
   return (
     <>
       <Button
         variant="tinted"
-        label={isNext ? "Next on your path" : "Learn this next"}
-        icon={isNext ? "checkmark-circle" : "add-circle-outline"}
-        onPress={toggleLearnNext}
+        label={isPicked ? "Next on your path" : "Learn this next"}
+        icon={isPicked ? "checkmark-circle" : "add-circle-outline"}
+        onPress={() => togglePick(item.id)}
       />
-      {isNext && (
+      {isPicked && (
         <AppText variant="caption" color="muted" align="center">
-          {missingParts.length > 0 &&
-            `You’ll learn ${formatCount(missingParts.length, "part")} first. `}
-          Tap again to undo.
+          {`${describePick(item, options)} Tap again to undo.`}
         </AppText>
       )}
     </>
   );
+}
+
+function describePick(item: KanjiSummary, options: PlanOptions): string {
+  const sessionCount = countSessionsUntilPick(item.id, options);
+  if (sessionCount > 1) return `It will take ${sessionCount} sessions to reach it.`;
+  const partCount = getMissingParts(item, options).length;
+  return partCount > 0
+    ? `In your next session, after ${formatCount(partCount, "part")}.`
+    : "In your next session.";
 }

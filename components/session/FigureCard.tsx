@@ -8,14 +8,15 @@ import { Badge } from "@/components/ui/Badge";
 import { Card } from "@/components/ui/Card";
 
 interface FigureCardProps extends PropsWithChildren {
-  kanji: Kanji;
+  /** Adds the badge of its level. */
+  kanji?: Kanji;
   caption: string;
   badge?: string;
   /** Fills the free height, with the content in its middle. */
   isExpanded?: boolean;
 }
 
-/** A captioned card for a large kanji and its names. */
+/** A captioned card for a large kanji or word, and its names. */
 export function FigureCard({ kanji, caption, badge, isExpanded, children }: FigureCardProps) {
   return (
     <Card style={isExpanded && styles.expanded}>
@@ -24,7 +25,7 @@ export function FigureCard({ kanji, caption, badge, isExpanded, children }: Figu
           {caption}
         </AppText>
         {badge !== undefined && <Badge label={badge} />}
-        <LevelBadge item={kanji} />
+        {kanji && <LevelBadge item={kanji} />}
       </View>
       <View style={styles.content}>{children}</View>
     </Card>

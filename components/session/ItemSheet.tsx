@@ -7,12 +7,9 @@ import { useAccess } from "@/hooks/useAccess";
 import { useKanji } from "@/hooks/useCatalogue";
 import { formatCount } from "@/services/format";
 
-import { FigureCard } from "./FigureCard";
-import { IntroFigure } from "./IntroFigure";
-import { MeaningBlock } from "./MeaningBlock";
-import { StoryCard } from "./StoryCard";
+import { LessonContent } from "./LessonContent";
 
-/** A reminder of a learned item, shown without leaving the session. */
+/** An item's lesson, shown again without leaving the current screen. */
 export function ItemSheet() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { isLocked } = useAccess();
@@ -31,12 +28,10 @@ function ItemReminder({ id }: { id: string }) {
   const kanji = useKanji(id);
   if (!kanji) return <CataloguePending />;
   return (
-    <>
-      <FigureCard kanji={kanji} caption={formatCount(kanji.strokeCount, "stroke")}>
-        <IntroFigure kanji={kanji} size={112} />
-        <MeaningBlock kanji={kanji} onPressPart={(partId) => router.setParams({ id: partId })} />
-      </FigureCard>
-      <StoryCard kanji={kanji} note={kanji.formNote} />
-    </>
+    <LessonContent
+      kanji={kanji}
+      caption={formatCount(kanji.strokeCount, "stroke")}
+      onPressPart={(partId) => router.setParams({ id: partId })}
+    />
   );
 }

@@ -1,8 +1,6 @@
 import type { Kanji } from "@sumizora/core";
 
 import { ReadingsCard } from "@/components/kanji/ReadingsCard";
-import { TextButton } from "@/components/ui/TextButton";
-import { useStudyService } from "@/hooks/useStudyService";
 
 import { FigureCard } from "./FigureCard";
 import { IntroFigure } from "./IntroFigure";
@@ -11,20 +9,19 @@ import { StoryCard } from "./StoryCard";
 
 interface LessonContentProps {
   kanji: Kanji;
-  onOpenItem: (id: string) => void;
+  caption: string;
+  onPressPart: (id: string) => void;
 }
 
-export function LessonContent({ kanji, onOpenItem }: LessonContentProps) {
-  const { markCardKnown } = useStudyService();
+export function LessonContent({ kanji, caption, onPressPart }: LessonContentProps) {
   return (
     <>
-      <FigureCard kanji={kanji} caption={kanji.isRadical ? "New part" : "New kanji"}>
+      <FigureCard kanji={kanji} caption={caption}>
         <IntroFigure kanji={kanji} size={140} />
-        <MeaningBlock kanji={kanji} onPressPart={onOpenItem} />
+        <MeaningBlock kanji={kanji} onPressPart={onPressPart} />
       </FigureCard>
       <StoryCard kanji={kanji} note={kanji.formNote} />
       <ReadingsCard kanji={kanji} />
-      <TextButton label="I already know this" onPress={markCardKnown} />
     </>
   );
 }

@@ -1,56 +1,59 @@
+import { getItemPosition, getQuickCheckPosition, type StudySession } from "@sumizora/core";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
 import { ProgressBar } from "@/components/ui/ProgressBar";
+import { TextButton } from "@/components/ui/TextButton";
 import { COLUMN_STYLE, GAP } from "@/constants/layout";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useStudyService, useStudyState } from "@/hooks/useStudyService";
 
 import { useAndroidBack } from "./useAndroidBack";
 
-interface SessionHeaderProps {
-  cardIndex: number;
-  cardCount: number;
-}
+export function SessionHeader({ session }: { session: StudySession }) {
+  const { endSession, skipQuickCheck, undoAnswer } = useStudyService();
+  const canUndo = useStudyState(({ undoTarget }) => undoTarget !== null);
+  const checkPosition = getQuickCheckPosition(session);
+  const { number, count } = checkPosition ?? getItemPosition(session);
+  const position = `${number} of ${count}`;
 
-export function SessionHeader({ cardIndex, cardCount }: SessionHeaderProps) {
-  const position = `${cardIndex + 1} of ${cardCount}`;
+  useAndroidBack(endSession);
   // Only the web honours `aria-live` on text.
-  useAnnouncement(position);
+  useAnnouncement(checkPosition ? `Quick check, ${position}` : position);
+
   return (
     <View style={styles.header}>
-      <EndButton />
-      <ProgressBar
-        label="Session progress"
-        fraction={(cardIndex + 1) / cardCount}
-        style={styles.progress}
+      <IconButton icon="close" label="End session" onPress={endSession} />
+      {checkPosition ? (
+        <>
+          <View style={styles.check}>
+            <View aria-live="polite" style={styles.checkLabels}>
+              <AppText variant="captionStrong">Quick check</AppText>
+              <AppText variant="caption" color="muted" style={styles.position}>
+                {position}
+              </AppText>
+            </View>
+            <ProgressBar label="Quick check progress" fraction={number / count} color="violet" />
+          </View>
+          <TextButton label="Skip" aria-label="Skip quick check" onPress={skipQuickCheck} />
+        </>
+      ) : (
+        <>
+          <ProgressBar label="Session progress" fraction={number / count} style={styles.progress} />
+          <AppText variant="callout" color="muted" aria-live="polite" style={styles.position}>
+            {position}
+          </AppText>
+        </>
+      )}
+      <IconButton
+        icon="arrow-undo"
+        label="Undo"
+        color={canUndo ? "accent" : "muted"}
+        disabled={!canUndo}
+        onPress={undoAnswer}
       />
-      <AppText variant="callout" color="muted" aria-live="polite" style={styles.position}>
-        {position}
-      </AppText>
-      <UndoButton />
     </View>
-  );
-}
-
-function EndButton() {
-  const { endSession } = useStudyService();
-  useAndroidBack(endSession);
-  return <IconButton icon="close" label="End session" onPress={endSession} />;
-}
-
-function UndoButton() {
-  const { undoAnswer } = useStudyService();
-  const canUndo = useStudyState(({ undoTarget }) => undoTarget !== null);
-  return (
-    <IconButton
-      icon="arrow-undo"
-      label="Undo"
-      color={canUndo ? "accent" : "muted"}
-      disabled={!canUndo}
-      onPress={undoAnswer}
-    />
   );
 }
 
@@ -59,9 +62,11 @@ const styles = StyleSheet.create({
     ...COLUMN_STYLE,
     flexDirection: "row",
     alignItems: "center",
-    gap: GAP,
+    gap: 10,
     paddingBottom: GAP,
   },
   progress: { flex: 1 },
+  check: { flex: 1, gap: 4 },
+  checkLabels: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
   position: { fontVariant: ["tabular-nums"] },
 });

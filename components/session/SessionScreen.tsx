@@ -1,20 +1,24 @@
-import { router, useFocusEffect } from "expo-router";
+import { getCurrentCard } from "@sumizora/core";
+import { useFocusEffect } from "expo-router";
 import { useCallback, useEffect } from "react";
 
+import { CataloguePending } from "@/components/kanji/CataloguePending";
 import { FullScreen } from "@/components/ui/FullScreen";
+import { useCatalogue } from "@/hooks/useCatalogue";
 import { useStudyService, useStudyState } from "@/hooks/useStudyService";
 import { navigateBack } from "@/services/navigation";
-import { getCurrentCard } from "@/services/study/session-state";
 
-import { CardStack } from "./CardStack";
+import { CurrentCard } from "./CurrentCard";
 import { SessionHeader } from "./SessionHeader";
 import { SummaryView } from "./SummaryView";
 
 export function SessionScreen() {
   const { resumeSession } = useStudyService();
   const session = useStudyState((state) => state.session);
+  const catalogue = useCatalogue();
 
   const card = session && getCurrentCard(session);
+  const kanji = card && catalogue?.itemsById.get(card.kanjiId);
   const hasSummary = session !== null && !card && session.reviews.length > 0;
   const isEmpty = !card && !hasSummary;
 
@@ -25,16 +29,20 @@ export function SessionScreen() {
     }, [isEmpty]),
   );
 
-  if (hasSummary) return <SummaryView reviews={session.reviews} onOpenItem={openItemSheet} />;
+  if (hasSummary) return <SummaryView session={session} />;
   if (!card) return null;
   return (
     <FullScreen>
-      <SessionHeader cardIndex={session.cardIndex} cardCount={session.cards.length} />
-      <CardStack session={session} onOpenItem={openItemSheet} />
+      <SessionHeader session={session} />
+      {kanji ? (
+        <CurrentCard
+          key={`${session.id}:${session.cardIndex}:${kanji.id}`}
+          card={card}
+          kanji={kanji}
+        />
+      ) : (
+        <CataloguePending />
+      )}
     </FullScreen>
   );
-}
-
-function openItemSheet(id: string): void {
-  router.push({ pathname: "/item/[id]", params: { id } });
 }

@@ -1,35 +1,26 @@
-import type { Kanji, WritingOutcome } from "@sumizora/core";
-import { useState } from "react";
+import type { CardOfKind, Kanji } from "@sumizora/core";
 
 import { WritingCard } from "@/components/writing/WritingCard";
-import { useStudyService } from "@/hooks/useStudyService";
-import { getCurrentCard, getWritingResult } from "@/services/study/session-state";
+import { useForegroundTimer } from "@/hooks/useForegroundTimer";
+import { useStudyService, useStudyState } from "@/hooks/useStudyService";
 
 interface SessionWritingCardProps {
+  card: CardOfKind<"writing">;
   kanji: Kanji;
-  getElapsedMs: () => number;
 }
 
-export function SessionWritingCard({ kanji, getElapsedMs }: SessionWritingCardProps) {
-  const { store, answerCard, reportWriting, skipCard } = useStudyService();
-  const [result, setResult] = useState(() => {
-    const { session } = store.getState();
-    const isCurrent = session && getCurrentCard(session)?.kanjiId === kanji.id;
-    return isCurrent ? getWritingResult(session) : undefined;
-  });
-
-  function saveOutcome(outcome: WritingOutcome): void {
-    setResult(outcome.result);
-    reportWriting({ result: outcome.result, durationMs: getElapsedMs() });
-  }
+export function SessionWritingCard({ card, kanji }: SessionWritingCardProps) {
+  const { reportWriting, leaveCard } = useStudyService();
+  const storedAnswer = useStudyState(({ session }) => session?.writing?.answer);
+  const getElapsedMs = useForegroundTimer();
 
   return (
     <WritingCard
       kanji={kanji}
-      hasGuide
-      outcome={result && { result }}
-      onOutcome={saveOutcome}
-      onContinue={() => (result ? answerCard({ result, durationMs: getElapsedMs() }) : skipCard())}
+      hasGuide={card.hasGuide}
+      outcome={storedAnswer}
+      onOutcome={(outcome) => reportWriting({ ...outcome, durationMs: getElapsedMs() })}
+      onContinue={() => leaveCard(getElapsedMs())}
     />
   );
 }

@@ -9,13 +9,10 @@ import { ListCard } from "@/components/ui/ListCard";
 import { Touchable } from "@/components/ui/Touchable";
 import { GAP, GUTTER, MIN_TOUCH_SIZE } from "@/constants/layout";
 
-interface SummaryItemsProps {
-  summary: SessionSummary;
-  onOpenItem: (id: string) => void;
-}
+import { openItemSheet } from "./open-item-sheet";
 
 /** The session's new and forgotten items. */
-export function SummaryItems({ summary, onOpenItem }: SummaryItemsProps) {
+export function SummaryItems({ summary }: { summary: SessionSummary }) {
   const newItems = getItems(getCatalogueIndex(), summary.newIds);
   const forgottenItems = getItems(getCatalogueIndex(), summary.forgottenIds);
 
@@ -31,7 +28,7 @@ export function SummaryItems({ summary, onOpenItem }: SummaryItemsProps) {
               <Touchable
                 key={item.id}
                 aria-label={`${item.id}, ${item.keyword}`}
-                onPress={() => onOpenItem(item.id)}
+                onPress={() => openItemSheet(item.id)}
                 style={styles.glyph}
               >
                 <Glyph item={item} size={32} />
@@ -52,7 +49,7 @@ export function SummaryItems({ summary, onOpenItem }: SummaryItemsProps) {
             Worth another look
           </AppText>
           {forgottenItems.map((item) => (
-            <KanjiRow key={item.id} item={item} onPress={onOpenItem} />
+            <KanjiRow key={item.id} item={item} onPress={openItemSheet} />
           ))}
         </ListCard>
       )}

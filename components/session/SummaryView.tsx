@@ -1,5 +1,10 @@
-import { getNextLesson, getStreak, type Review, summarizeSession } from "@sumizora/core";
-import { useMemo } from "react";
+import {
+  getNextLesson,
+  listDueAndNewWords,
+  listOpenWordsWith,
+  summarizeSession,
+  type StudySession,
+} from "@sumizora/core";
 
 import { SessionSky } from "@/components/sky/SessionSky";
 import { SkyScreen } from "@/components/sky/SkyScreen";
@@ -7,37 +12,35 @@ import { PathEndCard } from "@/components/study/PathEndCard";
 import { IconButton } from "@/components/ui/IconButton";
 import { StatRow, StatTile } from "@/components/ui/StatTile";
 import { GUTTER } from "@/constants/layout";
-import { useProgress } from "@/hooks/useProgress";
+import { useCalendar, useNow } from "@/hooks/useCalendar";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
-import { useStudyScope } from "@/hooks/useStudyScope";
+import { useWordScope } from "@/hooks/useStudyScope";
 import { useStudyService, useStudyState } from "@/hooks/useStudyService";
-import { useToday } from "@/hooks/useToday";
 import { formatCount } from "@/services/format";
 import { navigateBack } from "@/services/navigation";
 
 import { type Action, ActionBar } from "./ActionBar";
 import { SummaryItems } from "./SummaryItems";
+import { SummaryWords } from "./SummaryWords";
 
-interface SummaryViewProps {
-  reviews: readonly Review[];
-  onOpenItem: (id: string) => void;
-}
+export function SummaryView({ session }: { session: StudySession }) {
+  const { startWordRound } = useStudyService();
+  const scope = useWordScope();
+  const now = useNow();
+  const { streak } = useCalendar();
 
-export function SummaryView({ reviews, onOpenItem }: SummaryViewProps) {
-  const { startPracticeRound } = useStudyService();
-  const scope = useStudyScope();
-  const streakLength = getStreak(useProgress(), useToday()).current;
-  const summary = useMemo(() => summarizeSession(reviews), [reviews]);
-  const { itemIds, newIds, forgottenIds, xp, durationMs } = summary;
+  const summary = summarizeSession(session);
+  const { itemIds, newIds, wordIds, countsForStreak, xp, durationMs } = summary;
   const hasNewItems = newIds.length > 0;
-  const practiceIds = [...newIds, ...forgottenIds];
+  const studiedWords = scope.words.filter(({ id }) => wordIds.includes(id));
+  const reviewedIds = [...itemIds, ...studiedWords.flatMap(({ kanjiIds }) => kanjiIds)];
 
   const actions: Action[] = [
     {
-      label: "Practise these",
+      label: "Read words",
       variant: "secondary",
-      isHidden: practiceIds.length === 0,
-      onPress: () => startPracticeRound(practiceIds),
+      isHidden: listDueAndNewWords({ ...scope, now }).length === 0,
+      onPress: () => startWordRound(newIds, scope.words),
     },
     { label: "Done", keyName: "Space", onPress: navigateBack },
   ];
@@ -45,18 +48,27 @@ export function SummaryView({ reviews, onOpenItem }: SummaryViewProps) {
   return (
     <>
       <SkyScreen
-        backdrop={<SessionSky kanjiIds={hasNewItems ? newIds : itemIds} />}
+        backdrop={<SessionSky kanjiIds={hasNewItems ? newIds : reviewedIds} />}
         title={hasNewItems ? formatCount(newIds.length, "new star") : "Nicely done"}
-        subtitle={streakLength > 0 ? `Day ${streakLength} of your streak` : undefined}
+        subtitle={
+          countsForStreak && streak.current > 0 ? `Day ${streak.current} of your streak` : undefined
+        }
         footer={<ActionBar actions={actions} />}
       >
         <StatRow>
-          <StatTile icon="albums" iconColor="accent" label="Items" value={`${itemIds.length}`} />
+          <StatTile
+            icon="albums"
+            iconColor="accent"
+            label="Items"
+            value={`${itemIds.length + wordIds.length}`}
+          />
           <StatTile icon="star" iconColor="gold" label="XP" value={`+${xp}`} />
           <StatTile icon="time" iconColor="violet" label="Time" value={formatTimer(durationMs)} />
         </StatRow>
         {hasNewItems && !getNextLesson(scope) && <PathEndCard />}
-        <SummaryItems summary={summary} onOpenItem={onOpenItem} />
+        <SummaryWords title="You can now read" words={listOpenWordsWith(newIds, scope)} />
+        <SummaryWords title="Words in this round" words={studiedWords} />
+        <SummaryItems summary={summary} />
       </SkyScreen>
       <FloatingUndoButton />
     </>
@@ -83,6 +95,6 @@ function FloatingUndoButton() {
 
 /** Formats `durationMs` as m:ss. */
 function formatTimer(durationMs: number): string {
-  const seconds = Math.round(durationMs / 1000);
+  const seconds = Math.ceil(durationMs / 1000);
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
 }

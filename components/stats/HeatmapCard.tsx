@@ -1,13 +1,12 @@
-import { buildHeatmap, HEATMAP_STEP_MINIMUMS, type DayActivity } from "@sumizora/core";
-import { useMemo, useState } from "react";
+import { buildHeatmap, HEATMAP_STEP_MINIMUMS, type ActivityTotals } from "@sumizora/core";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { GAP } from "@/constants/layout";
-import { useProgress } from "@/hooks/useProgress";
+import { useCalendar } from "@/hooks/useCalendar";
 import { useTheme } from "@/hooks/useTheme";
-import { useToday } from "@/hooks/useToday";
 import { formatCount, formatDuration, formatNumber } from "@/services/format";
 import { formatDate } from "@/services/format-date";
 
@@ -15,9 +14,9 @@ import { CELLS_PER_GRID, HeatmapGrid } from "./HeatmapGrid";
 import { Readout } from "./Readout";
 
 export function HeatmapCard() {
-  const { days } = useProgress();
-  const today = useToday();
-  const cells = useMemo(() => buildHeatmap(days, today), [days, today]);
+  const calendar = useCalendar();
+  const { today, activityByDate } = calendar;
+  const cells = buildHeatmap(calendar);
   const [touchedDate, setTouchedDate] = useState<string>();
   const selectedDate = touchedDate ?? today;
   const gridProps = { selectedDate, onSelect: setTouchedDate };
@@ -26,7 +25,7 @@ export function HeatmapCard() {
     <Card style={styles.card}>
       <Readout
         chartName="Activity"
-        value={describeActivity(days.get(selectedDate))}
+        value={describeActivity(activityByDate.get(selectedDate))}
         caption={selectedDate === today ? "Today" : formatDate(selectedDate, "EEEE d MMM yyyy")}
         index={cells.findIndex(({ date }) => date === selectedDate)}
         count={cells.length}
@@ -60,7 +59,7 @@ function formatRange(minimum: number, nextMinimum: number | undefined): string {
   return minimum === 0 ? "0" : `${minimum}–${nextMinimum - 1}`;
 }
 
-function describeActivity(activity: DayActivity | undefined): string {
+function describeActivity(activity: ActivityTotals | undefined): string {
   if (!activity) return "No reviews";
   const { reviews, xp, durationMs } = activity;
   return `${formatCount(reviews, "review")} · ${formatNumber(xp)} XP · ${formatDuration(durationMs)}`;

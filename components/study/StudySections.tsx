@@ -1,21 +1,20 @@
-import { router } from "expo-router";
-
 import { ListCard } from "@/components/ui/ListCard";
-import { ListRow } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
 import { StatRow, StatTile } from "@/components/ui/StatTile";
 import { formatCount, formatNumber } from "@/services/format";
 
+import { FirstDayCard } from "./FirstDayCard";
+import { KnownKanjiRow } from "./KnownKanjiRow";
 import { NextLessonCard } from "./NextLessonCard";
 import { PathEndCard } from "./PathEndCard";
+import { PracticeSection } from "./PracticeSection";
 import type { StudyHome } from "./useStudyHome";
 
 /** Everything below today's session on Study home. */
-export function StudySections(home: StudyHome) {
-  const { streakLength, todayXp, nextLesson, canStrengthen, mainAction, startSession } = home;
-
+export function StudySections({ streakLength, todayXp, nextLesson, isBeginner }: StudyHome) {
   return (
     <>
+      {isBeginner && <FirstDayCard />}
       <StatRow>
         <StatTile
           icon="flame"
@@ -33,23 +32,12 @@ export function StudySections(home: StudyHome) {
       <Section title={nextLesson ? "Next on your path" : "Your path"}>
         {nextLesson ? <NextLessonCard item={nextLesson} /> : <PathEndCard />}
       </Section>
-      <ListCard>
-        {canStrengthen && !home.isRestoring && mainAction !== "strengthen" && (
-          <ListRow
-            icon="refresh"
-            label="Strengthen"
-            aria-label="Strengthen"
-            detail="A session with no new lessons"
-            onPress={() => startSession("strengthen")}
-          />
-        )}
-        <ListRow
-          icon="checkmark-done"
-          label="I already know some kanji"
-          detail="Mark a whole level, or paste a list"
-          onPress={() => router.push("/known")}
-        />
-      </ListCard>
+      <PracticeSection />
+      {!isBeginner && (
+        <ListCard>
+          <KnownKanjiRow />
+        </ListCard>
+      )}
     </>
   );
 }

@@ -1,22 +1,39 @@
 import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 
 import { LearnerSky } from "@/components/sky/LearnerSky";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { EqualRow } from "@/components/ui/EqualRow";
+import { Icon } from "@/components/ui/Icon";
 import { GAP } from "@/constants/layout";
 import { SKY_COLORS } from "@/constants/palette";
+import { useAccess } from "@/hooks/useAccess";
 import { useSettings } from "@/hooks/useSettings";
+import { usePlanOptions, useWordScope } from "@/hooks/useStudyScope";
+import { useToday } from "@/hooks/useToday";
+import { useUserServices } from "@/hooks/useUserServices";
 import { formatCount } from "@/services/format";
 
 import { DailySizeStepper } from "./DailySizeStepper";
+import { describeGain, describeModes } from "./today-messages";
 import type { StudyHome } from "./useStudyHome";
 
 export function TodayCard(home: StudyHome) {
-  const { mainAction, isRestoring, startSession, resumeSession } = home;
+  const { mainAction, isDone, startSession, resumeSession } = home;
   const { settings } = useSettings();
-  const message = getMessage(home);
+  const { access } = useAccess();
+  const isRevalidating = useStore(
+    useUserServices().entitlement.store,
+    (state) => state.isRevalidating,
+  );
+  const planOptions = usePlanOptions();
+  const wordScope = useWordScope();
+  const today = useToday();
+
+  const message = isDone ? describeGain(today, wordScope) : getInvitation(home);
+  const mainVariant = isDone ? "sky" : "primary";
 
   return (
     <Card style={styles.card}>
@@ -25,9 +42,12 @@ export function TodayCard(home: StudyHome) {
       </View>
       <View style={styles.sizeRow}>
         <View style={styles.size}>
-          <AppText variant="caption" color="skyMuted">
-            Today’s session
-          </AppText>
+          <View style={styles.status}>
+            {isDone && <Icon name="checkmark-circle" size={16} color="starGlow" />}
+            <AppText variant="callout" color="skyMuted" style={styles.statusText}>
+              {isDone ? "Done for today" : "Today’s session"}
+            </AppText>
+          </View>
           <AppText variant="title" color="skyText" aria-live="polite">
             {formatCount(settings.dailySize, "item")}
           </AppText>
@@ -42,28 +62,41 @@ export function TodayCard(home: StudyHome) {
       <EqualRow>
         <Button
           label="Start"
-          variant={mainAction === "standard" ? "primary" : "sky"}
-          isLoading={isRestoring}
+          variant={mainAction === "standard" ? mainVariant : "sky"}
+          isLoading={isRevalidating}
           onPress={() => startSession("standard")}
         />
         {mainAction === "strengthen" && (
           <Button
             label="Strengthen"
-            isLoading={isRestoring}
+            variant={mainVariant}
+            isLoading={isRevalidating}
             onPress={() => startSession("strengthen")}
           />
         )}
         {mainAction === "resume" && <Button label="Resume" onPress={resumeSession} />}
       </EqualRow>
+      {mainAction === "strengthen" && <Footnote text={describeModes(planOptions)} />}
+      {access === "stale" && !isRevalidating && (
+        <Footnote text="We couldn’t check your subscription, so sessions hold only the free kanji for now." />
+      )}
     </Card>
   );
 }
 
-function getMessage({ mainAction, isReturning, canStrengthen }: StudyHome): string | undefined {
+function Footnote({ text }: { text: string }) {
+  return (
+    <AppText variant="caption" color="skyMuted" align="center">
+      {text}
+    </AppText>
+  );
+}
+
+function getInvitation({ mainAction, isReturning, isBeginner }: StudyHome): string | undefined {
   if (mainAction === "resume") return "Your session is just where you left it.";
   if (mainAction === "strengthen") return "A good day to brighten your stars.";
   if (isReturning) return "Welcome back. Your sky is just as you left it.";
-  return canStrengthen ? undefined : "Simple shapes first. They build all the rest.";
+  return isBeginner ? "Simple shapes first. They build all the rest." : undefined;
 }
 
 const styles = StyleSheet.create({
@@ -72,4 +105,6 @@ const styles = StyleSheet.create({
   sky: { position: "absolute", top: 0, left: 0, right: 0, height: 200 },
   sizeRow: { flexDirection: "row", alignItems: "flex-end", gap: GAP },
   size: { flex: 1 },
+  status: { flexDirection: "row", alignItems: "center", gap: 4 },
+  statusText: { flexShrink: 1 },
 });

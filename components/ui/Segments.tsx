@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { MIN_TOUCH_SIZE } from "@/constants/layout";
+import type { ColorName } from "@/constants/palette";
 import { useTheme } from "@/hooks/useTheme";
 
 import { AppText } from "./AppText";
@@ -10,16 +11,23 @@ interface SegmentsProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
+  trackColor?: ColorName;
   onChange: (value: Value) => void;
 }
 
-export function Segments<Value>({ label, options, value, onChange }: SegmentsProps<Value>) {
+export function Segments<Value>({
+  label,
+  options,
+  value,
+  trackColor = "card",
+  onChange,
+}: SegmentsProps<Value>) {
   const { colors } = useTheme();
   return (
     <View
       role="tablist"
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.card }]}
+      style={[styles.track, { backgroundColor: colors[trackColor] }]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;

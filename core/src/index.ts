@@ -7,5 +7,6 @@ export * from "./progress/index.ts";
 export * from "./random.ts";
 export * from "./scheduling/index.ts";
 export * from "./search/index.ts";
+export * from "./session/index.ts";
 export * from "./stats/index.ts";
 export * from "./writing/index.ts";

@@ -25,17 +25,22 @@ export async function startSession(page: Page, buttonName = "Start") {
   await expect(page.getByTestId(CARD_TEST_ID)).toBeVisible();
 }
 
-/** Completes a lesson, grades a recall card with `result`, or skips a writing card. */
+/** Completes a lesson, grades a card that asks for a grade with `result`, or moves on. */
 export async function answerCard(page: Page, result: ReviewResult = "pass") {
   const card = await getCurrentCard(page);
+  const element = await getCard(page, card).elementHandle();
+  const recallNames = ["Show answer", result === "pass" ? /^(Knew it|Continue)$/ : "Forgot"];
   const buttonNames = {
     lesson: ["Got it"],
-    recall: ["Show answer", result === "pass" ? "Knew it" : "Forgot"],
+    recall: recallNames,
     writing: ["Skip"],
+    comparison: ["Continue"],
+    "word-lesson": ["Got it"],
+    "word-recall": recallNames,
   }[card.kind];
   // A dispatched click has no position, so quick answers are not taken for a double tap.
   for (const name of buttonNames) await getButton(page, name).dispatchEvent("click");
-  await expect(getCard(page, card)).toBeHidden();
+  await element.waitForElementState("hidden");
   return card;
 }
 
@@ -45,10 +50,14 @@ export async function answerCards(page: Page, count: number) {
   return cards;
 }
 
-/** Answers every remaining card, and returns those cards. */
+/** Answers every remaining card, and returns those that are not part of a quick check. */
 export async function finishSession(page: Page) {
   const cards: SessionCard[] = [];
-  while (await getButton(page, "End session").isVisible()) cards.push(await answerCard(page));
+  while (await getButton(page, "End session").isVisible()) {
+    const isQuickCheck = await getButton(page, "Skip quick check").isVisible();
+    const card = await answerCard(page);
+    if (!isQuickCheck) cards.push(card);
+  }
   await expect(getButton(page, "Done")).toBeVisible();
   return cards;
 }

@@ -9,6 +9,7 @@ import type { SendRequest } from "@/services/api/http-client";
 import { createUserApi } from "@/services/api/user-api";
 import type { Ports } from "@/services/ports";
 import type { UserStorage } from "@/services/storage/device-storage";
+import { createStudyService } from "@/services/study/study-service";
 
 export type UserServices = ReturnType<typeof createUserServices>;
 
@@ -35,7 +36,9 @@ export function createUserServices({ ports, account, storage, sendRequest }: Use
   const getToday = () => getLocalDate(ports.clock.now(), settings.store.getState().timeZone);
   const todayStore = createStore(getToday);
   settings.store.subscribe(() => todayStore.setState(getToday()));
+  const minuteStore = createStore(() => ports.clock.now());
   const unsubscribeFromMinutes = subscribeToMinutes(ports, () => {
+    minuteStore.setState(ports.clock.now());
     todayStore.setState(getToday());
     entitlement.observeClock();
     const { access, isPaymentPending } = entitlement.store.getState();
@@ -51,7 +54,9 @@ export function createUserServices({ ports, account, storage, sendRequest }: Use
     account,
     storage: storage.screens,
     ...syncedServices,
+    study: createStudyService({ ...syncedServices, ports, storage: storage.screens, todayStore }),
     todayStore,
+    minuteStore,
     sendRequest,
     exportData: () => exportData(context, syncedServices),
     dispose,

@@ -27,6 +27,14 @@ export const COLLECTIONS = {
     limitMessage: "You’ve reached the limit of 5,000 stories.",
     batchSize: 50,
   },
+  /** "Learn this next" choices. The highest `order` is taught first. */
+  picks: {
+    keySchema: kanjiIdSchema,
+    valueSchema: z.object({ order: z.int() }),
+    maxCount: 500,
+    limitMessage: "You already have 500 kanji lined up. Learn some of them first.",
+    batchSize: 500,
+  },
 } satisfies Record<string, CollectionDefinition>;
 
 export type CollectionName = keyof typeof COLLECTIONS;

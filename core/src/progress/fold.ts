@@ -1,5 +1,5 @@
 import type { Review } from "../contract/reviews.ts";
-import { addToDay, addToTotals, createEmptyDay } from "./activity.ts";
+import { addToDay, addToTotals, createEmptyDay, getDayKey } from "./activity.ts";
 import {
   createUnseenState,
   createUnseenWordState,
@@ -99,7 +99,9 @@ function countReviews(base: Activity, reviews: readonly Review[]): Activity {
   const days = createMapDraft(base.days);
   const totals = { ...base.totals };
   for (const review of reviews.filter(isStudyReview)) {
-    addToDay(days.getMutable(review.day, createEmptyDay), review);
+    const dayKey = getDayKey(review.day, review.timeZone);
+    const day = days.getMutable(dayKey, () => createEmptyDay(review));
+    addToDay(day, review);
     addToTotals(totals, review);
   }
   return { days: days.buildMap(), totals };

@@ -1,3 +1,4 @@
+export { buildCalendar, type Calendar } from "./calendar.ts";
 export {
   getDateOfEpochDay,
   getEpochDay,
@@ -18,5 +19,4 @@ export { getRecallProbability, isDue, isLearned } from "./memory.ts";
 export { sequenceReviews } from "./order.ts";
 export { createReview, type ReviewInput } from "./review.ts";
 export { isSnapshotCurrent, parseProgress, serializeProgress } from "./snapshot.ts";
-export { getStreak } from "./streak.ts";
-export type { DayActivity, ItemState, LocalDate, Progress } from "./types.ts";
+export type { ActivityTotals, ItemState, LocalDate, Progress } from "./types.ts";

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { getDayKey } from "./activity.ts";
 import {
   decodeItem,
   decodeWord,
@@ -22,6 +23,9 @@ type DayRow = [
   sessionKeys: readonly string[],
   /** Without it, the sessions share `sessionDurationMs` equally. */
   sessionDurationsMs?: readonly number[],
+  timeZone?: string | null,
+  firstAt?: number,
+  lastAt?: number,
 ];
 
 // The version determines the row layout. Validating each field would slow every launch.
@@ -38,7 +42,7 @@ export function serializeProgress({ itemStates, wordStates, days, totals }: Prog
     version: SNAPSHOT_VERSION,
     items: Array.from(itemStates.values(), encodeItem),
     words: Array.from(wordStates, encodeWord),
-    days: Array.from(days, encodeDay),
+    days: Array.from(days.values(), encodeDay),
     totals,
   } satisfies z.infer<typeof snapshotSchema>);
 }
@@ -50,7 +54,7 @@ export function parseProgress(text: string): Progress | null {
     return {
       itemStates: new Map(items.map((row) => [row[0], decodeItem(row)])),
       wordStates: new Map(words.map((row) => [row[0], decodeWord(row)])),
-      days: new Map(days.map((row) => [row[0], decodeDay(row)])),
+      days: new Map(days.map((row) => [getDayKey(row[0], row[7]), decodeDay(row)])),
       totals,
     };
   } catch {
@@ -63,19 +67,32 @@ export function isSnapshotCurrent(text: string): boolean {
   return text.startsWith(`{"version":${SNAPSHOT_VERSION},`);
 }
 
-function encodeDay([date, day]: [LocalDate, DayActivity]): DayRow {
-  const keys = day.sessions.map(([key]) => key);
+function encodeDay(day: DayActivity): DayRow {
   const durationsMs = day.sessions.map(([, durationMs]) => durationMs);
-  const totalMs = durationsMs.reduce((sum, durationMs) => sum + durationMs, 0);
-  const row = [date, day.reviews, day.xp, day.durationMs, totalMs, keys] as const;
-  return keys.length > 1 ? [...row, durationsMs] : [...row];
+  return [
+    day.date,
+    day.reviews,
+    day.xp,
+    day.durationMs,
+    durationsMs.reduce((sum, durationMs) => sum + durationMs, 0),
+    day.sessions.map(([key]) => key),
+    durationsMs,
+    day.timeZone,
+    day.firstAt,
+    day.lastAt,
+  ];
 }
 
 function decodeDay(row: DayRow): DayActivity {
+  const firstAt = row[8] ?? Date.parse(`${row[0]}T12:00:00Z`);
   return {
+    date: row[0],
     reviews: row[1],
     xp: row[2],
     durationMs: row[3],
     sessions: row[5].map((key, index) => [key, row[6]?.[index] ?? row[4] / row[5].length]),
+    timeZone: row[7] ?? null,
+    firstAt,
+    lastAt: row[9] ?? firstAt,
   };
 }

@@ -65,7 +65,18 @@ export interface ActivityTotals {
   durationMs: number;
 }
 
-export interface DayActivity extends ActivityTotals {
+/** A period within one local date. */
+export interface DayPeriod {
+  date: LocalDate;
+  /** The IANA zone of `date`. Null for reviews that do not state theirs. */
+  timeZone: string | null;
+  /** Epoch milliseconds. */
+  firstAt: number;
+  lastAt: number;
+}
+
+/** The reviews of one date in one time zone. */
+export interface DayActivity extends DayPeriod, ActivityTotals {
   /** The time that each session took on this day, sorted by its abbreviated id. */
   sessions: readonly (readonly [key: string, durationMs: number])[];
 }
@@ -74,9 +85,16 @@ export interface DayActivity extends ActivityTotals {
 export interface Progress {
   itemStates: ItemStates;
   wordStates: WordStates;
-  /** Holds only dates with at least one review, in no particular order. */
-  days: ReadonlyMap<LocalDate, DayActivity>;
+  /** Keyed by date and time zone. Holds only days with a review, in no particular order. */
+  days: ReadonlyMap<string, DayActivity>;
   totals: ActivityTotals;
+}
+
+export interface ZonedTime {
+  /** Epoch milliseconds. */
+  now: number;
+  /** An IANA name. */
+  timeZone: string;
 }
 
 export interface Streak {

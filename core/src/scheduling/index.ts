@@ -1,12 +1,19 @@
+export type { CardOfKind, SessionCard } from "./cards.ts";
 export { extractKanji, planKnownItems, type KnownPlan } from "./known.ts";
-export { getMissingParts, getNextLesson } from "./lessons.ts";
+export { getMissingParts, getNextLesson, selectLessons } from "./lessons.ts";
+export { countSessionsUntilPick, planSession } from "./plan.ts";
+export { buildPracticeSession, buildSetPracticeSession, listPracticeSkills } from "./practice.ts";
 export { getRecommendedMode, isLongAbsence } from "./recommendation.ts";
-export { buildPracticeRound, buildSession } from "./session.ts";
-export { summarizeSession, type SessionSummary } from "./summary.ts";
+export { canReviewItem } from "./scope.ts";
+export { buildSession } from "./session.ts";
 export {
-  CARD_KINDS,
-  type SessionCard,
+  SKILLS,
+  type LessonChoices,
+  type PlanOptions,
   type SessionMode,
   type SessionOptions,
+  type Skill,
   type StudyScope,
+  type WordScope,
 } from "./types.ts";
+export { buildWordRound, listDueAndNewWords, listOpenWordsWith } from "./words.ts";

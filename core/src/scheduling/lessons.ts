@@ -1,7 +1,9 @@
 import { getItems } from "../catalogue/lookup.ts";
 import type { KanjiSummary } from "../catalogue/types.ts";
 import { isLearned } from "../progress/memory.ts";
-import type { StudyScope } from "./types.ts";
+import type { LessonChoices, StudyScope } from "./types.ts";
+
+type LessonOptions = StudyScope & LessonChoices;
 
 /** Returns the unlearned parts of `item` at every depth, each after its own parts. */
 export function getMissingParts(item: KanjiSummary, scope: StudyScope): KanjiSummary[] {
@@ -12,33 +14,44 @@ export function getMissingParts(item: KanjiSummary, scope: StudyScope): KanjiSum
 }
 
 /** Returns undefined at the end of the unlocked path. */
-export function getNextLesson(
-  scope: StudyScope,
-  priorityIds?: readonly string[],
-): KanjiSummary | undefined {
-  return selectLessons(1, scope, priorityIds)[0];
+export function getNextLesson(options: LessonOptions): KanjiSummary | undefined {
+  return selectLessons(1, options)[0];
+}
+
+/** Returns the lessons that "Learn this next" asks for: each picked item after its parts. */
+export function listPickedLessons(options: LessonOptions): KanjiSummary[] {
+  return listLessons(getItems(options.catalogue, options.pickedIds ?? []), Infinity, options);
 }
 
 /**
- * Returns up to `count` lessons: `priorityIds` after their missing parts, then the path.
- * A selected lesson makes its dependants available.
+ * Returns up to `count` lessons: the learner's choices, then the path. The unlearned parts of
+ * marked kanji wait until a lesson needs them, or until no other lesson is left.
  */
-export function selectLessons(
-  count: number,
-  scope: StudyScope,
-  priorityIds: readonly string[] = [],
-): KanjiSummary[] {
-  const { catalogue, itemStates, isLocked } = scope;
-  const lessons = new Map<string, KanjiSummary>();
-  const isTaught = (id: string) => isLearned(itemStates.get(id)) || lessons.has(id);
-  const needsLesson = (item: KanjiSummary) => !isTaught(item.id) && !isLocked(item);
+export function selectLessons(count: number, options: LessonOptions): KanjiSummary[] {
+  const { catalogue, pickedIds = [], queuedIds = [] } = options;
+  const chosenItems = getItems(catalogue, [...pickedIds, ...queuedIds]);
+  const deferredParts = getPartsOfMarkedItems(options);
+  const pathItems = catalogue.items.filter((item) => !deferredParts.has(item));
+  return listLessons(chosenItems.concat(pathItems, catalogue.items), count, options);
+}
 
-  const priorityItems = getItems(catalogue, priorityIds)
-    .filter(needsLesson)
-    .flatMap((item) => [...getMissingParts(item, scope), item]);
-  for (const item of priorityItems.concat(catalogue.items)) {
+/** Returns the first `count` lessons that teach `targets` in order, each after its missing parts. */
+function listLessons(targets: readonly KanjiSummary[], count: number, scope: StudyScope) {
+  const lessons = new Set<KanjiSummary>();
+  for (const target of targets) {
     if (lessons.size >= count) break;
-    if (needsLesson(item) && item.componentIds.every(isTaught)) lessons.set(item.id, item);
+    if (isLearned(scope.itemStates.get(target.id)) || scope.isLocked(target)) continue;
+    const missingParts = getMissingParts(target, scope);
+    if (missingParts.some(scope.isLocked)) continue;
+    for (const item of [...missingParts, target]) lessons.add(item);
   }
-  return [...lessons.values()];
+  return [...lessons].slice(0, count);
+}
+
+function getPartsOfMarkedItems(scope: StudyScope): Set<KanjiSummary> {
+  const markedIds = [...scope.itemStates.values()]
+    .filter((state) => state.stateBeforeMark !== null)
+    .map(({ kanjiId }) => kanjiId);
+  const markedItems = getItems(scope.catalogue, markedIds);
+  return new Set(markedItems.flatMap((item) => getMissingParts(item, scope)));
 }

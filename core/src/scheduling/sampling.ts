@@ -3,37 +3,15 @@ import type { RandomSource } from "../random.ts";
 /** Bounds the expected number of rejections when every weight is near 0. */
 const MIN_WEIGHT = 0.02;
 
-/** Returns the `count` values with the lowest keys, ascending. Ties keep their input order. */
-export function selectLowest<Value>(
+/** Returns `values` by ascending key, which is computed once. Ties keep their input order. */
+export function sortByKey<Value>(
   values: readonly Value[],
-  count: number,
   getKey: (value: Value) => number,
 ): Value[] {
-  // `count` is far smaller than `values`, so a bounded insertion is much faster than a full sort.
-  const lowestValues: Value[] = [];
-  const lowestKeys: number[] = [];
-  let cutoffKey = Infinity;
-  for (const value of values) {
-    const key = getKey(value);
-    if (key >= cutoffKey) continue;
-    const index = findUpperBound(lowestKeys, key);
-    lowestKeys.splice(index, 0, key);
-    lowestValues.splice(index, 0, value);
-    cutoffKey = lowestKeys[count - 1] ?? Infinity;
-  }
-  return lowestValues.slice(0, count);
-}
-
-/** Returns the index of the first of `sortedKeys` that is greater than `key`. */
-function findUpperBound(sortedKeys: readonly number[], key: number): number {
-  let low = 0;
-  let high = sortedKeys.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (key < (sortedKeys[middle] ?? Infinity)) high = middle;
-    else low = middle + 1;
-  }
-  return low;
+  return values
+    .map((value) => ({ value, key: getKey(value) }))
+    .sort((a, b) => a.key - b.key)
+    .map(({ value }) => value);
 }
 
 /**

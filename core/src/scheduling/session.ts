@@ -1,92 +1,79 @@
-import { DUE_PROBABILITY, getDecay, getRecallProbability, isDue } from "../progress/memory.ts";
+import { DUE_PROBABILITY, getRecallProbability, isDue } from "../progress/memory.ts";
 import type { ItemState } from "../progress/types.ts";
-import { selectLessons } from "./lessons.ts";
-import { interleaveEvenly, sampleWeighted, selectLowest, shuffleValues } from "./sampling.ts";
-import type { SessionCard, SessionMode, SessionOptions } from "./types.ts";
-import { getWeakness } from "./weakness.ts";
+import type { SessionCard } from "./cards.ts";
+import { planSession } from "./plan.ts";
+import { interleaveEvenly, sampleWeighted, shuffleValues } from "./sampling.ts";
+import type { SessionMode, SessionOptions } from "./types.ts";
+import { sortWeakestFirst } from "./weakness.ts";
+import { createWritingCard, selectWritings } from "./writing.ts";
 
-const REVIEW_SHARE = 0.6;
-const WRITING_SHARE = 0.2;
+const WRITING_SHARE_OF_SESSION = 0.2;
+const REVIEWS_PER_WRITING = 3;
+
+const PRINT_MIN_STABILITY = 9;
+const PRINT_PROBABILITY = 0.5;
 
 /** Returns at most `dailySize` cards, each for a different unlocked item. */
 export function buildSession(mode: SessionMode, options: SessionOptions): SessionCard[] {
-  return mode === "standard" ? buildStandardSession(options) : buildStrengthenSession(options);
-}
+  const { lessons, reviewCount, reviewableStates } = planSession(mode, options);
 
-/** Returns a recall card for each of `kanjiIds`, then a writing card for each if writing is on. */
-export function buildPracticeRound(
-  kanjiIds: readonly string[],
-  { writingEnabled, random }: Pick<SessionOptions, "writingEnabled" | "random">,
-): SessionCard[] {
-  const kinds: SessionCard["kind"][] = writingEnabled ? ["recall", "writing"] : ["recall"];
-  return kinds.flatMap((kind) =>
-    shuffleValues(kanjiIds, random).map((kanjiId) => ({ kanjiId, kind })),
+  const writingSlotCount = countWritingSlots(reviewCount, options);
+  const writings = selectWritings(reviewableStates, writingSlotCount, options);
+  const otherStates = reviewableStates.filter((state) => !writings.includes(state));
+  const selectRecalls = mode === "standard" ? sampleByForgetting : selectWeakest;
+  const recalls = selectRecalls(otherStates, reviewCount - writings.length, options);
+
+  const recallCards = recalls.map((state) => createRecallCard(state, options));
+  const writingSlotCards = writings.map((state) =>
+    state.needsRecall ? createRecallCard(state, options) : createWritingCard(state, options),
   );
+  const lessonCards = lessons.map(({ id }): SessionCard => ({ kanjiId: id, kind: "lesson" }));
+  return interleaveEvenly(interleaveEvenly(recallCards, writingSlotCards), lessonCards);
 }
 
-function buildStandardSession(options: SessionOptions): SessionCard[] {
-  const { dailySize, priorityIds, now, random } = options;
-  const learnedStates = getLearnedStates(options);
-  const dueStates = learnedStates.filter((state) => isDue(state, now));
+/** An older kanji sometimes appears in print type, which is the form that readers meet. */
+export function createRecallCard(
+  { kanjiId, stability }: ItemState,
+  { catalogue, random }: SessionOptions,
+): SessionCard {
+  const item = catalogue.itemsById.get(kanjiId);
+  const hasPrintForm = item !== undefined && item.hasFontGlyph && !item.isRadical;
+  const isPrinted =
+    hasPrintForm && stability >= PRINT_MIN_STABILITY && random() < PRINT_PROBABILITY;
+  return { kanjiId, kind: "recall", isPrinted };
+}
+
+/** Shuffled, because items that were learned together would otherwise cue each other. */
+export function selectWeakest(
+  states: readonly ItemState[],
+  count: number,
+  { now, random }: SessionOptions,
+): ItemState[] {
+  return shuffleValues(sortWeakestFirst(states, now).slice(0, count), random);
+}
+
+/** Draws due items with weight 1 − p, and then, if there are too few, the others. */
+function sampleByForgetting(
+  states: readonly ItemState[],
+  count: number,
+  { now, random }: SessionOptions,
+): ItemState[] {
   const getWeight = (state: ItemState) => 1 - getRecallProbability(state, now);
+  const dueStates = states.filter((state) => isDue(state, now));
+  const sample = sampleWeighted(dueStates, count, getWeight, random);
+  if (sample.length === count) return sample;
 
-  const reservedSlotCount = Math.min(dueStates.length, Math.floor(REVIEW_SHARE * dailySize));
-  const lessons = selectLessons(dailySize - reservedSlotCount, options, priorityIds);
-
-  // Greater than `reservedSlotCount` only when lessons have run out.
-  const reviewSlotCount = dailySize - lessons.length;
-  const reviews = sampleWeighted(dueStates, reviewSlotCount, getWeight, random);
-
-  const emptySlotCount = reviewSlotCount - reviews.length;
-  if (emptySlotCount > 0) {
-    const practiceStates = learnedStates.filter((state) => !isDue(state, now));
-    const getScaledWeight = (state: ItemState) => getWeight(state) / (1 - DUE_PROBABILITY);
-    reviews.push(...sampleWeighted(practiceStates, emptySlotCount, getScaledWeight, random));
-  }
-
-  return interleaveEvenly(
-    createReviewCards(reviews, reviews.length + lessons.length, options),
-    lessons.map(({ id }): SessionCard => ({ kanjiId: id, kind: "lesson" })),
-  );
+  const otherStates = states.filter((state) => !isDue(state, now));
+  const getScaledWeight = (state: ItemState) => getWeight(state) / (1 - DUE_PROBABILITY);
+  return [
+    ...sample,
+    ...sampleWeighted(otherStates, count - sample.length, getScaledWeight, random),
+  ];
 }
 
-function buildStrengthenSession(options: SessionOptions): SessionCard[] {
-  const { dailySize, now, random } = options;
-  const learnedStates = getLearnedStates(options);
-  const weakestStates = selectLowest(learnedStates, dailySize, (state) => -getWeakness(state, now));
-  // In their original order, items that were learned together would cue each other.
-  const reviews = shuffleValues(weakestStates, random);
-  return createReviewCards(reviews, reviews.length, options);
-}
-
-/** Returns the states of the unlocked, learned items, in path order. */
-function getLearnedStates({ catalogue, itemStates, isLocked }: SessionOptions): ItemState[] {
-  const states: ItemState[] = [];
-  for (const item of catalogue.items) {
-    const state = itemStates.get(item.id);
-    if (state && state.stage !== "unseen" && !isLocked(item)) states.push(state);
-  }
-  return states;
-}
-
-function createReviewCards(
-  reviews: readonly ItemState[],
-  sessionSize: number,
-  { writingEnabled, now }: SessionOptions,
-): SessionCard[] {
-  const writingSlotCount = writingEnabled ? Math.floor(WRITING_SHARE * sessionSize) : 0;
-  const strongestFirst = [...reviews].sort(
-    (a, b) => getDecay(a, now) - getDecay(b, now) || a.writingPasses - b.writingPasses,
-  );
-  // The weakest item comes last, or one whose writing never passes would never be recalled again.
-  const writings = strongestFirst
-    .slice(0, -1)
-    .sort((a, b) => a.writingPasses - b.writingPasses)
-    .concat(strongestFirst.slice(-1))
-    .slice(0, writingSlotCount);
-  const recalls = reviews.filter((state) => !writings.includes(state));
-  return interleaveEvenly<SessionCard>(
-    recalls.map(({ kanjiId }) => ({ kanjiId, kind: "recall" })),
-    writings.map(({ kanjiId }) => ({ kanjiId, kind: "writing" })),
+function countWritingSlots(reviewCount: number, { writingEnabled, dailySize }: SessionOptions) {
+  if (!writingEnabled) return 0;
+  return Math.floor(
+    Math.min(WRITING_SHARE_OF_SESSION * dailySize, reviewCount / REVIEWS_PER_WRITING),
   );
 }

@@ -1,16 +1,13 @@
-import type { CatalogueIndex, KanjiSummary } from "../catalogue/types.ts";
-import type { ItemStates } from "../progress/types.ts";
+import type { CatalogueIndex, KanjiSummary, Word } from "../catalogue/types.ts";
+import type { ItemStates, LocalDate, WordStates } from "../progress/types.ts";
 import type { RandomSource } from "../random.ts";
 
-export const CARD_KINDS = ["lesson", "recall", "writing"] as const;
+/** "standard" is the session behind Start. */
+export const SESSION_MODES = ["standard", "strengthen"] as const;
+export type SessionMode = (typeof SESSION_MODES)[number];
 
-export interface SessionCard {
-  kanjiId: string;
-  kind: (typeof CARD_KINDS)[number];
-}
-
-/** "standard" is the session behind Start. "strengthen" has no lessons. */
-export type SessionMode = "standard" | "strengthen";
+export const SKILLS = ["meaning", "writing", "reading"] as const;
+export type Skill = (typeof SKILLS)[number];
 
 /** The items that exist, and what the learner has learned and may study. */
 export interface StudyScope {
@@ -19,12 +16,29 @@ export interface StudyScope {
   isLocked: (item: KanjiSummary) => boolean;
 }
 
-export interface SessionOptions extends StudyScope {
+export interface WordScope extends StudyScope {
+  /** Most useful first. */
+  words: readonly Word[];
+  wordStates: WordStates;
+}
+
+/** Items to teach ahead of the path, in order. */
+export interface LessonChoices {
+  /** From "Learn this next". They come first, and may take review slots. */
+  pickedIds?: readonly string[];
+  /** From "Learn next" on a set of kanji. They only reorder lessons. */
+  queuedIds?: readonly string[];
+}
+
+export interface PlanOptions extends StudyScope, LessonChoices {
   dailySize: number;
-  writingEnabled: boolean;
-  /** Items to teach ahead of the path, highest priority first. */
-  priorityIds?: readonly string[];
   /** Epoch milliseconds. */
   now: number;
+}
+
+export interface SessionOptions extends PlanOptions {
+  writingEnabled: boolean;
+  guideAlwaysShown: boolean;
+  today: LocalDate;
   random: RandomSource;
 }

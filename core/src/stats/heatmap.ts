@@ -1,5 +1,6 @@
+import type { Calendar } from "../progress/calendar.ts";
 import { getDateOfEpochDay, getEpochDay } from "../progress/dates.ts";
-import type { LocalDate, Progress } from "../progress/types.ts";
+import type { LocalDate } from "../progress/types.ts";
 
 export const HEATMAP_WEEK_COUNT = 52;
 export const DAYS_PER_WEEK = 7;
@@ -21,12 +22,15 @@ export function getHeatmapStep(reviewCount: number): number {
 }
 
 /** Returns a cell for each day from the Monday 51 weeks before this week through `today`. */
-export function buildHeatmap(days: Progress["days"], today: LocalDate): HeatmapCell[] {
+export function buildHeatmap({
+  today,
+  activityByDate,
+}: Pick<Calendar, "today" | "activityByDate">): HeatmapCell[] {
   const lastDay = getEpochDay(today);
   const daysSinceMonday = (lastDay + EPOCH_DAYS_SINCE_MONDAY) % DAYS_PER_WEEK;
   const firstDay = lastDay - daysSinceMonday - (HEATMAP_WEEK_COUNT - 1) * DAYS_PER_WEEK;
   return Array.from({ length: lastDay - firstDay + 1 }, (_, index) => {
     const date = getDateOfEpochDay(firstDay + index);
-    return { date, step: getHeatmapStep(days.get(date)?.reviews ?? 0) };
+    return { date, step: getHeatmapStep(activityByDate.get(date)?.reviews ?? 0) };
   });
 }

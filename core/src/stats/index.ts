@@ -8,3 +8,4 @@ export {
 } from "./heatmap.ts";
 export { getCurrentLevelProgress, getLevelProgress, type LevelProgress } from "./levels.ts";
 export { getLearnedSeries, getSessionTimeSeries, type SeriesPoint } from "./series.ts";
+export { canReadWord, canWriteKanji, countSkills } from "./skills.ts";

@@ -1,4 +1,5 @@
 import type { CatalogueIndex } from "../catalogue/types.ts";
+import { listDaysInTimeOrder } from "../progress/activity.ts";
 import { getDateOfEpochDay, getEpochDay } from "../progress/dates.ts";
 import type { ItemStates, LocalDate, Progress } from "../progress/types.ts";
 import { isLongAbsence } from "../scheduling/recommendation.ts";
@@ -49,8 +50,8 @@ interface SessionTime {
 function listSessions(days: Progress["days"]): SessionTime[] {
   const sessions: SessionTime[] = [];
   const sessionsByKey = new Map<string, SessionTime>();
-  for (const date of [...days.keys()].sort()) {
-    for (const [key, durationMs] of days.get(date)!.sessions) {
+  for (const { date, sessions: durationsByKey } of listDaysInTimeOrder(days)) {
+    for (const [key, durationMs] of durationsByKey) {
       let session = sessionsByKey.get(key);
       // No session outlasts a long absence, whereas an abbreviated id can recur.
       if (!session || isLongAbsence(session.lastDate, date)) {

@@ -2,10 +2,10 @@ import { describe, expect, test } from "vitest";
 
 import {
   applyReviews,
+  buildCalendar,
   createEmptyProgress,
   foldReviews,
   getLocalDate,
-  getStreak,
   MS_PER_DAY,
 } from "../../src/progress/index.ts";
 import { makeReview } from "./fixtures.ts";
@@ -19,6 +19,10 @@ function makeReviewsAt(timestamps, timeZone) {
 
 function makeMarchReviews(...daysOfMonth) {
   return daysOfMonth.map((day) => makeReview({ now: Date.UTC(2026, 2, day, 12) }));
+}
+
+function getStreak({ days }, date, timeZone = "UTC") {
+  return buildCalendar(days, { now: Date.parse(`${date}T12:00Z`), timeZone }).streak;
 }
 
 describe("getLocalDate", () => {
@@ -38,7 +42,7 @@ describe("getLocalDate", () => {
   });
 });
 
-describe("getStreak", () => {
+describe("the streak", () => {
   test("is empty with no reviews", () => {
     expect(getStreak(createEmptyProgress(), "2026-03-01")).toEqual({
       current: 0,
@@ -66,7 +70,7 @@ describe("getStreak", () => {
 
   test("counts reviews at 23:59 and 00:01 as two days", () => {
     const reviews = makeReviewsAt(["2026-03-01T23:59+11:00", "2026-03-02T00:01+11:00"], SYDNEY);
-    expect(getStreak(foldReviews(reviews), "2026-03-02").current).toBe(2);
+    expect(getStreak(foldReviews(reviews), "2026-03-02", SYDNEY).current).toBe(2);
   });
 
   test("continues across Sydney's 23-hour day", () => {
@@ -74,7 +78,7 @@ describe("getStreak", () => {
       ["2020-10-03T23:30+10:00", "2020-10-04T23:30+11:00", "2020-10-05T00:30+11:00"],
       SYDNEY,
     );
-    expect(getStreak(foldReviews(reviews), "2020-10-05").current).toBe(3);
+    expect(getStreak(foldReviews(reviews), "2020-10-05", SYDNEY).current).toBe(3);
   });
 
   describe("after 800 mornings in Sydney and a move to London", () => {
@@ -84,13 +88,15 @@ describe("getStreak", () => {
     );
 
     test("is 800 while London is still on the previous date", () => {
-      expect(getStreak(foldReviews(reviews), getLocalDate(lastMorning, LONDON)).current).toBe(800);
+      expect(
+        getStreak(foldReviews(reviews), getLocalDate(lastMorning, LONDON), LONDON).current,
+      ).toBe(800);
     });
 
     test("grows on the next London date", () => {
       const londonReviews = makeReviewsAt(["2026-03-03T08:00Z"], LONDON);
       const progress = foldReviews([...reviews, ...londonReviews]);
-      expect(getStreak(progress, "2026-03-03").current).toBe(801);
+      expect(getStreak(progress, "2026-03-03", LONDON).current).toBe(801);
     });
   });
 

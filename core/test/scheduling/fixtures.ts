@@ -6,6 +6,7 @@ import { getStageAndMastery } from "../../src/progress/meaning.ts";
 import { createSeededRandom } from "../../src/random.ts";
 
 export const NOW = Date.parse("2026-03-01T12:00:00Z");
+export const TODAY = "2026-03-01";
 
 /** Creates a catalogue whose path is the order of `definitions`. */
 function makeCatalogue(definitions) {
@@ -14,6 +15,7 @@ function makeCatalogue(definitions) {
     aliases: [],
     tier: "free",
     isRadical: false,
+    hasFontGlyph: true,
     pathOrder: index + 1,
     ...definition,
   }));
@@ -42,6 +44,19 @@ export function makeState(kanjiId, stability, elapsedDays, overrides = {}) {
   };
 }
 
+/** Creates a writing that was traced on an earlier day. */
+export function makeWriting(stability, elapsedDays, overrides = {}) {
+  const lastReviewedAt = NOW - elapsedDays * MS_PER_DAY;
+  return {
+    stability,
+    lastReviewedAt,
+    lapses: 0,
+    consecutivePasses: 0,
+    tracedOn: "2026-01-01",
+    ...overrides,
+  };
+}
+
 export function makeOptions(catalogue, states = [], overrides = {}) {
   return {
     catalogue,
@@ -49,7 +64,9 @@ export function makeOptions(catalogue, states = [], overrides = {}) {
     isLocked: ({ tier }) => tier === "paid",
     dailySize: 15,
     writingEnabled: false,
+    guideAlwaysShown: false,
     now: NOW,
+    today: TODAY,
     random: createSeededRandom(1),
     ...overrides,
   };
@@ -83,6 +100,8 @@ const itemArbitrary = fc.record({
       .record({
         stability: fc.integer({ min: 1, max: 7300 }).map((halfDays) => halfDays / 2),
         lapses: fc.nat(1),
+        needsRecall: fc.boolean(),
+        writing: fc.constantFrom(null, makeWriting(2, 1), makeWriting(0.8, 3, { lapses: 1 })),
         // Negative values model a clock that was set back.
         elapsedDays: fc.integer({ min: -4000, max: 4000 }),
       })
@@ -92,13 +111,13 @@ const itemArbitrary = fc.record({
   ),
 });
 
-/** Any acyclic catalogue, with any progress, settings and priority items. */
+/** Any acyclic catalogue, with any progress, settings and picks. */
 export const sessionOptionsArbitrary = fc
   .record({
     items: fc.array(itemArbitrary, { maxLength: 120, size: "max" }),
     dailySize: fc.integer({ min: 5, max: 50 }),
     writingEnabled: fc.boolean(),
-    priorityIds: fc.array(fc.nat(130).map(String), { maxLength: 3 }),
+    pickedIds: fc.array(fc.nat(130).map(String), { maxLength: 3 }),
     seed: fc.integer(),
   })
   .map(({ items, seed, ...settings }) => {
@@ -112,6 +131,8 @@ export const sessionOptionsArbitrary = fc
         ? [
             makeState(String(index), memory.stability, memory.elapsedDays, {
               lapses: memory.lapses,
+              needsRecall: memory.needsRecall,
+              writing: memory.writing,
             }),
           ]
         : [],

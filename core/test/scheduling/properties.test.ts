@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
 import { MS_PER_DAY } from "../../src/progress/index.ts";
-import { buildSession } from "../../src/scheduling/index.ts";
+import { buildSession, getNextLesson } from "../../src/scheduling/index.ts";
 import { getWeakness } from "../../src/scheduling/weakness.ts";
 import {
   getCardIds,
@@ -43,6 +43,33 @@ describe.each(["standard", "strengthen"])("every %s session", (mode) => {
     });
   });
 
+  test("has no lesson before the lessons of its parts", () => {
+    assertForEverySession(mode, (cards, { catalogue, itemStates }) => {
+      const learnedIds = new Set(itemStates.keys());
+      for (const id of getCardIds(cards, "lesson")) {
+        const { componentIds } = catalogue.itemsById.get(id);
+        expect(componentIds.filter((componentId) => !learnedIds.has(componentId))).toEqual([]);
+        learnedIds.add(id);
+      }
+    });
+  });
+
+  test("gives writing at most a third of the review cards", () => {
+    assertForEverySession(mode, (cards) => {
+      expect(2 * getCardIds(cards, "writing").length).toBeLessThanOrEqual(
+        getCardIds(cards, "recall").length,
+      );
+    });
+  });
+
+  test("asks no item for writing while it needs a recall", () => {
+    assertForEverySession(mode, (cards, { itemStates }) => {
+      expect(getCardIds(cards, "writing").filter((id) => itemStates.get(id).needsRecall)).toEqual(
+        [],
+      );
+    });
+  });
+
   test("holds dailySize cards after any absence or clock change", () => {
     const settingsArbitrary = fc.record({
       dailySize: fc.integer({ min: 5, max: 50 }),
@@ -58,31 +85,31 @@ describe.each(["standard", "strengthen"])("every %s session", (mode) => {
   });
 });
 
-test("no lesson comes before the lessons of its parts", () => {
-  assertForEverySession("standard", (cards, { catalogue, itemStates }) => {
-    const learnedIds = new Set(itemStates.keys());
-    for (const id of getCardIds(cards, "lesson")) {
-      const { componentIds } = catalogue.itemsById.get(id);
-      expect(componentIds.filter((componentId) => !learnedIds.has(componentId))).toEqual([]);
-      learnedIds.add(id);
-    }
+test("a strengthen session without writing reviews the weakest items", () => {
+  fc.assert(
+    fc.property(sessionOptionsArbitrary, (options) => {
+      const { catalogue, itemStates } = options;
+      const cards = buildSession("strengthen", { ...options, writingEnabled: false });
+      const getSortedWeaknesses = (ids) =>
+        ids.map((id) => getWeakness(itemStates.get(id), NOW)).sort((a, b) => b - a);
+      const freeIds = [...itemStates.keys()].filter(
+        (id) => catalogue.itemsById.get(id).tier === "free",
+      );
+      const recallIds = getCardIds(cards, "recall");
+      expect(getSortedWeaknesses(recallIds)).toEqual(
+        getSortedWeaknesses(freeIds).slice(0, recallIds.length),
+      );
+    }),
+  );
+});
+
+test("a strengthen session has a lesson while any is left", () => {
+  assertForEverySession("strengthen", (cards, options) => {
+    expect(getCardIds(cards, "lesson")[0]).toBe(getNextLesson(options)?.id);
   });
 });
 
-test("a strengthen session holds the weakest items", () => {
-  assertForEverySession("strengthen", (cards, { catalogue, itemStates, dailySize }) => {
-    const getSortedWeaknesses = (ids) =>
-      ids.map((id) => getWeakness(itemStates.get(id), NOW)).sort((a, b) => b - a);
-    const freeIds = [...itemStates.keys()].filter(
-      (id) => catalogue.itemsById.get(id).tier === "free",
-    );
-    expect(getSortedWeaknesses(getCardIds(cards))).toEqual(
-      getSortedWeaknesses(freeIds).slice(0, dailySize),
-    );
-  });
-});
-
-describe("picks follow 1 − p", () => {
+describe("draws follow 1 − p", () => {
   const TRIAL_COUNT = 20_000;
 
   /** Enumerates the probability that `targetIndex` is among `drawCount` successive draws. */

@@ -1,8 +1,14 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { buildHeatmap, foldReviews, getDateOfEpochDay, getHeatmapStep } from "../../src/index.ts";
-import { makeReview } from "../progress/fixtures.ts";
+import {
+  buildCalendar,
+  buildHeatmap,
+  foldReviews,
+  getDateOfEpochDay,
+  getHeatmapStep,
+} from "../../src/index.ts";
+import { getTimeAfter, makeReview } from "../progress/fixtures.ts";
 
 test.each([
   [0, 0],
@@ -22,7 +28,7 @@ test("the heatmap spans 52 weeks, from a Monday through today", () => {
   const todayArbitrary = fc.integer({ min: 18_000, max: 30_000 }).map(getDateOfEpochDay);
   fc.assert(
     fc.property(todayArbitrary, (today) => {
-      const cells = buildHeatmap(new Map(), today);
+      const cells = buildHeatmap({ activityByDate: new Map(), today });
       expect(new Date(cells[0].date).getUTCDay()).toBe(1);
       expect(cells.at(-1).date).toBe(today);
       expect(Math.ceil(cells.length / 7)).toBe(52);
@@ -32,6 +38,7 @@ test("the heatmap spans 52 weeks, from a Monday through today", () => {
 });
 
 test("only the day of a review is coloured", () => {
-  const cells = buildHeatmap(foldReviews([makeReview()]).days, "2026-03-04");
+  const { days } = foldReviews([makeReview()]);
+  const cells = buildHeatmap(buildCalendar(days, { now: getTimeAfter(3), timeZone: "UTC" }));
   expect(cells.filter(({ step }) => step > 0)).toEqual([{ date: "2026-03-01", step: 1 }]);
 });

@@ -1,8 +1,9 @@
 import {
   buildSession,
+  buildWordRound,
   createSeededRandom,
-  getCatalogueIndex,
   getRecommendedMode,
+  loadCatalogue,
   MS_PER_DAY,
   type Review,
 } from "@sumizora/core";
@@ -15,31 +16,34 @@ const RETURNING_GAP_DAYS = 10;
 export const YEAR_DAYS = 365;
 const FINAL_STREAK_DAYS = 24;
 const SKIPPED_DAY_PROBABILITY = 0.1;
+const WORD_ROUND_PROBABILITY = 0.5;
 const SESSION_INTERVAL_MS = 20 * 60_000;
 /** The session sizes of each kind of day, chosen to reach every step of the heatmap. */
 const DAY_PLANS = [[10], [15], [15], [20], [25], [20, 15], [25, 20], [25, 25, 20]];
 
+const catalogue = await loadCatalogue();
+
 /** The first items of the path, all learned before a gap that ends at `now`. */
 export function createReturningHistory(now: number): Review[] {
-  const learner = new SimulatedLearner(createSeededRandom(1));
-  const items = getCatalogueIndex().items.slice(0, RETURNING_ITEM_COUNT);
-  const lessons = items.map((item) => ({ kanjiId: item.id, kind: "lesson" as const }));
-  learner.answerSession(lessons, now - RETURNING_GAP_DAYS * MS_PER_DAY - SESSION_INTERVAL_MS);
+  const learner = new SimulatedLearner(catalogue, createSeededRandom(1));
+  const startTime = now - RETURNING_GAP_DAYS * MS_PER_DAY - SESSION_INTERVAL_MS;
+  const options = learner.getOptions(startTime, RETURNING_ITEM_COUNT);
+  learner.answerSession(buildSession("standard", options), startTime);
   return learner.reviews;
 }
 
-/** A year of the sessions that the scheduler recommends, ending the day before `now`. */
+/** A year of the recommended sessions and of word rounds, ending the day before `now`. */
 export function createYearHistory(now: number): Review[] {
   const random = createSeededRandom(2);
-  const learner = new SimulatedLearner(random);
-  const scope = { catalogue: getCatalogueIndex(), isLocked: () => false, writingEnabled: true };
-  let consecutiveStrengthenCount = 0;
+  const learner = new SimulatedLearner(catalogue, random);
 
   for (const session of planSessions(now)) {
-    const options = { ...scope, ...session, itemStates: learner.progress.itemStates, random };
-    const mode = getRecommendedMode({ ...options, isReturning: false, consecutiveStrengthenCount });
-    consecutiveStrengthenCount = mode === "strengthen" ? consecutiveStrengthenCount + 1 : 0;
+    const options = learner.getOptions(session.now, session.dailySize);
+    const mode = getRecommendedMode({ ...options, isReturning: false });
     learner.answerSession(buildSession(mode, options), session.now);
+    if (random() < WORD_ROUND_PROBABILITY) {
+      learner.answerSession(buildWordRound([], options), session.now + SESSION_INTERVAL_MS / 2);
+    }
   }
   return learner.reviews;
 }

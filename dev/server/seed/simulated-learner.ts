@@ -1,48 +1,105 @@
 import {
-  applyReviews,
+  addReview,
+  advanceSession,
+  appendReviews,
   createEmptyProgress,
   createReview,
-  foldReviews,
+  createReviewInput,
+  createSession,
+  getCurrentCard,
+  getLocalDate,
   getRecallProbability,
+  type Answer,
+  type Catalogue,
   type RandomSource,
   type Review,
   type SessionCard,
+  type SessionOptions,
+  type WordScope,
 } from "@sumizora/core";
 
 import { createFixedId } from "./fixed-id.ts";
 
 const TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
-const MEAN_DURATION_MS = { lesson: 24_000, recall: 7_000, writing: 19_000 };
+const MEAN_DURATION_MS: Record<SessionCard["kind"], number> = {
+  lesson: 24_000,
+  recall: 7_000,
+  writing: 19_000,
+  comparison: 12_000,
+  "word-lesson": 10_000,
+  "word-recall": 6_000,
+};
 const MIN_PASS_PROBABILITY = 0.8;
+const WORD_PASS_PROBABILITY = 0.9;
 
 /** Answers cards through the app's own rules, and collects the resulting review log. */
 export class SimulatedLearner {
   readonly reviews: Review[] = [];
-  progress = createEmptyProgress();
+  private progress = createEmptyProgress();
 
-  constructor(private readonly random: RandomSource) {}
+  constructor(
+    private readonly catalogue: Catalogue,
+    private readonly random: RandomSource,
+  ) {}
+
+  getOptions(now: number, dailySize: number): SessionOptions & WordScope {
+    const { catalogue, random } = this;
+    return {
+      ...this.progress,
+      catalogue,
+      words: catalogue.words,
+      isLocked: () => false,
+      writingEnabled: true,
+      guideAlwaysShown: false,
+      today: getLocalDate(now, TIME_ZONE),
+      dailySize,
+      now,
+      random,
+    };
+  }
 
   /** `startTime` is in epoch milliseconds. */
-  answerSession(cards: readonly SessionCard[], startTime: number): void {
-    const sessionId = createFixedId(`session:${this.reviews.length}`);
+  answerSession(cards: SessionCard[], startTime: number): void {
+    const id = createFixedId(`session:${this.reviews.length}`);
     let now = startTime;
-    const reviews = cards.map((card, index) => {
-      const id = createFixedId(`review:${this.reviews.length + index}`);
-      const durationMs = Math.round(MEAN_DURATION_MS[card.kind] * (0.5 + this.random()));
-      now += durationMs;
-      const result = this.random() < this.getPassProbability(card, now) ? "pass" : "fail";
-      return createReview(
-        { ...card, id, sessionId, result, durationMs, now, timeZone: TIME_ZONE },
-        this.progress,
-      );
+    let session = createSession({
+      id,
+      mode: "standard",
+      cards,
+      updatedOn: getLocalDate(now, TIME_ZONE),
     });
-    this.reviews.push(...reviews);
-    this.progress = applyReviews(this.progress, reviews) ?? foldReviews(this.reviews);
+
+    for (let card = getCurrentCard(session); card; card = getCurrentCard(session)) {
+      const input = createReviewInput(session, this.answerCard(card, now));
+      if (input) {
+        now += input.durationMs;
+        const reviewId = createFixedId(`review:${this.reviews.length}`);
+        const review = createReview(
+          { ...input, id: reviewId, now, timeZone: TIME_ZONE },
+          this.progress,
+        );
+        this.reviews.push(review);
+        this.progress = appendReviews(this.progress, [review]);
+        session = addReview(session, review, this.progress.itemStates);
+      }
+      session = advanceSession(session, this.getOptions(now, cards.length));
+    }
+  }
+
+  private answerCard(card: SessionCard, now: number): Answer {
+    const durationMs = Math.round(MEAN_DURATION_MS[card.kind] * (0.5 + this.random()));
+    const isPassed = this.random() < this.getPassProbability(card, now);
+    if (card.kind !== "writing") return { result: isPassed ? "pass" : "fail", durationMs };
+    if (card.hasGuide) return { result: "pass", durationMs };
+    const lookAlikeId = this.catalogue.itemsById.get(card.kanjiId)?.lookAlikeIds[0];
+    const mistakenForId = isPassed ? undefined : lookAlikeId;
+    return { result: "pass", durationMs, remembered: isPassed, mistakenForId };
   }
 
   private getPassProbability({ kanjiId, kind }: SessionCard, now: number): number {
     const state = this.progress.itemStates.get(kanjiId);
-    if (kind === "lesson" || !state) return 1;
+    if (kind === "lesson" || kind === "word-lesson" || !state) return 1;
+    if (kind === "word-recall") return WORD_PASS_PROBABILITY;
     return MIN_PASS_PROBABILITY + (1 - MIN_PASS_PROBABILITY) * getRecallProbability(state, now);
   }
 }

@@ -1,0 +1,64 @@
+import {
+  getCatalogueIndex,
+  getDifferingPartIds,
+  getDifferingStrokeIndexes,
+  getItems,
+  type Kanji,
+} from "@sumizora/core";
+import { StyleSheet, View } from "react-native";
+import { Path } from "react-native-svg";
+
+import { KanjiFigure } from "@/components/kanji/KanjiFigure";
+import { PartChip } from "@/components/kanji/PartChips";
+import { STROKE_PROPS } from "@/components/kanji/stroke-props";
+import { AppText } from "@/components/ui/AppText";
+import { GAP } from "@/constants/layout";
+import { useCardContentWidth } from "@/hooks/useCardContentWidth";
+import { useTheme } from "@/hooks/useTheme";
+
+import { openItemSheet } from "./open-item-sheet";
+
+const MAX_FIGURE_SIZE = 150;
+
+interface ComparedKanjiProps {
+  kanji: Kanji;
+  other: Kanji;
+  /** An index into the theme's part colours. */
+  colorIndex: number;
+}
+
+/** A kanji in grey, with what sets it apart from `other` in colour. */
+export function ComparedKanji({ kanji, other, colorIndex }: ComparedKanjiProps) {
+  const { colors, partColors } = useTheme();
+  const color = partColors[colorIndex] ?? colors.accent;
+  const size = Math.min(MAX_FIGURE_SIZE, (useCardContentWidth() - GAP) / 2);
+  const differingStrokes = getDifferingStrokeIndexes(kanji, other).map(
+    (index) => kanji.strokes[index],
+  );
+
+  return (
+    <View style={styles.column}>
+      <KanjiFigure kanji={kanji} size={size} visibleStrokeCount={0}>
+        <Path
+          {...STROKE_PROPS}
+          d={kanji.strokes.join("")}
+          stroke={colors.muted}
+          strokeOpacity={0.55}
+        />
+        {differingStrokes.length > 0 && (
+          <Path {...STROKE_PROPS} d={differingStrokes.join("")} stroke={color} />
+        )}
+      </KanjiFigure>
+      <AppText variant="heading" align="center">
+        {kanji.keyword}
+      </AppText>
+      {getItems(getCatalogueIndex(), getDifferingPartIds(kanji, other)).map((part) => (
+        <PartChip key={part.id} part={part} color={color} onPress={openItemSheet} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, alignItems: "center", gap: 8 },
+});

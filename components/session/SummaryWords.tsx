@@ -1,0 +1,41 @@
+import type { Word } from "@sumizora/core";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { GUTTER } from "@/constants/layout";
+
+const MAX_LISTED_WORD_COUNT = 10;
+
+export function SummaryWords({ title, words }: { title: string; words: readonly Word[] }) {
+  if (words.length === 0) return null;
+  const unlistedCount = words.length - MAX_LISTED_WORD_COUNT;
+  return (
+    <Card style={styles.card}>
+      <AppText variant="caption" color="muted" role="heading" aria-level={2}>
+        {title}
+      </AppText>
+      <View style={styles.words}>
+        {words.slice(0, MAX_LISTED_WORD_COUNT).map(({ id, text }) => (
+          <AppText key={id} variant="heading">
+            {text}
+          </AppText>
+        ))}
+        {unlistedCount > 0 && (
+          <AppText variant="callout" color="muted">{`and ${unlistedCount} more`}</AppText>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8 },
+  words: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: GUTTER,
+    rowGap: 6,
+  },
+});

@@ -1,0 +1,77 @@
+import {
+  formatWordRomaji,
+  getReadingInWord,
+  stripReadingMarks,
+  type Kanji,
+  type Word,
+} from "@sumizora/core";
+
+import { Glyph } from "@/components/kanji/Glyph";
+import { SpeakButton } from "@/components/kanji/SpeakButton";
+import { AppText } from "@/components/ui/AppText";
+import { ListCard } from "@/components/ui/ListCard";
+import { ListRow } from "@/components/ui/ListRow";
+import { useKanji } from "@/hooks/useCatalogue";
+import { useSettings } from "@/hooks/useSettings";
+import { useTheme } from "@/hooks/useTheme";
+
+import { FigureCard } from "./FigureCard";
+import { openItemSheet } from "./open-item-sheet";
+import { getSegmentColor, WordFigure } from "./WordFigure";
+
+interface WordAnswerProps {
+  word: Word;
+  caption: string;
+  badge: string;
+}
+
+/** A word with its reading and meaning, above a row for each of its kanji. */
+export function WordAnswer({ word, caption, badge }: WordAnswerProps) {
+  const { romajiEnabled } = useSettings().settings;
+  return (
+    <>
+      <FigureCard caption={caption} badge={badge}>
+        <WordFigure word={word} />
+        {romajiEnabled && (
+          <AppText color="muted" align="center">
+            {formatWordRomaji(word)}
+          </AppText>
+        )}
+        <AppText variant="title" align="center" role="heading" aria-level={2}>
+          {word.gloss}
+        </AppText>
+        <SpeakButton text={word.speechText} />
+      </FigureCard>
+      <ListCard>
+        {word.kanjiIds.map((kanjiId) => (
+          <WordKanjiRow key={kanjiId} word={word} kanjiId={kanjiId} />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+function WordKanjiRow({ word, kanjiId }: { word: Word; kanjiId: string }) {
+  const theme = useTheme();
+  const kanji = useKanji(kanjiId);
+  if (!kanji) return null;
+  return (
+    <ListRow
+      leading={<Glyph item={kanji} size={34} color={getSegmentColor(theme, word, kanjiId)} />}
+      label={kanji.keyword}
+      detail={describeReading(word, kanji)}
+      onPress={() => openItemSheet(kanjiId)}
+    />
+  );
+}
+
+function describeReading(word: Word, kanji: Kanji): string {
+  const { segment, soundPartId, otherReading } = getReadingInWord(word, kanji);
+  if (segment.dictionaryReading === undefined) {
+    return `${segment.text} has a special reading here, ${segment.reading}`;
+  }
+  const reading = stripReadingMarks(segment.dictionaryReading);
+  if (soundPartId) return `${reading}, like its part ${soundPartId}`;
+  if (!otherReading) return reading;
+  return `${reading} here, and ${stripReadingMarks(otherReading.text)} in ${otherReading.word.text}`;
+}

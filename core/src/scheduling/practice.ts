@@ -1,0 +1,83 @@
+import type { ItemState } from "../progress/types.ts";
+import type { SessionCard } from "./cards.ts";
+import { listReviewableStates } from "./scope.ts";
+import { createRecallCard, selectWeakest } from "./session.ts";
+import { type SessionOptions, type Skill, SKILLS, type WordScope } from "./types.ts";
+import {
+  createWordCards,
+  isWordOpen,
+  listDueAndNewWords,
+  listOpenWordsWith,
+  listStudiedWords,
+} from "./words.ts";
+import { canWriteFromMemory, createWritingCard, isKanji, rankWritings } from "./writing.ts";
+
+type PracticeOptions = SessionOptions & WordScope;
+type PracticeScope = WordScope & Pick<SessionOptions, "today">;
+
+/** Returns the learner's weakest items or words in `skill`. It teaches nothing new. */
+export function buildPracticeSession(skill: Skill, options: PracticeOptions): SessionCard[] {
+  const states = listReviewableStates(options);
+  switch (skill) {
+    case "meaning":
+      return createMeaningCards(states, options);
+    case "writing":
+      return createWritingCards(
+        states.filter((state) => canPractiseWriting(state, options)),
+        options,
+      );
+    case "reading": {
+      const weakestWords = listStudiedWords(options).map(({ word }) => word);
+      return createWordCards(weakestWords.slice(0, options.dailySize), options);
+    }
+  }
+}
+
+/** Practises the learned items among `kanjiIds`. Untraced kanji and new words take spare slots. */
+export function buildSetPracticeSession(
+  skill: Skill,
+  kanjiIds: readonly string[],
+  options: PracticeOptions,
+): SessionCard[] {
+  const idSet = new Set(kanjiIds);
+  const states = listReviewableStates(options).filter(({ kanjiId }) => idSet.has(kanjiId));
+  switch (skill) {
+    case "meaning":
+      return createMeaningCards(states, options);
+    case "writing":
+      return createWritingCards(
+        states.filter((state) => isKanji(state, options)),
+        options,
+      );
+    case "reading": {
+      const words = listOpenWordsWith(kanjiIds, options);
+      const rankedWords = new Set([...listDueAndNewWords({ ...options, words }), ...words]);
+      return createWordCards([...rankedWords].slice(0, options.dailySize), options);
+    }
+  }
+}
+
+/** Returns the skills for which `buildPracticeSession` has a card. */
+export function listPracticeSkills(scope: PracticeScope): Skill[] {
+  const states = listReviewableStates(scope);
+  const hasCards: Record<Skill, boolean> = {
+    meaning: states.length > 0,
+    writing: states.some((state) => canPractiseWriting(state, scope)),
+    reading: scope.words.some((word) => scope.wordStates.has(word.id) && isWordOpen(word, scope)),
+  };
+  return SKILLS.filter((skill) => hasCards[skill]);
+}
+
+function canPractiseWriting(state: ItemState, scope: PracticeScope): boolean {
+  return canWriteFromMemory(state, scope.today) && isKanji(state, scope);
+}
+
+function createMeaningCards(states: readonly ItemState[], options: SessionOptions): SessionCard[] {
+  const weakestStates = selectWeakest(states, options.dailySize, options);
+  return weakestStates.map((state) => createRecallCard(state, options));
+}
+
+function createWritingCards(states: readonly ItemState[], options: SessionOptions): SessionCard[] {
+  const weakestStates = rankWritings(states, options).slice(0, options.dailySize);
+  return weakestStates.map((state) => createWritingCard(state, options));
+}

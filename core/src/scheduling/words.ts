@@ -1,0 +1,74 @@
+import type { Word } from "../catalogue/types.ts";
+import { isDue } from "../progress/memory.ts";
+import type { WordState } from "../progress/types.ts";
+import type { SessionCard } from "./cards.ts";
+import { shuffleValues } from "./sampling.ts";
+import { canReviewItem } from "./scope.ts";
+import type { SessionOptions, StudyScope, WordScope } from "./types.ts";
+import { sortWeakestFirst } from "./weakness.ts";
+
+const WORD_ROUND_SIZE = 10;
+
+type RoundOptions = WordScope & Pick<SessionOptions, "now">;
+
+/** A word is open when all its kanji are learned and unlocked. */
+export function isWordOpen({ kanjiIds }: Pick<Word, "kanjiIds">, scope: StudyScope): boolean {
+  return kanjiIds.every((id) => canReviewItem(id, scope));
+}
+
+/** Returns the open words that contain any of `kanjiIds`, most useful first. */
+export function listOpenWordsWith(kanjiIds: readonly string[], scope: WordScope): Word[] {
+  const idSet = new Set(kanjiIds);
+  return scope.words.filter(
+    (word) => word.kanjiIds.some((id) => idSet.has(id)) && isWordOpen(word, scope),
+  );
+}
+
+/** Returns the open words that have been shown before, weakest first. */
+export function listStudiedWords(options: RoundOptions): (WordState & { word: Word })[] {
+  const entries = options.words.flatMap((word) => {
+    const state = options.wordStates.get(word.id);
+    return state && isWordOpen(word, options) ? { ...state, word } : [];
+  });
+  return sortWeakestFirst(entries, options.now);
+}
+
+/** Returns the due words, weakest first, and then the open words that have never been shown. */
+export function listDueAndNewWords(options: RoundOptions): Word[] {
+  const { words, wordStates, now } = options;
+  const dueWords = listStudiedWords(options)
+    .filter((entry) => isDue(entry, now))
+    .map(({ word }) => word);
+  const newWords = words.filter((word) => !wordStates.has(word.id) && isWordOpen(word, options));
+  return [...dueWords, ...newWords];
+}
+
+/** Returns the round that a summary offers. Of the new words, those with `newKanjiIds` come first. */
+export function buildWordRound(
+  newKanjiIds: readonly string[],
+  options: WordScope & SessionOptions,
+): SessionCard[] {
+  const words = [...new Set([...listOpenWordsWith(newKanjiIds, options), ...options.words])];
+  const roundWords = listDueAndNewWords({ ...options, words }).slice(0, WORD_ROUND_SIZE);
+  return createWordCards(roundWords, options);
+}
+
+/** Studied words are asked first. A new word is shown, and then asked at the end. */
+export function createWordCards(
+  words: readonly Word[],
+  { wordStates, random }: WordScope & SessionOptions,
+): SessionCard[] {
+  const studiedWords = words.filter(({ id }) => wordStates.has(id));
+  const newWords = words.filter(({ id }) => !wordStates.has(id));
+  return [
+    ...shuffleValues(studiedWords, random).map((word) => createWordCard("word-recall", word)),
+    ...newWords.map((word) => createWordCard("word-lesson", word)),
+    ...newWords.map((word) => ({ ...createWordCard("word-recall", word), role: "check" as const })),
+  ];
+}
+
+function createWordCard(kind: "word-lesson" | "word-recall", word: Word): SessionCard {
+  const [kanjiId] = word.kanjiIds;
+  if (kanjiId === undefined) throw new Error(`Word ${word.id} has no kanjiIds`);
+  return { kind, kanjiId, wordId: word.id, kanjiIds: word.kanjiIds };
+}

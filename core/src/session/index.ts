@@ -1,0 +1,30 @@
+export {
+  findLearnedLookAlike,
+  getDifferingPartIds,
+  getDifferingStrokeIndexes,
+} from "./comparison.ts";
+export {
+  getItemPosition,
+  getQuickCheckPosition,
+  isDailySessionComplete,
+  type SessionPosition,
+} from "./position.ts";
+export {
+  createReviewInput,
+  createSession,
+  getCurrentCard,
+  isSessionInProgress,
+  removeUnavailableCards,
+  studySessionSchema,
+  type Answer,
+  type StudySession,
+} from "./state.ts";
+export { summarizeSession, type SessionSummary } from "./summary.ts";
+export {
+  addReview,
+  addUnrecordedTime,
+  advanceSession,
+  endSession,
+  queueTracing,
+  skipQuickCheck,
+} from "./transitions.ts";
