@@ -51,6 +51,33 @@ for (const outcome of ["Fail", "Cancel"]) {
   });
 }
 
+test("a cancelled checkout does not wait for a hanging server", async ({ page, account }) => {
+  await launchApp(page, account, "/upgrade");
+  await page.route("**/entitlement", () => {});
+  await completeCheckout(page, "Cancel");
+  await expect(page.getByText("We couldn’t check with our server.")).toBeVisible();
+  await expect(getButton(page, "Continue to checkout")).toBeEnabled();
+});
+
+test("the checkout opens while the device seems offline", async ({ page, context, account }) => {
+  await launchApp(page, account, "/upgrade");
+  await context.setOffline(true);
+  await expect(page.getByText("You seem to be offline.")).toBeVisible();
+  await getButton(page, "Continue to checkout").click();
+  await expect(getButton(page, "Succeed")).toBeVisible();
+});
+
+test("Profile and Delete account follow a cancellation", async ({ page, account }) => {
+  await grantSubscription(account);
+  await launchApp(page, account, "/profile");
+  await expect(page.getByText(/^Renews /)).toBeVisible();
+  await getButton(page, "Manage subscription").click();
+  await getButton(page, "Cancel at the end of the period").press("Enter");
+  await expect(page.getByText(/^Cancelled. Yours until /)).toBeVisible();
+  await getButton(page, "Delete account").press("Enter");
+  await expect(page.getByText("It won’t renew")).toBeVisible();
+});
+
 test("a subscriber who is offline for over a week is asked to connect, not to pay", async ({
   page,
   context,

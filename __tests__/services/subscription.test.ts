@@ -137,6 +137,11 @@ describe("the subscription row", () => {
     expect(describeOn("2026-04-10", PENDING).value).toBe("Confirming");
   });
 
+  test("does not read Free before the server has answered", () => {
+    const state = { ...createState({ access: "free" }), entitlement: null };
+    expect(describeSubscription(state, {}).value).toBe("Not checked yet");
+  });
+
   test.each([
     ["America/Los_Angeles", "Renews 9 Apr 2026"],
     ["Asia/Tokyo", "Renews 10 Apr 2026"],

@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
+import { SubscriptionCard } from "@/components/upgrade/SubscriptionCard";
 
 import { AccountCard } from "./AccountCard";
 import { ExportRow } from "./ExportRow";
@@ -14,6 +15,7 @@ export function ProfileScreen() {
   return (
     <Screen title="Profile">
       <AccountCard />
+      <SubscriptionCard />
       <PreferencesCard />
       <ListCard>
         <ListRow label="Kanji I already know" onPress={() => router.push("/known")} />

@@ -48,14 +48,21 @@ export function CheckoutOffer({ billing }: { billing: Billing }) {
 
   const footer = (
     <>
-      {status === "incomplete" && (
+      {(status === "incomplete" || status === "unchecked") && (
         <AppText role="alert" variant="calloutStrong" color="danger" align="center">
           Payment not completed
         </AppText>
       )}
+      {(status === "unchecked" || !isOnline) && (
+        <AppText role="status" variant="caption" color="muted" align="center">
+          {status === "unchecked"
+            ? "We couldn’t check with our server. If you did pay, everything opens as soon as we can."
+            : "You seem to be offline. Connect to subscribe."}
+        </AppText>
+      )}
       <Button
-        label={isOnline ? "Continue to checkout" : "Connect to subscribe"}
-        disabled={!plans || !isOnline}
+        label="Continue to checkout"
+        disabled={!plans}
         isLoading={status === "pending"}
         onPress={() => void startCheckout(planId)}
       />

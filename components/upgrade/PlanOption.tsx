@@ -6,8 +6,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { CARD_RADIUS, GAP } from "@/constants/layout";
 import { useTheme } from "@/hooks/useTheme";
 import type { Plan } from "@/services/billing";
-
-export const PLAN_NAMES = { monthly: "Monthly", yearly: "Yearly" };
+import { PLAN_NAMES } from "@/services/entitlement/describe-subscription";
 
 interface PlanOptionProps {
   plan: Plan;

@@ -5,13 +5,16 @@ import { showToast } from "@/services/toast";
 
 import { useBilling } from "./useBilling";
 
+export const UNCHECKED_MESSAGE = "We couldn’t check your subscription. We’ll keep trying.";
+
 export function RefreshAccessButton() {
-  const { refreshAccess } = useBilling();
+  const { checkAccess } = useBilling();
   const [isPending, startTransition] = useTransition();
 
   async function checkSubscription(): Promise<void> {
-    if ((await refreshAccess()) === "subscribed") return;
-    showToast({ message: "We couldn’t confirm your subscription yet." });
+    const access = await checkAccess();
+    if (access === "subscribed") return;
+    showToast({ message: access ? "We haven’t found a subscription yet." : UNCHECKED_MESSAGE });
   }
 
   return (

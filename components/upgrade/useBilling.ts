@@ -1,4 +1,5 @@
-import { useMemo } from "react";
+import { useState } from "react";
+import { useStore } from "zustand";
 
 import { useServices } from "@/hooks/useServices";
 import { useUserServices } from "@/hooks/useUserServices";
@@ -7,17 +8,12 @@ import { useUserServices } from "@/hooks/useUserServices";
 export function useBilling() {
   const { createBilling } = useServices();
   const user = useUserServices();
+  const [billing] = useState(() => createBilling?.(user));
+  const state = useStore(user.entitlement.store);
 
-  return useMemo(() => {
-    const billing = createBilling?.(user);
-
-    /** Never rejects: after a failure, the cached entitlement still decides the access. */
-    async function refreshAccess() {
-      await Promise.allSettled([billing?.refreshEntitlement()]);
-      await Promise.allSettled([user.entitlement.refresh()]);
-      return user.entitlement.store.getState().access;
-    }
-
-    return { billing, refreshAccess };
-  }, [createBilling, user]);
+  return {
+    billing,
+    subscription: { ...state, hasVendor: billing !== undefined },
+    checkAccess: () => user.entitlement.checkAccess(billing),
+  };
 }

@@ -1,18 +1,17 @@
 import type { PlanId } from "@sumizora/core";
 import { useState } from "react";
-import { useStore } from "zustand";
 
 import { useUserServices } from "@/hooks/useUserServices";
 import type { Billing } from "@/services/billing";
 
 import { useBilling } from "./useBilling";
 
-type CheckoutStatus = "idle" | "pending" | "incomplete";
+/** "unchecked" is an incomplete checkout that the server could not be asked about. */
+type CheckoutStatus = "idle" | "pending" | "incomplete" | "unchecked";
 
 export function useCheckout(billing: Billing) {
-  const { refreshAccess } = useBilling();
+  const { subscription, checkAccess } = useBilling();
   const { entitlement } = useUserServices();
-  const isPaymentPending = useStore(entitlement.store, (state) => state.isPaymentPending);
   const [status, setStatus] = useState<CheckoutStatus>("idle");
 
   async function startCheckout(planId: PlanId): Promise<void> {
@@ -20,9 +19,10 @@ export function useCheckout(billing: Billing) {
     const result = await billing.startCheckout(planId).catch(() => "failed");
     if (result === "success") entitlement.recordPayment();
     // A learner may pay and then close the checkout, so every result is checked with the server.
-    await refreshAccess();
-    setStatus(result === "success" ? "idle" : "incomplete");
+    const access = await checkAccess();
+    if (result === "success") setStatus("idle");
+    else setStatus(access ? "incomplete" : "unchecked");
   }
 
-  return { status, isPaymentPending, startCheckout };
+  return { status, isPaymentPending: subscription.isPaymentPending, startCheckout };
 }

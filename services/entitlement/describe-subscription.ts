@@ -20,7 +20,8 @@ export function describeSubscription(
   if (isPaymentPending) {
     return { value: "Confirming", detail: "We’re confirming your payment." };
   }
-  if (!entitlement?.plan || !entitlement.currentPeriodEnd) {
+  if (!entitlement) return { value: "Not checked yet" };
+  if (!entitlement.plan || !entitlement.currentPeriodEnd) {
     return { value: access === "free" ? "Free" : "Active" };
   }
 
@@ -46,9 +47,9 @@ export function describeSubscription(
 /** Says what deleting the account means for its subscription, if it has one. */
 export function describeDeletionEffect(state: SubscriptionState): string | undefined {
   const { access, entitlement, isPaymentPending, hasVendor } = state;
-  if (isPaymentPending) return "We’re confirming your payment. Cancel it from Profile after that.";
   // A vendor retries an overdue payment even after access has ended.
   const mayRenew =
+    isPaymentPending ||
     entitlement?.status === "past_due" ||
     (entitlement?.status === "active" && !entitlement.cancelAtPeriodEnd);
   if (hasVendor && mayRenew) return "Cancel it from Profile first, so that it doesn’t renew";
