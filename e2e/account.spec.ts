@@ -1,11 +1,12 @@
 import type { Page } from "@playwright/test";
 import { randomUUID } from "node:crypto";
 
-import { callApi, listPathLessons, seedHistory } from "./support/api.ts";
+import { callApi, downloadReviews, listPathLessons, seedHistory } from "./support/api.ts";
 import {
   expectAccessible,
   getButton,
   getHeading,
+  launchApp,
   openTab,
   signIn,
   submitSignIn,
@@ -27,9 +28,9 @@ async function submitSignUp(page: Page, email: string, password = NEW_PASSWORD) 
   await getButton(page, "Create account").click();
 }
 
-async function submitCode(page: Page, code: string) {
-  await getField(page, "6-digit code").fill(code);
-  await page.keyboard.press("Enter");
+/** A complete code submits itself. */
+function submitCode(page: Page, code: string) {
+  return getField(page, "6-digit code").fill(code);
 }
 
 test("a new learner creates an account with a mailed code", async ({ page, context }) => {
@@ -76,22 +77,97 @@ test.describe("the code screen", () => {
     await expect(getHeading(page, "Check your email")).toBeVisible();
   });
 
-  test("takes the mailed code after a relaunch", async ({ page }) => {
+  test("sends and takes a new code after a relaunch", async ({ page }) => {
     await page.goto("/");
     await getButton(page, "Enter the code we sent you").click();
-    await getField(page, "6-digit code").fill(await readMailedCode(email));
+    await getButton(page, "Send a new code").press("Enter");
+    await submitCode(page, await readMailedCode(email, 2));
+    await expect(getField(page, "Password")).toBeFocused();
     await getField(page, "Password").fill(NEW_PASSWORD);
     await page.keyboard.press("Enter");
     await expect(getHeading(page, "Study")).toBeVisible();
   });
 
   test("keeps its input at Shift+Enter", async ({ page }) => {
-    await getField(page, "6-digit code").fill(await readMailedCode(email));
+    await getField(page, "6-digit code").fill("123");
     await page.keyboard.press("Shift+Enter");
     await waitForDoubleTapWindow(page);
-    await getButton(page, "Start learning").click();
+    await expect(getField(page, "6-digit code")).toHaveValue("123");
+  });
+
+  test("accepts a retry after a lost response", async ({ page }) => {
+    await page.route("**/auth/confirm", (route) => route.fetch().then(() => route.abort()), {
+      times: 1,
+    });
+    await submitCode(page, await readMailedCode(email));
+    await expect(page.getByRole("alert")).toContainText("Connect to create your account.");
+    await getButton(page, "Start learning").press("Enter");
     await expect(getHeading(page, "Study")).toBeVisible();
   });
+});
+
+test("sign-in works while the device wrongly reports being offline", async ({ page, account }) => {
+  await page.addInitScript(() => Object.defineProperty(navigator, "onLine", { value: false }));
+  await page.goto("/");
+  await expect(page.getByText("Connect to create your account.")).toBeVisible();
+  await submitSignIn(page, account);
+  await expect(getHeading(page, "Study")).toBeVisible();
+});
+
+test("a refused token leads to Sign in, with the address filled in", async ({ page, account }) => {
+  await launchApp(page, account);
+  await callApi("/auth/signout", account.token, {});
+  await page.reload();
+  await expect(getButton(page, "Sign in")).toBeVisible();
+  await expect(getField(page, "Email")).toHaveValue(account.email);
+});
+
+test.describe("the copy of an account that the server has lost", () => {
+  let email: string;
+
+  async function downloadNewAccountReviews() {
+    return downloadReviews(
+      await callApi("/auth/signin", undefined, { email, password: NEW_PASSWORD }),
+    );
+  }
+
+  // As after a restore, the server knows neither the device's token nor its address.
+  test.beforeEach(async ({ page, account }) => {
+    email = `${randomUUID()}@example.com`;
+    await seedHistory(account, listPathLessons(3), Date.parse("2026-05-04T12:00:00Z"));
+    await launchApp(page, { ...account, email });
+    await callApi("/auth/signout", account.token, {});
+    await page.reload();
+    await page.getByRole("tab", { name: "Create account" }).click();
+    await submitSignUp(page, email);
+    await submitCode(page, await readMailedCode(email));
+    await expect(page.getByText("4 May 2026")).toBeVisible();
+  });
+
+  test("is uploaded once the learner accepts it", async ({ page }) => {
+    await expectAccessible(page);
+    expect(await downloadNewAccountReviews()).toEqual([]);
+    await getButton(page, "Bring it in").click();
+    await expect(getHeading(page, "Study")).toBeVisible();
+    await expect.poll(downloadNewAccountReviews).toHaveLength(3);
+  });
+
+  test("is erased once the learner declines it", async ({ page }) => {
+    await getButton(page, "Erase it").press("Enter");
+    await getButton(page, "Erase").press("Enter");
+    await openTab(page, "Stats");
+    await expect(getTile(page, "Reviews: 0")).toBeVisible();
+  });
+});
+
+test("a failed deletion can be tried again", async ({ page, account }) => {
+  await launchApp(page, account, "/delete-account");
+  await page.route("**/account/delete", (route) => route.abort(), { times: 1 });
+  await getField(page, "Type DELETE to confirm").fill("DELETE");
+  await page.keyboard.press("Enter");
+  await expect(page.getByRole("alert")).toContainText("Connect to delete your account.");
+  await getButton(page, "Delete my account").click();
+  await expect(page.getByText("Your account has been deleted.")).toBeVisible();
 });
 
 test("a forgotten password is reset with a mailed code", async ({ page, account }) => {

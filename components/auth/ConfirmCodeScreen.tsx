@@ -1,4 +1,9 @@
-import { CODE_LENGTH, CODE_LIFETIME_MINUTES, confirmRequestSchema } from "@sumizora/core";
+import {
+  CODE_LENGTH,
+  CODE_LIFETIME_MINUTES,
+  confirmRequestSchema,
+  formatEmail,
+} from "@sumizora/core";
 import { Redirect } from "expo-router";
 import { useState } from "react";
 
@@ -30,11 +35,21 @@ export function ConfirmCodeScreen() {
     offlineMessage: isReset ? "Connect to reset your password." : "Connect to create your account.",
   });
 
+  /** Submits the form, unless it still needs a password. */
+  function completeCode(): void {
+    if (form.getValues("password") === "") form.setFocus("password");
+    else submitForm();
+  }
+
+  function handleCodeChange(code: string): void {
+    if (confirmRequestSchema.shape.code.safeParse(code).success) completeCode();
+  }
+
   if (purpose === null) return <Redirect href="/welcome" />;
   return (
     <Screen title="Check your email" exit="back" layout="form">
       <FormIntro>
-        Enter the code we sent to <AppText variant="bodyStrong">{email}</AppText>
+        Enter the code we sent to <AppText variant="bodyStrong">{formatEmail(email)}</AppText>
         {isReset && ", if it has an account"}. It works for {CODE_LIFETIME_MINUTES} minutes.
       </FormIntro>
       <Form label="Confirmation">
@@ -47,7 +62,8 @@ export function ConfirmCodeScreen() {
             inputMode="numeric"
             autoComplete="one-time-code"
             autoFocus
-            onSubmitEditing={needsPassword ? () => form.setFocus("password") : submitForm}
+            onChangeText={handleCodeChange}
+            onSubmitEditing={completeCode}
           />
           {needsPassword && (
             <PasswordField
@@ -65,10 +81,7 @@ export function ConfirmCodeScreen() {
           isLoading={isSubmitting}
           onPress={submitForm}
         />
-        <ResendCodeButton
-          sendCode={auth.codeFlow.resendCode}
-          onError={showRequestError}
-        />
+        <ResendCodeButton sendCode={auth.codeFlow.resendCode} onError={showRequestError} />
       </Form>
     </Screen>
   );

@@ -12,6 +12,7 @@ export interface FormFieldProps<Values extends FieldValues> extends TextFieldPro
 export function FormField<Values extends FieldValues>({
   control,
   name,
+  onChangeText,
   ...textFieldProps
 }: FormFieldProps<Values>) {
   const { field, fieldState } = useController({ control, name });
@@ -19,11 +20,16 @@ export function FormField<Values extends FieldValues>({
   const error = fieldState.error?.message;
   useAnnouncement(error);
 
+  function handleChangeText(text: string): void {
+    onChange(text);
+    onChangeText?.(text);
+  }
+
   return (
     <TextField
       ref={ref}
       defaultValue={value}
-      onChangeText={onChange}
+      onChangeText={handleChangeText}
       onBlur={onBlur}
       error={error}
       autoCapitalize="none"

@@ -1,4 +1,9 @@
-import { signInRequestSchema, signUpRequestSchema, type SignUpRequest } from "@sumizora/core";
+import {
+  formatEmail,
+  signInRequestSchema,
+  signUpRequestSchema,
+  type SignUpRequest,
+} from "@sumizora/core";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useStore } from "zustand";
@@ -32,12 +37,13 @@ const MODE_OPTIONS = [SIGN_UP_MODE, SIGN_IN_MODE].map((value) => ({ value, label
 
 export function WelcomeForm() {
   const { auth } = useServices();
-  const [mode, setMode] = useState(SIGN_UP_MODE);
+  const [expiredEmail] = useState(auth.getExpiredEmail);
+  const [mode, setMode] = useState(expiredEmail ? SIGN_IN_MODE : SIGN_UP_MODE);
   const isCodeSent = useStore(auth.codeFlow.store, (state) => state.purpose !== null);
   const isSignUp = mode === SIGN_UP_MODE;
   const { form, formMessage, isSubmitting, submitForm } = useApiForm({
     schema: mode.schema,
-    defaultValues: { email: "", password: "" },
+    defaultValues: { email: formatEmail(expiredEmail ?? ""), password: "" },
     sendRequest: isSignUp ? startSignUp : auth.signIn,
     offlineMessage: mode.offlineMessage,
   });

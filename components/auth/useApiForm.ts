@@ -11,7 +11,7 @@ interface ApiFormOptions<Values extends FieldValues> {
   schema: z.ZodType<Values, Values>;
   defaultValues: DefaultValues<Values>;
   sendRequest: (values: Values) => Promise<unknown>;
-  /** Shown while the device is offline, and after a request that got no response. */
+  /** Shown while the device seems offline, and after a request that got no response. */
   offlineMessage: string;
 }
 
@@ -32,15 +32,16 @@ export function useApiForm<Values extends FieldValues>(options: ApiFormOptions<V
     }
   }
 
-  const submitValidValues = form.handleSubmit(async (values) => {
-    if (isOnline) await sendRequest(values).catch(showRequestError);
-  });
+  const submitValidValues = form.handleSubmit((values) =>
+    sendRequest(values).catch(showRequestError),
+  );
 
   function submitForm() {
     // The keyboard's submit key stays active while the button is disabled.
     if (!isSubmitting) void submitValidValues();
   }
 
-  const formMessage = isOnline ? errors.root?.message : offlineMessage;
+  // A phone can wrongly report that it is offline, so that never stops a request.
+  const formMessage = errors.root?.message ?? (isOnline ? undefined : offlineMessage);
   return { form, formMessage, isSubmitting, submitForm, showRequestError };
 }

@@ -1,0 +1,1 @@
+export { EarlierCopyScreen as default } from "@/components/auth/EarlierCopyScreen";
