@@ -1,4 +1,6 @@
+import { createHistory } from "../services/support/reviews";
 import {
+  advanceTime,
   CREDENTIALS,
   expectText,
   launchApp,
@@ -49,4 +51,18 @@ test("a password reset asks for the emailed code", async () => {
   await typeText("Email", CREDENTIALS.email);
   await pressButtons("Send code");
   expect(getScreenProps().headerConfig.title).toBe("Check your email");
+});
+
+test("a new account with the same address is offered the device's copy", async () => {
+  const { server, account } = await launchApp("/", { reviews: createHistory(3) });
+  server.accountsByToken.clear();
+  account.user.id = "99999999-0000-4000-8000-000000000000";
+  account.reviews = [];
+  await setOnline(false);
+  await setOnline(true);
+  await typeText("Password", CREDENTIALS.password);
+  await pressButtons("Sign in", "Bring it in");
+  await advanceTime(1_000);
+  expectText("Today’s session");
+  expect(account.reviews).toHaveLength(3);
 });

@@ -24,7 +24,7 @@ const ROUTES = [
 ];
 
 /** These leave at once unless a flow leads to them, so the tests of those flows cover them. */
-const FLOW_URLS = ["/confirm", "/session"];
+const FLOW_URLS = ["/confirm", "/earlier-copy", "/session"];
 
 test.each(ROUTES)("$url renders", async ({ url, text, isSignedIn }) => {
   await launchApp(url, { isSignedIn });
