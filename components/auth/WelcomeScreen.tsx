@@ -2,7 +2,6 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { ShowcaseSky } from "@/components/sky/ShowcaseSky";
 import { SkyStatusBar } from "@/components/sky/SkyStatusBar";
-import { AppText } from "@/components/ui/AppText";
 import { KeyboardAwareScrollView } from "@/components/ui/keyboard";
 import { COLUMN_STYLE, GUTTER, MAX_COLUMN_WIDTH } from "@/constants/layout";
 import { SKY_COLORS } from "@/constants/palette";
@@ -10,10 +9,11 @@ import { useScreenInsets } from "@/hooks/useScreenInsets";
 import { useTheme } from "@/hooks/useTheme";
 
 import { WelcomeForm } from "./WelcomeForm";
+import { WelcomeIntro } from "./WelcomeIntro";
 
 const SHEET_RADIUS = 32;
 const MIN_SKY_HEIGHT = 40;
-const WIDE_SKY_OVERLAP = 200;
+const WIDE_SKY_OVERLAP = 60;
 /** Keeps the password field and the submit button visible while the email field has focus. */
 const KEYBOARD_CLEARANCE = 150;
 
@@ -34,13 +34,8 @@ export function WelcomeScreen() {
         <View style={[styles.sky, isWide && styles.wideSky, { minHeight: top + MIN_SKY_HEIGHT }]}>
           <ShowcaseSky learnedFraction={0.12} />
         </View>
-        <View style={styles.title}>
-          <AppText variant="largeTitle" color="skyText" align="center" role="heading">
-            Sumizora
-          </AppText>
-          <AppText color="skyMuted" align="center">
-            Learn kanji part by part.{"\n"}Watch your sky light up.
-          </AppText>
+        <View style={styles.intro}>
+          <WelcomeIntro />
         </View>
         <View
           style={[
@@ -63,7 +58,7 @@ const styles = StyleSheet.create({
   sky: { flexGrow: 12, marginBottom: -GUTTER },
   // Beside a floating form, the stars reach further down.
   wideSky: { flexBasis: WIDE_SKY_OVERLAP, marginBottom: -WIDE_SKY_OVERLAP },
-  title: { ...COLUMN_STYLE, flexGrow: 1, paddingBottom: 24 },
+  intro: { flexGrow: 3, paddingBottom: 20 },
   sheet: {
     ...COLUMN_STYLE,
     paddingTop: 24,
