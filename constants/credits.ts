@@ -31,6 +31,11 @@ export const CREDIT_SECTIONS = [
         url: "https://www.tanos.co.uk/jlpt/",
       },
       {
+        name: "city-timezones",
+        description: "The cities of each time zone. MIT licence.",
+        url: "https://www.npmjs.com/package/city-timezones",
+      },
+      {
         name: "Sumizora’s dataset",
         description:
           "Adapted from the sources above, with model-written stories, keywords, glosses and part names. CC BY-SA 4.0.",

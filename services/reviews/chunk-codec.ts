@@ -7,6 +7,9 @@ import { decodeRows, encodeRows } from "@/services/reviews/row-codec";
 // the summary's checksum and the summary, separated by tabs. Release 1.0 wrote only the first, and
 // computed it with `hashId`.
 
+/** The largest prime below 2²⁵, so that the checksum needs only small integers. */
+const CHECKSUM_PRIME = 33_554_393;
+
 /** Lets a reader verify that it has every chunk, and skip those that it does not need. */
 interface ChunkSummary {
   digest: SyncDigest;
@@ -43,7 +46,7 @@ export function decodeChunkSummary(text: string): ChunkSummary | undefined {
 function computeChecksum(text: string): number {
   let checksum = 0;
   for (let index = 0; index < text.length; index++) {
-    checksum = (checksum * 31 + text.charCodeAt(index)) | 0;
+    checksum = (checksum * 31 + text.charCodeAt(index)) % CHECKSUM_PRIME;
   }
   return checksum;
 }
