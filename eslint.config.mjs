@@ -52,7 +52,11 @@ export default defineConfig(
     },
   },
   { files: ["**/*.cjs"], languageOptions: { globals: { __dirname: "readonly" } } },
-  restrictImports(["index.tsx", "Root.tsx", "constants/**", "scripts/**"]),
+  restrictImports(["index.tsx", "Root.tsx", "constants/**"]),
+  restrictImports(["scripts/**"], {
+    regex: "^(\\.\\./)+bench/",
+    message: "Benchmarks import scripts, never the reverse.",
+  }),
   APP_LAYERS.map(restrictLayerImports),
   restrictImports(["core/src/**"], {
     regex: "^(@/|node:|react|expo|@expo/|@sumizora/)",

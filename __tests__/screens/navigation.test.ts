@@ -33,6 +33,11 @@ describe("tabs", () => {
     expect(getScreenProps().headerConfig.translucent).toBe(false);
   });
 
+  test("a tab is not mounted before its first visit", async () => {
+    await launchApp("/");
+    expect(screen.queryByTestId("sky", { includeHiddenElements: true })).toBeNull();
+  });
+
   test("a tab keeps its stack", async () => {
     const { getPathname } = await launchApp("/about");
     await openTab("Study");

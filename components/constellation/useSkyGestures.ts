@@ -28,9 +28,9 @@ export function useSkyGestures(
       hasMoved.set(false);
       stopMomentum();
     })
-    .onTouchesMove(({ numberOfTouches }, stateManager) => {
+    .onTouchesDown(({ numberOfTouches }, stateManager) => {
       // Two fingers are never a tap, so the sky follows them from their first move.
-      if (numberOfTouches > 1 && !hasMoved.get()) stateManager.activate();
+      if (numberOfTouches > 1) stateManager.activate();
     })
     .onStart(() => hasMoved.set(true))
     .onChange(({ changeX, changeY }) => panBy(changeX, changeY))

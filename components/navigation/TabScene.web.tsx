@@ -1,4 +1,3 @@
-import { useNavigationState, useRoute } from "expo-router/react-navigation";
 import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
@@ -6,12 +5,13 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area
 import { TAB_BAR_HEIGHT } from "@/constants/layout";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
 
+import { useIsActiveTab } from "./useIsActiveTab";
+
 /** Adds the floating tab bar to the bottom inset, as iOS does. */
 export function TabScene({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();
   const bottom = useScreenInsets().bottom + TAB_BAR_HEIGHT;
-  const { key } = useRoute();
-  const isActive = useNavigationState(({ routes, index }) => routes[index]?.key === key);
+  const isActive = useIsActiveTab();
   return (
     // The navigator only covers an inactive tab, which leaves it reachable by keyboard.
     <View style={{ flex: 1, display: isActive ? "flex" : "none" }}>

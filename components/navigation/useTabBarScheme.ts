@@ -1,7 +1,7 @@
 import { useSegments } from "expo-router";
 
 const PAGE_SCHEME = { bar: "card", selection: "fill", active: "accent", idle: "muted" } as const;
-const SKY_SCHEME = {
+export const SKY_SCHEME = {
   bar: "skyControl",
   selection: "skyControlSelected",
   active: "skyAccent",

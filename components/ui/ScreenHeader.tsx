@@ -1,6 +1,8 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
+import { GAP } from "@/constants/layout";
 import { navigateBack } from "@/services/navigation";
 
 import { IconButton } from "./IconButton";
@@ -20,6 +22,9 @@ export function ScreenHeader({
   trailing,
   isContentFixed,
 }: ScreenHeaderProps & { isContentFixed: boolean }) {
+  const leading = exit === "close" && (
+    <IconButton icon="close" label="Close" onPress={navigateBack} />
+  );
   return (
     <Stack.Screen
       options={{
@@ -27,13 +32,17 @@ export function ScreenHeader({
         headerLargeTitleEnabled: !exit,
         // iOS lays content out under a large title, and only a scroll view insets itself.
         headerTransparent: isContentFixed ? false : undefined,
-        headerLeft: exit === "close" ? () => <CloseButton /> : undefined,
+        headerLeft: leading ? () => <View style={{ marginRight: GAP }}>{leading}</View> : undefined,
         headerRight: trailing ? () => trailing : undefined,
+        // On iOS these replace the two above.
+        unstable_headerLeftItems: leading ? () => [createHeaderItem(leading)] : undefined,
+        unstable_headerRightItems: trailing ? () => [createHeaderItem(trailing)] : undefined,
       }}
     />
   );
 }
 
-function CloseButton() {
-  return <IconButton icon="close" label="Close" background="transparent" onPress={navigateBack} />;
+/** The app's buttons have their own background, so iOS 26 must not add its glass one. */
+function createHeaderItem(button: ReactNode) {
+  return { type: "custom", element: <>{button}</>, hidesSharedBackground: true } as const;
 }

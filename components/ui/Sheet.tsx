@@ -17,7 +17,12 @@ export function Sheet({ title, children }: SheetProps) {
   return (
     // iOS resizes a form sheet's scroll view only if it is the root. Android needs nested scrolling
     // to tell a scroll from a drag of the sheet.
-    <ScrollView nestedScrollEnabled contentContainerStyle={COLUMN_STYLE}>
+    <ScrollView
+      nestedScrollEnabled
+      automaticallyAdjustKeyboardInsets
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={COLUMN_STYLE}
+    >
       <SheetHeader title={title} onClose={navigateBack} />
       <View style={{ gap: GAP, paddingBottom: bottom }}>{children}</View>
     </ScrollView>

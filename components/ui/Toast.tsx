@@ -1,17 +1,17 @@
 import { StyleSheet, View } from "react-native";
 
-import { COLUMN_STYLE, GAP, GUTTER } from "@/constants/layout";
+import { COLUMN_STYLE, GAP, GUTTER, MIN_TOUCH_SIZE } from "@/constants/layout";
 import { SKY_COLORS } from "@/constants/palette";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
 
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 
-/** Appears at the top, where it covers no answer button. */
+/** Appears just below the header, where it covers neither its buttons nor an answer button. */
 export function Toast({ message, onDismiss }: { message: string; onDismiss: () => void }) {
   const { top } = useScreenInsets();
   return (
-    <View style={[styles.column, { top }]}>
+    <View style={[styles.column, { top: top + MIN_TOUCH_SIZE + GAP }]}>
       <View style={styles.toast}>
         <AppText role="alert" variant="callout" color="skyText" style={styles.message}>
           {message}

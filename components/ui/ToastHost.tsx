@@ -1,5 +1,6 @@
 import { useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
+import { FullWindowOverlay } from "react-native-screens";
 import { useStore } from "zustand";
 
 import { dismissToast, toastStore } from "@/services/toast";
@@ -14,5 +15,13 @@ export function ToastHost() {
     if (toast) AccessibilityInfo.announceForAccessibility(toast.message);
   }, [toast]);
 
-  return toast && <Toast message={toast.message} onDismiss={dismissToast} />;
+  if (!toast) return null;
+  const content = <Toast message={toast.message} onDismiss={dismissToast} />;
+  if (Platform.OS !== "ios") return content;
+  // iOS presents modals and sheets above the root view.
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {content}
+    </FullWindowOverlay>
+  );
 }
