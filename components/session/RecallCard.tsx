@@ -26,7 +26,7 @@ const FIGURE_HEIGHT_SHARE = 0.22;
 /** The font's line is 1.448 em high, and this keeps it within the figure's box. */
 const PRINT_SIZE_RATIO = 0.69;
 
-const GRADING_NOTE = "Did it come to mind? Be honest: Forgot only brings it back sooner.";
+const GRADING_NOTE = "Grade yourself. Forgot only brings it back sooner.";
 
 interface RecallCardProps {
   card: CardOfKind<"recall">;

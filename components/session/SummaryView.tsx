@@ -1,7 +1,7 @@
 import {
   getNextLesson,
   listDueAndNewWords,
-  listOpenWordsWith,
+  listGainedWords,
   summarizeSession,
   type StudySession,
 } from "@sumizora/core";
@@ -66,7 +66,7 @@ export function SummaryView({ session }: { session: StudySession }) {
           <StatTile icon="time" iconColor="violet" label="Time" value={formatTimer(durationMs)} />
         </StatRow>
         {hasNewItems && !getNextLesson(scope) && <PathEndCard />}
-        <SummaryWords title="You can now read" words={listOpenWordsWith(newIds, scope)} />
+        <SummaryWords title="You can now read" words={listGainedWords(newIds, scope)} />
         <SummaryWords title="Words in this round" words={studiedWords} />
         <SummaryItems summary={summary} />
       </SkyScreen>

@@ -1,5 +1,6 @@
 import type { CardOfKind, Word } from "@sumizora/core";
 
+import { AppText } from "@/components/ui/AppText";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useCatalogue } from "@/hooks/useCatalogue";
@@ -35,6 +36,9 @@ function WordLessonCard({ word }: { word: Word }) {
 function WordRecallCard({ card, word }: { card: CardOfKind<"word-recall">; word: Word }) {
   const { isRevealed, actions } = useRecallActions(card);
   const badge = card.role === "repeat" ? "Once more" : "Word";
+  const isHomograph = useCatalogue()?.words.some(
+    ({ id, text }) => text === word.text && id !== word.id,
+  );
   useAnnouncement(isRevealed ? `${word.reading}, ${word.gloss}` : undefined);
   return (
     <CardLayout actions={actions}>
@@ -43,6 +47,9 @@ function WordRecallCard({ card, word }: { card: CardOfKind<"word-recall">; word:
       ) : (
         <FigureCard caption={QUESTION} badge={badge} isExpanded>
           <WordFigure word={word} isPlain />
+          {isHomograph && (
+            <AppText color="muted" align="center">{`When it means “${word.gloss}”`}</AppText>
+          )}
         </FigureCard>
       )}
     </CardLayout>

@@ -100,9 +100,9 @@ function getInvitation({ mainAction, isReturning, isBeginner }: StudyHome): stri
 }
 
 const styles = StyleSheet.create({
-  card: { gap: GAP, paddingTop: 112, overflow: "hidden", backgroundColor: SKY_COLORS.skyEdge },
+  card: { gap: GAP, paddingTop: 64, overflow: "hidden", backgroundColor: SKY_COLORS.skyEdge },
   // A fixed height keeps the stars from showing behind a message or enlarged text.
-  sky: { position: "absolute", top: 0, left: 0, right: 0, height: 200 },
+  sky: { position: "absolute", top: 0, left: 0, right: 0, height: 120 },
   sizeRow: { flexDirection: "row", alignItems: "flex-end", gap: GAP },
   size: { flex: 1 },
   status: { flexDirection: "row", alignItems: "center", gap: 4 },

@@ -1,5 +1,5 @@
 import {
-  listOpenWordsWith,
+  listGainedWords,
   planSession,
   type LocalDate,
   type PlanOptions,
@@ -15,7 +15,7 @@ export function describeGain(today: LocalDate, scope: WordScope): string {
   const newIds = [...scope.itemStates.values()]
     .filter(({ learnedOn, stateBeforeMark }) => learnedOn === today && !stateBeforeMark)
     .map(({ kanjiId }) => kanjiId);
-  const wordTexts = [...new Set(listOpenWordsWith(newIds, scope).map(({ text }) => text))];
+  const wordTexts = listGainedWords(newIds, scope).map(({ text }) => text);
   if (wordTexts.length > 0)
     return `You can now read ${wordTexts.slice(0, NAMED_WORD_COUNT).join("、")}`;
   if (newIds.length > 0) return `You lit ${formatCount(newIds.length, "new star")}.`;

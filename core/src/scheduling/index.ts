@@ -16,4 +16,4 @@ export {
   type StudyScope,
   type WordScope,
 } from "./types.ts";
-export { buildWordRound, listDueAndNewWords, listOpenWordsWith } from "./words.ts";
+export { buildWordRound, listDueAndNewWords, listGainedWords } from "./words.ts";

@@ -2,7 +2,7 @@ import type { Word } from "../catalogue/types.ts";
 import { isDue } from "../progress/memory.ts";
 import type { WordState } from "../progress/types.ts";
 import type { SessionCard } from "./cards.ts";
-import { shuffleValues } from "./sampling.ts";
+import { shuffleValues, sortByKey } from "./sampling.ts";
 import { canReviewItem } from "./scope.ts";
 import type { SessionOptions, StudyScope, WordScope } from "./types.ts";
 import { sortWeakestFirst } from "./weakness.ts";
@@ -22,6 +22,12 @@ export function listOpenWordsWith(kanjiIds: readonly string[], scope: WordScope)
   return scope.words.filter(
     (word) => word.kanjiIds.some((id) => idSet.has(id)) && isWordOpen(word, scope),
   );
+}
+
+/** Returns the words that learning `kanjiIds` has opened. Compounds, the greater gain, come first. */
+export function listGainedWords(kanjiIds: readonly string[], scope: WordScope): Word[] {
+  const wordsByText = new Map(listOpenWordsWith(kanjiIds, scope).map((word) => [word.text, word]));
+  return sortByKey([...wordsByText.values()], (word) => (word.kanjiIds.length > 1 ? 0 : 1));
 }
 
 /** Returns the open words that have been shown before, weakest first. */
