@@ -22,6 +22,8 @@ import { useStoryDraft } from "./useStoryDraft";
 export function StoryEditor({ kanji }: { kanji: Kanji }) {
   const draft = useStoryDraft(kanji.id);
   const [isClosing, setIsClosing] = useState(false);
+  // As the contract counts: 𠮟 is one character, though two UTF-16 units.
+  const length = [...draft.text.trim()].length;
 
   function confirmDiscard(): void {
     confirmAction({
@@ -84,11 +86,11 @@ export function StoryEditor({ kanji }: { kanji: Kanji }) {
         />
         <AppText
           variant="caption"
-          color={draft.text.length > MAX_OWN_STORY_LENGTH ? "danger" : "muted"}
+          color={length > MAX_OWN_STORY_LENGTH ? "danger" : "muted"}
           align="right"
           style={styles.counter}
         >
-          {draft.text.length} / {MAX_OWN_STORY_LENGTH}
+          {length} / {MAX_OWN_STORY_LENGTH}
         </AppText>
       </Card>
       <Section title="Our story">
