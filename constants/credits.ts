@@ -32,7 +32,7 @@ export const CREDIT_SECTIONS = [
       },
       {
         name: "city-timezones",
-        description: "The cities of each time zone. MIT licence.",
+        description: "The cities of each time zone. By Kevin Roberts, MIT licence.",
         url: "https://www.npmjs.com/package/city-timezones",
       },
       {

@@ -1,5 +1,4 @@
 import { Stack } from "expo-router";
-import { Fragment } from "react";
 import { useStore } from "zustand";
 
 import { useAccount } from "@/hooks/useAccount";
@@ -9,11 +8,7 @@ export function RootStack() {
   const account = useAccount();
   const hasEarlierCopy = useStore(useServices().auth.store, (state) => state.earlierCopy !== null);
   return (
-    <Stack
-      screenOptions={{ headerShown: false }}
-      // Another tab can switch accounts with no sign-out in between.
-      screenLayout={({ children }) => <Fragment key={account?.id}>{children}</Fragment>}
-    >
+    <Stack screenOptions={{ headerShown: false }}>
       <Stack.Protected guard={account !== null}>
         <Stack.Screen name="(signed-in)" />
       </Stack.Protected>

@@ -1,10 +1,9 @@
 import { SyncNowButton } from "@/components/sync/SyncNowButton";
 import { useSyncState } from "@/components/sync/useSyncState";
 import { ListRow } from "@/components/ui/ListRow";
+import { useNow } from "@/hooks/useCalendar";
 import { formatCount, formatTimeAgo } from "@/services/format";
 import type { SyncStatus } from "@/services/sync/sync-scheduler";
-
-import { useCurrentMinute } from "./useCurrentMinute";
 
 const STATUS_LABELS: Record<SyncStatus, string> = {
   synced: "Everything is synced",
@@ -15,7 +14,7 @@ const STATUS_LABELS: Record<SyncStatus, string> = {
 
 export function SyncRow() {
   const { status, unsentCount, lastSyncedAt } = useSyncState();
-  const now = useCurrentMinute();
+  const now = useNow();
   const unsentText = unsentCount > 0 ? ` · ${formatCount(unsentCount, "review")} to send` : "";
   return (
     <ListRow

@@ -7,6 +7,7 @@ import { ListCard } from "@/components/ui/ListCard";
 import { Screen } from "@/components/ui/Screen";
 import { TextField } from "@/components/ui/TextField";
 import { VirtualList } from "@/components/ui/VirtualList";
+import { useNow } from "@/hooks/useCalendar";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
 import { useSettings } from "@/hooks/useSettings";
 import { formatZoneCity } from "@/services/format";
@@ -15,13 +16,12 @@ import { systemClock } from "@/services/platform/clock";
 import { filterTimeZones, listTimeZones } from "@/services/settings/time-zones";
 
 import { TimeZoneRow } from "./TimeZoneRow";
-import { useCurrentMinute } from "./useCurrentMinute";
 
 export function TimeZoneScreen() {
   const { settings, updateSettings } = useSettings();
   const { bottom } = useScreenInsets();
   const [query, setQuery] = useState("");
-  const now = useCurrentMinute();
+  const now = useNow();
   // The list scrolls to its top when its data changes, so that must not happen each minute.
   const [openedAt] = useState(now);
   const [allZones] = useState(listTimeZones);

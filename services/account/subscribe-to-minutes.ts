@@ -7,7 +7,7 @@ import type { Dispose, Ports } from "@/services/ports";
  * on return to the foreground, because a suspended app's timers do not run.
  */
 export function subscribeToMinutes(
-  { clock, subscribeToForeground }: Pick<Ports, "clock" | "subscribeToForeground">,
+  { clock, subscribeToForeground }: Ports,
   listener: () => void,
 ): Dispose {
   let cancelTimer = scheduleTick();

@@ -1,1 +1,0 @@
-export { useSyncState } from "@/components/sync/useSyncState";
