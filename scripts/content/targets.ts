@@ -1,4 +1,4 @@
-import type { TargetResult } from "../../bench/report.ts";
+import type { TargetResult } from "../target-report.ts";
 import type { Definition } from "./definitions.ts";
 import { findUncoveredStrokes } from "./part-notation.ts";
 import { toOfficialForms } from "./sources/kanjidic.ts";

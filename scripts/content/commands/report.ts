@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { parseArgs } from "node:util";
 
-import { reportTargets } from "../../../bench/report.ts";
+import { reportTargets } from "../../target-report.ts";
 import { JLPT_LEVELS } from "../../../core/src/catalogue/types.ts";
 import { type CompiledItem, listWords } from "../compile.ts";
 import { ROOT_DIRECTORY } from "../files.ts";

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 
-import type { TargetResult } from "../../../bench/report.ts";
+import type { TargetResult } from "../../target-report.ts";
 import { stripReadingMarks } from "../../../core/src/catalogue/readings.ts";
 import { OPENING_LENGTH } from "../checks/opening.ts";
 import { type CompiledItem, listWords } from "../compile.ts";
