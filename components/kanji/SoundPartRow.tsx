@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
   },
   icon: { width: ROW_LABEL_WIDTH },
   // An inline view stands on the baseline, which a typeset kanji extends below.
-  drawnPart: { height: 16 },
+  drawnPart: { transform: [{ translateY: 6 }] },
   sentence: { flex: 1 },
 });

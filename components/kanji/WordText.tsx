@@ -14,7 +14,7 @@ interface WordTextProps {
 /** A word with its reading and gloss. Each is a text of its own, because kana may break anywhere. */
 export function WordText({ word, variant = "body", showsReading = true }: WordTextProps) {
   const { romajiEnabled } = useSettings().settings;
-  const readings = romajiEnabled ? [word.reading, formatWordRomaji(word)] : [word.reading];
+  const readings = romajiEnabled ? [word.reading, `(${formatWordRomaji(word)})`] : [word.reading];
   return (
     <View style={styles.line}>
       <AppText variant={variant}>{word.text}</AppText>
