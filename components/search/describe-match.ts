@@ -48,6 +48,9 @@ export function describeMatch(
         suffix: ` ${glossWords.join(" ")}`,
       };
     }
+    case "topic":
+    case "filter":
+      return { prefix: "", highlight: text };
     case "parts": {
       const parts = getItems(getCatalogueIndex(), text.split(" "));
       return {

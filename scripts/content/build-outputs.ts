@@ -1,7 +1,8 @@
 import type { Kanji } from "../../core/src/catalogue/types.ts";
 import { encodeTemplates } from "../../core/src/search/drawn/templates.ts";
 import { computeStarPositions } from "../constellation/layout.ts";
-import { buildSearchIndex } from "../search/build-index.ts";
+import { buildSearchData } from "../search/build-index.ts";
+import type { SearchTables } from "../search/tables.ts";
 import { type CompiledItem, compileItems, listWords } from "./compile.ts";
 import type { Definitions } from "./definitions.ts";
 import { encodeDetails, encodeSummary, encodeWord } from "./encode.ts";
@@ -23,17 +24,21 @@ function finalizeItems(items: readonly CompiledItem[]): Kanji[] {
 export async function buildOutputs(
   content: Content,
   definitions: Definitions,
+  searchTables: SearchTables,
 ): Promise<OutputFile[]> {
   const items = finalizeItems(compileItems(content, definitions));
+  const words = listWords(items);
+  const search = buildSearchData(items, words, searchTables);
   return [
     createDataModule("catalogue-index", JSON.stringify(items.map(encodeSummary))),
     createDataModule("catalogue-details", {
       detailsJson: JSON.stringify(items.map(encodeDetails)),
       strokesJson: JSON.stringify(items.map((item) => item.strokes)),
-      wordsJson: JSON.stringify(listWords(items).map(encodeWord)),
+      wordsJson: JSON.stringify(words.map(encodeWord)),
     }),
-    createDataModule("search-index", buildSearchIndex(items, content.commonWords)),
+    createDataModule("search-index", search.index),
+    createDataModule("dictionary", search.dictionary),
     createDataModule("drawn-templates", encodeTemplates(items)),
-    ...(await buildFonts(items, content.commonWords)),
+    ...(await buildFonts(items, search.dictionary.keys)),
   ];
 }

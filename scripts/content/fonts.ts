@@ -3,7 +3,6 @@ import subsetFont from "subset-font";
 import type { CompiledItem } from "./compile.ts";
 import type { OutputFile } from "./output-files.ts";
 import { type FontName, readSourceFont } from "./sources/font-files.ts";
-import type { CommonWord } from "./words/common-words.ts";
 
 type CodePointRange = readonly [first: number, last: number];
 
@@ -47,12 +46,12 @@ async function buildFont(name: FontName, text: string): Promise<OutputFile> {
   };
 }
 
-/** Subsets each font to the characters that the app can show in it. */
+/** Subsets each font to the characters of `items` and of `otherText`. The system draws the rest. */
 export function buildFonts(
   items: readonly CompiledItem[],
-  commonWords: readonly CommonWord[],
+  otherText: string,
 ): Promise<OutputFile[]> {
-  const nonAsciiCharacters = JSON.stringify([items, commonWords]).match(/\P{ASCII}/gu);
+  const nonAsciiCharacters = (JSON.stringify(items) + otherText).match(/\P{ASCII}/gu);
   const contentText = [...new Set(nonAsciiCharacters)].join("");
   const latinText = expandRanges([...LATIN_RANGES, ...SYMBOL_RANGES]) + SYMBOLS + contentText;
   return Promise.all([

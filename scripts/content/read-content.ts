@@ -1,9 +1,10 @@
-import { existsSync, readdirSync, readFileSync } from "node:fs";
+import { existsSync, readdirSync } from "node:fs";
 import path from "node:path";
 
-import { type ReportError, WHOLE_FILE } from "./errors.ts";
+import type { ReportError } from "./errors.ts";
 import { CONTENT_FILES, STORY_DIRECTORY, WORD_FILES } from "./files.ts";
-import { parseTsv, splitList, type TsvRow } from "./tsv.ts";
+import { readTsvFile } from "./read-table.ts";
+import { splitList, type TsvRow } from "./tsv.ts";
 import { COMMON_WORD_COLUMNS, parseCommonWords } from "./words/common-words.ts";
 import { parseVocabularyRow, VOCABULARY_COLUMNS } from "./words/vocabulary-rows.ts";
 
@@ -40,10 +41,7 @@ export function listStoryFiles(rootDirectory: string): string[] {
 /** Reads the editor's files from `content/` in `rootDirectory`. */
 export function readContent(rootDirectory: string, reportError: ReportError) {
   function readTable<Column extends string>(file: string, columns: readonly Column[]) {
-    const filePath = path.join(rootDirectory, file);
-    if (existsSync(filePath)) return parseTsv(readFileSync(filePath), file, columns, reportError);
-    reportError(file, WHOLE_FILE, "the file is missing");
-    return [];
+    return readTsvFile(rootDirectory, file, columns, reportError);
   }
 
   function readItemTable<Column extends string>(file: string, columns: readonly Column[]) {

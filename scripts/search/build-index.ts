@@ -1,52 +1,108 @@
-import type { Kanji } from "../../core/src/catalogue/types.ts";
-import type { IndexData } from "../../core/src/search/search-index.ts";
-import { createVocabulary } from "../../core/src/search/typos.ts";
-import type { CommonWord } from "../content/words/common-words.ts";
+import kanjidic from "kanji";
+
+import type { Kanji, Word } from "../../core/src/catalogue/types.ts";
+import { toReadingKey } from "../../core/src/search/reading-key.ts";
+import { type IndexData, toStandardForm } from "../../core/src/search/search-index.ts";
+import type { DictionaryData } from "../../core/src/search/words/dictionary.ts";
+import { JOYO_IDS, toOfficialForms } from "../content/sources/kanjidic.ts";
+import { splitList } from "../content/tsv.ts";
+import { buildDictionary } from "./build-dictionary.ts";
 import { listConjugationTerms } from "./conjugation-terms.ts";
-import { formatEntries, selectBestTermsPerKey } from "./entries.ts";
-import { listItemMeaningTerms } from "./meaning-terms.ts";
+import { parseCounter } from "./counters.ts";
+import { encodeEntries, selectBestTermsPerKey } from "./entries.ts";
+import { listItemMeaningTerms, listRareMeaningTerms, listTopicTerms } from "./meaning-terms.ts";
 import { buildPartIndex } from "./part-index.ts";
-import { getCost, sortByRarity } from "./rarity.ts";
+import { sortByRarity, type WithRarity } from "./rarity.ts";
 import { listItemReadingTerms } from "./reading-terms.ts";
+import { indexHostsByShape } from "./shapes.ts";
+import type { SearchTables } from "./tables.ts";
 import { buildTermTable } from "./term-table.ts";
+import { buildEnglishVocabulary, buildRomajiVocabulary } from "./typo-vocabularies.ts";
 import { mapCharacters, mapVariantComponents } from "./variants.ts";
-import { addExampleWords, listWordTerms } from "./word-terms.ts";
+import { mergeVocabulary, type SearchWord, selectIndexedWords } from "./vocabulary.ts";
+import { getWordKey } from "./word-key.ts";
+import { listWordTerms } from "./word-terms.ts";
 
 /** Romaji has fewer distinct beginnings than English, so it needs longer keys for short buckets. */
 const BUCKET_KEY_LENGTHS = { meanings: 3, readings: 4 };
 
-/** A typo is corrected to a gloss only when the word is common. */
-const MAX_CORRECTABLE_GLOSS_COST = getCost("compoundGloss", 0.35);
-
-/** Does at build time whatever a query would otherwise repeat: spellings, costs and rankings. */
-export function buildSearchIndex(
-  catalogueItems: readonly Kanji[],
-  commonWords: readonly CommonWord[],
-): IndexData {
-  const items = sortByRarity(catalogueItems);
-  const itemIndexesByCharacter = mapCharacters(items);
-  const words = addExampleWords(commonWords, items);
-  const wordTerms = listWordTerms(words, (character) => itemIndexesByCharacter[character]);
+function buildTermIndex(
+  items: readonly WithRarity<Kanji>[],
+  itemIndexesByCharacter: Record<string, number>,
+  words: readonly SearchWord[],
+  tables: SearchTables,
+) {
+  const indexedWords = selectIndexedWords(words);
+  const wordTerms = listWordTerms(indexedWords, itemIndexesByCharacter);
   const itemMeaningTerms = items.flatMap(listItemMeaningTerms);
-  const meaningTerms = selectBestTermsPerKey([...itemMeaningTerms, ...wordTerms.meaningTerms]);
-  const dictionaryTerms = [...items.flatMap(listItemReadingTerms), ...wordTerms.readingTerms];
+  const dictionaryMeanings = new Map(
+    tables.kanji.map((row) => [toOfficialForms(row.kanji), splitList(row.meanings, ";")]),
+  );
+  const meaningTerms = selectBestTermsPerKey([
+    ...itemMeaningTerms,
+    ...wordTerms.meaningTerms,
+    ...tables.topics.flatMap((row) => listTopicTerms(row, itemIndexesByCharacter)),
+    ...items.flatMap((item, itemIndex) =>
+      listRareMeaningTerms(item, itemIndex, dictionaryMeanings.get(item.id) ?? []),
+    ),
+  ]);
+
+  const wordClasses = new Map(words.map((word) => [getWordKey(word), word.wordClass]));
+  const dictionaryTerms = [
+    ...items.flatMap((item, itemIndex) => listItemReadingTerms(item, itemIndex, wordClasses)),
+    ...wordTerms.readingTerms,
+  ];
+  // "mite" and "kite" are English words too.
+  const exactKeys = [
+    ...dictionaryTerms.map((term) => term.key),
+    ...meaningTerms.map((term) => toReadingKey(term.key)),
+  ];
   const readingTerms = selectBestTermsPerKey([
     ...dictionaryTerms,
-    ...listConjugationTerms(dictionaryTerms),
+    ...listConjugationTerms(dictionaryTerms, exactKeys),
   ]);
-  const correctableTerms = [
-    ...itemMeaningTerms,
-    ...wordTerms.meaningTerms.filter((term) => term.cost <= MAX_CORRECTABLE_GLOSS_COST),
-  ];
-  const { entries, entryOffsets } = formatEntries([...meaningTerms, ...readingTerms]);
+
+  const { entries, entryOffsets } = encodeEntries([...meaningTerms, ...readingTerms]);
   return {
-    itemIds: items.map((item) => item.id),
-    itemIndexesByCharacter,
-    standardIndexesByComponent: mapVariantComponents(items),
     entries,
     meanings: buildTermTable(meaningTerms, entryOffsets, BUCKET_KEY_LENGTHS.meanings),
     readings: buildTermTable(readingTerms, entryOffsets, BUCKET_KEY_LENGTHS.readings),
-    vocabulary: createVocabulary([...new Set(correctableTerms.map((term) => term.key))]),
-    ...buildPartIndex(items, itemIndexesByCharacter),
+    englishVocabulary: buildEnglishVocabulary(itemMeaningTerms, wordTerms.meaningTerms),
+    romajiVocabulary: buildRomajiVocabulary(indexedWords),
   };
+}
+
+/** Does at build time whatever a query would otherwise repeat: spellings, costs and rankings. */
+export function buildSearchData(
+  catalogueItems: readonly Kanji[],
+  courseWords: readonly Word[],
+  tables: SearchTables,
+): { index: IndexData; dictionary: DictionaryData } {
+  const items = sortByRarity(catalogueItems);
+  const itemIndexesByCharacter = mapCharacters(items, tables.variants);
+  const characterIndex = {
+    itemIds: items.map((item) => item.id),
+    itemIndexesByCharacter,
+    standardIndexesByComponent: mapVariantComponents(items),
+  };
+  const counters = tables.counters.map(parseCounter);
+  const words = mergeVocabulary(tables, courseWords, counters, (text) =>
+    Array.from(text, (character) => toStandardForm(characterIndex, character)).join(""),
+  );
+  const grades = new Map(
+    tables.kanji
+      .filter((row) => row.grade !== "")
+      .map((row) => [toOfficialForms(row.kanji), row.grade]),
+  );
+  const antonyms = Object.entries(kanjidic.related.antonyms()).filter(([id]) => JOYO_IDS.has(id));
+  const index = {
+    ...characterIndex,
+    ...buildTermIndex(items, itemIndexesByCharacter, words, tables),
+    ...buildPartIndex(items, itemIndexesByCharacter),
+    hostsByShape: indexHostsByShape(items, itemIndexesByCharacter, tables.shapes),
+    grades: items.map((item) => grades.get(item.id) ?? "0").join(""),
+    antonyms: Object.fromEntries(antonyms.map(([id, others]) => [id, others.join("")])),
+    counters,
+  };
+  return { index, dictionary: buildDictionary(words, tables) };
 }

@@ -1,14 +1,9 @@
-import { packIntegers } from "../../core/src/search/packed-integers.ts";
-import { ENTRY_KINDS } from "../../core/src/search/search-index.ts";
+import { encodeEntry, type Entry } from "../../core/src/search/entries.ts";
 import { COST_UNIT } from "../../core/src/search/term-table.ts";
 import { groupByKeys } from "../content/group-by.ts";
 
-/** Something that a learner may know about one or more items. */
-export interface Entry {
-  kind: (typeof ENTRY_KINDS)[number];
-  text: string;
-  itemIndexes: number[];
-}
+/** Numbers are worked out from the query, not looked up. */
+const USABLE_KEY = /^\D/;
 
 /** One way to type `entry`. */
 export interface Term {
@@ -17,43 +12,44 @@ export interface Term {
   entry: Entry;
 }
 
-/** Returns the cheapest of `terms`, skipping any that adds no item to those already matched. */
+/**
+ * Returns the cheapest of `terms`, skipping any that adds no item to those already matched, unless
+ * `isKept` accepts its entry.
+ */
 export function selectBestTerms(
   terms: readonly Term[],
   limit: number,
   matchedTerms: readonly Term[] = [],
+  isKept?: (entry: Entry) => boolean,
 ): Term[] {
   const matchedIndexes = new Set(matchedTerms.flatMap((term) => term.entry.itemIndexes));
-  const selected: Term[] = [];
+  const selected = new Map<Entry, Term>();
   for (const term of terms.toSorted((a, b) => a.cost - b.cost)) {
-    if (selected.length === limit) break;
-    const { itemIndexes } = term.entry;
-    if (itemIndexes.every((itemIndex) => matchedIndexes.has(itemIndex))) continue;
-    for (const itemIndex of itemIndexes) matchedIndexes.add(itemIndex);
-    selected.push(term);
+    if (selected.size === limit) break;
+    const { entry } = term;
+    const addsItem = entry.itemIndexes.some((itemIndex) => !matchedIndexes.has(itemIndex));
+    if (selected.has(entry) || !(addsItem || isKept?.(entry))) continue;
+    for (const itemIndex of entry.itemIndexes) matchedIndexes.add(itemIndex);
+    selected.set(entry, term);
   }
-  return selected;
+  return [...selected.values()];
 }
 
+/** A word has a row of its own, so it is kept even when its kanji are matched already. */
 export function selectBestTermsPerKey(terms: readonly Term[], limit = Infinity): Term[] {
-  const termsByKey = groupByKeys(terms, (term) => (term.key === "" ? [] : [term.key]));
-  return [...termsByKey.values()].flatMap((group) => selectBestTerms(group, limit));
-}
-
-function formatEntry({ kind, itemIndexes, text }: Entry): string {
-  if (itemIndexes.length > 0b1111)
-    throw new RangeError(`"${text}" has more than 15 distinct kanji`);
-  const header = ENTRY_KINDS.indexOf(kind) | (itemIndexes.length << 2) | (text.length << 6);
-  return packIntegers([header, ...itemIndexes]) + text;
+  const termsByKey = groupByKeys(terms, (term) => (USABLE_KEY.test(term.key) ? [term.key] : []));
+  return [...termsByKey.values()].flatMap((group) =>
+    selectBestTerms(group, limit, [], (entry) => entry.kind === "word"),
+  );
 }
 
 /** Returns the entries of `terms` as one string, and the offset of each. */
-export function formatEntries(terms: readonly Term[]) {
+export function encodeEntries(terms: readonly Term[]) {
   const entryOffsets = new Map<Entry, number>();
   let entries = "";
   for (const entry of new Set(terms.map((term) => term.entry))) {
     entryOffsets.set(entry, entries.length);
-    entries += formatEntry(entry);
+    entries += encodeEntry(entry);
   }
   if (entries.length > COST_UNIT) {
     throw new RangeError(`entries has ${entries.length} units; a posting can address ${COST_UNIT}`);

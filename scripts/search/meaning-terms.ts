@@ -6,22 +6,18 @@ import {
   INFLECTION_SUFFIX,
   toMeaningKey,
 } from "../../core/src/search/english.ts";
+import type { Entry } from "../../core/src/search/entries.ts";
 import { normalizeText } from "../../core/src/search/normalize.ts";
+import { splitList } from "../content/tsv.ts";
 import { removeRemarks } from "../content/words/remarks.ts";
 import { listIrregularForms, listRegionalSpellings } from "./english-variants.ts";
-import type { Entry, Term } from "./entries.ts";
+import type { Term } from "./entries.ts";
+import type { SearchRow } from "./files.ts";
 import { getCost, type WithRarity } from "./rarity.ts";
 
 const STOP_WORDS = new Set(
   "a an and as at be by etc for from in into no of on ones or the to with".split(" "),
 );
-
-const NUMERALS = new Map([
-  ...[..."零一二三四五六七八九十"].map((id, value) => [id, String(value)] as const),
-  ["百", "100"],
-  ["千", "1000"],
-  ["万", "10000"],
-]);
 
 export function createMeaningKey(meaning: string): string {
   return toMeaningKey(normalizeText(meaning));
@@ -48,7 +44,7 @@ export function createMeaningTerms(meaning: string, cost: number, entry: Entry):
 }
 
 export function listItemMeaningTerms(item: WithRarity<Kanji>, itemIndex: number): Term[] {
-  const { id, keyword, meanings, partName, isRadical, rarity } = item;
+  const { keyword, meanings, partName, isRadical, rarity } = item;
 
   function listTerms(kind: Entry["kind"], text: string, cost: number): Term[] {
     const entry = { kind, text, itemIndexes: [itemIndex] };
@@ -64,7 +60,6 @@ export function listItemMeaningTerms(item: WithRarity<Kanji>, itemIndex: number)
   }
 
   const meaningCost = getCost("meaning", rarity);
-  const numeral = NUMERALS.get(id);
   return [
     ...listTerms("meaning", keyword, getCost(isRadical ? "componentName" : "keyword", rarity)),
     ...meanings
@@ -75,6 +70,28 @@ export function listItemMeaningTerms(item: WithRarity<Kanji>, itemIndex: number)
     ...(partName && !meanings.includes(partName)
       ? listTerms("partName", partName, meaningCost)
       : []),
-    ...(numeral ? listTerms("meaning", numeral, meaningCost) : []),
   ];
+}
+
+/** `dictionaryMeanings` may repeat the item's own: the cheaper term replaces the other. */
+export function listRareMeaningTerms(
+  item: WithRarity<Kanji>,
+  itemIndex: number,
+  dictionaryMeanings: readonly string[],
+): Term[] {
+  return dictionaryMeanings.map((text) => ({
+    key: createMeaningKey(text),
+    cost: getCost("rareMeaning", item.rarity),
+    entry: { kind: "meaning", text, itemIndexes: [itemIndex] },
+  }));
+}
+
+export function listTopicTerms(
+  row: SearchRow<"topics">,
+  itemIndexesByCharacter: Record<string, number>,
+): Term[] {
+  const itemIndexes = splitList(row.kanji, " ").map((id) => itemIndexesByCharacter[id]!);
+  return splitList(row.english, ";").flatMap((text) =>
+    createMeaningTerms(text, getCost("topic", 0), { kind: "topic", text, itemIndexes }),
+  );
 }

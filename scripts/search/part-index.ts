@@ -55,10 +55,11 @@ export function buildPartIndex(
   itemIndexesByCharacter: Record<string, number>,
 ): PartIndex {
   const itemsById = new Map(items.map((item) => [item.id, item]));
-  const getPartTree = createPartTreeLookup(itemsById, {
-    itemIds: [...itemsById.keys()],
+  const getPartTree = createPartTreeLookup(
+    itemsById,
+    [...itemsById.keys()],
     itemIndexesByCharacter,
-  });
+  );
   const hostsById = groupByKeys(items.keys(), (hostIndex) =>
     getPartTree(hostIndex)
       .partIndexes.slice(1)

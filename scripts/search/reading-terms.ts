@@ -1,12 +1,15 @@
 import type { Kanji } from "../../core/src/catalogue/types.ts";
 import { PENALTIES } from "../../core/src/search/costs.ts";
+import type { Entry } from "../../core/src/search/entries.ts";
 import { normalizeText } from "../../core/src/search/normalize.ts";
 import { toReadingKey } from "../../core/src/search/reading-key.ts";
-import type { Entry, Term } from "./entries.ts";
+import type { WordClass } from "../../core/src/search/words/types.ts";
+import type { Term } from "./entries.ts";
 import { getCost, type WithRarity } from "./rarity.ts";
+import { getWordKey } from "./word-key.ts";
 
-/** Matches a long vowel, or a ん that would read as な, に, … without its apostrophe. */
-const AMBIGUOUS_SOUND = /(o[ou]|aa|ii|uu|e[ei]|n'(?=[aiueoy]))/;
+/** Matches a long vowel, a doubled consonant, or a ん that would read as な, に, … without its apostrophe. */
+const AMBIGUOUS_SOUND = /(o[ou]|aa|ii|uu|e[ei]|_|n'(?=[aiueoy]))/;
 
 const LOOSE_SPELLINGS = new Map([
   ["ou", ["oo", "o"]],
@@ -16,6 +19,7 @@ const LOOSE_SPELLINGS = new Map([
   ["uu", ["u"]],
   ["ee", ["ei", "e"]],
   ["ei", ["ee"]],
+  ["_", [""]],
   // An input method's "nn" before a vowel has the key n'n.
   ["n'", ["n", "n'n"]],
 ]);
@@ -45,10 +49,17 @@ export function createReadingTerms(reading: string, cost: number, entry: Entry):
   });
 }
 
-export function listItemReadingTerms(item: WithRarity<Kanji>, itemIndex: number): Term[] {
+/** `wordClasses` says, by word key, how a reading with okurigana conjugates. */
+export function listItemReadingTerms(
+  item: WithRarity<Kanji>,
+  itemIndex: number,
+  wordClasses: ReadonlyMap<string, WordClass>,
+): Term[] {
   function listTerms(reading: string, isMain: boolean): Term[] {
-    const entry: Entry = { kind: "reading", text: reading, itemIndexes: [itemIndex] };
-    const stem = reading.replace(/\..*/, "");
+    const [stem = "", okurigana] = reading.split(".");
+    const word = { text: item.id + okurigana, reading: stem + okurigana };
+    const wordClass = okurigana ? wordClasses.get(getWordKey(word)) : undefined;
+    const entry: Entry = { kind: "reading", text: reading, itemIndexes: [itemIndex], wordClass };
     return [
       ...createReadingTerms(
         reading,

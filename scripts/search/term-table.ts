@@ -1,3 +1,4 @@
+import type { Entry } from "../../core/src/search/entries.ts";
 import { packWideIntegers } from "../../core/src/search/packed-integers.ts";
 import {
   COMPLETION_FLAG,
@@ -7,7 +8,7 @@ import {
   type TermTable,
 } from "../../core/src/search/term-table.ts";
 import { groupByKeys } from "../content/group-by.ts";
-import { type Entry, selectBestTerms, type Term } from "./entries.ts";
+import { selectBestTerms, type Term } from "./entries.ts";
 
 /** Bounds the work of a query, and keeps "k" from listing half the dictionary. */
 const MAX_COMPLETION_COUNT = 12;
@@ -22,8 +23,9 @@ function selectCompletions(longerTerms: readonly Term[], ownTerms: readonly Term
   return selectBestTerms(candidates, MAX_EXTRA_COMPLETION_COUNT, ownTerms);
 }
 
+/** Without `key` itself. */
 function listPrefixes(key: string): string[] {
-  return Array.from({ length: key.length }, (_, index) => key.slice(0, index + 1));
+  return Array.from({ length: key.length - 1 }, (_, index) => key.slice(0, index + 1));
 }
 
 export function buildTermTable(
@@ -31,16 +33,16 @@ export function buildTermTable(
   entryOffsets: ReadonlyMap<Entry, number>,
   bucketKeyLength: number,
 ): TermTable {
+  const termsByKey = groupByKeys(terms, (term) => [term.key]);
+  const completionsByPrefix = groupByKeys(terms, (term) => listPrefixes(term.key));
+
   function createPosting({ cost, entry }: Term): number {
     return Math.round(cost) * COST_UNIT + entryOffsets.get(entry)!;
   }
 
-  /** `group` has the terms that start with `prefix`. Returns no line if a query can scan them. */
-  function formatLine(prefix: string, group: readonly Term[]): string {
-    const ownTerms = group.filter((term) => term.key === prefix);
-    const longerTerms = group.filter((term) => term.key !== prefix);
-    const isScannable = prefix.length >= bucketKeyLength && group.length <= MAX_COMPLETION_COUNT;
-    if (ownTerms.length === 0 && isScannable) return "";
+  function formatLine(prefix: string): string {
+    const ownTerms = termsByKey.get(prefix) ?? [];
+    const longerTerms = completionsByPrefix.get(prefix) ?? [];
     const completions = selectCompletions(longerTerms, ownTerms);
     const postings = [
       ...ownTerms.map(createPosting),
@@ -50,12 +52,18 @@ export function buildTermTable(
     return LINE_SEPARATOR + prefix.slice(bucketKeyLength) + KEY_TERMINATOR + packedPostings;
   }
 
-  const termsByPrefix = groupByKeys(terms, (term) => listPrefixes(term.key));
-  const buckets = groupByKeys([...termsByPrefix.keys()].sort(), (prefix) => [
-    prefix.slice(0, bucketKeyLength),
-  ]);
+  // Any other prefix needs no line: a query scans the few keys that start with it.
+  const commonPrefixes = [...completionsByPrefix]
+    .filter(
+      ([prefix, { length }]) => prefix.length < bucketKeyLength || length > MAX_COMPLETION_COUNT,
+    )
+    .map(([prefix]) => prefix);
+  const buckets = groupByKeys(
+    [...new Set([...termsByKey.keys(), ...commonPrefixes])].sort(),
+    (prefix) => [prefix.slice(0, bucketKeyLength)],
+  );
   const formattedBuckets = [...buckets].map(([bucketKey, prefixes]) => {
-    const lines = prefixes.map((prefix) => formatLine(prefix, termsByPrefix.get(prefix)!));
+    const lines = prefixes.map(formatLine);
     return [bucketKey, lines.join("") + LINE_SEPARATOR];
   });
   return { bucketKeyLength, buckets: Object.fromEntries(formattedBuckets) };

@@ -9,24 +9,34 @@ export const MATCH_COSTS = {
   /** A kun reading without its okurigana: たか for たか.い. */
   readingStem: { base: 90, rarityRange: 100 },
   componentName: { base: 140, rarityRange: 0 },
-  /** The English of a word with one kanji, which is in effect a meaning of that kanji. */
-  singleKanjiGloss: { base: 140, rarityRange: 80 },
-  wordReading: { base: 170, rarityRange: 80 },
+  topic: { base: 130, rarityRange: 0 },
+  /** The commonest words rank among the main readings: きょう is 今日 as much as it is 京. */
+  compoundReading: { base: 60, rarityRange: 210 },
+  /** Such a word usually repeats one of its kanji's readings, and so ranks after it. */
+  singleKanjiWordReading: { base: 150, rarityRange: 100 },
+  /** English that an editor listed as a way to ask for a word. */
+  listedEnglish: { base: 50, rarityRange: 60 },
+  /** A name in its English spelling. "Sato" is 里 before it is 佐藤. */
+  name: { base: 130, rarityRange: 40 },
+  gloss: { base: 70, rarityRange: 200 },
   /** One word of a longer meaning: "sister" for "older sister". */
   meaningWord: { base: 170, rarityRange: 100 },
-  compoundGloss: { base: 190, rarityRange: 80 },
+  /** A meaning that the dictionary gives and the kanji's page omits. */
+  rareMeaning: { base: 180, rarityRange: 100 },
   rareReading: { base: 210, rarityRange: 100 },
 } as const;
 
 export const PENALTIES = {
-  /** For each meaning or gloss that the dictionary lists before the matched one. */
+  /** For each meaning, or each gloss, that is listed before the matched one. */
   laterMeaning: 4,
+  laterGloss: 12,
   regionalSpelling: 10,
   inflection: 55,
+  conjugation: 10,
   /** Ranks a conjugated reading among the words, so that きた is 北 before it is 来た. */
   ambiguousConjugation: 100,
   /** As large as the rarity range, so that every ko ranks before any kō. */
   looseReading: 100,
   /** Large enough that "tabe" is the start of taberu before it is a typo of "take". */
-  typo: 150,
+  typo: 110,
 } as const;

@@ -1,19 +1,29 @@
-import { toMeaningKey } from "./english.ts";
-import { addHosts, getPartGroup, parsePartList } from "./match-parts.ts";
+import { addCharacterMatches } from "./match-characters.ts";
+import { addHostMatches, addHosts, isExactHost, matchHosts } from "./match-parts.ts";
 import { matchAsciiWord, matchTerms } from "./match-terms.ts";
-import { normalizeText } from "./normalize.ts";
+import { addBestMatches, matchEachWord, tokenizeReading } from "./match-words.ts";
+import { IDEOGRAPH, KANA, LATIN, normalizeText } from "./normalize.ts";
+import { extractFilters, passesFilters } from "./query/filters.ts";
+import { getPartGroup, parsePartDescription, parsePartList } from "./query/part-names.ts";
+import { listQuantities, listRequestedCounters } from "./query/quantities.ts";
+import { parseRequest, type Request } from "./query/wording.ts";
 import { ResultList } from "./result-list.ts";
-import type { PartGroup, SearchIndex } from "./search-index.ts";
+import type { SearchIndex } from "./search-index.ts";
 import type { Postings } from "./term-table.ts";
-import type { SearchResult } from "./types.ts";
+import type { SearchFilter } from "./types.ts";
+import { describeCounter } from "./words/counters.ts";
 
 /** In characters. */
 export const SEARCH_LENGTH_LIMIT = 2000;
 
-/** In normalized text, whatever is not Latin or kana is a kanji, a radical or a stroke. */
-const IDEOGRAPH = /[^ -žぁ-ー]/;
 /** The commonest query. It is already normalized, and names at most one part. */
 const ASCII_WORD = /^[a-z]+$/;
+/** Parts are separated by spaces or plus signs. Other punctuation separates the items of a list. */
+const LIST_PUNCTUATION = /[、､,，・･/／〜～~。.]/;
+/** A subject may have several meanings: "hot" is 暑 and 熱. */
+const RELATED_SUBJECT_COUNT = 2;
+
+type Matches = Pick<ResultList, "results" | "wordHits"> & { filters?: SearchFilter[] };
 
 export function isQueryTooLong(query: string): boolean {
   if (query.length <= SEARCH_LENGTH_LIMIT) return false;
@@ -21,74 +31,131 @@ export function isQueryTooLong(query: string): boolean {
   return query.length > 2 * SEARCH_LENGTH_LIMIT || [...query].length > SEARCH_LENGTH_LIMIT;
 }
 
-/** Lists each kanji of `text` in order, and the kanji that they form together. */
-function findByCharacters(index: SearchIndex, text: string): SearchResult[] {
-  const list = new ResultList(index);
-  const partGroups = parsePartList(index, text);
-  // "女 子" lists the parts of 好, whereas "女子" is first of all a word.
-  const isPartList = text.includes(" ");
-  if (isPartList) addHosts(list, index, partGroups);
-  for (const character of text) {
-    const itemIndex = index.itemIndexesByCharacter[character];
-    if (itemIndex === undefined) continue;
-    const standardIndex = index.standardIndexesByComponent[character];
-    if (standardIndex !== undefined) list.addItem(standardIndex, "variant", character);
-    const kind = index.itemIds[itemIndex] === character ? "character" : "variant";
-    list.addItem(itemIndex, kind, character);
-  }
-  if (!isPartList) addHosts(list, index, partGroups);
-  return list.results;
-}
-
-/** Lists exact readings and meanings, then the hosts of named parts, then inexact matches. */
-function listMatches(
+/** Adds completions, conjugations and corrections, or reads `text` as a sentence. */
+function addInexactMatches(
+  list: ResultList,
   index: SearchIndex,
+  text: string,
+  { approximate, corrected }: Postings,
+): void {
+  const isSentenceLikely = KANA.test(text) || corrected.length + list.results.length === 0;
+  const tokens = approximate.length === 0 && isSentenceLikely ? tokenizeReading(index, text) : [];
+  // With a particle, みずを is a sentence. Without one, がこう is more likely a typo.
+  const hasParticle = tokens[0]?.match && tokens.some((token) => token.type === "functionWord");
+  if (!hasParticle) list.addPostings([...approximate, ...corrected], text);
+  list.addTokens(tokens);
+}
+
+/** Adds the matches of several words, which may name parts, start a meaning or be a sentence. */
+function addPhraseMatches(
+  list: ResultList,
+  index: SearchIndex,
+  text: string,
   postings: Postings,
-  partGroups: readonly PartGroup[],
-): SearchResult[] {
-  const list = new ResultList(index);
-  list.addPostings(postings.exact);
-  addHosts(list, index, partGroups);
-  list.addPostings(postings.approximate);
-  return list.results;
+): void {
+  const groups = parsePartList(index, text);
+  const hosts = groups.length > 0 ? matchHosts(index, groups) : [];
+  const words = postings.approximate.length === 0 ? matchEachWord(index, text) : [];
+  addHostMatches(list, index, hosts.filter(isExactHost));
+  list.addPostings([...postings.approximate, ...postings.corrected], text);
+  addBestMatches(list, index, words);
+  addInexactMatches(list, index, text, postings);
+  addHostMatches(list, index, hosts);
+  for (const { word, postings } of words) list.addPostings(postings, word);
 }
 
-function findByAsciiWord(index: SearchIndex, word: string): SearchResult[] {
+function addRequestMatches(list: ResultList, index: SearchIndex, request: Request): void {
+  const { subject, wants } = request;
+  if (wants === "hosts" && !IDEOGRAPH.test(subject)) {
+    const groups = parsePartList(index, subject);
+    const partIndexes = groups.length === 1 ? groups[0]!.partIndexes : [];
+    for (const partIndex of partIndexes) list.addItem(partIndex, "partName", subject);
+    addHosts(list, index, groups);
+  }
+  addTextMatches(list, index, subject, true);
+  if (wants !== "antonyms" && wants !== "lookAlikes") return;
+
+  const subjectResults = list.removeResults();
+  for (const { id, kind, text } of subjectResults.slice(0, RELATED_SUBJECT_COUNT)) {
+    const itemIndex = index.itemIndexesByCharacter[id]!;
+    if (wants === "antonyms") {
+      list.addCharacters(index.antonyms[id] ?? "", "topic", `opposite of ${id}`);
+    } else if (kind !== "parts" || id === subjectResults[0]!.id) {
+      list.addItem(itemIndex, kind, text);
+      list.addCharacters(index.getItem(itemIndex).lookAlikeIds, "topic", `looks like ${id}`);
+    }
+  }
+}
+
+function addTextMatches(
+  list: ResultList,
+  index: SearchIndex,
+  text: string,
+  isPartList: boolean,
+): void {
+  const hasSpace = text.includes(" ");
+  if (IDEOGRAPH.test(text)) {
+    const request = hasSpace && (LATIN.test(text) || KANA.test(text)) && parseRequest(text);
+    if (request) addRequestMatches(list, index, request);
+    else addCharacterMatches(list, index, text, hasSpace && isPartList);
+    return;
+  }
+
+  const postings = matchTerms(index, text);
+  if (postings.exact.length > 0) {
+    list.addPostings(postings.exact, text);
+    addHosts(list, index, parsePartList(index, text));
+    list.addPostings(postings.approximate, text);
+    return;
+  }
+
+  if (hasSpace) addHosts(list, index, parsePartDescription(index, text));
+  const counters = listRequestedCounters(text, index.counters);
+  for (const counter of counters) list.addWord(describeCounter(counter));
+  if (counters.length > 0) return;
+
+  const request = parseRequest(text);
+  const quantities = listQuantities(request?.subject ?? text, index.counters);
+  for (const quantity of quantities) list.addWord(quantity);
+  if (hasSpace && !request) {
+    addPhraseMatches(list, index, text, postings);
+    return;
+  }
+  if (request) addRequestMatches(list, index, request);
+  addHosts(list, index, parsePartList(index, text));
+  if (!request && quantities.length === 0) addInexactMatches(list, index, text, postings);
+}
+
+function addAsciiWordMatches(list: ResultList, index: SearchIndex, word: string): void {
+  const postings = matchAsciiWord(index, word);
   const partGroup = getPartGroup(index, word);
-  return listMatches(index, matchAsciiWord(index, word), partGroup ? [partGroup] : []);
-}
-
-/** Lists the matches of each word of a phrase, those that match the most words first. */
-function findBySeparateWords(index: SearchIndex, text: string): SearchResult[] {
-  function listPostings(postings: readonly number[]): SearchResult[] {
-    const list = new ResultList(index);
-    list.addPostings(postings);
-    return list.results;
+  list.addPostings(postings.exact, word);
+  if (partGroup) list.addHosts(partGroup);
+  if (postings.exact.length + postings.approximate.length === 0) {
+    for (const quantity of listQuantities(word, index.counters)) list.addWord(quantity);
   }
-
-  const words = [...new Set(toMeaningKey(text).split(" "))];
-  const postingLists = words.map((word, wordIndex) => {
-    const { exact, approximate } = matchTerms(index, word);
-    // The last word may be unfinished.
-    return wordIndex === words.length - 1 ? [...exact, ...approximate] : exact;
-  });
-  if (postingLists.some((postings) => postings.length === 0)) return [];
-  const wordCounts = new Map<string, number>();
-  for (const { id } of postingLists.flatMap(listPostings)) {
-    wordCounts.set(id, (wordCounts.get(id) ?? 0) + 1);
-  }
-  return listPostings(postingLists.flat()).sort(
-    (a, b) => wordCounts.get(b.id)! - wordCounts.get(a.id)!,
-  );
+  if (postings.exact.length === 0) addInexactMatches(list, index, word, postings);
+  else list.addPostings(postings.approximate, word);
 }
 
 /** Tries every interpretation of `query`, and returns each item's best match, best first. */
-export function findMatches(index: SearchIndex, query: string): SearchResult[] {
-  if (isQueryTooLong(query)) return [];
-  if (ASCII_WORD.test(query)) return findByAsciiWord(index, query);
-  const text = normalizeText(query);
-  if (text === "") return [];
-  if (IDEOGRAPH.test(text)) return findByCharacters(index, text);
-  const results = listMatches(index, matchTerms(index, text), parsePartList(index, text));
-  return results.length === 0 && text.includes(" ") ? findBySeparateWords(index, text) : results;
+export function findMatches(index: SearchIndex, query: string): Matches {
+  const list = new ResultList(index);
+  if (isQueryTooLong(query)) return list;
+  if (ASCII_WORD.test(query)) {
+    addAsciiWordMatches(list, index, query);
+    return list;
+  }
+
+  const normalizedQuery = normalizeText(query);
+  const { text, filters } = extractFilters(normalizedQuery) ?? { text: normalizedQuery };
+  if (ASCII_WORD.test(text)) addAsciiWordMatches(list, index, text);
+  else if (text !== "") addTextMatches(list, index, text, !LIST_PUNCTUATION.test(query));
+  if (!filters) return list;
+
+  if (text === "") list.addCharacters(index.itemIds, "filter", "");
+  const results = list.results.filter(({ id }) =>
+    passesFilters(index, index.itemIndexesByCharacter[id]!, filters),
+  );
+  return { results, wordHits: [], filters };
 }

@@ -1,12 +1,14 @@
-import { getDictionaryForms } from "./conjugation.ts";
+import { formatRomaji } from "../catalogue/readings.ts";
 import { PENALTIES } from "./costs.ts";
 import { DEGREE_SUFFIX, getBaseForms, INFLECTION_SUFFIX, toMeaningKey } from "./english.ts";
-import { respellRomaji, toReadingKey } from "./reading-key.ts";
+import { readEntry } from "./entries.ts";
+import { KANA } from "./normalize.ts";
+import { respellRomaji, spellInKana, toReadingKey } from "./reading-key.ts";
 import type { SearchIndex } from "./search-index.ts";
 import { collectKeys, collectPrefix, type Postings } from "./term-table.ts";
 import { findCorrections } from "./typos.ts";
+import { deinflect, getFormsCost } from "./words/deinflect.ts";
 
-export const KANA = /[ぁ-ー]/;
 /** Spellings that are common in English and occur in no reading. */
 const NOT_ROMAJI = /l(?!t)|c[^yhc]|r[^aiueoyhc]|[bdfgkpt][hr]|s[kmnptw]|v/;
 
@@ -16,40 +18,71 @@ function collectMeaning({ meanings }: SearchIndex, key: string, postings: Postin
   if (baseForms.length > 0) collectKeys(meanings, baseForms, PENALTIES.inflection, postings.exact);
 }
 
-/** The vocabulary has no regular inflections, so "mountians" is corrected as "mountian". */
-function correctMeaning({ vocabulary }: SearchIndex, key: string): string[] {
-  const corrections = findCorrections(vocabulary, key);
-  if (corrections.length > 0) return corrections;
-  return getBaseForms(key, INFLECTION_SUFFIX).flatMap((form) => findCorrections(vocabulary, form));
+/** Appends the postings of the verbs and adjectives that `readingKey` is a form of. */
+function collectConjugations(index: SearchIndex, readingKey: string, postings: number[]): void {
+  const kana = spellInKana(readingKey);
+  if (kana === "") return;
+  for (const { text, wordClass, forms } of deinflect(kana)) {
+    const candidates: number[] = [];
+    const penalty = PENALTIES.conjugation + getFormsCost(forms);
+    collectKeys(index.readings, [toReadingKey(text)], penalty, candidates);
+    for (const posting of candidates) {
+      const entry = readEntry(index.entries, posting);
+      // す finds す.む too, but only a whole reading conjugates.
+      const isWhole = entry.kind !== "reading" || text.length > entry.text.indexOf(".");
+      if (entry.wordClass === wordClass && isWhole) postings.push(posting);
+    }
+  }
 }
 
-/** An empty key means that the query has no such interpretation. */
-function matchKeys(index: SearchIndex, readingKey: string, meaningKey: string): Postings {
+/** The vocabulary has no regular inflections, so "mountians" is corrected as "mountian". */
+function correctMeaning({ englishVocabulary }: SearchIndex, key: string): string[] {
+  const stem = key.replace(INFLECTION_SUFFIX, "");
+  if (stem === key) return findCorrections(englishVocabulary, key);
+  return [...new Set([key, stem, ...getBaseForms(key, INFLECTION_SUFFIX)])].flatMap((form) =>
+    findCorrections(englishVocabulary, form),
+  );
+}
+
+/** Typos are made in the letters that were typed, so they are corrected before they become keys. */
+function correctReading({ romajiVocabulary }: SearchIndex, text: string): string[] {
+  const romaji = KANA.test(text) ? formatRomaji(text) : text;
+  return findCorrections(romajiVocabulary, romaji.replace(/[ ']/g, "")).map(respellRomaji);
+}
+
+/** An empty key means that `text` has no such interpretation. */
+function matchKeys(
+  index: SearchIndex,
+  text: string,
+  readingKey: string,
+  meaningKey: string,
+): Postings {
   const exact: number[] = [];
   const approximate: number[] = [];
-  const postings = { exact, approximate };
+  const corrected: number[] = [];
+  const postings = { exact, approximate, corrected };
   if (readingKey !== "") collectPrefix(index.readings, readingKey, postings);
   if (meaningKey !== "") collectMeaning(index, meaningKey, postings);
+  if (exact.length > 0) return postings;
 
-  if (readingKey !== "" && exact.length === 0) {
-    collectKeys(index.readings, getDictionaryForms(readingKey), PENALTIES.inflection, approximate);
-  }
-  if (exact.length > 0 || meaningKey === "") return postings;
-
+  if (readingKey !== "") collectConjugations(index, readingKey, approximate);
   const baseForms = getBaseForms(meaningKey, DEGREE_SUFFIX);
-  const corrections = correctMeaning(index, meaningKey);
   collectKeys(index.meanings, baseForms, PENALTIES.inflection, approximate);
-  collectKeys(index.meanings, corrections, PENALTIES.typo, approximate);
+  collectKeys(index.meanings, correctMeaning(index, meaningKey), PENALTIES.typo, corrected);
+  if (approximate.length === 0) {
+    collectKeys(index.readings, correctReading(index, text), PENALTIES.typo, corrected);
+  }
   return postings;
 }
 
 /** Reads normalized `text` as both a Japanese reading and an English meaning. */
 export function matchTerms(index: SearchIndex, text: string): Postings {
-  if (KANA.test(text)) return matchKeys(index, toReadingKey(text), "");
-  return matchKeys(index, NOT_ROMAJI.test(text) ? "" : toReadingKey(text), toMeaningKey(text));
+  if (KANA.test(text)) return matchKeys(index, text, toReadingKey(text), "");
+  const readingKey = NOT_ROMAJI.test(text) ? "" : toReadingKey(text);
+  return matchKeys(index, text, readingKey, toMeaningKey(text));
 }
 
 /** Equals `matchTerms` for a `word` of the letters a to z, which is its own meaning key. */
 export function matchAsciiWord(index: SearchIndex, word: string): Postings {
-  return matchKeys(index, NOT_ROMAJI.test(word) ? "" : respellRomaji(word), word);
+  return matchKeys(index, word, NOT_ROMAJI.test(word) ? "" : respellRomaji(word), word);
 }

@@ -12,6 +12,15 @@ const QUOTES = /(^| )'+|([^n])'+(?= |$)/g;
 /** Most queries are this, at the latest once their case and width are folded. */
 const PLAIN_WORDS = /^[a-zā-ūぁ-ゖァ-ヺ\u4e00-\u9fff]+(?: [a-zァ-ヺ\u4e00-\u9fff]+)*$/;
 
+export const KANA = /[ぁ-ー]/;
+export const LATIN = /[a-z0-9']/;
+/** In normalized text, whatever is not Latin or kana is a kanji, a radical or a stroke. */
+export const IDEOGRAPH = /[^ -žぁ-ー]/;
+
+export function removeInvisibleCharacters(text: string): string {
+  return text.replace(INVISIBLE, "");
+}
+
 /**
  * Returns `text` in lower case, with words separated by single spaces. NFKC folds full-width and
  * half-width forms, compatibility ideographs and Kangxi radicals.
@@ -20,6 +29,8 @@ export function normalizeText(text: string): string {
   if (PLAIN_WORDS.test(text)) return text;
   const folded = text.normalize("NFKC").toLowerCase();
   if (PLAIN_WORDS.test(folded)) return folded;
-  const words = folded.replace(INVISIBLE, "").replace(APOSTROPHES, "'").replace(SEPARATORS, " ");
+  const words = removeInvisibleCharacters(folded)
+    .replace(APOSTROPHES, "'")
+    .replace(SEPARATORS, " ");
   return (words.includes("'") ? words.replace(QUOTES, "$1$2").replace(/ +/g, " ") : words).trim();
 }

@@ -1,5 +1,11 @@
 import type { Catalogue } from "../catalogue/types.ts";
-import type { IndexData, PartChoice } from "./search-index.ts";
+
+/** The parts that one typed character or name stands for, such as 水 and 氵 for "water". */
+export interface PartChoice {
+  /** The first `literalCount` are what was typed; the rest are other forms and look-alikes. */
+  partIndexes: number[];
+  literalCount: number;
+}
 
 /**
  * An item's part tree, flattened: the item itself, then its parts at every depth. A mask has one
@@ -21,7 +27,8 @@ export function combineMasks(masks: readonly number[]): number {
 /** Returns a function that builds each item's tree on first use. */
 export function createPartTreeLookup(
   itemsById: Catalogue["itemsById"],
-  { itemIds, itemIndexesByCharacter }: Pick<IndexData, "itemIds" | "itemIndexesByCharacter">,
+  itemIds: readonly string[],
+  itemIndexesByCharacter: Record<string, number>,
 ): PartTreeLookup {
   function buildTree(rootId: string): PartTree {
     const partIndexes: number[] = [];

@@ -119,3 +119,28 @@ export function toReadingKey(text: string): string {
   const romaji = NOT_ASCII.test(text) ? transliterate(text) : text;
   return respellRomaji(romaji.includes(" ") ? romaji.replace(/ /g, "") : romaji);
 }
+
+const KEY_SYLLABLE = /n'|n$|_|[^aiueo_]*[aiueo]|.+/g;
+let kanaBySyllable: Map<string, string> | undefined;
+
+function mapSyllablesToKana(): Map<string, string> {
+  const plainKana = [...Object.values(HIRAGANA_ROWS).join(""), "っ", "ん"];
+  const contractedKana = [..."きぎしじちにひびぴみり"].flatMap((kana) =>
+    [..."ゃゅょ"].map((smallKana) => kana + smallKana),
+  );
+  // Reversed, so that じ and ず replace ぢ and づ, which have the same keys.
+  const syllables = [...plainKana, ...contractedKana].reverse();
+  return new Map(syllables.map((kana) => [toReadingKey(kana), kana])).set("n", "ん");
+}
+
+/** Returns hiragana that has the key `readingKey`, or "" if the key is not whole syllables. */
+export function spellInKana(readingKey: string): string {
+  kanaBySyllable ??= mapSyllablesToKana();
+  let kana = "";
+  for (const syllable of readingKey.match(KEY_SYLLABLE) ?? []) {
+    const syllableKana = kanaBySyllable.get(syllable);
+    if (syllableKana === undefined) return "";
+    kana += syllableKana;
+  }
+  return kana;
+}

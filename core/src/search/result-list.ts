@@ -1,7 +1,13 @@
+import { ENTRY_KINDS, formatWordEntry } from "./entries.ts";
 import { readInteger, UNIT_LIMIT } from "./packed-integers.ts";
-import { ENTRY_KINDS, type PartGroup, type SearchIndex } from "./search-index.ts";
+import type { PartGroup, SearchIndex } from "./search-index.ts";
 import { COST_UNIT } from "./term-table.ts";
 import type { SearchResult } from "./types.ts";
+import type { Token } from "./words/lattice.ts";
+import type { Headword, WordMatch } from "./words/types.ts";
+
+/** A word from the index is decoded only if it is shown. `typedText` is what matched it. */
+export type WordHit = { posting: number; typedText: string } | WordMatch;
 
 /** For each item index, the id of the last list that added it, so that a query allocates no set. */
 const lastListIds = new Int32Array(UNIT_LIMIT);
@@ -32,6 +38,7 @@ function sortPostings(postings: readonly number[]): ArrayLike<number> {
  */
 export class ResultList {
   readonly results: SearchResult[] = [];
+  readonly wordHits: WordHit[] = [];
   private readonly index: SearchIndex;
 
   constructor(index: SearchIndex) {
@@ -42,6 +49,30 @@ export class ResultList {
   addItem(itemIndex: number, kind: SearchResult["kind"], text: string): void {
     if (markListed(itemIndex))
       this.results.push({ id: this.index.itemIds[itemIndex]!, kind, text });
+  }
+
+  /** Adds those of `characters` that are items. */
+  addCharacters(characters: Iterable<string>, kind: SearchResult["kind"], text: string): void {
+    for (const character of characters) {
+      const itemIndex = this.index.itemIndexesByCharacter[character];
+      if (itemIndex !== undefined) this.addItem(itemIndex, kind, text);
+    }
+  }
+
+  addWord(headword: Headword, forms: readonly string[] = []): void {
+    this.wordHits.push({ headword, forms });
+    this.addCharacters(headword.text, "word", formatWordEntry(headword));
+  }
+
+  addTokens(tokens: readonly Token[]): void {
+    for (const { match } of tokens) if (match) this.addWord(match.headword, match.forms);
+  }
+
+  /** Empties the list, and returns the results that it had. */
+  removeResults(): SearchResult[] {
+    currentListId++;
+    this.wordHits.length = 0;
+    return this.results.splice(0);
   }
 
   addHosts({ hosts, hostParts }: PartGroup): void {
@@ -57,18 +88,20 @@ export class ResultList {
   }
 
   /** Adds the items of `postings` in order of ascending cost. */
-  addPostings(postings: readonly number[]): void {
+  addPostings(postings: readonly number[], typedText: string): void {
     const { length } = postings;
     if (length === 0) return;
     const { results } = this;
     const { itemIds, entries } = this.index;
     const ranked = sortPostings(postings);
     for (let rank = 0; rank < length; rank++) {
+      // Decodes as `readEntry` does. Its allocations would double the time of a typical query.
       const start = ranked[rank]! % COST_UNIT;
       const header = readInteger(entries, start);
-      const kind = ENTRY_KINDS[header & 0b11]!;
-      const itemsEnd = start + 1 + ((header >> 2) & 0b1111);
-      const text = entries.slice(itemsEnd, itemsEnd + (header >> 6));
+      const kind = ENTRY_KINDS[header & 0b111]!;
+      const itemsEnd = start + 1 + ((header >> 3) & 0b11111);
+      const text = entries.slice(itemsEnd, itemsEnd + (header >> 8));
+      if (kind === "word") this.wordHits.push({ posting: start, typedText });
       for (let offset = start + 1; offset < itemsEnd; offset++) {
         const itemIndex = readInteger(entries, offset);
         if (markListed(itemIndex)) results.push({ id: itemIds[itemIndex]!, kind, text });

@@ -1,15 +1,8 @@
-import type { PartTreeLookup } from "./part-tree.ts";
+import type { Kanji } from "../catalogue/types.ts";
+import type { PartChoice, PartTreeLookup } from "./part-tree.ts";
 import type { TermTable } from "./term-table.ts";
 import type { Vocabulary } from "./typos.ts";
-
-export const ENTRY_KINDS = ["meaning", "partName", "reading", "word"] as const;
-
-/** The parts that one typed character or name stands for, such as 水 and 氵 for "water". */
-export interface PartChoice {
-  /** The first `literalCount` are what was typed; the rest are other forms and look-alikes. */
-  partIndexes: number[];
-  literalCount: number;
-}
+import type { Counter } from "./words/counters.ts";
 
 export interface PartGroup extends PartChoice {
   /** The packed indexes of the items that contain one of the parts, best first. */
@@ -29,22 +22,28 @@ export interface IndexData {
   itemIndexesByCharacter: Record<string, number>;
   /** For a component that is also a variant: 龍 is a part of 襲, but in text it is 竜. */
   standardIndexesByComponent: Record<string, number>;
-  /**
-   * The meanings, readings and words that postings point into. An entry is a packed header, the
-   * packed indexes of its items, and its text. From the lowest bit, the header has an index into
-   * ENTRY_KINDS (2 bits), the item count (4 bits) and the text length.
-   */
+  /** A digit for each item: its grade at school, or 0 for a component. */
+  grades: string;
+  /** Maps a kanji to the kanji that mean its opposite. */
+  antonyms: Record<string, string>;
+  /** The encoded meanings, readings and words that postings point into. */
   entries: string;
   meanings: TermTable;
   readings: TermTable;
-  vocabulary: Vocabulary;
+  /** What a typo is corrected to. */
+  englishVocabulary: Vocabulary;
+  romajiVocabulary: Vocabulary;
+  counters: Counter[];
   partGroups: PartGroup[];
   /** Maps a character or a name to an index into `partGroups`. */
   partGroupIndexesByName: Record<string, number>;
+  /** For a part's index, the packed index of each item that shows it, once for each time it does. */
+  hostsByShape: Record<number, string>;
   pickerPartIds: string[];
 }
 
 export interface SearchIndex extends IndexData {
+  getItem(itemIndex: number): Kanji;
   getPartTree: PartTreeLookup;
 }
 
@@ -52,4 +51,17 @@ export interface SearchIndex extends IndexData {
 export function getOwnValue(record: Record<string, number>, key: string): number | undefined {
   const value = record[key];
   return typeof value === "number" ? value : undefined;
+}
+
+type CharacterIndex = Pick<
+  IndexData,
+  "itemIds" | "itemIndexesByCharacter" | "standardIndexesByComponent"
+>;
+
+/** Returns the jōyō kanji that `character` stands for in text, or else `character`. */
+export function toStandardForm(index: CharacterIndex, character: string): string {
+  const itemIndex =
+    getOwnValue(index.standardIndexesByComponent, character) ??
+    getOwnValue(index.itemIndexesByCharacter, character);
+  return itemIndex === undefined ? character : index.itemIds[itemIndex]!;
 }

@@ -25,8 +25,10 @@ export const COMPLETION_FLAG = 2 ** 29;
 export interface Postings {
   /** The query is the whole reading or meaning. */
   exact: number[];
-  /** The query is unfinished, conjugated or mistyped. */
+  /** The query is unfinished or conjugated. */
   approximate: number[];
+  /** The query has a typo. */
+  corrected: number[];
 }
 
 /** Appends the postings of `key`, and the best postings of the keys that start with it. */

@@ -1,14 +1,44 @@
 import type { Point } from "../writing/point.ts";
+import type { OtherKanji } from "./words/dictionary.ts";
+import type { Headword, TextWord, WordMatch } from "./words/types.ts";
 
 /** An item and why it matched. */
 export interface SearchResult {
   id: string;
-  kind: "character" | "variant" | "meaning" | "partName" | "reading" | "word" | "parts";
+  kind:
+    | "character"
+    | "variant"
+    | "meaning"
+    | "partName"
+    | "reading"
+    | "word"
+    | "parts"
+    | "topic"
+    | "filter";
   /**
    * What matched: the typed character, a meaning, a part name, a reading, a word
-   * ("学校 がっこう school") or part ids ("木 目").
+   * ("学校 がっこう school"), part ids ("木 目") or a topic. Empty for a filter alone.
    */
   text: string;
+}
+
+export interface SearchFilter {
+  type: "level" | "strokes" | "grade";
+  value: number;
+  /** The query without this filter. */
+  remainingQuery: string;
+}
+
+export interface SearchAnswer {
+  /** What `find` returns. */
+  results: SearchResult[];
+  /** The few words that the query most likely means, or those of a sentence in kana or romaji. */
+  words: WordMatch[];
+  filters: SearchFilter[];
+  /** The typed kanji that are neither an item nor a variant of one. */
+  otherKanji: string[];
+  /** True when the query has words in kanji, which only `splitIntoWords` can read. */
+  hasWrittenWords: boolean;
 }
 
 export interface PartSelection {
@@ -20,9 +50,18 @@ export interface PartSelection {
 export interface Finder {
   /** Returns every match, best first. A query for which `isQueryTooLong` is true has none. */
   find(query: string): SearchResult[];
+  answerQuery(query: string): SearchAnswer;
+  /**
+   * Returns the words of Japanese `text` in order, without particles and punctuation. This and the
+   * next two load the dictionary, and reject if they cannot.
+   */
+  splitIntoWords(text: string): Promise<TextWord[]>;
+  lookUpWord(text: string, reading: string): Promise<Headword | undefined>;
+  /** Describes a kanji that is not a jōyō kanji. */
+  describeKanji(character: string): Promise<OtherKanji | undefined>;
   /** Returns the items that look like `strokes`, in any stroke order and at any size. */
   findDrawn(strokes: Point[][]): { id: string }[];
-  /** Returns the items that contain exactly these parts at any depth, not their other forms. */
+  /** Returns the items that show these parts. A part that is listed twice must occur twice. */
   findByParts(partIds: readonly string[]): PartSelection;
   /** Returns the id of the item that `text` is a form of, such as 学 for 學. */
   resolveId(text: string): string | undefined;

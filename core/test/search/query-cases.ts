@@ -13,7 +13,9 @@ export interface QueryCase {
   ordered?: boolean;
 }
 
-export function readQueryCases(name: "queries" | "more-queries"): QueryCase[] {
+export const CASE_SET_NAMES = ["queries", "more-queries", "everyday-queries"] as const;
+
+export function readQueryCases(name: (typeof CASE_SET_NAMES)[number]): QueryCase[] {
   return readFileSync(new URL(`cases/${name}.jsonl`, import.meta.url), "utf8")
     .trim()
     .split("\n")

@@ -7,13 +7,16 @@ async function buildDataset(inputHash: string): Promise<void> {
   // Imported on demand, so that a current dataset costs only the hash.
   const { loadContent } = await import("../load-content.ts");
   const { buildOutputs } = await import("../build-outputs.ts");
+  const { loadSearchTables } = await import("../../search/tables.ts");
 
   const { content, definitions, errors } = loadContent(ROOT_DIRECTORY);
+  const search = loadSearchTables(ROOT_DIRECTORY, definitions);
+  errors.push(...search.errors);
   if (errors.length > 0) {
     failWithErrors(errors);
     return;
   }
-  for (const output of await buildOutputs(content, definitions)) {
+  for (const output of await buildOutputs(content, definitions, search.tables)) {
     writeOutputFile(ROOT_DIRECTORY, output);
     console.log(`${output.file}: ${Math.round(output.bytes.length / 1000)} kB`);
   }

@@ -18,7 +18,7 @@ const EVERYDAY_FREQUENCY_BAND = 20;
 const NEWSPAPER_ONLY_PENALTY = 8;
 const SECONDARY_FORM_PENALTY = 12;
 
-function parseSenses(body: string): Sense[] {
+export function parseSenses(body: string): Sense[] {
   const senses: Sense[] = [];
   for (const field of body.split("/")) {
     const prefix = LEADING_TAGS_PATTERN.exec(field)?.[0] ?? "";

@@ -1,0 +1,140 @@
+import { describe, expect, test } from "vitest";
+
+import { finder, findIds, joyo, listIds } from "./fixtures.ts";
+
+const listWords = (query: string) =>
+  finder.answerQuery(query).words.map(({ headword }) => `${headword.text} ${headword.reading}`);
+
+describe("filters", () => {
+  test.each([
+    ["N4", "level", 4],
+    ["#jlpt-n2", "level", 2],
+    ["JLPT 3 kanji list", "level", 3],
+    ["12 strokes", "strokes", 12],
+    ["twenty-one strokes", "strokes", 21],
+    ["strokes:7", "strokes", 7],
+    ["８画", "strokes", 8],
+    ["grade 1", "grade", 1],
+    ["second grade kanji", "grade", 2],
+    ["junior high school kanji", "grade", 8],
+  ])("reads %s as %s %d", (query, type, value) => {
+    expect(finder.answerQuery(query).filters).toEqual([{ type, value, remainingQuery: "" }]);
+  });
+
+  test.each(["stroke", "grade", "level", "high school", "3画面"])("finds none in %s", (query) => {
+    expect(finder.answerQuery(query).filters).toEqual([]);
+  });
+
+  test("alone, a filter lists exactly the kanji that pass it", () => {
+    const expectedIds = listIds(joyo.filter((item) => item.jlptLevel === 4));
+    expect(findIds("n4").sort()).toEqual(expectedIds.sort());
+  });
+
+  test("the six grades have the 1,026 kanji of primary school", () => {
+    const counts = [1, 2, 3, 4, 5, 6].map((grade) => findIds(`grade ${grade}`).length);
+    expect(counts).toEqual([80, 160, 200, 202, 193, 191]);
+  });
+
+  test("with a word, a filter keeps the word's order", () => {
+    const passingIds = findIds("8 strokes");
+    expect(findIds("water 8 strokes")).toEqual(
+      findIds("water").filter((id) => passingIds.includes(id)),
+    );
+  });
+
+  test("filters of one type are alternatives, and other types narrow them", () => {
+    expect(findIds("N5 N4 2 strokes").sort()).toEqual([..."二十人七八九入力"].sort());
+  });
+
+  test("the remaining query keeps the other filters", () => {
+    const { filters } = finder.answerQuery("N3 water with 8 strokes");
+    expect(filters.map((filter) => filter.remainingQuery)).toEqual(["water 8 strokes", "n3 water"]);
+  });
+});
+
+describe("words", () => {
+  test.each([
+    ["tabeteimasu", "食べる", ["ongoing", "polite"]],
+    ["たべられない", "食べる", ["potential or passive", "negative"]],
+    ["iwanakereba", "言う", ["negative", "if"]],
+    ["muzukashikunakatta", "難しい", ["negative", "past"]],
+    ["benkyou shimashita", "勉強", ["with する", "polite, past"]],
+    ["daijoubu", "大丈夫", []],
+    ["train", "電車", []],
+  ])("%s is %s with the forms %j", (query, text, forms) => {
+    expect(finder.answerQuery(query).words[0]).toMatchObject({ headword: { text }, forms });
+  });
+
+  test.each([
+    ["20", "二十 にじゅう"],
+    ["fourteen", "十四 じゅうよん"],
+    ["1,300", "千三百 せんさんびゃく"],
+    ["two hundred and five", "二百五 にひゃくご"],
+    ["3 million", "三百万 さんびゃくまん"],
+    ["21st", "第二十一 だいにじゅういち"],
+    ["4 people", "四人 よにん"],
+    ["six cats", "六匹 ろっぴき"],
+    ["20 years old", "二十歳 はたち"],
+    ["9 o'clock", "九時 くじ"],
+    ["3bon", "三本 さんぼん"],
+    ["flat things counter", "枚 まい"],
+  ])("%s is %s", (query, word) => {
+    expect(listWords(query)[0]).toBe(word);
+  });
+
+  test.each(["April 1", "1st of april", "apr first"])("%s is a date", (query) => {
+    expect(listWords(query).slice(0, 2)).toEqual(["四月 しがつ", "一日 ついたち"]);
+  });
+
+  test.each(["わたしはがくせいです", "watashi wa gakusei desu", "watashiwagakuseidesu"])(
+    "%s is a sentence",
+    (query) => {
+      expect(listWords(query)).toEqual(["私 わたし", "学生 がくせい"]);
+    },
+  );
+
+  test("a word with no jōyō kanji has a word row and no kanji row", () => {
+    expect([listWords("uso")[0], findIds("uso")]).toEqual(["嘘 うそ", []]);
+  });
+
+  test.each(["tanaka", "thank you", "21st", "350 yen", "dog counter", "これはほんです"])(
+    "each word of %s can be looked up again",
+    async (query) => {
+      const { words } = finder.answerQuery(query);
+      const found = await Promise.all(
+        words.map(({ headword }) => finder.lookUpWord(headword.text, headword.reading)),
+      );
+      expect(found.map((word) => `${word?.text} ${word?.reading}`)).toEqual(listWords(query));
+    },
+  );
+
+  test("a spelling with another word's reading is not a word", async () => {
+    expect(await finder.lookUpWord("学校", "でんしゃ")).toBeUndefined();
+  });
+});
+
+test.each([
+  ["水", false],
+  ["木 目", false],
+  ["土・日", false],
+  ["みず", false],
+  ["大丈夫", true],
+  ["お金", true],
+  ["3月", true],
+])("%s needs the dictionary: %s", (query, expected) => {
+  expect(finder.answerQuery(query).hasWrittenWords).toBe(expected);
+});
+
+describe("kanji outside the course", () => {
+  test("are listed once each, without variants", () => {
+    expect(finder.answerQuery("嘘の學校の嘘と薔薇").otherKanji).toEqual([..."嘘薔薇"]);
+  });
+
+  test("have readings and a meaning", async () => {
+    expect(await finder.describeKanji("嘘")).toEqual({
+      character: "嘘",
+      readings: "キョ、うそ",
+      meaning: "lie, falsehood",
+    });
+  });
+});
