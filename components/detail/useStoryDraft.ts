@@ -11,23 +11,25 @@ export function useStoryDraft(kanjiId: string) {
   const { storage } = useUserServices();
   const { story, saveStory } = useOwnStory(kanjiId);
   const storageKey = `draft.story.v1.${kanjiId}`;
-  // Fixed when the editor opens, so that a story that syncs meanwhile is not taken for a change.
-  const [savedText] = useState(story ?? "");
-  const [initialText] = useState(() => storage.read(storageKey, z.string()) ?? savedText);
-  const [text, setText] = useState(initialText);
+  const [storedDraft] = useState(() => storage.read(storageKey, z.string()));
+  // Typing fixes the saved text, so that a story that syncs afterwards is not taken for a change.
+  const [edit, setEdit] = useState<{ text: string; savedText: string }>();
+  const savedText = edit?.savedText ?? story ?? "";
+  const initialText = storedDraft ?? savedText;
+  const text = edit?.text ?? initialText;
   const [error, setError] = useState<string>();
   const hasChanges = text.trim() !== savedText;
+
+  function discardDraft(): void {
+    storage.remove(storageKey);
+  }
 
   function updateDraft(nextText: string): void {
     // A stored copy of the saved story would hide a later edit from another device.
     if (nextText.trim() === savedText) discardDraft();
     else storage.write(storageKey, nextText);
-    setText(nextText);
+    setEdit({ text: nextText, savedText });
     setError(undefined);
-  }
-
-  function discardDraft(): void {
-    storage.remove(storageKey);
   }
 
   function commitStory(value: string | null): boolean {

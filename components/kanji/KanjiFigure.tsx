@@ -22,7 +22,7 @@ export function KanjiFigure({
   kanji,
   size,
   isPlain = false,
-  visibleStrokeCount = kanji.strokes.length,
+  visibleStrokeCount = Infinity,
   children,
 }: KanjiFigureProps) {
   const theme = useTheme();
