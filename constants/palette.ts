@@ -11,6 +11,7 @@ export const SKY_COLORS = {
   starGlow: "#FFD479",
   starUnseen: "#8FA0D8",
   starLocked: "#77777F",
+  starLockedLabel: "#9696A0",
   starDisc: "#11173C",
   starLookAlike: "#FF9FCB",
 };

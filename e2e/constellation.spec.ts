@@ -3,10 +3,17 @@ import { PNG } from "pngjs";
 import { listPathLessons, seedHistory } from "./support/api.ts";
 import { expectAccessible, getButton, getHeading, launchApp, openTab } from "./support/app.ts";
 import { expect, test } from "./support/fixtures.ts";
-import { locateStar, waitUntilSkySettles } from "./support/sky.ts";
-import { answerCard, closeSummary, endSession, startSession } from "./support/study.ts";
+import { listLabels, locateStar, waitUntilSkySettles } from "./support/sky.ts";
+import {
+  answerCard,
+  answerCards,
+  closeSummary,
+  endSession,
+  startSession,
+} from "./support/study.ts";
 
-const SCREEN_CENTER = { x: 195, y: 422 };
+/** The centre of what the header and a focused star's card leave clear. */
+const FOCUS_POINT = { x: 195, y: 340 };
 
 test.use({ hasTouch: true });
 
@@ -14,6 +21,15 @@ async function openSky(page, account) {
   await launchApp(page, account);
   await openTab(page, "Constellation");
   await waitUntilSkySettles(page);
+}
+
+async function selectFilter(page, name) {
+  await page.getByRole("radio", { name }).click();
+  await waitUntilSkySettles(page);
+}
+
+async function findLabel(page, id) {
+  return (await listLabels(page.getByTestId("sky"))).find((label) => label.id === id);
 }
 
 async function studyOneCard(page) {
@@ -111,8 +127,7 @@ test("the Learned filter fits exactly the learned stars, which a list offers too
 }) => {
   await seedHistory(account, listPathLessons(15));
   await openSky(page, account);
-  await page.getByRole("radio", { name: "Learned" }).click();
-  await waitUntilSkySettles(page);
+  await selectFilter(page, "Learned");
   await expectAccessible(page);
 
   await getButton(page, "List the stars in view").press("Enter");
@@ -140,11 +155,79 @@ test("a long press puts a star in focus", async ({ page, account }) => {
   await expect(getButton(page, "Clear focus")).toBeVisible();
 });
 
+test("the N5 filter shows all its kanji at a readable size", async ({ page, account }) => {
+  await openSky(page, account);
+  await selectFilter(page, "N5");
+  const labels = await listLabels(page.getByTestId("sky"));
+  const isReadable = ({ x, y, size }) => x > 10 && x < 380 && y > 120 && y < 700 && size > 14;
+  expect(labels.filter(isReadable)).toHaveLength(103);
+});
+
+test("a tap beside a star of a filter opens its page", async ({ page, account }) => {
+  await seedHistory(account, listPathLessons(15));
+  await openSky(page, account);
+  await selectFilter(page, "N5");
+  const { x, y } = await findLabel(page, "休");
+  await page.touchscreen.tap(x + 10, y);
+  await expect(getHeading(page, "rest")).toBeVisible();
+});
+
+test.describe("a focused star", () => {
+  test.beforeEach(async ({ page, account }) => {
+    await launchApp(page, account, "/constellation?focus=時");
+    await waitUntilSkySettles(page);
+  });
+
+  test("names its parts, and a tap flies to one", async ({ page }) => {
+    await expectAccessible(page);
+    await getButton(page, "Go to 日, sun").click();
+    await expect.poll(() => locateStar(page, "日")).toMatchObject(FOCUS_POINT);
+    await expect(getButton(page, /sun N5/)).toBeVisible();
+  });
+
+  test("stays in place as the + button zooms", async ({ page }) => {
+    await getButton(page, "Zoom in").click();
+    await expect.poll(() => locateStar(page, "時")).toEqual({ ...FOCUS_POINT, scale: 2.7 });
+  });
+
+  test("stays in focus under a filter", async ({ page }) => {
+    await selectFilter(page, "N5");
+    const { x, y } = await findLabel(page, "時");
+    expect(Math.hypot(x - FOCUS_POINT.x, y - FOCUS_POINT.y)).toBeLessThan(4);
+    await expect(getButton(page, "Clear focus")).toBeVisible();
+  });
+
+  test("keeps its card under a filter that hides it", async ({ page }) => {
+    await selectFilter(page, "N4");
+    await expect(getButton(page, /time N5 · Hidden by this filter/)).toBeVisible();
+  });
+
+  test("leads out of a filter to a part that the filter hides", async ({ page }) => {
+    await selectFilter(page, "N5");
+    await getButton(page, "Go to 寺, temple").click();
+    await expect(page.getByRole("radio", { name: "All" })).toBeChecked();
+    await expect.poll(() => locateStar(page, "寺")).toMatchObject(FOCUS_POINT);
+  });
+});
+
+test("the summary's stars stay below the camera cutout", async ({ page, account }) => {
+  const client = await page.context().newCDPSession(page);
+  await client.send("Emulation.setSafeAreaInsetsOverride", { insets: { top: 59 } });
+  await launchApp(page, account);
+  await startSession(page);
+  await answerCards(page, 5);
+  await endSession(page);
+  await expect(async () => {
+    const labels = await listLabels(page.getByTestId("session-stars"));
+    expect(labels.filter(({ y, size }) => y - size > 59)).toHaveLength(5);
+  }).toPass();
+});
+
 test("the kanji page's link centres its star", async ({ page, account }) => {
   await launchApp(page, account, "/kanji/時");
   await getButton(page, /constellation/i).click();
   await expect(getButton(page, /time N5 · Not learned yet/)).toBeVisible();
-  await expect.poll(() => locateStar(page, "時")).toMatchObject(SCREEN_CENTER);
+  await expect.poll(() => locateStar(page, "時")).toMatchObject(FOCUS_POINT);
 });
 
 test.describe("a link from another tab", () => {
@@ -154,7 +237,7 @@ test.describe("a link from another tab", () => {
     await getButton(page, /^時,/).click();
     await getButton(page, "Show in the constellation").click();
     await expect(getButton(page, "Clear focus")).toBeVisible();
-    await expect.poll(() => locateStar(page, "時")).toMatchObject(SCREEN_CENTER);
+    await expect.poll(() => locateStar(page, "時")).toMatchObject(FOCUS_POINT);
   }
 
   test.beforeEach(({ page, account }) => openSky(page, account));
@@ -179,7 +262,7 @@ test.describe("a link from another tab", () => {
     await openTab(page, "Study");
     await studyOneCard(page);
     await openTab(page, "Constellation");
-    await expect.poll(() => locateStar(page, "時")).not.toMatchObject(SCREEN_CENTER);
+    await expect.poll(() => locateStar(page, "時")).not.toMatchObject(FOCUS_POINT);
   });
 });
 

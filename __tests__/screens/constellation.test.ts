@@ -1,10 +1,25 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { Dimensions } from "react-native";
+import { State } from "react-native-gesture-handler";
 
 import { advanceTime, launchApp, pressButtons } from "./support/app";
-import { fireGesture } from "./support/gestures";
+import { fireGesture, getGestures } from "./support/gestures";
 import { dismissScreen } from "./support/navigation";
 import { expectOnlyWorklets } from "./support/worklets";
+
+/** The centre of what the header and a focused star's card leave clear. */
+const FOCUS_POINT = { pageX: 195, pageY: 378 };
+
+async function tapFocusPoint() {
+  // A tap begins the pan without activating it, which fireGesture cannot express.
+  act(() => getGestures().forEach(({ handlers }) => handlers.onBegin?.()));
+  await act(async () => fireEvent.press(screen.getByTestId("sky"), { nativeEvent: FOCUS_POINT }));
+}
+
+function startGlide() {
+  return fireGesture("PanGestureHandler", [
+    { state: State.END, velocityX: 80, velocityY: 0, translationX: 0 },
+  ]);
+}
 
 test("the sky calls only worklets on the UI thread", async () => {
   await launchApp("/constellation");
@@ -13,10 +28,36 @@ test("the sky calls only worklets on the UI thread", async () => {
 
 test("a tap on a star opens its page", async () => {
   const { getPathname } = await launchApp("/constellation?focus=休");
-  const { width, height } = Dimensions.get("window");
-  const nativeEvent = { pageX: width / 2, pageY: height / 2 };
-  await act(async () => fireEvent.press(screen.getByTestId("sky"), { nativeEvent }));
+  await tapFocusPoint();
   expect(getPathname()).toBe("/kanji/休");
+});
+
+test("a tap that stops a glide opens nothing", async () => {
+  const { getPathname } = await launchApp("/constellation?focus=休");
+  await startGlide();
+  await tapFocusPoint();
+  expect(getPathname()).toBe("/constellation");
+});
+
+test("a tap after a glide has ended opens a page", async () => {
+  const { getPathname } = await launchApp("/constellation?focus=休");
+  await startGlide();
+  await advanceTime(2_000);
+  await tapFocusPoint();
+  expect(getPathname()).toMatch(/^\/kanji\//);
+});
+
+test("a focused star's card leads to its part", async () => {
+  const { getPathname } = await launchApp("/constellation?focus=時");
+  await pressButtons("Go to 日, sun");
+  await advanceTime(1_000);
+  await tapFocusPoint();
+  expect(getPathname()).toBe("/kanji/日");
+});
+
+test("the sky is not drawn until its tab is opened", async () => {
+  await launchApp("/");
+  expect(screen.queryByTestId("sky", { includeHiddenElements: true })).toBeNull();
 });
 
 test("a pinch zooms in", async () => {

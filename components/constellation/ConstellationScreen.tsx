@@ -1,86 +1,92 @@
-import { JLPT_LEVELS } from "@sumizora/core";
+import { findStar, type ViewSize } from "@sumizora/core";
 import { router, useFocusEffect, useLocalSearchParams } from "expo-router";
 import { useCallback, useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { SkyFade, SkyGround } from "@/components/sky/SkyGradients";
+import { SkyGround } from "@/components/sky/SkyGradients";
 import { SkyStatusBar } from "@/components/sky/SkyStatusBar";
-import { useSky, type SkyFilter } from "@/components/sky/useSky";
+import { FirstSyncGate } from "@/components/sync/FirstSyncGate";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { Pill } from "@/components/ui/Pill";
-import { COLUMN_STYLE, GAP, GUTTER } from "@/constants/layout";
+import { COLUMN_STYLE, GAP } from "@/constants/layout";
 import { SKY_COLORS } from "@/constants/palette";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useOpenTab } from "@/hooks/useOpenTab";
-import { useScreenInsets } from "@/hooks/useScreenInsets";
 
-import { SkyExplorer, type SkyTarget } from "./SkyExplorer";
-
-const FILTERS: { filter: SkyFilter; label: string }[] = [
-  { filter: "all", label: "All" },
-  { filter: "learned", label: "Learned" },
-  ...JLPT_LEVELS.map((level) => ({ filter: level, label: `N${level}` })),
-];
+import { SkyExplorer } from "./SkyExplorer";
+import { SkyHeader } from "./SkyHeader";
+import { useFilteredSky, type SkyFilter } from "./useFilteredSky";
+import type { StarSelection } from "./useGuidedCamera";
+import { useSkyBands } from "./useSkyBands";
 
 export function ConstellationScreen() {
+  // Not the window's size: on Android the screen ends above the tab bar.
+  const [size, handleLayout] = useLayoutSize();
+  // Phones mount every tab at launch.
+  const [hasOpened, setHasOpened] = useState(false);
+  useFocusEffect(useCallback(() => setHasOpened(true), []));
+
+  return (
+    <View onLayout={handleLayout} style={styles.screen}>
+      <SkyStatusBar />
+      <SkyGround />
+      {hasOpened && size && <FilteredSky size={size} />}
+    </View>
+  );
+}
+
+function FilteredSky({ size }: { size: ViewSize }) {
   const { focus } = useLocalSearchParams<{ focus?: string }>();
-  const [target, setTarget] = useState<SkyTarget>({ filter: "all", starId: focus });
-  const sky = useSky(target.filter);
-  const { top } = useScreenInsets();
+  const [filter, setFilter] = useState<SkyFilter>("all");
+  const [selection, setSelection] = useState<StarSelection>({ starId: focus });
+  const bands = useSkyBands(size);
+  const { aspectRatio } = bands;
+  const { sky, wholeSky } = useFilteredSky(filter, aspectRatio);
 
   useFocusEffect(
     useCallback(() => {
       if (!focus) return;
-      setTarget({ filter: "all", starId: focus });
+      setFilter("all");
+      setSelection({ starId: focus });
       // Consumes the parameter, so that a second link to the same star works too.
       router.setParams({ focus: undefined });
     }, [focus]),
   );
 
+  function selectStar(starId: string | undefined): void {
+    if (starId !== undefined && !findStar(sky, starId)) setFilter("all");
+    setSelection({ starId });
+  }
+
   return (
-    <View style={styles.screen}>
-      <SkyStatusBar />
-      <SkyGround />
-      <View style={[styles.header, { paddingTop: top + 3 }]}>
-        <View style={[StyleSheet.absoluteFill, styles.fade]}>
-          <SkyFade clearAt={1} darkAt={0.4} />
-        </View>
-        <View style={styles.column}>
-          <AppText variant="largeTitle" color="skyText" role="heading" maxFontSizeMultiplier={1.3}>
-            Constellation
-          </AppText>
-          <ScrollView
-            horizontal
-            role="radiogroup"
-            aria-label="Stars to show"
-            showsHorizontalScrollIndicator={false}
-            style={styles.filterScroller}
-            contentContainerStyle={styles.filters}
-          >
-            {FILTERS.map(({ filter, label }) => (
-              <Pill
-                key={label}
-                label={label}
-                surface="sky"
-                isSelected={filter === target.filter}
-                onPress={() => setTarget({ filter })}
-              />
-            ))}
-          </ScrollView>
-        </View>
-      </View>
-      {sky.stars.length === 0 && <NoStarsYet />}
-      {sky.stars.length > 0 && (
-        <SkyExplorer sky={sky} target={target} onReturnHome={() => setTarget({ filter: "all" })} />
-      )}
-    </View>
+    <>
+      <SkyHeader selectedFilter={filter} onSelectFilter={setFilter} />
+      <FirstSyncGate hasOwnScroll>
+        {sky.stars.length === 0 && <NoStarsYet />}
+        {sky.stars.length > 0 && (
+          <SkyExplorer
+            // Each filter has its own layout, and so its own camera.
+            key={filter}
+            sky={sky}
+            wholeSky={wholeSky}
+            size={size}
+            bands={bands}
+            selection={selection}
+            onSelectStar={selectStar}
+            onListStars={(camera) =>
+              router.push({ pathname: "/stars", params: { filter, aspectRatio, ...camera } })
+            }
+          />
+        )}
+      </FirstSyncGate>
+    </>
   );
 }
 
 function NoStarsYet() {
   const openTab = useOpenTab();
   return (
-    <View style={[styles.column, styles.empty]}>
+    <View style={styles.empty}>
       <AppText variant="heading" color="skyText" align="center">
         No stars lit yet
       </AppText>
@@ -94,10 +100,5 @@ function NoStarsYet() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: "hidden", backgroundColor: SKY_COLORS.skyEdge },
-  header: { zIndex: 1, paddingBottom: 40, pointerEvents: "box-none" },
-  fade: { pointerEvents: "none" },
-  column: COLUMN_STYLE,
-  filterScroller: { marginHorizontal: -GUTTER, marginTop: 4 },
-  filters: { gap: 5, paddingHorizontal: GUTTER },
-  empty: { flex: 0.6, justifyContent: "center", gap: GAP },
+  empty: { ...COLUMN_STYLE, flex: 0.6, justifyContent: "center", gap: GAP },
 });

@@ -1,10 +1,9 @@
-import type { Camera, Sky, ViewSize } from "@sumizora/core";
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from "react";
+import type { Camera, ViewSize } from "@sumizora/core";
+import { useEffect, useRef, type ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedReaction, useAnimatedStyle } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { SkyCanvas, SkyDrawing } from "@/components/sky/SkyDrawing";
 import type { Dispose } from "@/services/ports";
 
 import { runAfterFrames } from "./run-after-frames";
@@ -19,40 +18,34 @@ const OVERSCAN = Platform.OS === "web" ? 700 : 160;
 const SETTLE_FRAME_COUNT = 8;
 
 interface MovingSkyProps {
-  sky: Sky;
   size: ViewSize;
   camera: SkyCamera;
-  initialCamera: Camera;
-  /** Returns SVG in layout units, drawn over the stars. */
-  renderOverlay: (scale: number) => ReactNode;
+  /** The camera that `renderDrawing` draws through. */
+  drawnCamera: Camera;
+  onRedraw: (camera: Camera) => void;
+  renderDrawing: (drawnSize: ViewSize) => ReactNode;
 }
 
 /**
  * Moves one drawing of the sky with a transform, which needs no render. It draws again only after a
  * zoom, to be sharp, or when the view nears the edge of the drawing.
  */
-export function MovingSky({ sky, size, camera, initialCamera, renderOverlay }: MovingSkyProps) {
+export function MovingSky({ size, camera, drawnCamera, onRedraw, renderDrawing }: MovingSkyProps) {
   const { x, y, scale } = camera;
-  const [drawnCamera, setDrawnCamera] = useState(initialCamera);
   const cancelRedraw = useRef<Dispose>(undefined);
-  const drawnSize = useMemo(
-    () => ({ width: size.width + 2 * OVERSCAN, height: size.height + 2 * OVERSCAN }),
-    [size],
-  );
+  const drawnSize = { width: size.width + 2 * OVERSCAN, height: size.height + 2 * OVERSCAN };
 
-  const handleCameraMove = useCallback(
-    (liveCamera: Camera) => {
-      cancelRedraw.current?.();
-      const margin = getRemainingMargin(drawnCamera, liveCamera, size);
-      const hasZoomed = liveCamera.scale !== drawnCamera.scale;
-      if (margin < 0 && !hasZoomed) {
-        setDrawnCamera(liveCamera);
-      } else if (margin < OVERSCAN / 2 || hasZoomed) {
-        cancelRedraw.current = runAfterFrames(SETTLE_FRAME_COUNT, () => setDrawnCamera(liveCamera));
-      }
-    },
-    [drawnCamera, size],
-  );
+  function handleCameraMove(liveCamera: Camera): void {
+    cancelRedraw.current?.();
+    const margin = getRemainingMargin(drawnCamera, liveCamera, size);
+    const hasZoomed = liveCamera.scale !== drawnCamera.scale;
+    if (margin < 0 && !hasZoomed) {
+      onRedraw(liveCamera);
+    } else if (margin < OVERSCAN / 2 || hasZoomed) {
+      cancelRedraw.current = runAfterFrames(SETTLE_FRAME_COUNT, () => onRedraw(liveCamera));
+    }
+  }
+
   useEffect(() => () => cancelRedraw.current?.(), []);
   useAnimatedReaction(
     () => ({ x: x.get(), y: y.get(), scale: scale.get() }),
@@ -83,10 +76,7 @@ export function MovingSky({ sky, size, camera, initialCamera, renderOverlay }: M
   return (
     <Animated.View style={[StyleSheet.absoluteFill, styles.layer, layoutToScreen]}>
       <View style={[styles.layer, styles.drawing, drawnSize, drawingToLayout]}>
-        <SkyCanvas camera={drawnCamera} size={drawnSize}>
-          <SkyDrawing sky={sky} camera={drawnCamera} size={drawnSize} />
-          {renderOverlay(drawnCamera.scale)}
-        </SkyCanvas>
+        {renderDrawing(drawnSize)}
       </View>
     </Animated.View>
   );

@@ -1,172 +1,168 @@
 import {
-  findNearestStar,
-  fitCamera,
-  getCatalogueIndex,
+  findStar,
+  frameAllStars,
+  frameLatestStars,
   getHomeStars,
-  STAR_RADIUS,
-  toLayoutPoint,
-  type Point,
+  isStarLit,
+  type Camera,
   type Sky,
   type Star,
+  type ViewSize,
 } from "@sumizora/core";
-import { router } from "expo-router";
-import { useEffect, useEffectEvent, useMemo, useState } from "react";
-import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { formatLevel } from "@/components/kanji/LevelBadge";
-import type { SkyFilter } from "@/components/sky/useSky";
-import { GestureArea } from "@/components/ui/GestureArea";
-import { COLUMN_STYLE, GAP, MIN_TOUCH_SIZE } from "@/constants/layout";
+import type { LinkKind } from "@/components/sky/link-styles";
+import { IconButton } from "@/components/ui/IconButton";
+import { COLUMN_STYLE } from "@/constants/layout";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
-import { openKanjiPage } from "@/services/navigation";
 
 import { describeStar } from "./describe-star";
-import { MouseArea } from "./MouseArea";
-import { MovingSky } from "./MovingSky";
-import { SkyControls } from "./SkyControls";
+import { InteractiveSky } from "./InteractiveSky";
+import { RelativeChips } from "./RelativeChips";
+import { SkyFooter } from "./SkyFooter";
+import { SkyKey } from "./SkyKey";
 import { StarCard } from "./StarCard";
-import { FirstStarMarker, StarFocus } from "./StarFocus";
-import { useSkyCamera } from "./useSkyCamera";
-import { useSkyGestures } from "./useSkyGestures";
+import { useGuidedCamera, type StarSelection } from "./useGuidedCamera";
+import { useRelatives } from "./useRelatives";
+import type { SkyBands } from "./useSkyBands";
 
-/** The part of the height that the header and the tab bar leave clear. */
-const CLEAR_HEIGHT_RATIO = 0.68;
-/** At this scale the whole sky still fills a phone's screen. */
-const MIN_HOME_SCALE = 0.25;
-
-/** What to show. Each new object moves the camera, even one with the same fields. */
-export interface SkyTarget {
-  filter: SkyFilter;
-  starId?: string;
-}
+const ZOOM_STEP = 1.8;
+const BUTTON_COLORS = { color: "skyText", background: "skyControl" } as const;
 
 interface SkyExplorerProps {
+  /** Not empty. */
   sky: Sky;
-  target: SkyTarget;
-  onReturnHome: () => void;
+  wholeSky: Sky;
+  size: ViewSize;
+  bands: SkyBands;
+  selection: StarSelection;
+  onSelectStar: (starId: string | undefined) => void;
+  onListStars: (camera: Camera) => void;
 }
 
-/** The interactive sky and its controls. Fills the window. */
-export function SkyExplorer({ sky, target, onReturnHome }: SkyExplorerProps) {
-  const size = useWindowDimensions();
-  const { bottom } = useScreenInsets();
-  const allPositions = useMemo(() => getCatalogueIndex().items.map(({ star }) => star), []);
-  const [initialCamera] = useState(() => getTargetCamera(target.starId));
-  const camera = useSkyCamera(initialCamera, allPositions, size);
-  const [selection, setSelection] = useState({ target, starId: target.starId });
+/** The interactive sky, with its card and controls. Fills its parent. */
+export function SkyExplorer(props: SkyExplorerProps) {
+  const { sky, wholeSky, size, bands, selection, onSelectStar, onListStars } = props;
+  const { top } = useScreenInsets();
   const [hoveredId, setHoveredId] = useState<string>();
 
-  const selectedId = selection.target === target ? selection.starId : target.starId;
-  const selectStar = (starId?: string) => setSelection({ target, starId });
-  const focusedStar = sky.stars.find(({ item }) => item.id === (hoveredId ?? selectedId));
-  const litStarCount = sky.stars.filter((star) => star.brightness > 0).length;
-  const firstStar = target.filter === "all" && litStarCount === 0 ? sky.stars[0] : undefined;
+  // The selected star keeps its card under a filter that hides it.
+  const selectedStar = findStar(wholeSky, selection.starId);
+  const focusedId = selectedStar?.item.id ?? hoveredId;
+  const focusedStar = findStar(sky, focusedId);
+  const homeStar = sky === wholeSky ? getHomeStars(sky)[0] : undefined;
+  const relatives = useRelatives(focusedId);
+  // Labels that followed a hover would move away under the pointer.
+  const highlightedIds =
+    selectedStar && focusedStar
+      ? [selectedStar.item.id, ...relatives.flatMap(({ ids }) => ids)]
+      : undefined;
 
-  function getTargetCamera(starId?: string) {
-    const clearSize = { width: size.width, height: size.height * CLEAR_HEIGHT_RATIO };
-    const fitted = fitCamera(getTargetStars(sky, { ...target, starId }), clearSize);
-    return target.filter === "all"
-      ? { ...fitted, scale: Math.max(fitted.scale, MIN_HOME_SCALE) }
-      : fitted;
-  }
-
-  /** Zooming in heads for the nearest star, so that it never ends in empty sky. */
-  function zoomByButton(factor: number): void {
-    const liveCamera = camera.getCamera();
-    const nearestStar = factor > 1 ? findNearestStar(sky, liveCamera, Infinity) : undefined;
-    const { x, y } = nearestStar ?? liveCamera;
-    camera.animateTo({ x, y, scale: liveCamera.scale * factor });
-  }
-
-  function findStarId(screenPoint: Point): string | undefined {
-    const liveCamera = camera.getCamera();
-    const maxDistance = Math.max(STAR_RADIUS, MIN_TOUCH_SIZE / 2 / liveCamera.scale);
-    return findNearestStar(sky, toLayoutPoint(screenPoint, liveCamera, size), maxDistance)?.item.id;
-  }
-
-  const moveToTarget = useEffectEvent(() => camera.animateTo(getTargetCamera(selectedId)));
-  // Newly lit stars change where home is.
-  useEffect(() => moveToTarget(), [target, litStarCount]);
-
-  const { gesture, pressableProps } = useSkyGestures(camera, {
-    onTap(point) {
-      const starId = findStarId(point);
-      if (starId) openKanjiPage(starId);
-      else selectStar(undefined);
-    },
-    onLongPress: (point) => selectStar(findStarId(point)),
+  const idleBand = homeStar ? bands.withCard : bands.withoutCard;
+  const band = selectedStar ? bands.withRelatives : idleBand;
+  const { camera, initialCamera, zoomBy, requestHome } = useGuidedCamera({
+    sky,
+    selection,
+    size,
+    band,
+    frameHome: homeStar ? frameLatestStars : frameAllStars,
   });
 
-  function renderOverlay(scale: number) {
-    if (focusedStar) return <StarFocus sky={sky} star={focusedStar} scale={scale} />;
-    return firstStar && <FirstStarMarker star={firstStar} scale={scale} />;
+  function returnHome(): void {
+    onSelectStar(undefined);
+    requestHome();
   }
 
+  function renderCard() {
+    if (selectedStar) {
+      return (
+        <StarCard
+          key={selectedStar.item.id}
+          star={selectedStar}
+          caption={formatCaption(selectedStar, focusedStar !== undefined)}
+          onClear={() => onSelectStar(undefined)}
+        >
+          <RelativeChips
+            wholeSky={wholeSky}
+            star={selectedStar}
+            relatives={relatives}
+            onSelectStar={onSelectStar}
+          />
+        </StarCard>
+      );
+    }
+    if (focusedStar) {
+      return (
+        <View style={styles.hoverCard}>
+          <StarCard star={focusedStar} caption={formatCaption(focusedStar, true)} />
+        </View>
+      );
+    }
+    if (!homeStar) return null;
+    const caption = isStarLit(homeStar) ? "Your newest star" : "Your first star to light";
+    return <StarCard star={homeStar} caption={caption} />;
+  }
+
+  const idleKinds: LinkKind[] = sky.siblingLinks.length > 0 ? ["part", "sibling"] : ["part"];
   return (
     <>
-      <MouseArea
-        onZoom={camera.zoomAbout}
-        onHover={(point) => setHoveredId(point && findStarId(point))}
-      >
-        <GestureArea gesture={gesture}>
-          <Pressable
-            {...pressableProps}
-            testID="sky"
-            accessible={false}
-            tabIndex={-1}
-            style={StyleSheet.absoluteFill}
-          >
-            <MovingSky
-              sky={sky}
-              size={size}
-              camera={camera}
-              initialCamera={initialCamera}
-              renderOverlay={renderOverlay}
-            />
-          </Pressable>
-        </GestureArea>
-      </MouseArea>
-
-      <View style={[styles.footer, { bottom }]}>
-        {focusedStar && (
-          <StarCard
-            star={focusedStar}
-            caption={`${formatLevel(focusedStar.item)} · ${describeStar(focusedStar)}`}
-            onClear={() => selectStar(undefined)}
-          />
-        )}
-        {!focusedStar && firstStar && (
-          <StarCard star={firstStar} caption="Your first star to light" />
-        )}
-        <SkyControls
-          onZoom={zoomByButton}
-          onReturnHome={onReturnHome}
-          onListStars={() =>
-            router.push({
-              pathname: "/stars",
-              params: { filter: target.filter, ...camera.getCamera() },
-            })
-          }
+      <InteractiveSky
+        sky={sky}
+        size={size}
+        camera={camera}
+        initialCamera={initialCamera}
+        homeStar={homeStar}
+        focusedStar={focusedStar}
+        relatives={relatives}
+        highlightedIds={highlightedIds}
+        onSelectStar={onSelectStar}
+        onHoverStar={setHoveredId}
+      />
+      <View style={[styles.corner, { top }]}>
+        <IconButton
+          {...BUTTON_COLORS}
+          icon="list"
+          label="List the stars in view"
+          onPress={() => onListStars(camera.getCamera())}
         />
       </View>
+      <SkyFooter card={renderCard()} isStacked={bands.isFooterStacked}>
+        <SkyKey
+          kinds={focusedStar ? relatives.map(({ kind }) => kind) : idleKinds}
+          hasHint={!selectedStar}
+        />
+        <IconButton
+          {...BUTTON_COLORS}
+          icon="remove"
+          label="Zoom out"
+          onPress={() => zoomBy(1 / ZOOM_STEP)}
+        />
+        <IconButton
+          {...BUTTON_COLORS}
+          icon="add"
+          label="Zoom in"
+          onPress={() => zoomBy(ZOOM_STEP)}
+        />
+        <IconButton {...BUTTON_COLORS} icon="locate" label="Go to my stars" onPress={returnHome} />
+      </SkyFooter>
     </>
   );
 }
 
-function getTargetStars(sky: Sky, { filter, starId }: SkyTarget): readonly Star[] {
-  const star = sky.stars.find(({ item }) => item.id === starId);
-  if (star) return [star];
-  return filter === "all" ? getHomeStars(sky) : sky.stars;
+function formatCaption(star: Star, isDrawn: boolean): string {
+  return `${formatLevel(star.item)} · ${isDrawn ? describeStar(star) : "Hidden by this filter"}`;
 }
 
 const styles = StyleSheet.create({
-  footer: {
+  corner: {
     ...COLUMN_STYLE,
     position: "absolute",
-    flexDirection: "row",
+    zIndex: 1,
     alignItems: "flex-end",
-    justifyContent: "flex-end",
-    gap: GAP,
     pointerEvents: "box-none",
   },
+  // A card that took the pointer would end the hover that shows it.
+  hoverCard: { pointerEvents: "none" },
 });

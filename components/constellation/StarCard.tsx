@@ -1,8 +1,8 @@
 import type { Star } from "@sumizora/core";
+import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Glyph } from "@/components/kanji/Glyph";
-import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { Touchable } from "@/components/ui/Touchable";
@@ -10,58 +10,57 @@ import { CARD_RADIUS, GAP, GUTTER } from "@/constants/layout";
 import { SKY_COLORS } from "@/constants/palette";
 import { openKanjiPage } from "@/services/navigation";
 
-interface StarCardProps {
+import { SkyText } from "./SkyText";
+
+interface StarCardProps extends PropsWithChildren {
   star: Star;
   caption: string;
   onClear?: () => void;
 }
 
 /** Names the marked star and opens its page. */
-export function StarCard({ star: { item }, caption, onClear }: StarCardProps) {
+export function StarCard({ star: { item }, caption, onClear, children }: StarCardProps) {
   return (
     <View style={styles.card}>
-      <Touchable onPress={() => openKanjiPage(item.id)} style={styles.link}>
-        <Glyph item={item} size={32} color={SKY_COLORS.star} />
-        <View style={styles.text}>
-          <AppText variant="bodyStrong" color="skyText">
-            {item.keyword}
-          </AppText>
-          <AppText variant="caption" color="skyMuted">
-            {caption}
-          </AppText>
-        </View>
-        {!onClear && <Icon name="chevron-forward" size={16} color="skyMuted" />}
-      </Touchable>
-      {onClear && (
-        <IconButton
-          icon="close"
-          label="Clear focus"
-          color="skyMuted"
-          background="transparent"
-          onPress={onClear}
-        />
-      )}
+      <View style={styles.heading}>
+        <Touchable onPress={() => openKanjiPage(item.id)} style={styles.link}>
+          <Glyph item={item} size={32} color={SKY_COLORS.star} />
+          <View style={styles.text}>
+            <SkyText variant="bodyStrong" color="skyText">
+              {item.keyword}
+            </SkyText>
+            <SkyText>{caption}</SkyText>
+          </View>
+          {!onClear && <Icon name="chevron-forward" size={16} color="skyMuted" />}
+        </Touchable>
+        {onClear && (
+          <IconButton
+            icon="close"
+            label="Clear focus"
+            color="skyMuted"
+            background="transparent"
+            onPress={onClear}
+            style={styles.clearButton}
+          />
+        )}
+      </View>
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flex: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    borderRadius: CARD_RADIUS,
-    paddingRight: 8,
-    backgroundColor: SKY_COLORS.skyControl,
-  },
+  card: { borderRadius: CARD_RADIUS, overflow: "hidden", backgroundColor: SKY_COLORS.skyControl },
+  heading: { flexDirection: "row", alignItems: "center" },
   link: {
     flex: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: GAP,
     borderRadius: CARD_RADIUS,
-    paddingLeft: GUTTER,
+    paddingHorizontal: GUTTER,
     paddingVertical: GAP,
   },
   text: { flex: 1 },
+  clearButton: { marginRight: 8 },
 });

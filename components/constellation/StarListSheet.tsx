@@ -1,25 +1,26 @@
-import { cullSky, JLPT_LEVELS } from "@sumizora/core";
+import { cullSky, JLPT_LEVELS, sortByPriority } from "@sumizora/core";
 import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { z } from "zod";
 
 import { KanjiRow } from "@/components/kanji/KanjiRow";
-import { useSky } from "@/components/sky/useSky";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ListCard } from "@/components/ui/ListCard";
 import { Sheet } from "@/components/ui/Sheet";
 
 import { describeStar } from "./describe-star";
+import { useFilteredSky } from "./useFilteredSky";
 
 const PAGE_SIZE = 40;
 
-/** The sky's filter and camera. A link may hold anything. */
+/** The sky's filter, layout and camera. A link may hold anything. */
 const paramsSchema = z.object({
   filter: z
     .union([z.literal("learned"), z.coerce.number().pipe(z.literal(JLPT_LEVELS)), z.literal("all")])
     .catch("all"),
+  aspectRatio: z.coerce.number().min(0.05).max(50).catch(1),
   x: z.coerce.number().catch(0),
   y: z.coerce.number().catch(0),
   scale: z.coerce.number().positive().catch(1),
@@ -27,8 +28,9 @@ const paramsSchema = z.object({
 
 /** The stars in view as a list, for screen readers and keyboards. */
 export function StarListSheet() {
-  const { filter, ...camera } = paramsSchema.parse(useLocalSearchParams());
-  const { stars } = cullSky(useSky(filter), camera, useWindowDimensions());
+  const { filter, aspectRatio, ...camera } = paramsSchema.parse(useLocalSearchParams());
+  const { sky } = useFilteredSky(filter, aspectRatio);
+  const stars = sortByPriority(cullSky(sky, camera, useWindowDimensions()).stars);
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
 
   return (

@@ -8,7 +8,6 @@ import { useTapGuard } from "@/components/ui/useTapGuard";
 import type { SkyCamera } from "./useSkyCamera";
 
 const MIN_PAN_DISTANCE = 10;
-const LONG_PRESS_DURATION_MS = 350;
 
 /** Gets a point in window coordinates. */
 type PointHandler = (point: Point) => void;
@@ -20,13 +19,14 @@ export function useSkyGestures(
 ) {
   const acceptPress = useTapGuard();
   const hasMoved = useSharedValue(false);
+  const hasStoppedGlide = useSharedValue(false);
 
   const pan = Gesture.Pan()
     .minDistance(MIN_PAN_DISTANCE)
     .averageTouches(true)
     .onBegin(() => {
       hasMoved.set(false);
-      stopMomentum();
+      hasStoppedGlide.set(stopMomentum());
     })
     .onTouchesDown(({ numberOfTouches }, stateManager) => {
       // Two fingers are never a tap, so the sky follows them from their first move.
@@ -43,7 +43,7 @@ export function useSkyGestures(
   function createPressHandler(handlePoint: PointHandler) {
     return (event: GestureResponderEvent) => {
       // A browser also sends a click at the end of a drag.
-      if (hasMoved.get() || !acceptPress(event)) return;
+      if (hasMoved.get() || hasStoppedGlide.get() || !acceptPress(event)) return;
       handlePoint({ x: event.nativeEvent.pageX, y: event.nativeEvent.pageY });
     };
   }
@@ -53,7 +53,6 @@ export function useSkyGestures(
     pressableProps: {
       onPress: createPressHandler(onTap),
       onLongPress: createPressHandler(onLongPress),
-      delayLongPress: LONG_PRESS_DURATION_MS,
     },
   };
 }

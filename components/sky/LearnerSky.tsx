@@ -1,5 +1,4 @@
-import { fitCamera, getHomeStars, type ViewSize } from "@sumizora/core";
-import { useCallback } from "react";
+import { centerInBand, fitCamera, getHomeStars, type ViewSize } from "@sumizora/core";
 
 import { SkyBackdrop } from "./SkyBackdrop";
 import { useSky } from "./useSky";
@@ -12,14 +11,12 @@ const STAR_BAND_RATIO = 0.44;
 /** The learner's own stars from afar, as a backdrop. The view widens as they learn. */
 export function LearnerSky() {
   const sky = useSky();
-  const getCamera = useCallback(
-    ({ width, height }: ViewSize) => {
-      const band = { width, height: STAR_BAND_RATIO * height };
-      const { x, y, scale: fittedScale } = fitCamera(getHomeStars(sky), band, MAX_SCALE);
-      const scale = Math.max(fittedScale, MIN_SCALE);
-      return { x, y: y + (height - band.height) / 2 / scale, scale };
-    },
-    [sky],
-  );
+
+  function getCamera(size: ViewSize) {
+    const band = { top: 0, width: size.width, height: STAR_BAND_RATIO * size.height };
+    const fitted = fitCamera(getHomeStars(sky), band, MAX_SCALE);
+    return centerInBand({ ...fitted, scale: Math.max(fitted.scale, MIN_SCALE) }, band, size);
+  }
+
   return <SkyBackdrop sky={sky} getCamera={getCamera} darkAt={0.6} />;
 }

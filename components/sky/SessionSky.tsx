@@ -1,44 +1,59 @@
-import { frameLargestCluster, type Star, type ViewSize } from "@sumizora/core";
-import { useMemo } from "react";
-import { StyleSheet } from "react-native";
+import {
+  centerInBand,
+  createCompactSky,
+  createSky,
+  frameAllStars,
+  getCatalogueIndex,
+  selectLabelledStars,
+  type ViewSize,
+} from "@sumizora/core";
+import { StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 
-import { LearnerSky } from "./LearnerSky";
-import { SkyBackdrop } from "./SkyBackdrop";
-import { SkyCanvas, SkyDrawing, type SkyView } from "./SkyDrawing";
-import { useSky } from "./useSky";
+import { GUTTER, MAX_COLUMN_WIDTH, MIN_TOUCH_SIZE } from "@/constants/layout";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
+import { useScreenInsets } from "@/hooks/useScreenInsets";
 
-/** A backdrop that lights up the stars of `kanjiIds`, close up. */
+import { ShowcaseSky } from "./ShowcaseSky";
+import { SkyDrawing } from "./SkyDrawing";
+import { STAR_BAND_RATIO } from "./SkyScreen";
+
+/** A SkyScreen's backdrop, in which the stars of `kanjiIds` light up together. */
 export function SessionSky({ kanjiIds }: { kanjiIds: readonly string[] }) {
-  const sky = useSky();
-  const backdropProps = useMemo(() => {
-    const isSessionStar = (star: Star) => kanjiIds.includes(star.item.id);
-    const sessionStars = sky.stars.filter(isSessionStar);
-    if (sessionStars.length === 0) return undefined;
-    return {
-      sky: {
-        ...sky,
-        stars: sky.stars.map((star) => (isSessionStar(star) ? { ...star, brightness: 0 } : star)),
-      },
-      renderOverlay: (view: SkyView) => <FadingInStars stars={sessionStars} {...view} />,
-      getCamera({ width, height }: ViewSize) {
-        // Frames the stars in the band between the status bar and the text.
-        const camera = frameLargestCluster(sessionStars, { width, height: 0.6 * height });
-        return { ...camera, y: camera.y + (0.13 * height) / camera.scale };
-      },
-    };
-  }, [kanjiIds, sky]);
-
-  return backdropProps ? <SkyBackdrop {...backdropProps} /> : <LearnerSky />;
+  const [size, handleLayout] = useLayoutSize();
+  return (
+    <View onLayout={handleLayout} style={StyleSheet.absoluteFill}>
+      <ShowcaseSky learnedFraction={0} />
+      {size && kanjiIds.length > 0 && <SessionStars kanjiIds={kanjiIds} size={size} />}
+    </View>
+  );
 }
 
-function FadingInStars({ stars, ...view }: SkyView & { stars: readonly Star[] }) {
-  const litStars = stars.map((star) => ({ ...star, brightness: 1 }));
+function SessionStars({ kanjiIds, size }: { kanjiIds: readonly string[]; size: ViewSize }) {
+  const { top } = useScreenInsets();
+  // Below the status bar and the camera cutout, above the title, and between the corner buttons.
+  const band = {
+    top,
+    width: Math.min(size.width - 2 * (GUTTER + MIN_TOUCH_SIZE), MAX_COLUMN_WIDTH),
+    height: Math.max(STAR_BAND_RATIO * size.height - top, MIN_TOUCH_SIZE),
+  };
+  const items = getCatalogueIndex().items.filter(({ id }) => kanjiIds.includes(id));
+  const litSky = createSky(items, { isLocked: () => false, getBrightness: () => 1 });
+  const sky = createCompactSky(litSky.stars, band.width / band.height);
+  const camera = centerInBand(frameAllStars(sky, band), band, size);
+
   return (
-    <Animated.View entering={FadeIn.delay(250).duration(900)} style={StyleSheet.absoluteFill}>
-      <SkyCanvas {...view}>
-        <SkyDrawing sky={{ stars: litStars, familyLinks: [], crossLinks: [] }} {...view} />
-      </SkyCanvas>
+    <Animated.View
+      testID="session-stars"
+      entering={FadeIn.delay(250).duration(900)}
+      style={StyleSheet.absoluteFill}
+    >
+      <SkyDrawing
+        sky={sky}
+        labelledStars={selectLabelledStars(sky, camera.scale)}
+        camera={camera}
+        size={size}
+      />
     </Animated.View>
   );
 }

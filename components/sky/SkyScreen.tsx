@@ -12,7 +12,7 @@ import { SkyStatusBar } from "./SkyStatusBar";
 
 const SKY_HEIGHT_RATIO = 0.38;
 /** The part of the sky that stays clear of text. Enlarged text extends the sky downwards. */
-const STAR_BAND_RATIO = 0.7;
+export const STAR_BAND_RATIO = 0.7;
 
 interface SkyScreenProps extends PropsWithChildren {
   backdrop: ReactNode;

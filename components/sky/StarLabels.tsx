@@ -1,26 +1,36 @@
-import { STAR_RADIUS, STROKE_BOX_SIZE, type Star } from "@sumizora/core";
-import { Path, Text } from "react-native-svg";
+import { STROKE_BOX_SIZE, type Star } from "@sumizora/core";
+import { Path, Text, type StrokeProps } from "react-native-svg";
 
 import { STROKE_PROPS } from "@/components/kanji/stroke-props";
 import { FONT_FAMILIES } from "@/constants/typography";
 import { useKanji } from "@/hooks/useCatalogue";
 
-const LABEL_SIZE = 1.3 * STAR_RADIUS;
-/** Distance from the centre of an ideograph down to its baseline. */
-const BASELINE_OFFSET = 0.37 * LABEL_SIZE;
+/** The font size, relative to the radius of the disc. */
+const SIZE_RATIO = 1.35;
+/** Distance from the centre of an ideograph down to its baseline, in ems. */
+const BASELINE_OFFSET = 0.37;
+
+interface StarLabelsProps {
+  stars: readonly Star[];
+  radius: number;
+  color: string;
+  opacity: number;
+}
 
 /** The kanji inside `stars`. One Text element positions every typeset character. */
-export function StarLabels({ stars, color }: { stars: readonly Star[]; color: string }) {
+export function StarLabels({ stars, radius, color, opacity }: StarLabelsProps) {
+  const size = SIZE_RATIO * radius;
   const typesetStars = stars.filter(canTypeset);
   return (
     <>
       {typesetStars.length > 0 && (
         <Text
-          x={typesetStars.map(({ x }) => x - LABEL_SIZE / 2).join(" ")}
-          y={typesetStars.map(({ y }) => y + BASELINE_OFFSET).join(" ")}
+          x={typesetStars.map(({ x }) => x - size / 2).join(" ")}
+          y={typesetStars.map(({ y }) => y + BASELINE_OFFSET * size).join(" ")}
           fill={color}
+          fillOpacity={opacity}
           fontFamily={FONT_FAMILIES.kanji}
-          fontSize={LABEL_SIZE}
+          fontSize={size}
         >
           {typesetStars.map(({ item }) => item.id).join("")}
         </Text>
@@ -28,7 +38,13 @@ export function StarLabels({ stars, color }: { stars: readonly Star[]; color: st
       {stars
         .filter((star) => !canTypeset(star))
         .map((star) => (
-          <DrawnLabel key={star.item.id} star={star} color={color} />
+          <DrawnLabel
+            key={star.item.id}
+            star={star}
+            size={size}
+            stroke={color}
+            strokeOpacity={opacity}
+          />
         ))}
     </>
   );
@@ -39,16 +55,16 @@ function canTypeset({ item }: Star): boolean {
   return item.hasFontGlyph && item.id.length === 1;
 }
 
-function DrawnLabel({ star, color }: { star: Star; color: string }) {
+function DrawnLabel({ star, size, ...strokeProps }: StrokeProps & { star: Star; size: number }) {
   const kanji = useKanji(star.item.id);
   if (!kanji) return null;
-  const origin = `${star.x - LABEL_SIZE / 2} ${star.y - LABEL_SIZE / 2}`;
+  const origin = `${star.x - size / 2} ${star.y - size / 2}`;
   return (
     <Path
       {...STROKE_PROPS}
       d={kanji.strokes.join("")}
-      stroke={color}
-      transform={`translate(${origin}) scale(${LABEL_SIZE / STROKE_BOX_SIZE})`}
+      {...strokeProps}
+      transform={`translate(${origin}) scale(${size / STROKE_BOX_SIZE})`}
     />
   );
 }

@@ -12,5 +12,5 @@ export function formatDotsPath(points: readonly Point[]): string {
 }
 
 export function formatLinksPath(links: readonly StarLink[]): string {
-  return links.map(({ part, user }) => `M${part.x} ${part.y}L${user.x} ${user.y}`).join("");
+  return links.map(({ from, to }) => `M${from.x} ${from.y}L${to.x} ${to.y}`).join("");
 }

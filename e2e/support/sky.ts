@@ -1,4 +1,4 @@
-import { expect, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 import { getCatalogueIndex, type Point } from "@sumizora/core";
 
 function getSkyDrawing(page: Page) {
@@ -29,4 +29,18 @@ export async function waitUntilSkySettles(page: Page) {
       { intervals: [150] },
     )
     .toBe(true);
+}
+
+/** Returns the screen centre and size of each typeset kanji in `container`, whichever layout it has. */
+export function listLabels(container: Locator) {
+  return container.locator("svg text").evaluateAll((texts: SVGTextElement[]) =>
+    texts.flatMap((text) =>
+      [...text.textContent].map((id, index) => {
+        const matrix = text.getScreenCTM()!;
+        const { x, y, width, height } = text.getExtentOfChar(index);
+        const center = new DOMPoint(x + width / 2, y + height / 2).matrixTransform(matrix);
+        return { id, x: center.x, y: center.y, size: width * matrix.a };
+      }),
+    ),
+  );
 }

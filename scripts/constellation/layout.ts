@@ -15,10 +15,10 @@ export function computeStarPositions(items: readonly LayoutItem[]): Map<string, 
   // packSiblings spirals outwards in input order, which puts the start of the path at the centre.
   const families = packSiblings(groupIntoFamilies(items).map(layOutFamily));
   return new Map(
-    families.flatMap((family, familyIndex) =>
+    families.flatMap((family) =>
       family.stars.map(({ id, x, y }) => [
         id,
-        { x: Math.round(family.x + x), y: Math.round(family.y + y), familyIndex },
+        { x: Math.round(family.x + x), y: Math.round(family.y + y) },
       ]),
     ),
   );

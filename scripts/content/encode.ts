@@ -14,7 +14,6 @@ export function encodeSummary(item: Kanji): SummaryRow {
     item.hasFontGlyph ? 1 : 0,
     item.star.x,
     item.star.y,
-    item.star.familyIndex,
   ];
 }
 

@@ -16,7 +16,6 @@ export type SummaryRow = [
   hasFontGlyph: Flag,
   starX: number,
   starY: number,
-  familyIndex: number,
 ];
 
 /** The stored form of the other `Kanji` fields. Each list of characters is one string. */
@@ -66,7 +65,7 @@ export function decodeSummary(row: SummaryRow, pathIndex: number): KanjiSummary 
     pathOrder: pathIndex + 1,
     tier: row[7] === 1 ? "free" : "paid",
     hasFontGlyph: row[8] === 1,
-    star: { x: row[9], y: row[10], familyIndex: row[11] },
+    star: { x: row[9], y: row[10] },
   };
 }
 

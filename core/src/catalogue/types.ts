@@ -8,8 +8,6 @@ type Tier = "free" | "paid";
 export interface StarPosition {
   x: number;
   y: number;
-  /** Items with the same index are laid out together. */
-  familyIndex: number;
 }
 
 /** The fields that scheduling, statistics, the constellation and list rows need. */

@@ -15,7 +15,9 @@ export interface ViewSize {
 /** A comfortable scale for reading the kanji in the stars. */
 export const CLOSE_UP_SCALE = 1.5;
 
-const FIT_MARGIN = 3 * STAR_RADIUS;
+const FIT_MARGIN = 2 * STAR_RADIUS;
+/** In screen points, because a label does not shrink with the sky. */
+const MIN_FIT_MARGIN = 16;
 
 /** Returns the closest camera, up to `maxScale`, that shows all `points` (at least one). */
 export function fitCamera(
@@ -24,25 +26,10 @@ export function fitCamera(
   maxScale = CLOSE_UP_SCALE,
 ): Camera {
   const { center, width, height } = getBounds(points);
-  const scale = Math.min(
-    size.width / (width + 2 * FIT_MARGIN),
-    size.height / (height + 2 * FIT_MARGIN),
-    maxScale,
-  );
+  const fitAxis = (extent: number, length: number) =>
+    Math.min(length / (extent + 2 * FIT_MARGIN), Math.max(length - 2 * MIN_FIT_MARGIN, 1) / extent);
+  const scale = Math.min(fitAxis(width, size.width), fitAxis(height, size.height), maxScale);
   return { ...center, scale };
-}
-
-/** Returns a close-up of the largest cluster among `points` (at least one). */
-export function frameLargestCluster(points: readonly Point[], size: ViewSize): Camera {
-  const clusters = points.map((seed) => {
-    const cluster = [seed];
-    for (const point of points) {
-      if (fitCamera([...cluster, point], size).scale === CLOSE_UP_SCALE) cluster.push(point);
-    }
-    return cluster;
-  });
-  const largestCluster = clusters.reduce((a, b) => (b.length > a.length ? b : a));
-  return fitCamera(largestCluster, size);
 }
 
 /** Whether any of the disc of a star at `point` is visible. */
@@ -58,4 +45,15 @@ export function toLayoutPoint(screenPoint: Point, camera: Camera, size: ViewSize
     x: camera.x + (screenPoint.x - size.width / 2) / camera.scale,
     y: camera.y + (screenPoint.y - size.height / 2) / camera.scale,
   };
+}
+
+/** A horizontal strip of a view, in screen points. */
+interface Band {
+  top: number;
+  height: number;
+}
+
+/** Shifts `camera` so that what it had at the centre of the view is at the centre of `band`. */
+export function centerInBand({ x, y, scale }: Camera, band: Band, size: ViewSize): Camera {
+  return { x, y: y + ((size.height - band.height) / 2 - band.top) / scale, scale };
 }
