@@ -1,3 +1,4 @@
+import { planSession, type PlanOptions } from "@sumizora/core";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
@@ -11,13 +12,12 @@ import { GAP } from "@/constants/layout";
 import { SKY_COLORS } from "@/constants/palette";
 import { useAccess } from "@/hooks/useAccess";
 import { useSettings } from "@/hooks/useSettings";
-import { usePlanOptions, useWordScope } from "@/hooks/useStudyScope";
-import { useToday } from "@/hooks/useToday";
+import { usePlanOptions } from "@/hooks/useStudyScope";
 import { useUserServices } from "@/hooks/useUserServices";
 import { formatCount } from "@/services/format";
 
 import { DailySizeStepper } from "./DailySizeStepper";
-import { describeGain, describeModes } from "./today-messages";
+import { TodayGain } from "./TodayGain";
 import type { StudyHome } from "./useStudyHome";
 
 export function TodayCard(home: StudyHome) {
@@ -29,10 +29,8 @@ export function TodayCard(home: StudyHome) {
     (state) => state.isRevalidating,
   );
   const planOptions = usePlanOptions();
-  const wordScope = useWordScope();
-  const today = useToday();
 
-  const message = isDone ? describeGain(today, wordScope) : getInvitation(home);
+  const message = getInvitation(home);
   const mainVariant = isDone ? "sky" : "primary";
 
   return (
@@ -54,7 +52,8 @@ export function TodayCard(home: StudyHome) {
         </View>
         <DailySizeStepper surface="sky" />
       </View>
-      {message !== undefined && (
+      {isDone && <TodayGain />}
+      {!isDone && message !== undefined && (
         <AppText variant="callout" color="skyMuted">
           {message}
         </AppText>
@@ -97,6 +96,14 @@ function getInvitation({ mainAction, isReturning, isBeginner }: StudyHome): stri
   if (mainAction === "strengthen") return "A good day to brighten your stars.";
   if (isReturning) return "Welcome back. Your sky is just as you left it.";
   return isBeginner ? "Simple shapes first. They build all the rest." : undefined;
+}
+
+/** Says how Strengthen differs from Start. */
+function describeModes(options: PlanOptions): string {
+  const strengthenCount = planSession("strengthen", options).lessons.length;
+  const startCount = planSession("standard", options).lessons.length;
+  if (strengthenCount === startCount) return "Strengthen reviews your weakest items first.";
+  return `Strengthen: mostly review, with ${strengthenCount} new. Start: ${startCount} new.`;
 }
 
 const styles = StyleSheet.create({
