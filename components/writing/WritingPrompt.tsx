@@ -6,6 +6,7 @@ import { AppText } from "@/components/ui/AppText";
 
 import { MAX_FONT_SCALE } from "./text-props";
 
+const MAX_READING_COUNT = 2;
 const TEXT_PROPS = { align: "center", maxFontSizeMultiplier: MAX_FONT_SCALE } as const;
 
 interface WritingPromptProps {
@@ -16,7 +17,7 @@ interface WritingPromptProps {
 
 /** Names the kanji to write without showing it. */
 export function WritingPrompt({ kanji, caption, isCompact }: WritingPromptProps) {
-  const readings = [...kanji.onReadings.slice(0, 1), ...kanji.kunReadings.slice(0, 1)];
+  const readings = kanji.mainReadings.slice(0, MAX_READING_COUNT).map(({ text }) => text);
   return (
     <View style={styles.prompt}>
       {caption !== undefined && (
