@@ -1,4 +1,5 @@
 import { getButton } from "./support/app.ts";
+import { IS_DEV_TARGET } from "./support/environment.ts";
 import { expect, test } from "./support/fixtures.ts";
 
 /** The drawings of 亻 and 木, then the two halves of 休. */
@@ -15,13 +16,17 @@ test("Welcome's animation ends with the parts in place", async ({ page }) => {
   );
 });
 
-test("with reduced motion, Welcome shows the finished kanji at once", async ({ page }) => {
+test("with reduced motion, Welcome shows the finished kanji at once", async ({
+  page,
+  expectConsoleError,
+}) => {
   await page.emulateMedia({ reducedMotion: "reduce" });
   await page.goto("/");
   const opacity = await getDrawings(page)
     .last()
     .evaluate((svg) => getComputedStyle(svg.parentElement).opacity);
   expect(opacity).toBe("1");
+  if (IS_DEV_TARGET) await expectConsoleError("[Reanimated] Reduced motion setting is enabled");
 });
 
 test("the whole form fits above a small phone's keyboard", async ({ page }) => {
