@@ -1,4 +1,5 @@
-import { screen } from "expo-router/testing-library";
+import { MS_PER_DAY } from "@sumizora/core";
+import { act, screen } from "expo-router/testing-library";
 
 import {
   advanceTime,
@@ -50,4 +51,15 @@ test("a cancelled checkout waits three seconds for a hanging server", async () =
   await pressButtons("Continue to checkout");
   await advanceTime(3_000);
   expectText(/We couldn’t check with our server/);
+});
+
+test("a returning subscriber's Start waits three seconds for a hanging server", async () => {
+  const { services } = await launchApp("/", { entitlement: SUBSCRIPTION });
+  globalThis.fetch = () => new Promise(() => {});
+  jest.setSystemTime(Date.now() + 8 * MS_PER_DAY);
+  act(() => services.auth.store.getState().userServices.entitlement.observeClock());
+  expect(screen.getByRole("button", { name: "Start" })).toBeDisabled();
+  await advanceTime(3_000);
+  expect(screen.getByRole("button", { name: "Start" })).toBeEnabled();
+  expectText(/We couldn’t check your subscription/);
 });
