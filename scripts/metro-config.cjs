@@ -3,9 +3,8 @@ const { getDefaultConfig } = require("expo/metro-config");
 /** Expo's defaults, with each module evaluated at its first use rather than at launch. */
 function createMetroConfig(projectDirectory) {
   const config = getDefaultConfig(projectDirectory);
-  config.transformer.getTransformOptions = async (_entryPoints, { platform }) => ({
-    // On the web, Babel compiles the imports; see babel.config.cjs.
-    transform: { experimentalImportSupport: platform !== "web", inlineRequires: true },
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
   });
   // Builds inline these values, and the cache would otherwise keep those of an earlier build.
   const publicVariables = Object.entries(process.env).filter(([name]) =>
