@@ -1,5 +1,4 @@
 import { isItemLocked, type KanjiSummary } from "@sumizora/core";
-import { useCallback } from "react";
 import { useStore } from "zustand";
 
 import { useUserServices } from "@/hooks/useUserServices";
@@ -8,9 +7,6 @@ export function useAccess() {
   const { store } = useUserServices().entitlement;
   const access = useStore(store, (state) => state.access);
   const entitlement = useStore(store, (state) => state.entitlement);
-  const isLocked = useCallback(
-    (item: Pick<KanjiSummary, "tier">) => isItemLocked(item, access),
-    [access],
-  );
+  const isLocked = (item: Pick<KanjiSummary, "tier">) => isItemLocked(item, access);
   return { access, entitlement, isLocked };
 }

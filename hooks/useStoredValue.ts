@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useSyncExternalStore } from "react";
+import { useSyncExternalStore } from "react";
 import type { z } from "zod";
 
 import { useUserServices } from "@/hooks/useUserServices";
@@ -8,7 +8,6 @@ import { parseJson } from "@/services/parse-json";
 export function useStoredValue<Value>(key: string, schema: z.ZodType<Value>) {
   const { storage } = useUserServices();
   const text = useSyncExternalStore(storage.subscribe, () => storage.readText(key));
-  const value = useMemo(() => parseJson(text, schema), [text, schema]);
-  const setValue = useCallback((nextValue: Value) => storage.write(key, nextValue), [storage, key]);
-  return [value, setValue] as const;
+  const setValue = (value: Value) => storage.write(key, value);
+  return [parseJson(text, schema), setValue] as const;
 }
