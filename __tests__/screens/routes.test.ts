@@ -13,7 +13,16 @@ const ROUTES = [
   { url: "/about", text: /Version/ },
   { url: "/time-zone", text: "This device’s time zone" },
   { url: "/delete-account", text: "Delete my account" },
-  { url: "/known", text: "Whole levels" },
+  { url: "/known", text: "Mark as known" },
+  { url: "/marked", text: "Nothing is marked" },
+  { url: "/tricky", text: "Nothing tricky right now" },
+  { url: "/levels/N5", text: "Set a goal" },
+  { url: "/goal/N5", text: "Your N5 goal" },
+  { url: "/lists", text: "No lists yet" },
+  { url: "/lists/new", text: "No lists yet" },
+  { url: "/lists/休", text: "This list is gone" },
+  { url: "/edit-list", text: "Save list" },
+  { url: "/add-to-list/休", text: "Add to a list" },
   { url: "/upgrade", text: "Open the whole sky" },
   { url: "/kanji/休", text: "Stroke order" },
   { url: "/story/休", text: "Our story" },
@@ -34,7 +43,8 @@ test.each(ROUTES)("$url renders", async ({ url, text, isSignedIn }) => {
 test("every route file is covered", () => {
   const fileUrls = readdirSync("app", { recursive: true })
     .filter((file) => file.endsWith(".tsx") && !file.endsWith("_layout.tsx"))
-    .map((file) => `/${file.replace(/\(.*?\)\/|\+|(index)?\.tsx/g, "").replace("[id]", "休")}`);
+    .map((file) => `/${file.replace(/\(.*?\)\/|\+|(\/?index)?\.tsx/g, "")}`)
+    .map((url) => url.replace("[id]", "休").replace("[name]", "N5"));
   expect(new Set(fileUrls)).toEqual(new Set([...ROUTES.map(({ url }) => url), ...FLOW_URLS]));
 });
 

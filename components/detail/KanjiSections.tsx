@@ -2,6 +2,8 @@ import { CataloguePending } from "@/components/kanji/CataloguePending";
 import { ReadingsCard } from "@/components/kanji/ReadingsCard";
 import { SpokenRow } from "@/components/kanji/SpokenRow";
 import { WordText } from "@/components/kanji/WordText";
+import { KanjiSetsCard } from "@/components/sets/KanjiSetsCard";
+import { TrickyNotice } from "@/components/sets/TrickyNotice";
 import { ListCard } from "@/components/ui/ListCard";
 import { Section } from "@/components/ui/Section";
 import { useKanji } from "@/hooks/useCatalogue";
@@ -18,6 +20,7 @@ export function KanjiSections({ id }: { id: string }) {
   return (
     <>
       <OverviewCard kanji={kanji} />
+      <TrickyNotice kanjiId={id} />
       <StorySection kanji={kanji} />
       {!kanji.isRadical && (
         <Section title="Readings">
@@ -36,6 +39,7 @@ export function KanjiSections({ id }: { id: string }) {
         </Section>
       )}
       <SkillsSection kanji={kanji} />
+      <KanjiSetsCard kanjiId={id} />
       <StrokeOrderSection kanji={kanji} />
       <RelatedSections kanji={kanji} />
     </>

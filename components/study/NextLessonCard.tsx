@@ -1,24 +1,17 @@
 import { getCurrentLevelProgress, type KanjiSummary } from "@sumizora/core";
 import { StyleSheet, View } from "react-native";
 
-import { KanjiFigure } from "@/components/kanji/KanjiFigure";
-import { LevelBadge } from "@/components/kanji/LevelBadge";
-import { PartChips } from "@/components/kanji/PartChips";
-import { LevelBar } from "@/components/stats/LevelsCard";
+import { Glyph } from "@/components/kanji/Glyph";
+import { LevelRow } from "@/components/sets/LevelRow";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
-import { GAP } from "@/constants/layout";
-import { useKanji } from "@/hooks/useCatalogue";
+import { GAP, GUTTER } from "@/constants/layout";
 import { useStudyScope } from "@/hooks/useStudyScope";
-import { formatCount } from "@/services/format";
 import { openKanjiPage } from "@/services/navigation";
 
-const FIGURE_SIZE = 76;
-
 export function NextLessonCard({ item }: { item: KanjiSummary }) {
-  const kanji = useKanji(item.id);
   const { catalogue, itemStates } = useStudyScope();
   const currentLevel = getCurrentLevelProgress(catalogue, itemStates);
 
@@ -29,35 +22,22 @@ export function NextLessonCard({ item }: { item: KanjiSummary }) {
         onPress={() => openKanjiPage(item.id)}
         style={styles.row}
       >
-        <View style={styles.figure}>
-          {kanji && <KanjiFigure kanji={kanji} size={FIGURE_SIZE} />}
-        </View>
+        <Glyph item={item} size={50} />
         <View style={styles.details}>
-          <View style={styles.row}>
-            <AppText variant="heading" style={styles.keyword}>
-              {item.keyword}
-            </AppText>
-            <LevelBadge item={item} />
-          </View>
-          {item.componentIds.length > 0 ? (
-            <PartChips item={item} />
-          ) : (
-            <AppText variant="callout" color="muted">
-              {`A basic shape in ${formatCount(item.strokeCount, "stroke")}`}
-            </AppText>
-          )}
+          <AppText variant="caption" color="muted">
+            Next on your path
+          </AppText>
+          <AppText variant="bodyStrong">{item.keyword}</AppText>
         </View>
         <Icon name="chevron-forward" size={16} color="muted" />
       </Touchable>
-      {currentLevel && <LevelBar progress={currentLevel} />}
+      {currentLevel && <LevelRow progress={currentLevel} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: GAP },
-  row: { flexDirection: "row", alignItems: "center", gap: 8 },
-  figure: { width: FIGURE_SIZE, height: FIGURE_SIZE, marginRight: 4 },
-  details: { flex: 1, gap: 6 },
-  keyword: { flexShrink: 1 },
+  card: { paddingTop: GAP, paddingBottom: 4 },
+  row: { flexDirection: "row", alignItems: "center", gap: GUTTER },
+  details: { flex: 1 },
 });

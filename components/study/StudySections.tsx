@@ -1,5 +1,4 @@
-import { ListCard } from "@/components/ui/ListCard";
-import { Section } from "@/components/ui/Section";
+import { YourKanjiCard } from "@/components/sets/YourKanjiCard";
 import { StatRow, StatTile } from "@/components/ui/StatTile";
 import { formatCount, formatNumber } from "@/services/format";
 
@@ -29,15 +28,9 @@ export function StudySections({ streakLength, todayXp, nextLesson, isBeginner }:
           value={`${formatNumber(todayXp)} XP`}
         />
       </StatRow>
-      <Section title={nextLesson ? "Next on your path" : "Your path"}>
-        {nextLesson ? <NextLessonCard item={nextLesson} /> : <PathEndCard />}
-      </Section>
+      {nextLesson ? <NextLessonCard item={nextLesson} /> : <PathEndCard />}
       <PracticeSection />
-      {!isBeginner && (
-        <ListCard>
-          <KnownKanjiRow />
-        </ListCard>
-      )}
+      <YourKanjiCard>{!isBeginner && <KnownKanjiRow />}</YourKanjiCard>
     </>
   );
 }

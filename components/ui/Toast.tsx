@@ -3,12 +3,14 @@ import { StyleSheet, View } from "react-native";
 import { COLUMN_STYLE, GAP, GUTTER, MIN_TOUCH_SIZE } from "@/constants/layout";
 import { SKY_COLORS } from "@/constants/palette";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
+import type { Toast as ToastContent } from "@/services/toast";
 
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
+import { TextButton } from "./TextButton";
 
 /** Appears just below the header, where it covers neither its buttons nor an answer button. */
-export function Toast({ message, onDismiss }: { message: string; onDismiss: () => void }) {
+export function Toast({ message, action, onDismiss }: ToastContent & { onDismiss: () => void }) {
   const { top } = useScreenInsets();
   return (
     <View style={[styles.column, { top: top + MIN_TOUCH_SIZE + GAP }]}>
@@ -16,6 +18,16 @@ export function Toast({ message, onDismiss }: { message: string; onDismiss: () =
         <AppText role="alert" variant="callout" color="skyText" style={styles.message}>
           {message}
         </AppText>
+        {action && (
+          <TextButton
+            label={action.label}
+            color="skyAccent"
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+          />
+        )}
         <IconButton
           icon="close"
           label="Dismiss"

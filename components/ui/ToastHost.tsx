@@ -16,7 +16,7 @@ export function ToastHost() {
   }, [toast]);
 
   if (!toast) return null;
-  const content = <Toast message={toast.message} onDismiss={dismissToast} />;
+  const content = <Toast {...toast} onDismiss={dismissToast} />;
   if (Platform.OS !== "ios") return content;
   // iOS presents modals and sheets above the root view.
   return (

@@ -1,1 +1,1 @@
-export { KnownScreen as default } from "@/components/study/KnownScreen";
+export { KnownScreen as default } from "@/components/known/KnownScreen";

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { createEditSchema, type Edit } from "./edits.ts";
+import { goalSchema, savedListSchema, setSourceSchema } from "./sets.ts";
 import { ownStoryTextSchema } from "./stories.ts";
 import { addToDigest, downloadPageSchema, EMPTY_DIGEST, type SyncDigest } from "./sync.ts";
 import { kanjiIdSchema } from "./text.ts";
@@ -18,6 +19,9 @@ export interface CollectionDefinition<Value = unknown> {
   batchSize: number;
 }
 
+/** The result of `getSetKey`. */
+const setKeySchema = z.string().regex(/^[\w:-]{1,48}$/);
+
 /** An entry here creates the collection's routes, server storage, device copy and export. */
 export const COLLECTIONS = {
   stories: {
@@ -34,6 +38,28 @@ export const COLLECTIONS = {
     maxCount: 500,
     limitMessage: "You already have 500 kanji lined up. Learn some of them first.",
     batchSize: 500,
+  },
+  lists: {
+    keySchema: z.uuid(),
+    valueSchema: savedListSchema,
+    maxCount: 500,
+    limitMessage: "You’ve reached the limit of 500 lists. Delete one to make room.",
+    batchSize: 10,
+  },
+  /** "Learn next" choices of whole sets. The highest `order` is taught first. */
+  queuedSets: {
+    keySchema: setKeySchema,
+    valueSchema: z.object({ order: z.int(), source: setSourceSchema }),
+    maxCount: 100,
+    limitMessage: "You already have 100 sets lined up. Finish or cancel one first.",
+    batchSize: 10,
+  },
+  goals: {
+    keySchema: setKeySchema,
+    valueSchema: goalSchema,
+    maxCount: 5,
+    limitMessage: "You already have a goal for every level.",
+    batchSize: 5,
   },
 } satisfies Record<string, CollectionDefinition>;
 

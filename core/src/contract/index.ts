@@ -66,6 +66,7 @@ export {
   type ReviewResult,
   type ReviewUpload,
 } from "./reviews.ts";
+export { listNameSchema, type Goal, type SavedList, type SetSource } from "./sets.ts";
 export {
   DEFAULT_DAILY_SIZE,
   MAX_DAILY_SIZE,

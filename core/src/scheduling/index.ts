@@ -1,5 +1,4 @@
 export type { CardOfKind, SessionCard } from "./cards.ts";
-export { extractKanji, planKnownItems, type KnownPlan } from "./known.ts";
 export { getMissingParts, getNextLesson, selectLessons } from "./lessons.ts";
 export { countSessionsUntilPick, planSession } from "./plan.ts";
 export { buildPracticeSession, buildSetPracticeSession, listPracticeSkills } from "./practice.ts";
@@ -16,4 +15,4 @@ export {
   type StudyScope,
   type WordScope,
 } from "./types.ts";
-export { buildWordRound, listDueAndNewWords, listGainedWords } from "./words.ts";
+export { buildWordRound, listDueAndNewWords, listGainedWords, listOpenWordsWith } from "./words.ts";

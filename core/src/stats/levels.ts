@@ -1,11 +1,9 @@
 import { JLPT_LEVELS, type CatalogueIndex, type JlptLevel } from "../catalogue/types.ts";
-import { isLearned } from "../progress/memory.ts";
 import type { ItemStates } from "../progress/types.ts";
+import { getSetProgress, type SetProgress } from "../sets/status.ts";
 
-export interface LevelProgress {
+export interface LevelProgress extends SetProgress {
   level: JlptLevel;
-  kanjiCount: number;
-  learnedCount: number;
   /** The share of recall cards that were passed, or null before the first one. */
   recallRate: number | null;
 }
@@ -41,8 +39,7 @@ function summarizeLevel(
   const attemptCount = states.reduce((sum, state) => sum + state.lapses, passCount);
   return {
     level,
-    kanjiCount: kanji.length,
-    learnedCount: states.filter(isLearned).length,
+    ...getSetProgress(kanji, itemStates),
     recallRate: attemptCount === 0 ? null : passCount / attemptCount,
   };
 }

@@ -4,4 +4,5 @@ export const unstable_settings = {
   anchor: "index",
   constellation: { anchor: "constellation" },
   search: { anchor: "search" },
+  stats: { anchor: "stats" },
 };

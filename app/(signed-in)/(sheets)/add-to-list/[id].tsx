@@ -1,0 +1,1 @@
+export { AddToListSheet as default } from "@/components/lists/AddToListSheet";

@@ -1,0 +1,1 @@
+export { GoalSheet as default } from "@/components/goal/GoalSheet";

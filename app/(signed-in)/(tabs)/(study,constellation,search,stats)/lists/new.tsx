@@ -1,0 +1,1 @@
+export { UnsavedListScreen as default } from "@/components/lists/UnsavedListScreen";

@@ -1,0 +1,1 @@
+export { MarkedScreen as default } from "@/components/known/MarkedScreen";

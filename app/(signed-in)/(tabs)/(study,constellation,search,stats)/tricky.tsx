@@ -1,0 +1,1 @@
+export { TrickyScreen as default } from "@/components/sets/TrickyScreen";

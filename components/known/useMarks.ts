@@ -1,0 +1,47 @@
+import { confirmAction } from "@/components/ui/confirm-action";
+import { useUserServices } from "@/hooks/useUserServices";
+import { formatNumber } from "@/services/format";
+import { showToast } from "@/services/toast";
+
+interface MarkOptions {
+  /** Replaces the toast's text. */
+  message?: string;
+  /** Reverts what was saved along with the marks. */
+  onUndo?: () => void;
+}
+
+export function useMarks() {
+  const { recordReviews } = useUserServices().reviewLog;
+
+  function recordMarks(kind: "known" | "unmark", ids: readonly string[]): boolean {
+    const fields = { kind, result: "pass", durationMs: 0, sessionId: null } as const;
+    return recordReviews(ids.map((kanjiId) => ({ ...fields, kanjiId }))) !== null;
+  }
+
+  /** `ids` must not be known yet. Returns false when the device is full. */
+  function markItems(ids: readonly string[], { message, onUndo }: MarkOptions = {}): boolean {
+    if (!recordMarks("known", ids)) return false;
+    showToast({
+      message: message ?? `${formatNumber(ids.length)} kanji marked as known`,
+      action: { label: "Undo", onPress: () => recordMarks("unmark", ids) && onUndo?.() },
+    });
+    return true;
+  }
+
+  function confirmUnmark(ids: readonly string[], onUnmarked?: () => void): void {
+    const subject = `${formatNumber(ids.length)} kanji`;
+    confirmAction({
+      title: `Unmark ${subject}?`,
+      message:
+        "Each goes back to where it was before you marked it, with its lesson if it was new.",
+      confirmLabel: "Unmark",
+      onConfirm() {
+        if (!recordMarks("unmark", ids)) return;
+        showToast({ message: `${subject} unmarked` });
+        onUnmarked?.();
+      },
+    });
+  }
+
+  return { markItems, confirmUnmark };
+}

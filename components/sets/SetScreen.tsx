@@ -1,0 +1,120 @@
+import {
+  getKanjiStatus,
+  listSetItems,
+  type KanjiStatus,
+  type KanjiSummary,
+  type SetSource,
+} from "@sumizora/core";
+import { useState, type ReactNode } from "react";
+
+import { FirstSyncGate } from "@/components/sync/FirstSyncGate";
+import { ListCard } from "@/components/ui/ListCard";
+import { Screen } from "@/components/ui/Screen";
+import { TextButton } from "@/components/ui/TextButton";
+import { openKanjiPage } from "@/services/navigation";
+
+import { GridTile } from "./GridTile";
+import { KanjiGrid } from "./KanjiGrid";
+import { SelectionActions } from "./SelectionActions";
+import { SelectionHeading } from "./SelectionHeading";
+import { getSetName } from "./set-name";
+import { SetActions } from "./SetActions";
+import { SetNotices } from "./SetNotices";
+import { STATUS_LABELS } from "./status-style";
+import { StatusKey } from "./StatusKey";
+import { useSelection } from "./useSelection";
+import { useIsQueued, useSetScope } from "./useSetScope";
+
+interface SetScreenProps {
+  source: SetSource;
+  /** Cards above and below the grid. */
+  header: ReactNode;
+  footer?: ReactNode;
+  emptyState?: ReactNode;
+}
+
+/** The screen of any set of kanji: a level, a list, or the tricky or marked ones. */
+export function SetScreen({ source, header, footer, emptyState }: SetScreenProps) {
+  const scope = useSetScope();
+  const title = getSetName(source, scope);
+  const items = listSetItems(source, scope);
+  const isQueued = useIsQueued(source);
+  const selection = useSelection(items);
+  const [isSelecting, setIsSelecting] = useState(false);
+
+  const countItems = (status: KanjiStatus) =>
+    items.filter((item) => getKanjiStatus(item, scope) === status).length;
+  const lockedCount = countItems("locked");
+
+  function toggleSelecting(): void {
+    selection.resetSelection();
+    setIsSelecting(!isSelecting);
+  }
+
+  function renderTile(item: KanjiSummary, size: number) {
+    const status = getKanjiStatus(item, scope);
+    const isSelected = selection.selectedIds.has(item.id);
+    return (
+      <GridTile
+        item={item}
+        size={size}
+        appearance={status}
+        hasLock={status === "locked"}
+        hasCheckmark={isSelected}
+        role={isSelecting ? "checkbox" : "button"}
+        aria-checked={isSelecting ? isSelected : undefined}
+        aria-label={`${item.id}, ${item.keyword}, ${STATUS_LABELS[status]}`}
+        onPress={() => (isSelecting ? selection.toggleItem(item.id) : openKanjiPage(item.id))}
+      />
+    );
+  }
+
+  if (items.length === 0) {
+    return (
+      <Screen title={title} exit="back">
+        <FirstSyncGate>
+          <ListCard>{emptyState}</ListCard>
+          {footer}
+        </FirstSyncGate>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={title}
+      exit="back"
+      layout="fixed"
+      trailing={<TextButton label={isSelecting ? "Cancel" : "Select"} onPress={toggleSelecting} />}
+      footer={
+        isSelecting ? (
+          <SelectionActions selectedIds={selection.selectedIds} onDone={toggleSelecting} />
+        ) : (
+          <SetActions source={source} items={items} />
+        )
+      }
+    >
+      <KanjiGrid
+        items={items}
+        renderTile={renderTile}
+        header={
+          <>
+            {header}
+            <SetNotices
+              queuedCount={isQueued ? countItems("unseen") : 0}
+              lockedCount={lockedCount}
+            />
+          </>
+        }
+        heading={
+          isSelecting ? (
+            <SelectionHeading selection={selection} />
+          ) : (
+            <StatusKey hasLockedItems={lockedCount > 0} />
+          )
+        }
+        footer={footer}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { splitAnkiHeaders } from "./anki.ts";
+import { getCellKind, listFilledCells, normalizeCell } from "./cells.ts";
+import { findKeyColumns, isSingleKanjiColumn } from "./columns.ts";
+import { splitHeader } from "./header.ts";
+import { listColumnIndexes, parseRows, sampleRows, type Row } from "./rows.ts";
+
+/** Wider rows are a list, which is not worth analysing by column. */
+const MAX_COLUMN_COUNT = 200;
+const SECTION_TITLE = /^第.{1,3}[課章回週]/;
+
+/** Rows with the same columns. An Anki export has one group for each note type. */
+interface RowGroup {
+  rows: Row[];
+  keyIndexes: number[];
+}
+
+export interface Table {
+  /** Empty without a header. */
+  header: Row;
+  /** Excludes empty columns and Anki's metadata. */
+  columnIndexes: number[];
+  groups: RowGroup[];
+}
+
+/** Text that has no delimiter becomes a table of one column. */
+export function parseTable(text: string): Table {
+  const anki = splitAnkiHeaders(text.replace(/\r\n?/g, "\n").replace(/^[\uFEFF\n]+/, ""));
+  const { header, dataRows } = splitHeader(splitCells(anki.body, anki.delimiter));
+  const headerText = header.join();
+  const rows = dataRows.filter((row) => row[0] !== header[0] || row.join() !== headerText);
+  const columnIndexes = listColumnIndexes(rows).filter(
+    (index) => !anki.metadataIndexes.includes(index) && rows.some((row) => row[index]?.trim()),
+  );
+
+  const groups = groupRows(rows, anki.noteTypeIndex).map((groupedRows) => {
+    const sample = sampleRows(groupedRows);
+    const records = sample.filter((row) => listFilledCells(row).length > 1);
+    const keyIndexes = findKeyColumns(records, columnIndexes, { ...anki, header });
+    if (keyIndexes.length === 0) return { rows: groupedRows, keyIndexes: columnIndexes };
+    const isKanjiTable = keyIndexes.every((index) => isSingleKanjiColumn(records, index));
+    const hasTitles = !anki.isAnkiExport && (isKanjiTable || keyIndexes.length === 1);
+    return {
+      rows: hasTitles ? removeTitleRows(groupedRows, { isKanjiTable, header }) : groupedRows,
+      keyIndexes,
+    };
+  });
+  return { header, columnIndexes, groups };
+}
+
+function splitCells(text: string, delimiter: string | undefined): Row[] {
+  const rows = parseRows(text, delimiter);
+  const isOneLineList = rows.length === 1 && !delimiter && !text.includes("\t");
+  const isList = isOneLineList || rows.some((row) => row.length > MAX_COLUMN_COUNT);
+  return isList ? rows.map((row) => [row.join(" ")]) : rows;
+}
+
+function groupRows(rows: readonly Row[], columnIndex: number): Row[][] {
+  const groups = new Map<string | undefined, Row[]>();
+  for (const row of rows) {
+    const group = groups.get(row[columnIndex]) ?? [];
+    group.push(row);
+    groups.set(row[columnIndex], group);
+  }
+  return [...groups.values()];
+}
+
+/** A title fills one cell. So does a word without a meaning, but not in a table of single kanji. */
+function removeTitleRows(
+  rows: readonly Row[],
+  { isKanjiTable, header }: { isKanjiTable: boolean; header: Row },
+): Row[] {
+  const startIndex =
+    header.length > 0 ? 0 : rows.findIndex((row) => listFilledCells(row).length > 1);
+  return rows.filter((row, index) => {
+    const [cell, secondCell] = listFilledCells(row);
+    if (secondCell !== undefined || getCellKind(cell) === "kanji") return true;
+    return !isKanjiTable && index >= startIndex && !SECTION_TITLE.test(normalizeCell(cell));
+  });
+}

@@ -1,0 +1,12 @@
+export { countLessonsToFinish, forecastDayCount, measurePace } from "./forecast.ts";
+export { getGoalOutlook, type GoalOutlook } from "./goal.ts";
+export { getSetKey, listSetItems, type SetScope } from "./members.ts";
+export {
+  getKanjiStatus,
+  getSetProgress,
+  isKnown,
+  isMarked,
+  type KanjiStatus,
+  type SetProgress,
+} from "./status.ts";
+export { getTrickyReason } from "./tricky.ts";

@@ -1,0 +1,17 @@
+import { isLearned } from "../progress/memory.ts";
+import type { ItemState, Memory } from "../progress/types.ts";
+
+const MIN_TRICKY_LAPSES = 3;
+const RECOVERY_PASS_COUNT = 3;
+
+/** Returns the skill that the learner keeps missing, or null if the item is not tricky. */
+export function getTrickyReason(state: ItemState | undefined) {
+  if (!state || !isLearned(state)) return null;
+  if (hasRepeatedLapses(state)) return "meaning";
+  if (state.mistakenForIds.length > 0) return "look-alike";
+  return state.writing && hasRepeatedLapses(state.writing) ? "writing" : null;
+}
+
+function hasRepeatedLapses({ lapses, consecutivePasses }: Memory): boolean {
+  return lapses >= MIN_TRICKY_LAPSES && consecutivePasses < RECOVERY_PASS_COUNT;
+}
