@@ -34,8 +34,8 @@
         </dd>
         <dt>Your settings and stories</dt>
         <dd>
-          Your study settings, your time zone and any stories that you write. Other learners never
-          see them.
+          Your study settings, your time zone, the kanji that you choose to learn and any stories
+          that you write. Other learners never see them.
         </dd>
         <dt>Your subscription</dt>
         <dd>The plan, its status and when the period ends. We never hold card details.</dd>

@@ -6,7 +6,9 @@ import { Sequelize } from "sequelize";
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from "vitest";
 
 import { migrateDatabase } from "../src/database/migrate.ts";
+import { CREATE_SCHEMA_SQL } from "../src/database/migrations/001-create-schema.ts";
 import { PostgresStorageModule } from "../src/database/postgres-storage.module.ts";
+import { hashKey, hashSecret } from "../src/hashing.ts";
 import { createClient, downloadReviews, getIds, runInParallel } from "./support/api-client.ts";
 import { createTestReviews } from "./support/reviews.ts";
 import { createTemporaryDatabase, HAS_POSTGRES } from "./support/temporary-database.ts";
@@ -24,6 +26,18 @@ it.runIf(HAS_POSTGRES)("migrates once when several instances start together", as
   expect(await database.query("SELECT name FROM migrations")).toContainEqual({
     name: "001-create-schema",
   });
+});
+
+it.runIf(HAS_POSTGRES)("accepts a code that was mailed under schema 001", async () => {
+  const [email, code] = ["hana@example.test", "123456"];
+  const api = new TestApi();
+  api.database = await createTemporaryDatabase();
+  await api.database.query(`${CREATE_SCHEMA_SQL}
+    CREATE TABLE migrations AS SELECT '001-create-schema' AS name;
+    INSERT INTO codes VALUES ('${hashKey(email)}', '${await hashSecret(code)}', 5, '2999-01-01')`);
+  await api.start(PostgresStorageModule.forRoot(api.database.url));
+  onTestFinished(() => api.stop());
+  await api.confirmCode(email, { code }).expect(200);
 });
 
 describe.runIf(HAS_POSTGRES).each(readdirSync(FIXTURES_DIRECTORY))(

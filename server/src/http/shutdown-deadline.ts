@@ -14,7 +14,11 @@ export class ShutdownDeadline implements BeforeApplicationShutdown {
   beforeApplicationShutdown(): void {
     const server: Server = this.adapterHost.httpAdapter.getHttpServer();
     // A connection whose request ends after `close()` would otherwise be kept alive.
-    setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
+    const interval = setInterval(
+      () => server.closeIdleConnections(),
+      IDLE_CHECK_INTERVAL_MS,
+    ).unref();
+    server.once("close", () => clearInterval(interval));
     setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
   }
 }
