@@ -20,6 +20,7 @@ const WORD_ROUND_PROBABILITY = 0.5;
 const SESSION_INTERVAL_MS = 20 * 60_000;
 /** The session sizes of each kind of day, chosen to reach every step of the heatmap. */
 const DAY_PLANS = [[10], [15], [15], [20], [25], [20, 15], [25, 20], [25, 25, 20]];
+const MARKED_KANJI = "寿鍵虹桜猫";
 
 const catalogue = await loadCatalogue();
 
@@ -44,6 +45,16 @@ export function createYearHistory(now: number): Review[] {
     if (random() < WORD_ROUND_PROBABILITY) {
       learner.answerSession(buildWordRound([], options), session.now + SESSION_INTERVAL_MS / 2);
     }
+  }
+  for (const kanjiId of MARKED_KANJI) {
+    const mark = {
+      kanjiId,
+      kind: "known",
+      result: "pass",
+      durationMs: 0,
+      sessionId: null,
+    } as const;
+    learner.recordReview(mark, now - MS_PER_DAY);
   }
   return learner.reviews;
 }

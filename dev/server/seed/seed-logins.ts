@@ -1,11 +1,13 @@
 import type { INestApplicationContext } from "@nestjs/common";
 import type { Review } from "@sumizora/core";
 import { AccountStore } from "@sumizora/server/accounts/account.store.ts";
+import { CollectionStore } from "@sumizora/server/collections/collection.store.ts";
 import { EntitlementStore } from "@sumizora/server/entitlements/entitlement.store.ts";
 import { hashSecret } from "@sumizora/server/hashing.ts";
 import { ReviewStore } from "@sumizora/server/reviews/review.store.ts";
 import { addDays } from "@sumizora/server/time.ts";
 
+import { createSubscriberEdits } from "./collections.ts";
 import { createFixedId } from "./fixed-id.ts";
 import { createReturningHistory, createYearHistory, YEAR_DAYS } from "./histories.ts";
 import { type Login, readLogins } from "./logins.ts";
@@ -42,5 +44,8 @@ async function seedLogin(app: INestApplicationContext, login: Login, profile: Pr
       plan: "yearly",
       currentPeriodEnd: addDays(now, YEAR_DAYS),
     });
+    for (const { collection, edit } of createSubscriberEdits(now.getTime())) {
+      await app.get(CollectionStore).mergeEdits({ userId, collection }, [edit]);
+    }
   }
 }

@@ -13,6 +13,7 @@ import {
   type Catalogue,
   type RandomSource,
   type Review,
+  type ReviewInput,
   type SessionCard,
   type SessionOptions,
   type WordScope,
@@ -73,17 +74,19 @@ export class SimulatedLearner {
       const input = createReviewInput(session, this.answerCard(card, now));
       if (input) {
         now += input.durationMs;
-        const reviewId = createFixedId(`review:${this.reviews.length}`);
-        const review = createReview(
-          { ...input, id: reviewId, now, timeZone: TIME_ZONE },
-          this.progress,
-        );
-        this.reviews.push(review);
-        this.progress = appendReviews(this.progress, [review]);
+        const review = this.recordReview(input, now);
         session = addReview(session, review, this.progress.itemStates);
       }
       session = advanceSession(session, this.getOptions(now, cards.length));
     }
+  }
+
+  recordReview(input: ReviewInput, now: number): Review {
+    const id = createFixedId(`review:${this.reviews.length}`);
+    const review = createReview({ ...input, id, now, timeZone: TIME_ZONE }, this.progress);
+    this.reviews.push(review);
+    this.progress = appendReviews(this.progress, [review]);
+    return review;
   }
 
   private answerCard(card: SessionCard, now: number): Answer {
