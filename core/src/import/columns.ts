@@ -39,10 +39,12 @@ export function isSingleKanjiColumn(rows: readonly Row[], index: number): boolea
   return isMajority(kinds, (kind) => kind === "kanji");
 }
 
-/** Only distinct cells count, because radicals, lessons and parts of speech repeat. */
+/** Repetition lowers the score, because radicals, lessons and parts of speech repeat. */
 function scoreColumn(rows: readonly Row[], index: number): number {
-  const cells = new Set(rows.map((row) => normalizeCell(row[index])));
-  return [...cells].reduce((score, cell) => score + CELL_SCORES[getCellKind(cell)], 0);
+  const cells = rows.map((row) => normalizeCell(row[index])).filter(hasKanji);
+  const distinctCells = [...new Set(cells)];
+  const total = distinctCells.reduce((sum, cell) => sum + CELL_SCORES[getCellKind(cell)], 0);
+  return (total * distinctCells.length) / cells.length;
 }
 
 /** Tells whether another column describes the key: a reading, a meaning or an example of it. */
@@ -52,7 +54,8 @@ function hasRecords(rows: readonly Row[], indexes: readonly number[], keyIndex: 
   if (gridWidth >= Math.max(MIN_GRID_COLUMNS, indexes.length - 1)) return false;
 
   const isDescription = (row: Row, index: number) =>
-    ["other", "text"].includes(getCellKind(row[index])) ||
+    getCellKind(row[index]) === "other" ||
+    /[a-z]/i.test(normalizeCell(row[index])) ||
     listIdeographs(row[keyIndex]).some((kanji) => row[index]?.includes(kanji));
   return indexes.some(
     (index) => index !== keyIndex && isMajority(rows, (row) => isDescription(row, index)),

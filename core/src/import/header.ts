@@ -8,12 +8,12 @@ export const KANJI_TITLE =
 export const WORD_TITLE =
   /^(words?|expression|vocab(ulary)?(kanji)?|term|front|japanese|単語|語彙|語句|言葉|ことば|表記)$/;
 const OTHER_TITLE =
-  /^(meanings?|readings?|keyword|english|kana|back|examples?|notes?|story|level|lesson|意味|いみ|[音訓]?読み?方?|よみ(かた)?|ふりがな|[音訓例課級]|例文|熟語|番号|画数|部首|学年|英語|日本語|品詞|備考)$/;
+  /^(meanings?|readings?|keyword|english|kana|back|examples?|notes?|story|level|lesson|意味|いみ|[音訓]?読み?方?|よみ(かた)?|ふりがな|[音訓例課級週章画]|例文|熟語|番号|画数|部首|学年|英語|日本語|品詞|備考)$/;
 
 /** Reduces "Kanji:" to "kanji", "SRS stage" to "srsstage" and "漢字 (Kanji)" to "漢字". */
 export function normalizeTitle(cell: string | undefined): string {
   const text = normalizeCell(cell).toLowerCase();
-  return /[ぁ-鿿]+/.exec(text)?.[0] ?? text.replace(/[^a-z]/g, "");
+  return text.replace(/[^ぁ-鿿]/g, "") || text.replace(/[^a-z]/g, "");
 }
 
 /** Finds the header, if any, and drops the title rows that precede the data. */
@@ -28,14 +28,20 @@ export function splitHeader(rows: readonly Row[]): { header: Row; dataRows: Row[
   return { header: rows[headerIndex] ?? [], dataRows: rows.slice(headerIndex + 1) };
 }
 
-/** Such words also occur as data, as in "語, word" and "英語, English". */
+/** Titles also occur as data, as in "語, word", "英語, English" and "字, letter, 漢字". */
 function isHeader(cells: Row): boolean {
   const isJapanese = cells.some(hasKanji);
-  const titles = cells.map(normalizeTitle).filter((title) => !isJapanese || !/^[a-z]/.test(title));
+  const titles = [...new Set(cells.map(normalizeTitle))].filter(
+    (title) => !isJapanese || !/^[a-z]/.test(title),
+  );
   const hasKeyTitle = titles.some((title) => KANJI_TITLE.test(title) || WORD_TITLE.test(title));
   const otherTitleCount = titles.filter((title) => OTHER_TITLE.test(title)).length;
-  const hasSentence = cells.some((cell) => getCellKind(cell) === "text" && cell.includes("。"));
-  return !hasSentence && (hasKeyTitle || otherTitleCount >= (isJapanese ? 2 : 1));
+  return !cells.some(isDataCell) && (hasKeyTitle || otherTitleCount >= (isJapanese ? 2 : 1));
+}
+
+function isDataCell(cell: string): boolean {
+  const isLoneKanji = getCellKind(cell) === "kanji" && !OTHER_TITLE.test(normalizeTitle(cell));
+  return isLoneKanji || cell.includes("。");
 }
 
 function hasSeveralCells(cells: Row): boolean {

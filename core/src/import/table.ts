@@ -33,14 +33,12 @@ export function parseTable(text: string): Table {
   );
 
   const groups = groupRows(rows, anki.noteTypeIndex).map((groupedRows) => {
-    const sample = sampleRows(groupedRows);
-    const records = sample.filter((row) => listFilledCells(row).length > 1);
+    const records = sampleRows(groupedRows).filter(isRecord);
     const keyIndexes = findKeyColumns(records, columnIndexes, { ...anki, header });
     if (keyIndexes.length === 0) return { rows: groupedRows, keyIndexes: columnIndexes };
-    const isKanjiTable = keyIndexes.every((index) => isSingleKanjiColumn(records, index));
-    const hasTitles = !anki.isAnkiExport && (isKanjiTable || keyIndexes.length === 1);
+    if (anki.isAnkiExport) return { rows: groupedRows, keyIndexes };
     return {
-      rows: hasTitles ? removeTitleRows(groupedRows, { isKanjiTable, header }) : groupedRows,
+      rows: removeTitleRows({ rows: groupedRows, keyIndexes }, records, header),
       keyIndexes,
     };
   });
@@ -65,15 +63,21 @@ function groupRows(rows: readonly Row[], columnIndex: number): Row[][] {
 }
 
 /** A title fills one cell. So does a word without a meaning, but not in a table of single kanji. */
-function removeTitleRows(
-  rows: readonly Row[],
-  { isKanjiTable, header }: { isKanjiTable: boolean; header: Row },
-): Row[] {
-  const startIndex =
-    header.length > 0 ? 0 : rows.findIndex((row) => listFilledCells(row).length > 1);
-  return rows.filter((row, index) => {
-    const [cell, secondCell] = listFilledCells(row);
-    if (secondCell !== undefined || getCellKind(cell) === "kanji") return true;
-    return !isKanjiTable && index >= startIndex && !SECTION_TITLE.test(normalizeCell(cell));
+function removeTitleRows({ rows, keyIndexes }: RowGroup, records: Row[], header: Row): Row[] {
+  const isKanjiTable = keyIndexes.every((index) => isSingleKanjiColumn(records, index));
+  if (!isKanjiTable && keyIndexes.length > 1) return rows;
+
+  // Where every other key is one kanji, a first row with a longer key is an unfamiliar header.
+  const hasKanjiKey = (row: Row) => keyIndexes.some((index) => getCellKind(row[index]) === "kanji");
+  const isFirstRecord =
+    isKanjiTable && records.slice(1).every(hasKanjiKey) ? hasKanjiKey : isRecord;
+  const startIndex = header.length > 0 ? 0 : rows.findIndex(isFirstRecord);
+  return rows.slice(startIndex).filter((row) => {
+    if (isRecord(row) || hasKanjiKey(row)) return true;
+    return !isKanjiTable && !SECTION_TITLE.test(normalizeCell(row.join("")));
   });
+}
+
+function isRecord(row: Row): boolean {
+  return listFilledCells(row).length > 1;
 }

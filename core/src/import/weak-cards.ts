@@ -3,6 +3,7 @@ import { normalizeTitle } from "./header.ts";
 import type { Row } from "./rows.ts";
 
 const STAGE_TITLE = /^((leitner)?box|(srs|card)?(stage|state|status)(name)?|srs(level)?)$/;
+const STAGE_NUMBER = /^(?:box |stage )?(\d+)/i;
 const WEAK_STAGE_NAME =
   /^(new|unseen|untested|unknown|not |(re)?learning|fail|lapsed|locked|lesson|initiate|apprentice)/i;
 
@@ -18,6 +19,6 @@ export function createWeakCardTest(header: Row): (row: Row) => boolean {
   const maxWeakValue = titles[index]?.startsWith("srs") ? MAX_WEAK_SRS_STAGE : MAX_WEAK_BOX;
   return (row) => {
     const stage = normalizeCell(row[index]);
-    return WEAK_STAGE_NAME.test(stage) || Number(/\d+/.exec(stage)?.[0]) <= maxWeakValue;
+    return WEAK_STAGE_NAME.test(stage) || Number(STAGE_NUMBER.exec(stage)?.[1]) <= maxWeakValue;
   };
 }
