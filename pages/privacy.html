@@ -32,10 +32,10 @@
           For each card: the kanji, the kind of card, how it went, when and in which time zone you
           answered, and how long it took. Your sky, streak and statistics are worked out from these.
         </dd>
-        <dt>Your settings and stories</dt>
+        <dt>Your settings, stories and lists</dt>
         <dd>
-          Your study settings, your time zone, the kanji that you choose to learn and any stories
-          that you write. Other learners never see them.
+          Your study settings, your time zone, your lists and goals, the kanji that you choose to
+          learn, and any stories that you write or bring in. Other learners never see them.
         </dd>
         <dt>Your subscription</dt>
         <dd>The plan, its status and when the period ends. We never hold card details.</dd>
@@ -50,9 +50,10 @@
       <h2>What stays on your device</h2>
       <div class="card">
         <p>
-          Your handwriting is checked on your device and is never uploaded. Nor are your searches.
-          The app also keeps a copy of your progress there, with your email address, so that it
-          works offline and nothing is lost when you sign out. It uses no cookies.
+          Your handwriting is checked on your device and is never uploaded. Nor are your searches,
+          or the files that you bring in: we keep only the kanji and stories that you choose from
+          them. The app also keeps a copy of your progress there, with your email address, so that
+          it works offline and nothing is lost when you sign out. It uses no cookies.
         </p>
         <p>Readings are spoken by your device's or browser's own voice service.</p>
       </div>
@@ -76,16 +77,17 @@
       <dl class="card">
         <dt>Take a copy</dt>
         <dd>
-          “Export my data” in Profile gives you your answers, settings and stories as one file.
+          “Export my data” in Profile gives you your answers, settings, stories, lists and goals as
+          one file.
         </dd>
         <dt>Delete everything</dt>
         <dd>
-          “Delete account” in Profile erases your address, password, answers, settings, stories and
-          subscription from our server at once, and wipes that device. All that remains is the time
-          of the request and the hashes of your sign-ins, so that your other devices wipe themselves
-          when they next connect. We remove those, and any backup that holds your data, within 30
-          days. A device that is signed out, or stays offline that long, keeps its copy until you
-          remove the app or clear its data.
+          “Delete account” in Profile erases your address, password, answers, settings, stories,
+          lists, goals and subscription from our server at once, and wipes that device. All that
+          remains is the time of the request and the hashes of your sign-ins, so that your other
+          devices wipe themselves when they next connect. We remove those, and any backup that holds
+          your data, within 30 days. A device that is signed out, or stays offline that long, keeps
+          its copy until you remove the app or clear its data.
         </dd>
         <dt>Ask us</dt>
         <dd>

@@ -20,11 +20,6 @@ import { formatStoryCount, StoryOptions } from "./StoryOptions";
 import { useMarks } from "./useMarks";
 import { useStoryImport } from "./useStoryImport";
 
-const INTRODUCTION =
-  "Pick whole levels, paste some text or bring a file. You skip those lessons, and the kanji still come up in reviews.";
-const PREVIEW_NOTE =
-  "Their parts are taught when a lesson first needs them. You can undo this at any time.";
-
 export function KnownScreen() {
   const scope = useSetScope();
   const { markItems } = useMarks();
@@ -94,11 +89,20 @@ export function KnownScreen() {
       <PreviewGrid
         selection={selection}
         header={header}
-        note={items.length > 0 ? PREVIEW_NOTE : INTRODUCTION}
+        note={getNote(foundItems.length, items.length)}
         footer={footer}
       />
     </Screen>
   );
+}
+
+function getNote(foundCount: number, markableCount: number): string {
+  if (markableCount > 0) {
+    return "Their parts are taught when a lesson first needs them. You can undo this at any time.";
+  }
+  return foundCount > 0
+    ? "There’s nothing new to mark here."
+    : "Pick whole levels, paste some text or bring a file. You skip those lessons, and the kanji still come up in reviews.";
 }
 
 function getSubmitLabel(kanjiCount: number, storyCount: number): string {

@@ -1,6 +1,7 @@
 import { isKnown, isMarked } from "@sumizora/core";
 
 import { useMarks } from "@/components/known/useMarks";
+import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { EqualRow } from "@/components/ui/EqualRow";
 import { useProgress } from "@/hooks/useProgress";
@@ -18,20 +19,27 @@ export function SelectionActions({ selectedIds, onDone }: SelectionActionsProps)
   const markedIds = [...selectedIds].filter((id) => isMarked(itemStates.get(id)));
 
   return (
-    <EqualRow>
-      <Button
-        label={markedIds.length > 0 ? `Unmark ${formatNumber(markedIds.length)}` : "Unmark"}
-        variant="secondary"
-        disabled={markedIds.length === 0}
-        onPress={() => confirmUnmark(markedIds, onDone)}
-      />
-      <Button
-        label={
-          markableIds.length > 0 ? `Mark ${formatNumber(markableIds.length)} known` : "Mark known"
-        }
-        disabled={markableIds.length === 0}
-        onPress={() => markItems(markableIds) && onDone()}
-      />
-    </EqualRow>
+    <>
+      {selectedIds.size > 0 && markableIds.length + markedIds.length === 0 && (
+        <AppText variant="caption" color="muted" align="center">
+          You know these from study, so there’s no mark to change.
+        </AppText>
+      )}
+      <EqualRow>
+        <Button
+          label={markedIds.length > 0 ? `Unmark ${formatNumber(markedIds.length)}` : "Unmark"}
+          variant="secondary"
+          disabled={markedIds.length === 0}
+          onPress={() => confirmUnmark(markedIds, onDone)}
+        />
+        <Button
+          label={
+            markableIds.length > 0 ? `Mark ${formatNumber(markableIds.length)} known` : "Mark known"
+          }
+          disabled={markableIds.length === 0}
+          onPress={() => markItems(markableIds) && onDone()}
+        />
+      </EqualRow>
+    </>
   );
 }

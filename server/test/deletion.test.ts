@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { SchedulerRegistry } from "@nestjs/schedule";
 import { beforeEach, expect, it } from "vitest";
 
@@ -17,12 +19,24 @@ import {
   type TestApi,
 } from "./support/test-api.ts";
 
+const EDITS_BY_COLLECTION = {
+  lists: { key: randomUUID(), value: { name: "Chapter 7", kanji: "山川", createdAt: 1 } },
+  queuedSets: { key: "level:3", value: { order: 1, source: { type: "level", level: 3 } } },
+  goals: {
+    key: "level:3",
+    value: { date: "2027-07-04", baseline: { endDate: "2027-01-01", dailySize: 15 } },
+  },
+};
+
 async function createAccountWithData(api: TestApi) {
   const account = await api.createAccount();
   await account.post("/reviews/batch", createTestReviews(3)).expect(200);
   await account
     .post("/stories/batch", [{ kanjiId: "休", value: "Rest.", editedAt: 1 }])
     .expect(200);
+  for (const [name, edit] of Object.entries(EDITS_BY_COLLECTION)) {
+    await account.post(`/collections/${name}/batch`, [{ ...edit, editedAt: 1 }]).expect(200);
+  }
   await account.patch("/settings", { dailySize: { value: 20, editedAt: 1 } }).expect(200);
   await account.post("/dev/entitlement", { plan: "yearly" }).expect(200);
   await api.guest.post("/auth/reset", { email: account.email }).expect(202);
@@ -57,6 +71,9 @@ describeApi("account deletion", (api) => {
     const newAccount = createClient(api.url, (await api.confirmCode(account.email)).body.token);
     expect((await downloadReviews(newAccount)).reviews).toEqual([]);
     expect((await newAccount.get("/stories")).body.stories).toEqual([]);
+    for (const name of Object.keys(EDITS_BY_COLLECTION)) {
+      expect((await newAccount.get(`/collections/${name}`)).body.edits).toEqual([]);
+    }
     expect((await newAccount.get("/settings")).body).toEqual({});
     expect((await newAccount.get("/entitlement")).body.status).toBe("none");
   });

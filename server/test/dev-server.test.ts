@@ -2,7 +2,7 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-import { foldReviews, MS_PER_DAY } from "@sumizora/core";
+import { COLLECTIONS, foldReviews, getTrickyReason, isMarked, MS_PER_DAY } from "@sumizora/core";
 import { beforeAll, expect, it, onTestFinished } from "vitest";
 
 import { MemoryStorageModule } from "../../dev/server/memory/memory-storage.module.ts";
@@ -32,6 +32,16 @@ describeInMemory("test logins", (api) => {
   it("has a subscriber with a year of history", async () => {
     expect(foldReviews(await listReviews(subscriber)).days.size).toBeGreaterThan(300);
     expect((await (await signIn(subscriber)).get("/entitlement")).body.status).toBe("active");
+  });
+
+  it.each(["lists", "goals"])("gives the subscriber one of %s", async (name) => {
+    const { edits } = (await (await signIn(subscriber)).get(`/collections/${name}`)).body;
+    expect(edits.map(({ value }) => COLLECTIONS[name].valueSchema.parse(value))).toHaveLength(1);
+  });
+
+  it("gives the subscriber marked and tricky kanji", async () => {
+    const states = [...foldReviews(await listReviews(subscriber)).itemStates.values()];
+    expect([states.some(isMarked), states.some(getTrickyReason)]).toEqual([true, true]);
   });
 
   it("adds nothing when seeded again on a later day", async () => {

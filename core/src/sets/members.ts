@@ -11,9 +11,10 @@ export interface SetScope extends StudyScope {
   lists: ReadonlyMap<string, SavedList>;
 }
 
-/** A list keeps the learner's order, and the other sets follow the path. A deleted list is empty. */
+/** A list keeps the learner's order, and a deleted one is empty. */
 export function listSetItems(source: SetSource, scope: SetScope): KanjiSummary[] {
   const { catalogue, itemStates, isLocked, lists } = scope;
+  const countLapses = ({ id }: KanjiSummary) => itemStates.get(id)?.lapses ?? 0;
   switch (source.type) {
     case "level":
       return catalogue.items.filter(({ jlptLevel }) => jlptLevel === source.level);
@@ -22,9 +23,9 @@ export function listSetItems(source: SetSource, scope: SetScope): KanjiSummary[]
     case "unsaved":
       return getItems(catalogue, [...new Set(source.kanji)]);
     case "tricky":
-      return catalogue.items.filter(
-        (item) => !isLocked(item) && getTrickyReason(itemStates.get(item.id)) !== null,
-      );
+      return catalogue.items
+        .filter((item) => !isLocked(item) && getTrickyReason(itemStates.get(item.id)) !== null)
+        .sort((a, b) => countLapses(b) - countLapses(a));
     case "marked":
       return catalogue.items.filter(({ id }) => isMarked(itemStates.get(id)));
   }

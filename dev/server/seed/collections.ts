@@ -10,7 +10,7 @@ import {
 
 import { createFixedId } from "./fixed-id.ts";
 
-const GOAL_DAYS = 240;
+const GOAL_DAYS = 60;
 
 function createSeedEdit<Name extends CollectionName>(
   collection: Name,
@@ -28,7 +28,7 @@ export function createSubscriberEdits(now: number) {
       kanji: "天気雨雪風晴雲曇雷温暖涼湿霧虹嵐",
       createdAt: now,
     }),
-    createSeedEdit("goals", getSetKey({ type: "level", level: 1 }), {
+    createSeedEdit("goals", getSetKey({ type: "level", level: 2 }), {
       date: getLocalDate(now + GOAL_DAYS * MS_PER_DAY, "UTC"),
       baseline: { endDate: getLocalDate(now, "UTC"), dailySize: 15 },
     }),

@@ -1,0 +1,15 @@
+import DateTimePicker from "@expo/ui/community/datetime-picker";
+import { act, screen } from "expo-router/testing-library";
+import { Platform } from "react-native";
+
+import { expectText, launchApp, pressButtons } from "./support/app";
+
+test("the system's date picker sets a goal", async () => {
+  await launchApp("/levels/N5");
+  await pressButtons("Set a goal");
+  if (Platform.OS === "android") await pressButtons(/Finish by/);
+  const { onValueChange } = screen.UNSAFE_getByType(DateTimePicker).props;
+  act(() => onValueChange({}, new Date(2030, 6, 4, 23, 30)));
+  await pressButtons("Save goal");
+  expectText(/You’re on track for 4 July 2030/);
+});
