@@ -3,6 +3,7 @@ import { encodeTemplates } from "../../core/src/search/drawn/templates.ts";
 import { computeStarPositions } from "../constellation/layout.ts";
 import { buildSearchData } from "../search/build-index.ts";
 import type { SearchTables } from "../search/tables.ts";
+import { findRivals } from "../writing/rivals.ts";
 import { type CompiledItem, compileItems, listWords } from "./compile.ts";
 import type { Definitions } from "./definitions.ts";
 import { encodeDetails, encodeSummary, encodeWord } from "./encode.ts";
@@ -13,10 +14,12 @@ import { compactStrokePath } from "./stroke-paths.ts";
 
 function finalizeItems(items: readonly CompiledItem[]): Kanji[] {
   const starsById = computeStarPositions(items);
+  const rivalsById = findRivals(items);
   return items.map((item) => {
     const star = starsById.get(item.id);
     if (!star) throw new Error(`The constellation layout has no position for ${item.id}`);
-    return { ...item, star, strokes: item.strokes.map(compactStrokePath) };
+    const rivals = rivalsById.get(item.id) ?? [];
+    return { ...item, star, rivals, strokes: item.strokes.map(compactStrokePath) };
   });
 }
 

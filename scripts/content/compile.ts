@@ -10,8 +10,8 @@ import { compileStory } from "./story-markup.ts";
 import { compileWords } from "./words/compile-words.ts";
 import { compileReadings } from "./words/main-readings.ts";
 
-/** An item before the two slow steps: the constellation layout and the rounding of strokes. */
-export type CompiledItem = Omit<Kanji, "star">;
+/** An item before the slow steps: the constellation layout, its rivals and the rounding of strokes. */
+export type CompiledItem = Omit<Kanji, "star" | "rivals">;
 
 /** Derives each item's remaining fields, and returns the items in path order. */
 export function compileItems(content: Content, definitions: Definitions): CompiledItem[] {

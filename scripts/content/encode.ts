@@ -1,5 +1,6 @@
-import type { DetailRow, SummaryRow, WordRow } from "../../core/src/catalogue/rows.ts";
+import type { DetailRow, RivalRow, SummaryRow, WordRow } from "../../core/src/catalogue/rows.ts";
 import type { Kanji, Word } from "../../core/src/catalogue/types.ts";
+import type { Rival } from "../../core/src/writing/rivals/types.ts";
 
 export function encodeSummary(item: Kanji): SummaryRow {
   return [
@@ -36,6 +37,19 @@ function getWordIndex(word: Word): number {
   return word.rank - 1;
 }
 
+function encodeRival({ id, differences }: Rival): RivalRow {
+  return [
+    id,
+    differences.map(({ kind, strokeIndex, otherIndex, value, rivalValue }) => [
+      kind,
+      strokeIndex,
+      otherIndex,
+      value,
+      rivalValue,
+    ]),
+  ];
+}
+
 export function encodeDetails(item: Kanji): DetailRow {
   return [
     item.meanings.slice(1),
@@ -56,5 +70,6 @@ export function encodeDetails(item: Kanji): DetailRow {
     item.soundPartId ?? "",
     item.soundPartReading ?? "",
     item.partNote ?? "",
+    item.rivals.map(encodeRival),
   ];
 }

@@ -1,3 +1,4 @@
+import type { FeatureKind, Rival } from "../writing/rivals/types.ts";
 import type { JlptLevel, Kanji, KanjiSummary, ReadingType, Word } from "./types.ts";
 import { getWordId } from "./words.ts";
 
@@ -38,6 +39,18 @@ export type DetailRow = [
   soundPartId: string,
   soundPartReading: string,
   partNote: string,
+  rivals: RivalRow[],
+];
+
+export type RivalRow = [
+  id: string,
+  differences: [
+    kind: FeatureKind,
+    strokeIndex: number,
+    otherIndex: number,
+    value: number,
+    rivalValue: number,
+  ][],
 ];
 
 /** The stored form of a `Word`. Rows are in rank order, and a `DetailRow` refers to them by index. */
@@ -86,6 +99,19 @@ export function decodeWord(row: WordRow, wordIndex: number): Word {
   };
 }
 
+function decodeRival([id, differences]: RivalRow): Rival {
+  return {
+    id,
+    differences: differences.map((row) => ({
+      kind: row[0],
+      strokeIndex: row[1],
+      otherIndex: row[2],
+      value: row[3],
+      rivalValue: row[4],
+    })),
+  };
+}
+
 export function decodeKanji(
   summary: KanjiSummary,
   row: DetailRow,
@@ -117,5 +143,6 @@ export function decodeKanji(
     soundPartId: row[15] || undefined,
     soundPartReading: row[16] || undefined,
     partNote: row[17] || undefined,
+    rivals: row[18].map(decodeRival),
   };
 }

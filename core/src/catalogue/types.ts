@@ -1,3 +1,5 @@
+import type { Rival } from "../writing/rivals/types.ts";
+
 /** In study order: N5 first. */
 export const JLPT_LEVELS = [5, 4, 3, 2, 1] as const;
 export type JlptLevel = (typeof JLPT_LEVELS)[number];
@@ -113,6 +115,8 @@ export interface Kanji extends KanjiSummary {
   /** Kanji that share this one's main component, in path order, without its look-alikes. */
   siblingIds: string[];
   lookAlikeIds: string[];
+  /** The items that the writing check tells this one from. */
+  rivals: Rival[];
   /** How the handwritten form differs from print. */
   formNote?: string;
   /** What a part stands for, where its name misleads: 月 is flesh in 肌. */

@@ -1,38 +1,29 @@
-import { compareProfiles, type Comparison } from "./comparison.ts";
+import { compareForms, getPenalty } from "./comparison.ts";
 import { collectAnchors, estimateDrift } from "./drift.ts";
-import { listMistakes } from "./mistakes.ts";
-import { getModel, type Model } from "./model.ts";
-import { STROKE_BOX_SIZE } from "./point.ts";
-import {
-  getAngleBetween,
-  getBounds,
-  getDistance,
-  getEndpoints,
-  getVector,
-  isFinitePoint,
-  resamplePolyline,
-  type Polyline,
-} from "./polyline.ts";
+import { judgeStroke, type Match } from "./judge.ts";
+import { getModel } from "./model.ts";
+import type { Point } from "./point.ts";
+import { getDistance, getVector, resolveVector, type Polyline } from "./polyline.ts";
 import { createDrawnProfile, type StrokeProfile } from "./stroke-profile.ts";
-import type { MissReason, StrokeVerdict } from "./verdict.ts";
+import type { StrokeVerdict } from "./verdict.ts";
 
-const DISTANCE_SAMPLE_COUNT = 32;
-const MAX_MEAN_DISTANCE = 0.15 * STROKE_BOX_SIZE;
-const MAX_DIRECTION_ANGLE = Math.PI / 2;
-
+const MAX_START_DISTANCE = 24;
 const FORM_LIMITS = { detour: 0.3, shape: 0.25, minSize: -0.75, maxSize: 0.65, rotation: 0.5 };
-/** A mistake that fits worse than this is not named in the verdict. */
-const MAX_RECOGNIZABLE_COST = 22;
-/** A margin never exceeds this multiple of the mistake's cost, so that a close copy of it wins. */
-const MAX_MARGIN_PER_COST = 5;
-
-/** Sizes are diagonals of the bounding box. The smallest dot in the dataset is over 4 units. */
-const MIN_STROKE_SIZE = 1.5;
-const MIN_MISS_SIZE = 4;
+/** Skipping one stroke is the likeliest mistake, so it needs the least evidence. */
+const MARGINS = {
+  next: 2.1,
+  later: 6.5,
+  repeated: 5.3,
+  reversed: 4,
+  firstHalf: 7.4,
+  firstHalfOfSweep: 10,
+  lastHalf: 10,
+  chord: 4.1,
+};
 
 /**
- * Checks `drawn` against `strokes[index]`. `accepted` holds the learner's earlier strokes, from
- * which the hand's drift is estimated. Points are in the stroke box.
+ * Checks `drawn`, traced over the guide, against `strokes[index]`. `accepted` holds the learner's
+ * earlier strokes, from which the hand's drift is estimated. Points are in the stroke box.
  */
 export function checkStroke(
   strokes: readonly string[],
@@ -40,70 +31,33 @@ export function checkStroke(
   drawn: Polyline,
   accepted: readonly Polyline[],
 ): StrokeVerdict {
-  if (strokes[index] === undefined) {
-    throw new RangeError(`index ${index} is out of range for ${strokes.length} strokes`);
-  }
-  const points = drawn.filter(isFinitePoint);
-  const { width, height } = getBounds(points);
-  const size = points.length === 0 ? 0 : Math.hypot(width, height);
-  if (size < MIN_STROKE_SIZE) return { ok: false, reason: "tap" };
-
-  const reason = findMissReason(getModel(strokes), index, points, accepted);
-  if (reason === undefined) return { ok: true };
-  return { ok: false, reason: size < MIN_MISS_SIZE ? "tap" : reason };
+  const model = getModel(strokes);
+  return judgeStroke(model, index, drawn, (points) => {
+    const drawnProfile = createDrawnProfile(points);
+    const anchors = collectAnchors(model, accepted.slice(0, index));
+    return {
+      // Drift does not relax the tolerance.
+      alignedPoints: points,
+      isNearby: (modelStart) => getDistance(modelStart, points[0]!) <= MAX_START_DISTANCE,
+      matchReference: ({ profile }) =>
+        matchTracing(drawnProfile, profile, estimateDrift(anchors, profile.centroid)),
+      margins: MARGINS,
+      formLimits: FORM_LIMITS,
+    };
+  });
 }
 
-/** Fills the model's caches, so that the first verdict is as quick as the later ones. */
-export function warmUpStrokeCheck(strokes: readonly string[]): void {
-  checkStroke(strokes, 0, getModel(strokes).getStroke(0).points, []);
-}
-
-function findMissReason(
-  model: Model,
-  index: number,
-  drawn: Polyline,
-  accepted: readonly Polyline[],
-): MissReason | undefined {
-  const expected = model.getStroke(index);
-  const drawnProfile = createDrawnProfile(drawn);
-  const anchors = collectAnchors(model, accepted.slice(0, index));
-  const compareWith = (reference: StrokeProfile) =>
-    compareProfiles(drawnProfile, reference, estimateDrift(anchors, reference.centroid));
-
-  const comparison = expected.forms.map(compareWith).reduce((a, b) => (a.cost <= b.cost ? a : b));
-  let mistakeReason: MissReason | undefined;
-  let lowestCost = comparison.cost;
-  for (const { reason, profile, margin } of listMistakes(model, index, drawn[0]!)) {
-    const { cost } = compareWith(profile);
-    const totalCost = cost + Math.min(margin, MAX_MARGIN_PER_COST * cost);
-    if (totalCost >= lowestCost) continue;
-    mistakeReason = reason;
-    lowestCost = totalCost;
-  }
-
-  if (mistakeReason && lowestCost < MAX_RECOGNIZABLE_COST) return mistakeReason;
-  const isInPosition = !mistakeReason && isWithinTolerance(drawn, expected.points);
-  return findFormFault(comparison) ?? (isInPosition ? undefined : "wrongPosition");
-}
-
-function findFormFault({ detour, shape, size, rotation }: Comparison): MissReason | undefined {
-  if (detour > FORM_LIMITS.detour || shape > FORM_LIMITS.shape) return "wrongShape";
-  if (rotation > FORM_LIMITS.rotation) return "wrongPosition";
-  if (size < FORM_LIMITS.minSize) return "tooShort";
-  if (size > FORM_LIMITS.maxSize) return "tooLong";
-  return undefined;
-}
-
-/** The fixed limits on mean distance and start-to-end direction, which drift does not relax. */
-function isWithinTolerance(drawn: Polyline, expected: Polyline): boolean {
-  const expectedSamples = resamplePolyline(expected, DISTANCE_SAMPLE_COUNT);
-  const distanceSum = resamplePolyline(drawn, DISTANCE_SAMPLE_COUNT).reduce(
-    (sum, sample, i) => sum + getDistance(sample, expectedSamples[i]!),
-    0,
-  );
-  const angle = getAngleBetween(
-    getVector(...getEndpoints(drawn)),
-    getVector(...getEndpoints(expected)),
-  );
-  return distanceSum / DISTANCE_SAMPLE_COUNT <= MAX_MEAN_DISTANCE && angle < MAX_DIRECTION_ANGLE;
+function matchTracing(drawn: StrokeProfile, reference: StrokeProfile, drift: Point): Match {
+  const displacement = getVector(reference.centroid, drawn.centroid);
+  const offset = resolveVector(getVector(drift, displacement), reference.heading);
+  const form = compareForms(drawn, reference);
+  // Weights and scales are fitted to handwriting: see docs/writing.md.
+  const cost =
+    5.5 * getPenalty(offset.across, 4.6) +
+    2.0 * getPenalty(offset.along, 3.2) +
+    5.2 * getPenalty(form.rotation, 0.38) +
+    5.0 * getPenalty(form.size, 0.3) +
+    4.5 * getPenalty(form.shape, 0.074) +
+    13 * getPenalty(form.detour, 0.26);
+  return { form, cost };
 }

@@ -1,4 +1,3 @@
-import type { Point } from "./point.ts";
 import type { StrokeProfile } from "./stroke-profile.ts";
 
 /** Dots vary far more than long strokes. At this radius, a difference in form counts half. */
@@ -6,57 +5,44 @@ const DAMPING_RADIUS = 4.8;
 /** The length of a straight stroke, per unit of its radius. */
 const LENGTH_PER_RADIUS = 3.4;
 
-/** How a drawn stroke differs from a reference. Every field is 0 for a perfect copy. */
-export interface Comparison {
+/** How a drawn stroke differs from a reference, wherever it lies. All 0 for a perfect copy. */
+export interface FormError {
   /** In radians. */
   rotation: number;
   /** Logarithm of the size ratio: negative when the drawn stroke is smaller. */
   size: number;
-  /** What remains after the best translation, rotation and scaling, from 0 to 1. */
+  /** From 0 to about 1. */
   shape: number;
   /** The length that the stroke's size does not explain, as a fraction. High for a zigzag. */
   detour: number;
-  /** The fields above and the position, as one negative log-likelihood. */
-  cost: number;
 }
 
 /** A heavy-tailed penalty, so that one unusual feature cannot outweigh all the others. */
-function getPenalty(deviation: number, scale: number): number {
+export function getPenalty(deviation: number, scale: number): number {
   const ratio = deviation / scale;
   return Math.log(1 + ratio * ratio);
 }
 
-/** Compares `drawn` with `reference` displaced by `drift`. */
-export function compareProfiles(
-  drawn: StrokeProfile,
-  reference: StrokeProfile,
-  drift: Point,
-): Comparison {
-  const offsetX = drawn.centroid.x - reference.centroid.x - drift.x;
-  const offsetY = drawn.centroid.y - reference.centroid.y - drift.y;
-  const cos = Math.cos(reference.heading);
-  const sin = Math.sin(reference.heading);
-  const offsetAlong = offsetX * cos + offsetY * sin;
-  const offsetAcross = offsetY * cos - offsetX * sin;
-
+export function getDamping(drawn: StrokeProfile, reference: StrokeProfile): number {
   const meanRadius = (drawn.radius + reference.radius) / 2;
-  const damping = meanRadius / (meanRadius + DAMPING_RADIUS);
-  const fit = fitProcrustes(drawn, reference);
-  const rotation = Math.abs(fit.angle) * damping;
-  const shape = fit.residual * damping;
-  const size = Math.log((drawn.radius + DAMPING_RADIUS) / (reference.radius + DAMPING_RADIUS));
-  const excessLength = drawn.length - (reference.length * drawn.radius) / reference.radius;
-  const detour = Math.max(0, excessLength) / (LENGTH_PER_RADIUS * (drawn.radius + DAMPING_RADIUS));
+  return meanRadius / (meanRadius + DAMPING_RADIUS);
+}
 
-  // Weights and scales are fitted to handwriting: see docs/writing.md.
-  const cost =
-    5.5 * getPenalty(offsetAcross, 4.6) +
-    2.0 * getPenalty(offsetAlong, 3.2) +
-    5.2 * getPenalty(rotation, 0.38) +
-    5.0 * getPenalty(size, 0.3) +
-    4.5 * getPenalty(shape, 0.074) +
-    13 * getPenalty(detour, 0.26);
-  return { rotation, size, shape, detour, cost };
+export function compareSizes(drawnRadius: number, referenceRadius: number): number {
+  return Math.log((drawnRadius + DAMPING_RADIUS) / (referenceRadius + DAMPING_RADIUS));
+}
+
+/** `shape` is what remains after the best translation, rotation and scaling. */
+export function compareForms(drawn: StrokeProfile, reference: StrokeProfile): FormError {
+  const damping = getDamping(drawn, reference);
+  const { angle, residual } = fitProcrustes(drawn, reference);
+  const excessLength = drawn.length - (reference.length * drawn.radius) / reference.radius;
+  return {
+    rotation: Math.abs(angle) * damping,
+    size: compareSizes(drawn.radius, reference.radius),
+    shape: residual * damping,
+    detour: Math.max(0, excessLength) / (LENGTH_PER_RADIUS * (drawn.radius + DAMPING_RADIUS)),
+  };
 }
 
 /** Returns the rotation that best maps `reference` onto `drawn`, and the error that is left. */

@@ -1,8 +1,7 @@
-import { memoizeByIdentity } from "./memoize.ts";
 import type { Model } from "./model.ts";
 import type { Point } from "./point.ts";
 import { isFinitePoint, type Polyline } from "./polyline.ts";
-import { createDrawnProfile } from "./stroke-profile.ts";
+import { getDrawnProfile } from "./stroke-profile.ts";
 
 /** Older strokes no longer improve the drift estimate. */
 const DRIFT_STROKE_COUNT = 8;
@@ -22,21 +21,13 @@ interface Anchor {
   weight: number;
 }
 
-const getAcceptedProfile = memoizeByIdentity((stroke: Polyline) =>
-  createDrawnProfile(stroke.filter(isFinitePoint)),
-);
-
 /** Pairs the start, middle and end of the latest `accepted` strokes with the model's. */
-export function collectAnchors(
-  model: Model,
-  accepted: readonly Polyline[],
-  maxStrokeCount = DRIFT_STROKE_COUNT,
-): Anchor[] {
+export function collectAnchors(model: Model, accepted: readonly Polyline[]): Anchor[] {
   return accepted.flatMap((stroke, index) => {
     const age = accepted.length - 1 - index;
-    if (age >= maxStrokeCount || !stroke.some(isFinitePoint)) return [];
+    if (age >= DRIFT_STROKE_COUNT || !stroke.some(isFinitePoint)) return [];
     const { profile } = model.getStroke(index);
-    const { samples } = getAcceptedProfile(stroke);
+    const { samples } = getDrawnProfile(stroke);
     return ANCHOR_FRACTIONS.map((fraction) => {
       const sampleIndex = Math.round(fraction * (samples.length - 1));
       return {

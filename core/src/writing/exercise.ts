@@ -1,8 +1,8 @@
 import type { Kanji } from "../catalogue/types.ts";
 import type { ReviewResult } from "../contract/reviews.ts";
-import { checkUnguidedStroke } from "./alignment.ts";
-import { checkStroke } from "./check-stroke.ts";
+import { checkAttemptStroke } from "./check-attempt.ts";
 import type { Polyline } from "./polyline.ts";
+import type { Confusion } from "./rivals/find-confusion.ts";
 import type { MissReason } from "./verdict.ts";
 
 const MISSES_PER_DEMONSTRATION = 3;
@@ -23,6 +23,8 @@ interface WritingAttempt {
   missCount: number;
   /** The latest miss on the stroke that is now expected. */
   miss: { reason: MissReason; points: Polyline } | null;
+  /** Set when the finished drawing is another kanji, which ends the attempt. */
+  confusion: Confusion | null;
   /** What happened last. "demonstrating" lasts while the whole animation plays. */
   status: "ready" | "accepted" | "missed" | "tapped" | "demonstrating";
 }
@@ -44,7 +46,13 @@ export type WritingAction =
   | { type: "startDemonstration" }
   | { type: "endDemonstration" };
 
-const EMPTY_ATTEMPT: WritingAttempt = { accepted: [], missCount: 0, miss: null, status: "ready" };
+const EMPTY_ATTEMPT: WritingAttempt = {
+  accepted: [],
+  missCount: 0,
+  miss: null,
+  confusion: null,
+  status: "ready",
+};
 
 export interface ExerciseOptions extends Pick<WritingExercise, "kanji" | "hasGuide"> {
   /** The outcome of earlier attempts, when an exercise is resumed. */
@@ -62,7 +70,7 @@ export function getWritingOutcome(exercise: WritingExercise): WritingOutcome | u
 }
 
 export function isAttemptComplete({ attempt, kanji }: WritingExercise): boolean {
-  return attempt.accepted.length === kanji.strokes.length;
+  return attempt.accepted.length === kanji.strokes.length || attempt.confusion !== null;
 }
 
 export function isAttemptClean(exercise: WritingExercise): boolean {
@@ -115,13 +123,22 @@ function applyStroke(
 ): WritingExercise {
   if (isAttemptComplete(exercise)) return exercise;
   const { accepted } = exercise.attempt;
-  const check = exercise.hasGuide ? checkStroke : checkUnguidedStroke;
-  const verdict = check(exercise.kanji.strokes, accepted.length, points, accepted);
+  const verdict = checkAttemptStroke(exercise, points, accepted);
 
   if (verdict.ok) return acceptStroke(exercise, points);
   if (isMultiTouch) return exercise;
-  if (verdict.reason === "tap") return updateAttempt(exercise, { status: "tapped" });
-  return recordMiss(exercise, { reason: verdict.reason, points });
+  switch (verdict.reason) {
+    case "tap":
+      return updateAttempt(exercise, { status: "tapped" });
+    case "otherKanji":
+      return recordConfusion(exercise, verdict.confusion);
+    case "swapped": {
+      const rewound = updateAttempt(exercise, { accepted: accepted.slice(0, -1) });
+      return recordMiss(rewound, { reason: verdict.reason, points });
+    }
+    default:
+      return recordMiss(exercise, { reason: verdict.reason, points });
+  }
 }
 
 function acceptStroke(exercise: WritingExercise, points: Polyline): WritingExercise {
@@ -134,4 +151,13 @@ function recordMiss(exercise: WritingExercise, miss: WritingAttempt["miss"]): Wr
   const missCount = exercise.attempt.missCount + 1;
   const status = missCount % MISSES_PER_DEMONSTRATION === 0 ? "demonstrating" : "missed";
   return updateAttempt(recordFailure(exercise), { missCount, miss, status });
+}
+
+function recordConfusion(exercise: WritingExercise, confusion: Confusion): WritingExercise {
+  const mistakenForId = exercise.mistakenForId ?? confusion.rivalId;
+  const missCount = exercise.attempt.missCount + 1;
+  return updateAttempt(
+    { ...recordFailure(exercise), mistakenForId },
+    { missCount, miss: null, confusion, status: "missed" },
+  );
 }

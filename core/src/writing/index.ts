@@ -1,5 +1,5 @@
-export { checkUnguidedStroke, fitAlignment } from "./alignment.ts";
-export { checkStroke, warmUpStrokeCheck } from "./check-stroke.ts";
+export { fitToModel, getModelAlignment } from "./alignment.ts";
+export { checkStroke } from "./check-stroke.ts";
 export {
   createExercise,
   getWritingOutcome,
@@ -22,5 +22,8 @@ export {
   resamplePolyline,
   type Polyline,
 } from "./polyline.ts";
+export { describeDifference } from "./rivals/describe-difference.ts";
+export type { Confusion } from "./rivals/find-confusion.ts";
 export { flattenPath, getPathStart } from "./svg-path.ts";
 export type * from "./verdict.ts";
+export { getWordCue, type WordCue } from "./word-cue.ts";

@@ -1,7 +1,7 @@
 import { memoizeByIdentity } from "./memoize.ts";
 import type { Model, ModelStroke } from "./model.ts";
 import type { Point } from "./point.ts";
-import { getDistance, getEndpoints, getSinuosity, resamplePolyline } from "./polyline.ts";
+import { getEndpoints, getSinuosity, resamplePolyline } from "./polyline.ts";
 import { createStrokeProfile, type StrokeProfile } from "./stroke-profile.ts";
 import type { MissReason } from "./verdict.ts";
 
@@ -10,60 +10,77 @@ const MIN_LONG_STROKE_LENGTH = 29.9; // 30, less what flattening a curve loses.
 const MIN_CORNER_SINUOSITY = 1.15;
 const MIN_SWEEP_HEADING = 0.58 * Math.PI;
 const BODY_SAMPLE_COUNT = 32;
-/** A model stroke that starts further away is not what the learner meant. */
-const MAX_START_DISTANCE = 24;
 
-/** Skipping one stroke is the likeliest mistake, so it needs the least evidence. */
-const MARGINS = {
-  next: 2.1,
-  later: 6.5,
-  repeated: 5.3,
-  reversed: 4,
-  firstHalf: 7.4,
-  firstHalfOfSweep: 10,
-  lastHalf: 10,
-  chord: 4.1,
-};
+export const REASONS_BY_MISTAKE = {
+  next: "later",
+  later: "later",
+  repeated: "repeated",
+  reversed: "reversed",
+  firstHalf: "tooShort",
+  /** A leftward sweep tapers to nothing, and many writers lift early. */
+  firstHalfOfSweep: "tooShort",
+  lastHalf: "tooShort",
+  chord: "straightened",
+} satisfies Record<string, MissReason>;
+
+export type MistakeKind = keyof typeof REASONS_BY_MISTAKE;
+
+/** A form or a distortion of the model stroke at `strokeIndex`. */
+export interface Reference {
+  strokeIndex: number;
+  profile: StrokeProfile;
+}
 
 /** Something that a learner may draw in place of the expected stroke. */
-interface Mistake {
-  reason: MissReason;
-  profile: StrokeProfile;
-  /** How far its cost must be below the expected stroke's before the stroke is refused. */
-  margin: number;
+interface Mistake extends Reference {
+  kind: MistakeKind;
 }
+
+type Distortion = Omit<Mistake, "strokeIndex">;
 
 const getDistortions = memoizeByIdentity(listDistortions);
 
-export function listMistakes(model: Model, expectedIndex: number, drawnStart: Point): Mistake[] {
-  return model.starts.flatMap((start, index) => {
-    if (index === expectedIndex) return getDistortions(model.getStroke(index));
-    if (getDistance(start, drawnStart) > MAX_START_DISTANCE) return [];
-    const reason = index < expectedIndex ? "repeated" : "later";
-    const margin = index === expectedIndex + 1 ? MARGINS.next : MARGINS[reason];
-    return model.getStroke(index).forms.map((profile) => ({ reason, profile, margin }));
+export function isLongStroke(profile: StrokeProfile): boolean {
+  return profile.length >= MIN_LONG_STROKE_LENGTH;
+}
+
+/** Other strokes are listed only if `isNearby` holds for where they start. */
+export function listMistakes(
+  model: Model,
+  expectedIndex: number,
+  isNearby: (modelStart: Point) => boolean,
+): Mistake[] {
+  return model.starts.flatMap((start, strokeIndex) => {
+    if (strokeIndex === expectedIndex) {
+      const distortions = getDistortions(model.getStroke(strokeIndex));
+      return distortions.map(({ kind, profile }) => ({ kind, strokeIndex, profile }));
+    }
+    if (!isNearby(start)) return [];
+    const kind = getOrderMistake(strokeIndex - expectedIndex);
+    return model.getStroke(strokeIndex).forms.map((profile) => ({ kind, strokeIndex, profile }));
   });
 }
 
-function listDistortions({ points, profile, hookFraction }: ModelStroke): Mistake[] {
-  const reversed = createStrokeProfile([...points].reverse());
-  const distortions: Mistake[] = [
-    { reason: "reversed", profile: reversed, margin: MARGINS.reversed },
-  ];
-  if (profile.length < MIN_LONG_STROKE_LENGTH) return distortions;
+function getOrderMistake(skippedCount: number): MistakeKind {
+  if (skippedCount < 0) return "repeated";
+  return skippedCount === 1 ? "next" : "later";
+}
 
-  // A leftward sweep tapers to nothing, and many writers lift early.
-  const isLeftwardSweep = profile.heading > MIN_SWEEP_HEADING;
-  const firstHalfMargin = isLeftwardSweep ? MARGINS.firstHalfOfSweep : MARGINS.firstHalf;
+function listDistortions({ points, profile, hookFraction }: ModelStroke): Distortion[] {
+  const distortions: Distortion[] = [
+    { kind: "reversed", profile: createStrokeProfile([...points].reverse()) },
+  ];
+  if (!isLongStroke(profile)) return distortions;
+
+  const firstHalfKind = profile.heading > MIN_SWEEP_HEADING ? "firstHalfOfSweep" : "firstHalf";
   distortions.push(
-    { reason: "tooShort", profile: createStrokeProfile(points, 0, 0.5), margin: firstHalfMargin },
-    { reason: "tooShort", profile: createStrokeProfile(points, 0.5, 1), margin: MARGINS.lastHalf },
+    { kind: firstHalfKind, profile: createStrokeProfile(points, 0, 0.5) },
+    { kind: "lastHalf", profile: createStrokeProfile(points, 0.5, 1) },
   );
   const body =
     hookFraction < 1 ? resamplePolyline(points, BODY_SAMPLE_COUNT, 0, hookFraction) : points;
   if (getSinuosity(body) > MIN_CORNER_SINUOSITY) {
-    const chord = createStrokeProfile(getEndpoints(points));
-    distortions.push({ reason: "straightened", profile: chord, margin: MARGINS.chord });
+    distortions.push({ kind: "chord", profile: createStrokeProfile(getEndpoints(points)) });
   }
   return distortions;
 }

@@ -1,6 +1,13 @@
+import type { Kanji } from "../catalogue/types.ts";
 import { memoizeByIdentity } from "./memoize.ts";
 import type { Point } from "./point.ts";
-import { getAngleBetween, getVector, resamplePolyline, type Polyline } from "./polyline.ts";
+import {
+  getAngleBetween,
+  getEndpoints,
+  getVector,
+  resamplePolyline,
+  type Polyline,
+} from "./polyline.ts";
 import { createStrokeProfile, type StrokeProfile } from "./stroke-profile.ts";
 import { flattenPath, getPathStart } from "./svg-path.ts";
 
@@ -14,13 +21,23 @@ const MIN_DOWNWARD_HOOK_TURN = 2.05;
 const TAIL_STEP = 1 / 31;
 /** The direction into a turn is measured over this many samples. */
 const APPROACH_STEP_COUNT = 3;
+/** In radians. Only the last stroke of 冫, 氵 and their like rises more steeply. */
+const MAX_TICK_HEADING = -0.9;
+/** Relative to the foot of the rising stroke, in multiples of its height. */
+const TICK_SHAPE = [
+  { x: -0.1, y: -0.35 },
+  { x: 0.2, y: 0.15 },
+  { x: 0.65, y: -0.65 },
+];
+
+export type KanjiShape = Pick<Kanji, "strokes" | "parts">;
 
 export interface ModelStroke {
   points: Polyline;
   profile: StrokeProfile;
   /** The fraction of the length at which the final hook starts, or 1 without a hook. */
   hookFraction: number;
-  /** The correct ways to write it: in full and, as many writers do, without the final hook. */
+  /** The correct ways to write it: in full, without its final hook, or as a tick. */
   forms: StrokeProfile[];
 }
 
@@ -42,9 +59,17 @@ function createModelStroke(path: string): ModelStroke {
   const points = flattenPath(path);
   const profile = createStrokeProfile(points);
   const hookFraction = findHookFraction(points, profile.length);
-  const forms =
-    hookFraction < 1 ? [profile, createStrokeProfile(points, 0, hookFraction)] : [profile];
+  const forms = [profile];
+  if (hookFraction < 1) forms.push(createStrokeProfile(points, 0, hookFraction));
+  if (profile.heading < MAX_TICK_HEADING) forms.push(createStrokeProfile(createTick(points)));
   return { points, profile, hookFraction, forms };
+}
+
+/** Many people write the rising stroke of 冫 and 氵 as a tick: down to the right, then up. */
+function createTick(points: Polyline): Polyline {
+  const [start, end] = getEndpoints(points);
+  const height = start.y - end.y;
+  return TICK_SHAPE.map(({ x, y }) => ({ x: start.x + x * height, y: start.y + y * height }));
 }
 
 function findHookFraction(points: Polyline, length: number): number {

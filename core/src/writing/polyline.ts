@@ -22,6 +22,19 @@ export function getVector(from: Point, to: Point): Point {
   return { x: to.x - from.x, y: to.y - from.y };
 }
 
+/** Returns the unit vector from `from` towards `to`, or the zero vector if they coincide. */
+export function getDirection(from: Point, to: Point): Point {
+  const distance = getDistance(from, to) || 1;
+  return { x: (to.x - from.x) / distance, y: (to.y - from.y) / distance };
+}
+
+/** Splits a vector into its components along and across `heading`, which is in radians. */
+export function resolveVector({ x, y }: Point, heading: number) {
+  const cos = Math.cos(heading);
+  const sin = Math.sin(heading);
+  return { along: x * cos + y * sin, across: y * cos - x * sin };
+}
+
 /** Returns the unsigned angle between two vectors, in radians. */
 export function getAngleBetween(a: Point, b: Point): number {
   return Math.abs(Math.atan2(a.x * b.y - a.y * b.x, a.x * b.x + a.y * b.y));
@@ -33,6 +46,24 @@ export function getEndpoints(points: Polyline): [start: Point, end: Point] {
 
 export function interpolatePoint(from: Point, to: Point, fraction: number): Point {
   return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
+}
+
+export function scalePoint({ x, y }: Point, scale: number): Point {
+  return { x: x * scale, y: y * scale };
+}
+
+export function getDistanceToPolyline(point: Point, points: Polyline): number {
+  let leastSquare = Infinity;
+  for (let i = 1; i < points.length; i++) {
+    const start = points[i - 1]!;
+    const dx = points[i]!.x - start.x;
+    const dy = points[i]!.y - start.y;
+    const x = point.x - start.x;
+    const y = point.y - start.y;
+    const fraction = Math.max(0, Math.min(1, (x * dx + y * dy) / (dx * dx + dy * dy || 1)));
+    leastSquare = Math.min(leastSquare, (x - fraction * dx) ** 2 + (y - fraction * dy) ** 2);
+  }
+  return Math.sqrt(leastSquare);
 }
 
 export function getPolylineLength(points: Polyline): number {

@@ -1,9 +1,11 @@
+import { memoizeByIdentity } from "./memoize.ts";
 import type { Point } from "./point.ts";
 import {
   getCentroid,
   getDistance,
   getPolylineLength,
   getVector,
+  isFinitePoint,
   resamplePolyline,
   type Polyline,
 } from "./polyline.ts";
@@ -36,6 +38,19 @@ export function createStrokeProfile(
   const length = getPolylineLength(points) * span;
   const trim = Math.min(TRIM_LENGTH / length, MAX_TRIM_FRACTION) * span;
   const samples = resamplePolyline(points, SAMPLE_COUNT, startFraction + trim, endFraction - trim);
+  return summarizeSamples(samples, length);
+}
+
+/** Returns `profile` with each sample moved by `transform`, which must be nearly rigid. */
+export function transformProfile(
+  profile: StrokeProfile,
+  transform: (point: Point) => Point,
+): StrokeProfile {
+  const moved = summarizeSamples(profile.samples.map(transform), profile.length);
+  return { ...moved, length: (profile.length * moved.radius) / profile.radius };
+}
+
+function summarizeSamples(samples: Polyline, length: number): StrokeProfile {
   const centroid = getCentroid(samples);
   let squareSum = 0;
   for (const { x, y } of samples) squareSum += (x - centroid.x) ** 2 + (y - centroid.y) ** 2;
@@ -57,3 +72,8 @@ export function createDrawnProfile(drawn: Polyline): StrokeProfile {
   spaced.push(drawn[drawn.length - 1]!);
   return createStrokeProfile(spaced);
 }
+
+/** Cached, since every later check of the attempt needs an accepted stroke again. */
+export const getDrawnProfile = memoizeByIdentity((stroke: Polyline) =>
+  createDrawnProfile(stroke.filter(isFinitePoint)),
+);

@@ -3,6 +3,8 @@ export type MissReason =
   | "later"
   /** It matches a stroke that is already written. */
   | "repeated"
+  /** It belongs before the previous stroke, which had passed for it. */
+  | "swapped"
   | "reversed"
   | "tooShort"
   | "tooLong"

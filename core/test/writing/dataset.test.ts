@@ -35,3 +35,9 @@ describe("tracing every item in the dataset", () => {
     expect(findVerdicts(true, (traced, index) => [traced[index].toReversed()])).toEqual([]);
   });
 });
+
+it("has no note that offers a second form, since the check knows one", () => {
+  const offer = /\bmay (also )?(be|write|stand)|also (correct|write)|are correct|is usual\b/;
+  const offering = catalogue.items.filter(({ formNote = "" }) => offer.test(formNote));
+  expect(offering.map(({ id }) => id)).toEqual([]);
+});
