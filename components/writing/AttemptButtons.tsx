@@ -7,13 +7,16 @@ import type { WritingController } from "./useWritingExercise";
 
 interface AttemptButtonsProps {
   writing: WritingController;
+  /** Gives the first hint. Absent once it is given, and for a kanji without parts. */
+  onNameParts?: () => void;
   /** The button that leaves a finished attempt. */
   exitLabel: string;
   onExit: () => void;
 }
 
-export function AttemptButtons({ writing, exitLabel, onExit }: AttemptButtonsProps) {
+export function AttemptButtons({ writing, onNameParts, exitLabel, onExit }: AttemptButtonsProps) {
   const { attempt, actions } = writing;
+  const help = getHelp(writing, onNameParts);
   if (writing.isClean) {
     return (
       <EqualRow>
@@ -45,24 +48,21 @@ export function AttemptButtons({ writing, exitLabel, onExit }: AttemptButtonsPro
         disabled={attempt.accepted.length === 0 && attempt.missCount === 0}
         onPress={actions.restartAttempt}
       />
-      {attempt.status === "demonstrating" ? (
-        <Button
-          label="My turn"
-          icon="brush"
-          variant="secondary"
-          onPress={actions.endDemonstration}
-        />
-      ) : (
-        <Button
-          label="Show me"
-          style={styles.longLabel}
-          icon="play"
-          variant="secondary"
-          onPress={actions.startDemonstration}
-        />
-      )}
+      {/* The key stops a double tap on Hint from pressing Show guide. */}
+      <Button key={help.label} variant="secondary" style={styles.longLabel} {...help} />
     </EqualRow>
   );
+}
+
+function getHelp({ hasGuide, attempt, actions }: WritingController, onNameParts?: () => void) {
+  if (attempt.status === "demonstrating") {
+    return { label: "My turn", icon: "brush", onPress: actions.endDemonstration } as const;
+  }
+  if (hasGuide) {
+    return { label: "Show me", icon: "play", onPress: actions.startDemonstration } as const;
+  }
+  if (onNameParts) return { label: "Hint", icon: "bulb-outline", onPress: onNameParts } as const;
+  return { label: "Show guide", onPress: actions.showGuide };
 }
 
 const styles = StyleSheet.create({

@@ -21,22 +21,15 @@ interface InkCanvasProps extends PropsWithChildren {
 }
 
 /** A square to draw on. Children appear under the ink. Must not be inside a ScrollView. */
-export function InkCanvas({ onStroke, ...props }: InkCanvasProps) {
-  return <InkSurface {...props} {...useInkGesture(props.size, onStroke)} />;
-}
-
-type InkSurfaceProps = Omit<InkCanvasProps, "onStroke"> & ReturnType<typeof useInkGesture>;
-
-/** Memoised, because the gesture's hook renders its caller again after every stroke. */
-function InkSurface({
+export function InkCanvas({
   size,
   accessibilityLabel,
   strokes = [],
-  gesture,
+  onStroke,
   children,
-  ...inkValues
-}: InkSurfaceProps) {
+}: InkCanvasProps) {
   const { colors } = useTheme();
+  const { gesture, ...inkValues } = useInkGesture(size, onStroke);
   return (
     <GestureArea gesture={gesture}>
       <View accessible role="img" aria-label={accessibilityLabel} testID="ink-canvas">
@@ -47,7 +40,7 @@ function InkSurface({
               <StaticStroke path={strokes.map(createInkPath).join("")} color={colors.text} />
             </StrokeLayer>
           )}
-          <LiveInk {...inkValues} />
+          <LiveInk {...inkValues} canvasSize={size} />
         </Paper>
       </View>
     </GestureArea>

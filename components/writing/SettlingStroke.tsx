@@ -1,5 +1,5 @@
 import { flattenPath, resamplePolyline, type Polyline } from "@sumizora/core";
-import { useEffect, useMemo } from "react";
+import { useEffect } from "react";
 import { Easing, useAnimatedProps, useSharedValue, withTiming } from "react-native-reanimated";
 
 import { AnimatedPath } from "@/components/kanji/AnimatedPath";
@@ -18,11 +18,8 @@ interface SettlingStrokeProps {
 
 /** Morphs an accepted stroke from the learner's ink into the model stroke. */
 export function SettlingStroke({ drawn, modelPath, color }: SettlingStrokeProps) {
-  const sources = useMemo(() => resamplePolyline(drawn, SAMPLE_COUNT), [drawn]);
-  const targets = useMemo(
-    () => resamplePolyline(flattenPath(modelPath), SAMPLE_COUNT),
-    [modelPath],
-  );
+  const sources = resamplePolyline(drawn, SAMPLE_COUNT);
+  const targets = resamplePolyline(flattenPath(modelPath), SAMPLE_COUNT);
   const progress = useSharedValue(0);
 
   useEffect(() => progress.set(withTiming(1, TIMING)), [progress]);

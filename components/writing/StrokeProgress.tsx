@@ -44,7 +44,7 @@ function Dot({ isWritten, isNext }: { isWritten: boolean; isNext: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", justifyContent: "center", gap: 6 },
+  row: { flexDirection: "row", justifyContent: "center", gap: 6, paddingVertical: 2 },
   tightRow: { gap: 3 },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2, flexShrink: 1 },
   nextDot: { width: 22 },

@@ -7,8 +7,10 @@ import { EqualRow } from "@/components/ui/EqualRow";
 import { formatCount } from "@/services/format";
 
 import { WATCH_FEEDBACK } from "./feedback";
+import { FeedbackCard } from "./FeedbackCard";
 import { Paper } from "./Paper";
 import { WritingLayout } from "./WritingLayout";
+import { WritingPrompt } from "./WritingPrompt";
 
 interface WatchStepProps {
   kanji: Kanji;
@@ -17,18 +19,15 @@ interface WatchStepProps {
 
 export function WatchStep({ kanji, onExit }: WatchStepProps) {
   const [replayCount, setReplayCount] = useState(0);
+  const title = `Watch its ${formatCount(kanji.strokeCount, "stroke")}`;
   return (
     <WritingLayout
-      kanji={kanji}
+      prompt={<WritingPrompt kanji={kanji} />}
       renderCanvas={(size) => (
         <Paper size={size}>
           <AnimatedFigure key={replayCount} kanji={kanji} size={size} pace="slow" />
         </Paper>
       )}
-      feedback={{
-        ...WATCH_FEEDBACK,
-        title: `Watch its ${formatCount(kanji.strokeCount, "stroke")}`,
-      }}
       buttons={
         <EqualRow>
           <Button
@@ -40,6 +39,8 @@ export function WatchStep({ kanji, onExit }: WatchStepProps) {
           <Button label="Trace it" onPress={onExit} />
         </EqualRow>
       }
-    />
+    >
+      <FeedbackCard feedback={{ ...WATCH_FEEDBACK, title }} />
+    </WritingLayout>
   );
 }

@@ -1,48 +1,25 @@
-import type { Kanji } from "@sumizora/core";
+import type { Kanji, WritingOutcome } from "@sumizora/core";
 import { useState } from "react";
 
-import { AttemptButtons } from "./AttemptButtons";
-import { getFeedback } from "./feedback";
-import { StrokeProgress } from "./StrokeProgress";
+import { ExerciseView } from "./ExerciseView";
 import { useWritingExercise } from "./useWritingExercise";
-import { WritingCanvas } from "./WritingCanvas";
-import { WritingLayout } from "./WritingLayout";
 
 interface WriteStepProps {
   kanji: Kanji;
   hasGuide: boolean;
-  /** Returns the XP that the pass earned, if any. */
-  onPass: () => number | undefined;
+  /** Returns the XP that the outcome earned, if any. */
+  recordOutcome: (outcome: WritingOutcome) => number | undefined;
   exitLabel: string;
   onExit: () => void;
 }
 
 /** Tracing, or writing from memory. Needs a new key when `hasGuide` changes. */
-export function WriteStep({ kanji, hasGuide, onPass, ...exitProps }: WriteStepProps) {
+export function WriteStep({ kanji, hasGuide, recordOutcome, ...exitProps }: WriteStepProps) {
   const [earnedXp, setEarnedXp] = useState<number>();
   const writing = useWritingExercise({
     kanji,
     hasGuide,
-    onOutcome: ({ result }) => {
-      if (result === "pass") setEarnedXp(onPass());
-    },
+    onOutcome: (outcome) => setEarnedXp(recordOutcome(outcome)),
   });
-  // Another clean attempt earns nothing more.
-  if (earnedXp !== undefined && !writing.isClean) setEarnedXp(undefined);
-  const writtenCount = writing.attempt.accepted.length;
-
-  return (
-    <WritingLayout
-      kanji={kanji}
-      renderCanvas={(size) => (
-        <WritingCanvas kanji={kanji} writing={writing} size={size} showsEveryStart={hasGuide} />
-      )}
-      progress={
-        hasGuide && <StrokeProgress writtenCount={writtenCount} strokeCount={kanji.strokeCount} />
-      }
-      feedback={getFeedback(writing)}
-      earnedXp={earnedXp}
-      buttons={<AttemptButtons writing={writing} {...exitProps} />}
-    />
-  );
+  return <ExerciseView writing={writing} isIntroduction passXp={earnedXp} {...exitProps} />;
 }

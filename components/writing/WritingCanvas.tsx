@@ -1,5 +1,4 @@
-import { fitAlignment, warmUpStrokeCheck, type Kanji } from "@sumizora/core";
-import { useEffect } from "react";
+import { getModelAlignment } from "@sumizora/core";
 import { View } from "react-native";
 import { G } from "react-native-svg";
 
@@ -18,16 +17,15 @@ import { WrittenStrokes } from "./WrittenStrokes";
 const HINT_SPEED = 0.4;
 
 interface AttemptProps {
-  kanji: Kanji;
   writing: WritingController;
   /** Marks the start of every stroke, not only after a miss. */
   showsEveryStart?: boolean;
 }
 
 export function WritingCanvas({ size, ...attemptProps }: AttemptProps & { size: number }) {
-  const { kanji, writing } = attemptProps;
+  const { writing } = attemptProps;
+  const { kanji } = writing;
   const isDemonstrating = writing.attempt.status === "demonstrating";
-  useEffect(() => warmUpStrokeCheck(kanji.strokes), [kanji.strokes]);
 
   return (
     <InkCanvas
@@ -53,12 +51,12 @@ export function WritingCanvas({ size, ...attemptProps }: AttemptProps & { size: 
   );
 }
 
-function AttemptLayer({ kanji, writing, showsEveryStart = false }: AttemptProps) {
+function AttemptLayer({ writing, showsEveryStart = false }: AttemptProps) {
   const { colors } = useTheme();
-  const { hasGuide, isComplete } = writing;
+  const { kanji, hasGuide, isComplete } = writing;
   const { accepted, miss, missCount } = writing.attempt;
   const expectedPath = kanji.strokes[accepted.length];
-  const { scale, offset } = fitAlignment(kanji.strokes, hasGuide ? [] : accepted);
+  const { scale, offset } = getModelAlignment(writing);
   const modelTransform = `translate(${offset.x} ${offset.y}) scale(${scale})`;
 
   return (
@@ -67,7 +65,7 @@ function AttemptLayer({ kanji, writing, showsEveryStart = false }: AttemptProps)
         {(hasGuide || isComplete) && (
           <StaticStroke path={kanji.strokes.join("")} color={colors.guide} testID="guide" />
         )}
-        {hasGuide && <WrittenStrokes kanji={kanji} writing={writing} />}
+        {hasGuide && <WrittenStrokes writing={writing} />}
       </G>
       {miss && <MissedStroke key={missCount} drawn={miss.points} />}
       <G transform={modelTransform}>

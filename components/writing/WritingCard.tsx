@@ -1,13 +1,13 @@
 import { REVIEW_RULES, type Kanji, type WritingOutcome } from "@sumizora/core";
+import { useState } from "react";
 
 import { TextButton } from "@/components/ui/TextButton";
+import { useProgress } from "@/hooks/useProgress";
 
-import { AttemptButtons } from "./AttemptButtons";
-import { getFeedback } from "./feedback";
-import { StrokeProgress } from "./StrokeProgress";
+import { ExerciseView } from "./ExerciseView";
 import { useWritingExercise } from "./useWritingExercise";
-import { WritingCanvas } from "./WritingCanvas";
-import { WritingLayout } from "./WritingLayout";
+
+const EXIT_LABELS = { pass: "Continue", fail: "Move on" };
 
 interface WritingCardProps {
   kanji: Kanji;
@@ -23,21 +23,21 @@ interface WritingCardProps {
 /** A session's writing card. Needs a new key for each kanji. */
 export function WritingCard({ onContinue, ...options }: WritingCardProps) {
   const writing = useWritingExercise(options);
-  const { kanji, result, attempt, isClean } = writing;
-  const exitLabel = result ? { pass: "Continue", fail: "Move on" }[result] : "Skip";
+  const { itemStates } = useProgress();
+  const [isIntroduction] = useState(() =>
+    [...itemStates.values()].every(({ writingPasses }) => writingPasses === 0),
+  );
+  const exitLabel = writing.result ? EXIT_LABELS[writing.result] : "Skip";
 
   return (
-    <WritingLayout
-      kanji={kanji}
-      caption="Write"
+    <ExerciseView
+      writing={writing}
+      caption={writing.hasGuide ? "Write" : "Write from memory"}
       cornerAction={!writing.isComplete && <TextButton label={exitLabel} onPress={onContinue} />}
-      renderCanvas={(size) => <WritingCanvas kanji={kanji} writing={writing} size={size} />}
-      progress={
-        <StrokeProgress writtenCount={attempt.accepted.length} strokeCount={kanji.strokeCount} />
-      }
-      feedback={getFeedback(writing)}
-      earnedXp={isClean ? REVIEW_RULES.writing.xp.pass : undefined}
-      buttons={<AttemptButtons writing={writing} exitLabel={exitLabel} onExit={onContinue} />}
+      isIntroduction={isIntroduction}
+      passXp={REVIEW_RULES.writing.xp.pass}
+      exitLabel={exitLabel}
+      onExit={onContinue}
     />
   );
 }

@@ -1,15 +1,14 @@
 import type { Kanji } from "@sumizora/core";
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { FullScreen } from "@/components/ui/FullScreen";
 import { IconButton } from "@/components/ui/IconButton";
 import { Segments } from "@/components/ui/Segments";
 import { COLUMN_STYLE, GAP } from "@/constants/layout";
-import { useForegroundTimer } from "@/hooks/useForegroundTimer";
-import { useUserServices } from "@/hooks/useUserServices";
 import { navigateBack } from "@/services/navigation";
 
+import { usePracticeRecorder } from "./usePracticeRecorder";
 import { WatchStep } from "./WatchStep";
 import { WriteStep } from "./WriteStep";
 
@@ -21,29 +20,12 @@ const STEPS = [
 
 type Step = (typeof STEPS)[number]["value"];
 
-/** Watch, trace, then write from memory. A visit records at most one pass, and never a fail. */
+/** Watch, trace, then write from memory. */
 export function WritingPractice({ kanji }: { kanji: Kanji }) {
   const [step, setStep] = useState<Step>("watch");
-  const { recordReviews } = useUserServices().reviewLog;
-  const getElapsedMs = useForegroundTimer();
-  const hasRecordedPass = useRef(false);
+  const recordOutcome = usePracticeRecorder(kanji.id);
 
-  function recordFirstPass(): number | undefined {
-    if (hasRecordedPass.current) return undefined;
-    const reviews = recordReviews([
-      {
-        kanjiId: kanji.id,
-        kind: "writing",
-        result: "pass",
-        durationMs: getElapsedMs(),
-        sessionId: null,
-      },
-    ]);
-    hasRecordedPass.current = reviews !== null;
-    return reviews?.[0]?.xp;
-  }
-
-  const stepProps = { kanji, onPass: recordFirstPass };
+  const stepProps = { kanji, recordOutcome };
   return (
     <FullScreen>
       <View style={styles.header}>

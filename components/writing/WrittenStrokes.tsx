@@ -1,5 +1,3 @@
-import type { Kanji } from "@sumizora/core";
-
 import { getStrokeColor } from "@/components/kanji/part-colors";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -8,8 +6,9 @@ import { StaticStroke } from "./StaticStroke";
 import type { WritingController } from "./useWritingExercise";
 
 /** The accepted strokes in the model's form. A clean attempt gets the parts' colours. */
-export function WrittenStrokes({ kanji, writing }: { kanji: Kanji; writing: WritingController }) {
+export function WrittenStrokes({ writing }: { writing: WritingController }) {
   const theme = useTheme();
+  const { kanji } = writing;
   const { accepted, status } = writing.attempt;
   const settlingIndex = status === "accepted" ? accepted.length - 1 : undefined;
 

@@ -1,4 +1,9 @@
-import type { MissReason } from "@sumizora/core";
+import {
+  describeDifference,
+  getCatalogueIndex,
+  type Confusion,
+  type MissReason,
+} from "@sumizora/core";
 
 import type { IconName } from "@/components/ui/Icon";
 import type { ColorName } from "@/constants/palette";
@@ -14,6 +19,7 @@ export interface Feedback {
 
 const MISS_FEEDBACK: Record<MissReason, Pick<Feedback, "icon" | "title">> = {
   later: { icon: "swap-vertical", title: "That stroke comes later" },
+  swapped: { icon: "swap-vertical", title: "Those two were out of order" },
   repeated: { icon: "copy-outline", title: "That one is already done" },
   reversed: { icon: "swap-horizontal", title: "It goes the other way" },
   tooShort: { icon: "resize", title: "A little too short" },
@@ -23,6 +29,14 @@ const MISS_FEEDBACK: Record<MissReason, Pick<Feedback, "icon" | "title">> = {
   wrongPosition: { icon: "locate", title: "Not quite there" },
 };
 
+const INSTRUCTION_STYLE = { icon: "brush", color: "accent" } as const;
+
+const TAP_FEEDBACK: Feedback = {
+  ...INSTRUCTION_STYLE,
+  title: "Slide to draw",
+  detail: "Even a dot is a short stroke.",
+};
+
 export const WATCH_FEEDBACK: Feedback = {
   icon: "eye-outline",
   color: "accent",
@@ -30,27 +44,40 @@ export const WATCH_FEEDBACK: Feedback = {
   detail: "See where each stroke starts.",
 };
 
-export function getFeedback(writing: WritingController): Feedback {
-  const { accepted, miss, status } = writing.attempt;
+export function getRivalKeyword({ rivalId }: Confusion): string {
+  return getCatalogueIndex().itemsById.get(rivalId)!.keyword;
+}
+
+/** Returns undefined while the attempt simply goes on. */
+export function getVerdictFeedback(writing: WritingController): Feedback | undefined {
+  const { accepted, miss, confusion, status } = writing.attempt;
   if (status === "demonstrating") return WATCH_FEEDBACK;
+  if (confusion) {
+    return {
+      icon: "git-compare-outline",
+      color: "accent",
+      title: `That is ${confusion.rivalId}, ${getRivalKeyword(confusion)}`,
+      detail: describeDifference(writing.kanji, confusion.difference),
+    };
+  }
   if (writing.isComplete) return getCompletionFeedback(writing);
   if (miss) {
     const detail = `Stroke ${accepted.length + 1} starts at the dot.`;
     return { ...MISS_FEEDBACK[miss.reason], color: "danger", detail };
   }
-  const instruction = getInstruction(writing);
-  const detail = status === "tapped" ? "Even a dot is a short stroke." : instruction.detail;
-  return { icon: "brush", color: "accent", title: instruction.title, detail };
+  return status === "tapped" ? TAP_FEEDBACK : undefined;
 }
 
-function getInstruction({ attempt, hasGuide, kanji }: WritingController) {
-  const writtenCount = attempt.accepted.length;
-  if (!hasGuide) {
+export function getInstruction(writing: WritingController, isIntroduction: boolean): Feedback {
+  const writtenCount = writing.attempt.accepted.length;
+  if (!writing.hasGuide) {
     const title = writtenCount === 0 ? "Write it from memory" : "Keep going";
-    return { title, detail: "Your own size is fine." };
+    return { ...INSTRUCTION_STYLE, title, detail: "Your own size is fine." };
   }
-  const title = writtenCount === 0 ? "Trace the first stroke" : "Keep going";
-  return { title, detail: `Stroke ${writtenCount + 1} of ${kanji.strokeCount}` };
+  const progress = `Stroke ${writtenCount + 1} of ${writing.kanji.strokeCount}`;
+  if (writtenCount > 0) return { ...INSTRUCTION_STYLE, title: "Keep going", detail: progress };
+  const detail = isIntroduction ? "Order matters. Start at the dot." : progress;
+  return { ...INSTRUCTION_STYLE, title: "Trace the first stroke", detail };
 }
 
 function getCompletionFeedback({ attempt, hasGuide, isClean }: WritingController): Feedback {

@@ -1,5 +1,5 @@
 import { STROKE_BOX_SIZE, type Point } from "@sumizora/core";
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useState } from "react";
 import { Gesture, type GestureTouchEvent } from "react-native-gesture-handler";
 import { useSharedValue, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -24,14 +24,10 @@ export function useInkGesture(canvasSize: number, onStroke: StrokeHandler) {
 
   useEffect(() => liftedPoints.set([]), [liftedPoints, strokeCount]);
 
-  const gesture = useMemo(
-    () =>
-      createInkGesture({ traces, liftedPoints }, canvasSize, (points, isMultiTouch) => {
-        onStroke(points, isMultiTouch);
-        setStrokeCount((count) => count + 1);
-      }),
-    [traces, liftedPoints, canvasSize, onStroke],
-  );
+  const gesture = createInkGesture({ traces, liftedPoints }, canvasSize, (points, isMultiTouch) => {
+    onStroke(points, isMultiTouch);
+    setStrokeCount((count) => count + 1);
+  });
   return { gesture, traces, liftedPoints };
 }
 

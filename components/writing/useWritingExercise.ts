@@ -23,14 +23,17 @@ export type WritingController = ReturnType<typeof useWritingExercise>;
 /** Only `onOutcome` is read after the mount. */
 export function useWritingExercise({ onOutcome, ...options }: WritingExerciseOptions) {
   const [exercise, setExercise] = useState(() => createExercise(options));
+  const [isFirstPass, setIsFirstPass] = useState(false);
   // Strokes come from the UI thread, so a second one can arrive before the first has rendered.
   const latestExercise = useRef(exercise);
 
   function dispatch(action: WritingAction): void {
     const previous = latestExercise.current;
     const next = reduceExercise(previous, action);
+    if (next === previous) return;
     latestExercise.current = next;
     setExercise(next);
+    setIsFirstPass(next.result === "pass" && previous.result !== "pass");
 
     const outcome = getWritingOutcome(next);
     if (outcome && !shallow(outcome, getWritingOutcome(previous))) onOutcome(outcome);
@@ -42,10 +45,12 @@ export function useWritingExercise({ onOutcome, ...options }: WritingExerciseOpt
     ...exercise,
     isComplete: isAttemptComplete(exercise),
     isClean: isAttemptClean(exercise),
+    isFirstPass,
     actions: {
       drawStroke: (points: Point[], isMultiTouch: boolean) =>
         dispatch({ type: "draw", points, isMultiTouch }),
       restartAttempt: () => dispatch({ type: "restart" }),
+      showGuide: () => dispatch({ type: "showGuide" }),
       startDemonstration: () => dispatch({ type: "startDemonstration" }),
       endDemonstration: () => dispatch({ type: "endDemonstration" }),
     },
