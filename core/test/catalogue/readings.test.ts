@@ -22,6 +22,7 @@ describe("main readings", () => {
     ["午", "ゴ"],
     ["未", "ミ"],
     ["肉", "ニク"],
+    ["曽", "ソウ"],
   ])("of %s are only %s", (id, reading) => {
     expect(listMainReadings(id)).toEqual([reading]);
   });
@@ -32,6 +33,9 @@ describe("main readings", () => {
     ["神", "ジン", "神社"],
     ["中", "ジュウ", "一日中"],
     ["丼", "-どん", "牛丼"],
+    ["本", "もと", "山本"],
+    ["図", "はか.る", "図る"],
+    ["掛", "か.かる", "掛かる"],
   ])("of %s include %s, as in %s", (id, text, wordText) => {
     expect(getItem(id).mainReadings.find((reading) => reading.text === text).word.text).toBe(
       wordText,
