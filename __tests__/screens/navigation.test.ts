@@ -1,8 +1,10 @@
 import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 import { Platform } from "react-native";
+import { FullWindowOverlay } from "react-native-screens";
 
 import { SKY_COLORS } from "@/constants/palette";
+import { showToast } from "@/services/toast";
 
 import { expectText, launchApp, pressButtons, typeText } from "./support/app";
 import {
@@ -84,6 +86,13 @@ describe("presentation", () => {
     const { getPathname } = await launchApp("/known");
     await pressButtons("Close");
     expect(getPathname()).toBe("/");
+  });
+
+  test("a toast is shown while a modal is open", async () => {
+    await launchApp("/upgrade");
+    act(() => showToast({ message: "Saved" }));
+    expectText("Saved");
+    expect(screen.UNSAFE_queryByType(FullWindowOverlay) !== null).toBe(Platform.OS === "ios");
   });
 
   test("a dragged sheet closes to its opener", async () => {

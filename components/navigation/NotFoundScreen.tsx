@@ -16,7 +16,7 @@ export function NotFoundScreen() {
       >
         <Button
           label="Go to the start"
-          onPress={() => router.replace(account ? "/" : "/welcome")}
+          onPress={() => router.dismissTo(account ? "/" : "/welcome")}
         />
       </EmptyState>
     </MessageScreen>
