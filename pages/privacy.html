@@ -56,6 +56,7 @@
           it works offline and nothing is lost when you sign out. It uses no cookies.
         </p>
         <p>Readings are spoken by your device's or browser's own voice service.</p>
+        <p>Your phone schedules the daily reminder by itself. No push service is used.</p>
       </div>
 
       <h2>Who else handles it</h2>

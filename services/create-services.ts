@@ -8,6 +8,7 @@ import { systemClock } from "@/services/platform/clock";
 import { isInForeground, subscribeToForeground } from "@/services/platform/foreground";
 import { openMmkvStore } from "@/services/platform/mmkv";
 import { createNetworkStore } from "@/services/platform/network";
+import { createNotifier } from "@/services/platform/notifier";
 import { secureStore } from "@/services/platform/secure-store";
 import { deleteSharedFile } from "@/services/platform/share-file";
 import { isStorageAllowed } from "@/services/platform/storage-permission";
@@ -52,6 +53,7 @@ export function createServices(options: ServicesOptions) {
     random: Math.random,
     showToast,
     crashReporter,
+    notifier: createNotifier(),
   });
   const auth = createAuth(ports);
 

@@ -1,3 +1,4 @@
+import type { Reminder } from "@sumizora/core";
 import type { StoreApi } from "zustand/vanilla";
 
 export type Dispose = () => void;
@@ -29,6 +30,15 @@ export interface CrashReporter {
   reportError(error: unknown): void;
 }
 
+/** The system's local notifications. */
+export interface Notifier {
+  isAllowed(): Promise<boolean>;
+  requestPermission(): Promise<void>;
+  /** Removes all scheduled and delivered notifications first. Calls take effect in order. */
+  replaceReminders(reminders: readonly Reminder[]): Promise<void>;
+  subscribeToPresses: Subscribe;
+}
+
 /** Everything that the services need from outside the process. */
 export interface Ports {
   apiUrl: string;
@@ -51,4 +61,6 @@ export interface Ports {
   random(): number;
   showToast(toast: { message: string }): void;
   crashReporter: CrashReporter;
+  /** Null on the web. */
+  notifier: Notifier | null;
 }

@@ -22,15 +22,12 @@ import { useSkyBands } from "./useSkyBands";
 export function ConstellationScreen() {
   // Not the window's size: on Android the screen ends above the tab bar.
   const [size, handleLayout] = useLayoutSize();
-  // Phones mount every tab at launch.
-  const [hasOpened, setHasOpened] = useState(false);
-  useFocusEffect(useCallback(() => setHasOpened(true), []));
 
   return (
     <View onLayout={handleLayout} style={styles.screen}>
       <SkyStatusBar />
       <SkyGround />
-      {hasOpened && size && <FilteredSky size={size} />}
+      {size && <FilteredSky size={size} />}
     </View>
   );
 }

@@ -1,5 +1,7 @@
 import { Stack } from "expo-router";
 
+import { useReminderPress } from "@/components/reminder/useReminderPress";
+
 import { HEADER_OPTIONS } from "./stack-options";
 import { TabScene } from "./TabScene";
 
@@ -7,6 +9,7 @@ const SKY_OPTIONS = { title: "Constellation", headerShown: false };
 
 /** The screens of one tab. */
 export function TabStack() {
+  useReminderPress();
   return (
     <TabScene>
       <Stack

@@ -1,6 +1,7 @@
 import Constants from "expo-constants";
 import { router } from "expo-router";
 
+import { ReminderCard } from "@/components/reminder/ReminderCard";
 import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
@@ -17,6 +18,7 @@ export function ProfileScreen() {
       <AccountCard />
       <SubscriptionCard />
       <PreferencesCard />
+      <ReminderCard />
       <ListCard>
         <ListRow label="Kanji I already know" onPress={() => router.push("/known")} />
         <ExportRow />

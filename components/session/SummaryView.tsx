@@ -6,6 +6,7 @@ import {
   type StudySession,
 } from "@sumizora/core";
 
+import { ReminderOffer } from "@/components/reminder/ReminderCard";
 import { SessionSky } from "@/components/sky/SessionSky";
 import { SkyScreen } from "@/components/sky/SkyScreen";
 import { PathEndCard } from "@/components/study/PathEndCard";
@@ -65,6 +66,7 @@ export function SummaryView({ session }: { session: StudySession }) {
           <StatTile icon="star" iconColor="gold" label="XP" value={`+${xp}`} />
           <StatTile icon="time" iconColor="violet" label="Time" value={formatTimer(durationMs)} />
         </StatRow>
+        <ReminderOffer />
         {hasNewItems && !getNextLesson(scope) && <PathEndCard />}
         <SummaryWords title="You can now read" words={listGainedWords(newIds, scope)} />
         <SummaryWords title="Words in this round" words={studiedWords} />

@@ -6,6 +6,7 @@ export * from "./double-tap.ts";
 export * from "./import/index.ts";
 export * from "./progress/index.ts";
 export * from "./random.ts";
+export * from "./reminders.ts";
 export * from "./scheduling/index.ts";
 export * from "./search/index.ts";
 export * from "./session/index.ts";

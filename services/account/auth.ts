@@ -56,6 +56,8 @@ export function createAuth(ports: Ports) {
       credentials && !earlierCopy
         ? openLogin({ ports, localCopies, credentials, onEnded: handleLoginEnded })
         : undefined;
+    // Also at a signed-out launch, in case the app was killed during a sign-out.
+    if (!login) ports.notifier?.replaceReminders([]).catch(ports.crashReporter.reportError);
   }
 
   function publishLogin() {

@@ -8,6 +8,7 @@ import type { UserContext } from "@/services/account/user-context";
 import type { SendRequest } from "@/services/api/http-client";
 import { createUserApi } from "@/services/api/user-api";
 import type { Ports } from "@/services/ports";
+import { createDailyReminder } from "@/services/reminder/daily-reminder";
 import type { UserStorage } from "@/services/storage/device-storage";
 import { createStudyService } from "@/services/study/study-service";
 
@@ -45,7 +46,14 @@ export function createUserServices({ ports, account, storage, sendRequest }: Use
     if (access === "stale" || isPaymentPending) sync.requestSync("entitlement");
   });
 
+  const studyContext = { ...syncedServices, ports, storage: storage.screens, todayStore };
+  const study = createStudyService(studyContext);
+  const reminder =
+    ports.notifier &&
+    createDailyReminder(ports.notifier, { ...studyContext, lessonChoices: study.lessonChoices });
+
   function dispose() {
+    reminder?.dispose();
     sync.dispose();
     unsubscribeFromMinutes();
   }
@@ -54,7 +62,8 @@ export function createUserServices({ ports, account, storage, sendRequest }: Use
     account,
     storage: storage.screens,
     ...syncedServices,
-    study: createStudyService({ ...syncedServices, ports, storage: storage.screens, todayStore }),
+    study,
+    reminder,
     todayStore,
     minuteStore,
     sendRequest,

@@ -43,6 +43,8 @@ jest.mock("expo-haptics", () => ({
   performAndroidHapticsAsync: jest.fn(),
 }));
 
+jest.mock("expo-notifications", () => jest.requireActual("./notifications").fakeNotifications);
+
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 jest.mock("expo-speech", () => ({ getAvailableVoicesAsync: async () => [{ language: "ja-JP" }] }));

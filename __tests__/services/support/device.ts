@@ -78,6 +78,7 @@ function launchApp(device) {
     createId: device.createId,
     random: device.random,
     showToast: ({ message }) => isAlive() && device.toasts.push(message),
+    notifier: null,
     crashReporter: {
       setUserId() {},
       reportError: (error) => isAlive() && device.reportedErrors.push(error),
