@@ -6,5 +6,7 @@ declare const catalogueDetails: {
   strokesJson: string;
   /** JSON of `WordRow[]`. */
   wordsJson: string;
+  /** JSON of `[variant, kanjiId][]`. */
+  variantsJson: string;
 };
 export default catalogueDetails;

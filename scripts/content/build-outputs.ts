@@ -3,6 +3,7 @@ import { encodeTemplates } from "../../core/src/search/drawn/templates.ts";
 import { computeStarPositions } from "../constellation/layout.ts";
 import { buildSearchData } from "../search/build-index.ts";
 import type { SearchTables } from "../search/tables.ts";
+import { listKanjiVariants } from "../search/variants.ts";
 import { findRivals } from "../writing/rivals.ts";
 import { type CompiledItem, compileItems, listWords } from "./compile.ts";
 import type { Definitions } from "./definitions.ts";
@@ -38,6 +39,7 @@ export async function buildOutputs(
       detailsJson: JSON.stringify(items.map(encodeDetails)),
       strokesJson: JSON.stringify(items.map((item) => item.strokes)),
       wordsJson: JSON.stringify(words.map(encodeWord)),
+      variantsJson: JSON.stringify(listKanjiVariants(items, searchTables.variants)),
     }),
     createDataModule("search-index", search.index),
     createDataModule("dictionary", search.dictionary),

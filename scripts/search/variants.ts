@@ -44,3 +44,15 @@ export function mapVariantComponents(items: readonly Kanji[]): Record<string, nu
     ]),
   );
 }
+
+/** Pairs each variant of a jōyō kanji with that kanji's id. */
+export function listKanjiVariants(
+  items: readonly Kanji[],
+  variantRows: readonly SearchRow<"variants">[],
+): [variant: string, kanjiId: string][] {
+  const itemIndexes = { ...mapCharacters(items, variantRows), ...mapVariantComponents(items) };
+  return Object.entries(itemIndexes).flatMap(([character, index]) => {
+    const item = items[index];
+    return item && !item.isRadical && item.id !== character ? [[character, item.id]] : [];
+  });
+}

@@ -40,7 +40,8 @@ async function importCatalogue(): Promise<Catalogue> {
     if (!detailRow || !strokes) throw new Error(`The dataset has no details for ${summary.id}`);
     return decodeKanji(summary, detailRow, strokes, words);
   });
-  return { items, itemsById: indexById(items), words, wordsById: indexById(words) };
+  const idsByVariant = new Map(JSON.parse(data.variantsJson) as [string, string][]);
+  return { items, itemsById: indexById(items), words, wordsById: indexById(words), idsByVariant };
 }
 
 /** Loads the full dataset once. On the web it is a download, so a failure is not memoised. */

@@ -136,4 +136,6 @@ export interface Catalogue extends ItemTable<Kanji> {
   /** Every kanji's words, by rank. */
   words: readonly Word[];
   wordsById: ReadonlyMap<string, Word>;
+  /** The jōyō kanji of each old or variant form: 学 for 學. */
+  idsByVariant: ReadonlyMap<string, string>;
 }

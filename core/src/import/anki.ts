@@ -19,10 +19,13 @@ export function splitAnkiHeaders(text: string) {
     Array.from(block.matchAll(HEADER_LINE), ([, key = "", value]) => [key.toLowerCase(), value]),
   );
   const getColumnIndex = (key: string) => parseInt(values.get(key) ?? "0", 10) - 1;
+  const body = `${values.get("columns") ?? ""}\n${text.slice(block.length)}`;
+  const delimiter = DELIMITERS_BY_NAME.get(values.get("separator")?.trim().toLowerCase() ?? "");
   return {
-    body: `${values.get("columns") ?? ""}\n${text.slice(block.length)}`,
+    body,
     isAnkiExport: values.has("separator"),
-    delimiter: DELIMITERS_BY_NAME.get(values.get("separator")?.trim().toLowerCase() ?? ""),
+    // A spreadsheet that saves the export with another delimiter leaves this header as it was.
+    delimiter: delimiter && body.includes(delimiter) ? delimiter : undefined,
     /** -1 without such a column. */
     noteTypeIndex: getColumnIndex("notetype column"),
     metadataIndexes: METADATA_KEYS.map(getColumnIndex),

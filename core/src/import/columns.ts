@@ -49,9 +49,12 @@ function scoreColumn(rows: readonly Row[], index: number): number {
 
 /** Tells whether another column describes the key: a reading, a meaning or an example of it. */
 function hasRecords(rows: readonly Row[], indexes: readonly number[], keyIndex: number): boolean {
-  const gridWidth = indexes.filter((index) => isSingleKanjiColumn(rows, index)).length;
-  // One other column may label the rows of a grid.
-  if (gridWidth >= Math.max(MIN_GRID_COLUMNS, indexes.length - 1)) return false;
+  // The first column of a grid may label its rows.
+  const [, ...laterIndexes] = indexes;
+  const isGrid =
+    indexes.length >= MIN_GRID_COLUMNS &&
+    laterIndexes.every((index) => isSingleKanjiColumn(rows, index));
+  if (isGrid) return false;
 
   const isDescription = (row: Row, index: number) =>
     getCellKind(row[index]) === "other" ||

@@ -40,15 +40,13 @@ export function parseKanjiList(
 ): KanjiList {
   checkImportText(text);
   const table = parseTable(text);
-  const idsByCharacter = mapIdsByCharacter(catalogue);
   const isWeakCard = createWeakCardTest(table.header);
   const storyIndex = table.header.findIndex((title) => /^(my)?story$/.test(normalizeTitle(title)));
 
   const cards = table.groups.flatMap(({ rows, keyIndexes }) =>
     rows.map((row) => {
       const key = (columnIndexes ?? keyIndexes).map((index) => normalizeCell(row[index])).join(" ");
-      const ids = [...new Set(key)].flatMap((character) => idsByCharacter.get(character) ?? []);
-      return { row, key, ids };
+      return { row, key, ids: extractKanjiIds(key, catalogue) };
     }),
   );
   const stories = cards.flatMap(({ row, key, ids: [id] }) =>
@@ -65,9 +63,10 @@ export function parseKanjiList(
   };
 }
 
-function mapIdsByCharacter({ items }: Catalogue): Map<string, string> {
-  const kanji = items.filter(({ isRadical }) => !isRadical);
-  return new Map(kanji.flatMap(({ id, aliases }) => [id, ...aliases].map((form) => [form, id])));
+function extractKanjiIds(text: string, { itemsById, idsByVariant }: Catalogue): string[] {
+  return Array.from(new Set(text), (character) => idsByVariant.get(character) ?? character).filter(
+    (id) => itemsById.get(id)?.isRadical === false,
+  );
 }
 
 function describeColumns(

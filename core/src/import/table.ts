@@ -4,7 +4,7 @@ import { findKeyColumns, isSingleKanjiColumn } from "./columns.ts";
 import { splitHeader } from "./header.ts";
 import { listColumnIndexes, parseRows, sampleRows, type Row } from "./rows.ts";
 
-/** Wider rows are a list, which is not worth analysing by column. */
+/** Further cells are joined into the last column, to bound the work of choosing one. */
 const MAX_COLUMN_COUNT = 200;
 const SECTION_TITLE = /^第.{1,3}[課章回週]/;
 
@@ -25,7 +25,7 @@ export interface Table {
 /** Text that has no delimiter becomes a table of one column. */
 export function parseTable(text: string): Table {
   const anki = splitAnkiHeaders(text.replace(/\r\n?/g, "\n").replace(/^[\uFEFF\n]+/, ""));
-  const { header, dataRows } = splitHeader(splitCells(anki.body, anki.delimiter));
+  const { header, dataRows } = splitHeader(splitCells(anki));
   const headerText = header.join();
   const rows = dataRows.filter((row) => row[0] !== header[0] || row.join() !== headerText);
   const columnIndexes = listColumnIndexes(rows).filter(
@@ -45,11 +45,13 @@ export function parseTable(text: string): Table {
   return { header, columnIndexes, groups };
 }
 
-function splitCells(text: string, delimiter: string | undefined): Row[] {
-  const rows = parseRows(text, delimiter);
-  const isOneLineList = rows.length === 1 && !delimiter && !text.includes("\t");
-  const isList = isOneLineList || rows.some((row) => row.length > MAX_COLUMN_COUNT);
-  return isList ? rows.map((row) => [row.join(" ")]) : rows;
+function splitCells({ body, delimiter, isAnkiExport }: ReturnType<typeof splitAnkiHeaders>): Row[] {
+  const rows = parseRows(body, delimiter);
+  const isOneLineList = rows.length === 1 && !isAnkiExport && !body.includes("\t");
+  const lastIndex = isOneLineList ? 0 : MAX_COLUMN_COUNT - 1;
+  return rows.map((row) =>
+    row.length > lastIndex ? [...row.slice(0, lastIndex), row.slice(lastIndex).join(" ")] : row,
+  );
 }
 
 function groupRows(rows: readonly Row[], columnIndex: number): Row[][] {

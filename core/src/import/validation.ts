@@ -21,7 +21,7 @@ export function checkImportText(text: string): void {
   checkImportSize(text.length);
   const start = text.slice(0, INSPECTED_LENGTH);
   const countMatches = (pattern: RegExp) => start.match(pattern)?.length ?? 0;
-  if (start.includes("\0") || countMatches(/\uFFFD/g) > countMatches(/[ぁ-ヺ一-鿿]/g)) {
+  if (countMatches(/[\0\uFFFD]/g) > countMatches(/[ぁ-ヺ一-鿿]/g)) {
     throw new ImportError("not_text");
   }
 }

@@ -1,8 +1,7 @@
 import { normalizeCell } from "./cells.ts";
-import { normalizeTitle } from "./header.ts";
+import { normalizeTitle, STAGE_TITLE } from "./header.ts";
 import type { Row } from "./rows.ts";
 
-const STAGE_TITLE = /^((leitner)?box|(srs|card)?(stage|state|status)(name)?|srs(level)?)$/;
 const STAGE_NUMBER = /^(?:box |stage )?(\d+)/i;
 const WEAK_STAGE_NAME =
   /^(new|unseen|untested|unknown|not |(re)?learning|fail|lapsed|locked|lesson|initiate|apprentice)/i;
