@@ -11,12 +11,14 @@ import type {
   ZonedTime,
 } from "./types.ts";
 
+type DateActivity = ActivityTotals & Pick<DayPeriod, "firstAt" | "lastAt">;
+
 /** The learner's activity, as it is shown at one moment in one time zone. */
 export interface Calendar {
   today: LocalDate;
   streak: Streak;
   /** Holds only dates with at least one review. */
-  activityByDate: ReadonlyMap<LocalDate, ActivityTotals>;
+  activityByDate: ReadonlyMap<LocalDate, DateActivity>;
 }
 
 export function buildCalendar(days: Progress["days"], { now, timeZone }: ZonedTime): Calendar {
@@ -31,18 +33,23 @@ export function buildCalendar(days: Progress["days"], { now, timeZone }: ZonedTi
 }
 
 /**
- * The last day before a change of time zone takes its date in the new zone. It is then never ahead
- * of today, and study on both sides of the change falls on one date.
+ * The last day before each change of time zone takes its date in the present zone. It is then never
+ * ahead of today, and study on both sides of the change falls on one date.
  */
 function sumActivityByDate(sortedDays: readonly DayActivity[], present: DayPeriod) {
-  const activityByDate = new Map<LocalDate, ActivityTotals>();
+  const activityByDate = new Map<LocalDate, DateActivity>();
   for (const [index, day] of sortedDays.entries()) {
-    const date = convertDate(day, day.lastAt, sortedDays[index + 1] ?? present);
-    const { reviews = 0, xp = 0, durationMs = 0 } = activityByDate.get(date) ?? {};
+    const precedesZoneChange = day.timeZone !== (sortedDays[index + 1] ?? present).timeZone;
+    // Zones can be more than 24 hours apart, which puts two days ahead of today.
+    const isConverted = precedesZoneChange || day.date > present.date;
+    const date = isConverted ? convertDate(day, day.lastAt, present) : day.date;
+    const sum = activityByDate.get(date) ?? { ...day, reviews: 0, xp: 0, durationMs: 0 };
     activityByDate.set(date, {
-      reviews: reviews + day.reviews,
-      xp: xp + day.xp,
-      durationMs: durationMs + day.durationMs,
+      reviews: sum.reviews + day.reviews,
+      xp: sum.xp + day.xp,
+      durationMs: sum.durationMs + day.durationMs,
+      firstAt: sum.firstAt,
+      lastAt: Math.max(sum.lastAt, day.lastAt),
     });
   }
   return activityByDate;

@@ -97,10 +97,25 @@ describe("any change of zone, a minute after the fifth day's review", () => {
     });
   });
 
+  test("keeps the day's reviews on today after a change back", () => {
+    assertForEveryChange(({ reviews, now, timeZone }) => {
+      const log = [...reviews, makeReview({ now, timeZone })];
+      const { today, activityByDate } = getCalendar(log, now, reviews[0].timeZone);
+      expect(activityByDate.get(today).reviews).toBe(2);
+    });
+  });
+
   test("keeps that review in today's activity", () => {
     assertForEveryChange(({ reviews, now, timeZone }) => {
       const { today, activityByDate } = getCalendar(reviews.slice(-1), now, timeZone);
       expect([...activityByDate.keys()]).toEqual([today]);
     });
   });
+});
+
+test("no review is ahead of today after a change of 25 hours", () => {
+  const times = ["2026-02-05T23:50+14:00", "2026-02-06T00:10+14:00"].map(Date.parse);
+  const reviews = times.map((now) => makeReview({ now, timeZone: "Pacific/Kiritimati" }));
+  const { activityByDate } = getCalendar(reviews, times[1], "Pacific/Pago_Pago");
+  expect([...activityByDate.keys()]).toEqual(["2026-02-04"]);
 });
