@@ -1,6 +1,6 @@
 import {
   getNextLesson,
-  listDueAndNewWords,
+  hasWordRound,
   listGainedWords,
   summarizeSession,
   type StudySession,
@@ -40,7 +40,7 @@ export function SummaryView({ session }: { session: StudySession }) {
     {
       label: "Read words",
       variant: "secondary",
-      isHidden: listDueAndNewWords({ ...scope, now }).length === 0,
+      isHidden: !hasWordRound({ ...scope, now }),
       onPress: () => startWordRound(newIds, scope.words),
     },
     { label: "Done", keyName: "Space", onPress: navigateBack },

@@ -15,4 +15,4 @@ export {
   type StudyScope,
   type WordScope,
 } from "./types.ts";
-export { buildWordRound, listDueAndNewWords, listGainedWords, listOpenWordsWith } from "./words.ts";
+export { buildWordRound, hasWordRound, listGainedWords, listOpenWordsWith } from "./words.ts";

@@ -6,7 +6,10 @@ import type { LessonChoices, StudyScope } from "./types.ts";
 type LessonOptions = StudyScope & LessonChoices;
 
 /** Returns the unlearned parts of `item` at every depth, each after its own parts. */
-export function getMissingParts(item: KanjiSummary, scope: StudyScope): KanjiSummary[] {
+export function getMissingParts(
+  item: Pick<KanjiSummary, "componentIds">,
+  scope: StudyScope,
+): KanjiSummary[] {
   const missingParts = getItems(scope.catalogue, item.componentIds)
     .filter(({ id }) => !isLearned(scope.itemStates.get(id)))
     .flatMap((part) => [...getMissingParts(part, scope), part]);
@@ -53,5 +56,6 @@ function getPartsOfMarkedItems(scope: StudyScope): Set<KanjiSummary> {
     .filter((state) => state.stateBeforeMark !== null)
     .map(({ kanjiId }) => kanjiId);
   const markedItems = getItems(scope.catalogue, markedIds);
-  return new Set(markedItems.flatMap((item) => getMissingParts(item, scope)));
+  const componentIds = [...new Set(markedItems.flatMap((item) => item.componentIds))];
+  return new Set(getMissingParts({ componentIds }, scope));
 }

@@ -1,14 +1,16 @@
 import type { ItemState } from "../progress/types.ts";
 import type { SessionCard } from "./cards.ts";
+import { shuffleValues, sortByKey } from "./sampling.ts";
 import { listReviewableStates } from "./scope.ts";
-import { createRecallCard, selectWeakest } from "./session.ts";
+import { createRecallCard } from "./session.ts";
 import { type SessionOptions, type Skill, SKILLS, type WordScope } from "./types.ts";
+import { getPracticeRank } from "./weakness.ts";
 import {
   createWordCards,
   isWordOpen,
   listDueAndNewWords,
   listOpenWordsWith,
-  listStudiedWords,
+  rankStudiedWords,
 } from "./words.ts";
 import { canWriteFromMemory, createWritingCard, isKanji, rankWritings } from "./writing.ts";
 
@@ -26,10 +28,8 @@ export function buildPracticeSession(skill: Skill, options: PracticeOptions): Se
         states.filter((state) => canPractiseWriting(state, options)),
         options,
       );
-    case "reading": {
-      const weakestWords = listStudiedWords(options).map(({ word }) => word);
-      return createWordCards(weakestWords.slice(0, options.dailySize), options);
-    }
+    case "reading":
+      return createWordCards(rankStudiedWords(options).slice(0, options.dailySize), options);
   }
 }
 
@@ -50,9 +50,9 @@ export function buildSetPracticeSession(
         options,
       );
     case "reading": {
-      const words = listOpenWordsWith(kanjiIds, options);
-      const rankedWords = new Set([...listDueAndNewWords({ ...options, words }), ...words]);
-      return createWordCards([...rankedWords].slice(0, options.dailySize), options);
+      const setOptions = { ...options, words: listOpenWordsWith(kanjiIds, options) };
+      const words = new Set([...listDueAndNewWords(setOptions), ...rankStudiedWords(setOptions)]);
+      return createWordCards([...words].slice(0, options.dailySize), options);
     }
   }
 }
@@ -73,8 +73,10 @@ function canPractiseWriting(state: ItemState, scope: PracticeScope): boolean {
 }
 
 function createMeaningCards(states: readonly ItemState[], options: SessionOptions): SessionCard[] {
-  const weakestStates = selectWeakest(states, options.dailySize, options);
-  return weakestStates.map((state) => createRecallCard(state, options));
+  const { dailySize, now, random } = options;
+  const rankedStates = sortByKey(states, (state) => getPracticeRank(state, state.lastOrder, now));
+  const cards = rankedStates.slice(0, dailySize).map((state) => createRecallCard(state, options));
+  return shuffleValues(cards, random);
 }
 
 function createWritingCards(states: readonly ItemState[], options: SessionOptions): SessionCard[] {

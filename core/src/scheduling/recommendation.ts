@@ -1,5 +1,6 @@
 import { getEpochDay } from "../progress/dates.ts";
 import type { LocalDate } from "../progress/types.ts";
+import { listPickedLessons } from "./lessons.ts";
 import { getStandardReviewSlotCount } from "./plan.ts";
 import { listReviewableStates } from "./scope.ts";
 import type { PlanOptions, SessionMode } from "./types.ts";
@@ -20,7 +21,8 @@ export function isLongAbsence(lastActiveDate: LocalDate | null, today: LocalDate
 /** Returns the mode of Study home's main button. */
 export function getRecommendedMode(options: RecommendationOptions): SessionMode {
   const { isReturning, dailySize, now } = options;
-  if (isReturning) return "standard";
+  const hasReviewSlot = listPickedLessons(options).length < dailySize;
+  if (isReturning || !hasReviewSlot) return "standard";
   const weakCount = listReviewableStates(options).filter((state) => isWeak(state, now)).length;
   return weakCount > getStandardReviewSlotCount(dailySize) ? "strengthen" : "standard";
 }

@@ -2,9 +2,9 @@ import { DUE_PROBABILITY, getRecallProbability, isDue } from "../progress/memory
 import type { ItemState } from "../progress/types.ts";
 import type { SessionCard } from "./cards.ts";
 import { planSession } from "./plan.ts";
-import { interleaveEvenly, sampleWeighted, shuffleValues } from "./sampling.ts";
+import { interleaveEvenly, sampleWeighted, shuffleValues, sortByKey } from "./sampling.ts";
 import type { SessionMode, SessionOptions } from "./types.ts";
-import { sortWeakestFirst } from "./weakness.ts";
+import { getWeakness } from "./weakness.ts";
 import { createWritingCard, selectWritings } from "./writing.ts";
 
 const WRITING_SHARE_OF_SESSION = 0.2;
@@ -44,12 +44,13 @@ export function createRecallCard(
 }
 
 /** Shuffled, because items that were learned together would otherwise cue each other. */
-export function selectWeakest(
+function selectWeakest(
   states: readonly ItemState[],
   count: number,
   { now, random }: SessionOptions,
 ): ItemState[] {
-  return shuffleValues(sortWeakestFirst(states, now).slice(0, count), random);
+  const sortedStates = sortByKey(states, (state) => -getWeakness(state, now));
+  return shuffleValues(sortedStates.slice(0, count), random);
 }
 
 /** Draws due items with weight 1 − p, and then, if there are too few, the others. */

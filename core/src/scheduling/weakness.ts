@@ -1,6 +1,5 @@
-import { getDecay, getPassCount } from "../progress/memory.ts";
+import { getDecay, getPassCount, isDue } from "../progress/memory.ts";
 import type { Memory } from "../progress/types.ts";
-import { sortByKey } from "./sampling.ts";
 
 const WEAK_THRESHOLD = 1.1;
 
@@ -17,6 +16,10 @@ export function isWeak(memory: Memory, now: number): boolean {
   return getWeakness(memory, now) > WEAK_THRESHOLD;
 }
 
-export function sortWeakestFirst<State extends Memory>(states: readonly State[], now: number) {
-  return sortByKey(states, (state) => -getWeakness(state, now));
+/**
+ * Returns an ascending sort key: due memories, weakest first, and then the least recently reviewed.
+ * A pass changes only a due memory, so weakness alone would repeat a practice session indefinitely.
+ */
+export function getPracticeRank(memory: Memory | null, lastOrder: number, now: number): number {
+  return memory && isDue(memory, now) ? -getWeakness(memory, now) : lastOrder;
 }

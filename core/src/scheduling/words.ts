@@ -1,11 +1,10 @@
 import type { Word } from "../catalogue/types.ts";
 import { isDue } from "../progress/memory.ts";
-import type { WordState } from "../progress/types.ts";
 import type { SessionCard } from "./cards.ts";
 import { shuffleValues, sortByKey } from "./sampling.ts";
 import { canReviewItem } from "./scope.ts";
 import type { SessionOptions, StudyScope, WordScope } from "./types.ts";
-import { sortWeakestFirst } from "./weakness.ts";
+import { getPracticeRank } from "./weakness.ts";
 
 const WORD_ROUND_SIZE = 10;
 
@@ -30,23 +29,25 @@ export function listGainedWords(kanjiIds: readonly string[], scope: WordScope): 
   return sortByKey([...wordsByText.values()], (word) => (word.kanjiIds.length > 1 ? 0 : 1));
 }
 
-/** Returns the open words that have been shown before, weakest first. */
-export function listStudiedWords(options: RoundOptions): (WordState & { word: Word })[] {
+/** Returns the open words that have been shown before, in the order of `getPracticeRank`. */
+export function rankStudiedWords(options: RoundOptions): Word[] {
   const entries = options.words.flatMap((word) => {
     const state = options.wordStates.get(word.id);
-    return state && isWordOpen(word, options) ? { ...state, word } : [];
+    if (!state || !isWordOpen(word, options)) return [];
+    return { word, rank: getPracticeRank(state, state.lastOrder, options.now) };
   });
-  return sortWeakestFirst(entries, options.now);
+  return sortByKey(entries, ({ rank }) => rank).map(({ word }) => word);
 }
 
 /** Returns the due words, weakest first, and then the open words that have never been shown. */
 export function listDueAndNewWords(options: RoundOptions): Word[] {
-  const { words, wordStates, now } = options;
-  const dueWords = listStudiedWords(options)
-    .filter((entry) => isDue(entry, now))
-    .map(({ word }) => word);
-  const newWords = words.filter((word) => !wordStates.has(word.id) && isWordOpen(word, options));
-  return [...dueWords, ...newWords];
+  const words = options.words.filter((word) => isWordDueOrNew(word, options));
+  return [...new Set([...rankStudiedWords({ ...options, words }), ...words])];
+}
+
+/** Tells whether `buildWordRound` has a card. */
+export function hasWordRound(options: RoundOptions): boolean {
+  return options.words.some((word) => isWordDueOrNew(word, options));
 }
 
 /** Returns the round that a summary offers. Of the new words, those with `newKanjiIds` come first. */
@@ -71,6 +72,11 @@ export function createWordCards(
     ...newWords.map((word) => createWordCard("word-lesson", word)),
     ...newWords.map((word) => ({ ...createWordCard("word-recall", word), role: "check" as const })),
   ];
+}
+
+function isWordDueOrNew(word: Word, options: RoundOptions): boolean {
+  const state = options.wordStates.get(word.id);
+  return (!state || isDue(state, options.now)) && isWordOpen(word, options);
 }
 
 function createWordCard(kind: "word-lesson" | "word-recall", word: Word): SessionCard {

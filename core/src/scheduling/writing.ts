@@ -3,7 +3,7 @@ import type { ItemState, LocalDate, WritingState } from "../progress/types.ts";
 import type { SessionCard } from "./cards.ts";
 import { sortByKey } from "./sampling.ts";
 import type { SessionOptions, StudyScope } from "./types.ts";
-import { getWeakness } from "./weakness.ts";
+import { getPracticeRank, getWeakness } from "./weakness.ts";
 
 /** Lower than the threshold for meanings, because writing is forgotten sooner. */
 const WEAK_WRITING_THRESHOLD = 0.4;
@@ -51,22 +51,24 @@ export function selectWritings(
   );
 }
 
-/** Orders `states` for practice: weak writings, the other traced kanji, and then the untraced. */
+/** Orders `states` for practice: weak writings, and then the others by `getPracticeRank`. */
 export function rankWritings(
   states: readonly ItemState[],
-  { guideAlwaysShown, now }: SessionOptions,
+  { guideAlwaysShown, now, today }: SessionOptions,
 ): ItemState[] {
   // Tracing does not change a writing's weakness.
   if (guideAlwaysShown) return sortByKey(states, ({ writingPasses }) => writingPasses);
-  const tracedStates = sortWeakestWritingFirst(states.filter(isTraced), now);
-  return [...new Set([...listWeakWritings(states, now), ...tracedStates, ...states])];
+  const rankedStates = sortByKey(states, (state) =>
+    getPracticeRank(canWriteFromMemory(state, today) ? state.writing : null, state.lastOrder, now),
+  );
+  return [...new Set([...listWeakWritings(states, now), ...rankedStates])];
 }
 
 function listWeakWritings(states: readonly ItemState[], now: number): ItemState[] {
   const weakStates = states
     .filter(isTraced)
     .filter((state) => isGraded(state) && getWeakness(state.writing, now) > WEAK_WRITING_THRESHOLD);
-  return sortWeakestWritingFirst(weakStates, now);
+  return sortByKey(weakStates, ({ writing }) => -getWeakness(writing, now));
 }
 
 /** Returns at most one item: a recently traced kanji, or else the first on the path. */
@@ -76,10 +78,6 @@ function selectNewWriting(states: readonly ItemState[], now: number): ItemState[
     ({ writing }) => writing && getWeakness(writing, now) <= RECENT_TRACE_THRESHOLD,
   );
   return [...recentStates, ...newStates].slice(0, 1);
-}
-
-function sortWeakestWritingFirst(states: readonly TracedState[], now: number): TracedState[] {
-  return sortByKey(states, ({ writing }) => -getWeakness(writing, now));
 }
 
 function isTraced(state: ItemState): state is TracedState {

@@ -102,6 +102,22 @@ describe("practice of a set", () => {
     ]);
   });
 
+  test.each(["meaning", "writing", "reading"])(
+    "in %s takes the least recently reviewed item when none is due",
+    (skill) => {
+      const states = [
+        makeState("一", 21, 2, { lastOrder: 2, writing: makeWriting(21, 2) }),
+        makeState("木", 21, 1, { lastOrder: 1, writing: makeWriting(21, 1) }),
+      ];
+      const options = makeOptions(SMALL_CATALOGUE, states, { words: WORDS, dailySize: 1 });
+      const cards = buildSetPracticeSession(skill, [..."一木"], {
+        ...options,
+        wordStates: options.itemStates,
+      });
+      expect(getCardIds(cards)).toEqual(["木"]);
+    },
+  );
+
   test("teaches the open words of its kanji", () => {
     expect(formatCards(buildSetPracticeSession("reading", ["本"], makeWordOptions()))).toEqual([
       "word-lesson 一本",

@@ -27,6 +27,11 @@ describe("getRecommendedMode", () => {
     expect(getMode(100, { isReturning: true })).toBe("standard");
   });
 
+  test("is standard when picks take every slot", () => {
+    const pickedIds = Array.from({ length: 15 }, (_, index) => `unseen-${index}`);
+    expect(getMode(100, { pickedIds })).toBe("standard");
+  });
+
   test("does not count locked items", () => {
     expect(getMode(10, { isLocked: ({ id }) => id === "learned-0" })).toBe("standard");
   });
