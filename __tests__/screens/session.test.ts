@@ -1,5 +1,6 @@
 import { screen } from "expo-router/testing-library";
 
+import { getTimeAfter, makeReview } from "../../core/test/progress/fixtures";
 import { SYNC_DELAY_MS } from "../services/support/device";
 import {
   advanceTime,
@@ -48,6 +49,60 @@ test("a subscriber's charts show a lesson", async () => {
   expect(screen.getByRole("img", { name: "Chart: Kanji learned" })).toBeOnTheScreen();
 });
 
+describe("a quick check", () => {
+  async function reachQuickCheck() {
+    await launchApp("/");
+    await pressButtons("Start", ...Array(5).fill("Got it"));
+  }
+
+  test("resumes at its own count after a relaunch", async () => {
+    await reachQuickCheck();
+    await passCard();
+    await relaunchApp();
+    expectText("Quick check");
+    expectText("2 of 6");
+  });
+
+  test("is skipped with one tap", async () => {
+    await reachQuickCheck();
+    await pressButtons("Skip quick check");
+    expectText("6 of 15");
+  });
+});
+
+describe("a word round", () => {
+  async function startWordRound() {
+    const { account } = await launchApp("/");
+    await pressButtons("Start", "Got it", "End session", "Read words");
+    return account;
+  }
+
+  test("shows a new word, and then asks for it", async () => {
+    const account = await startWordRound();
+    await finishSession();
+    await advanceTime(SYNC_DELAY_MS);
+    expect(account.reviews.filter(({ wordId }) => wordId === "木:き")).toMatchObject([
+      { kind: "word-lesson", xp: 0 },
+      { kind: "word-recall", xp: 5 },
+    ]);
+  });
+
+  test("hides the reading until Show answer", async () => {
+    await startWordRound();
+    while (getCurrentCard().kind === "word-lesson") await pressButtons("Got it");
+    expect(screen.queryByText("き")).toBeNull();
+    await pressButtons("Show answer");
+    expect(screen.getByRole("img", { name: "木, き" })).toBeOnTheScreen();
+  });
+});
+
+test("the first-day card returns when every mark is undone", async () => {
+  await launchApp("/", {
+    reviews: [makeReview({ kind: "known" }), makeReview({ kind: "unmark", now: getTimeAfter(1) })],
+  });
+  expectText("Can you read kana?");
+});
+
 describe("Undo", () => {
   async function undoFirstRecall() {
     const { account } = await launchApp("/");
@@ -82,6 +137,8 @@ test("offline answers survive a relaunch, and are uploaded once on reconnection"
   await setOnline(false);
   await pressButtons("Start");
   const cards = await finishSession();
+  // The undo windows must end first: `renderRouter` discards the timers that a launch starts.
+  await advanceTime(SYNC_DELAY_MS);
   await relaunchApp();
   await advanceTime(SYNC_DELAY_MS);
   expect(account.reviews).toEqual([]);

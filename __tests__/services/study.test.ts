@@ -1,4 +1,11 @@
-import { getCatalogueIndex, getCurrentCard, MS_PER_DAY } from "@sumizora/core";
+import {
+  buildCalendar,
+  getCatalogueIndex,
+  getCurrentCard,
+  getItemPosition,
+  isDoneForToday,
+  MS_PER_DAY,
+} from "@sumizora/core";
 import { describe, expect, test } from "vitest";
 
 import { UNDO_WINDOW_MS } from "@/services/reviews/review-queue";
@@ -229,6 +236,14 @@ describe("undo", () => {
     expect(study.getCard()).toEqual({ kind: "lesson", kanjiId: items[0].id });
   });
 
+  test("does not delay an upload beyond its window after a restart", async () => {
+    const study = await startRecalls();
+    study.answerCard(PASS);
+    study.restartApp();
+    await study.device.clock.advanceBy(SYNC_DELAY_MS);
+    expect(study.account.reviews.at(-1).kind).toBe("recall");
+  });
+
   test("lasts five seconds from the latest grade", async () => {
     const study = await startRecalls();
     study.answerCard(PASS);
@@ -241,26 +256,66 @@ describe("undo", () => {
   });
 });
 
-describe("finishedOn", () => {
-  test("is set when every item of a daily session is answered", async () => {
-    const study = await startLessons();
-    while (study.getCard()) study.answerCard(PASS);
-    expect(study.restartApp().store.getState().finishedOn).toBe(
-      study.app.user.todayStore.getState(),
-    );
-  });
+describe("Done for today", () => {
+  function isDone({ app, device, store }) {
+    const { days, itemStates } = app.getProgress();
+    const { timeZone, dailySize } = app.user.settings.store.getState();
+    const calendar = buildCalendar(days, { now: device.clock.now(), timeZone });
+    return isDoneForToday(store.getState().finishedAt, calendar, { itemStates, dailySize });
+  }
 
-  test("is not set by a session that ends early", async () => {
+  /** Answers cards until the lesson of the one-based `itemNumber` is recorded. */
+  function answerThroughItem(study, itemNumber) {
+    while (getItemPosition(study.getSavedSession()).number < itemNumber) study.answerCard(PASS);
+    study.answerCard(PASS);
+  }
+
+  test("holds after a restart, for a session of one lesson and marks", async () => {
     const study = await startLessons();
     study.answerCard(PASS);
-    study.endSession();
-    expect(study.store.getState().finishedOn).toBeNull();
+    while (study.getCard().kind === "lesson") study.markCardKnown(0);
+    expect(isDone(study.restartApp())).toBe(true);
   });
 
-  test("is not set by marks alone", async () => {
+  test("holds on another device", async () => {
+    const [first, second] = (await createSignedInPair()).map(attachStudy);
+    first.startSession("standard");
+    answerThroughItem(first, 15);
+    await first.app.syncNow();
+    await second.app.syncNow();
+    expect(isDone(second)).toBe(true);
+  });
+
+  test("does not count quick checks as items", async () => {
     const study = await startLessons();
+    answerThroughItem(study, 14);
+    study.endSession();
+    expect(isDone(study)).toBe(false);
+  });
+
+  test("does not follow from marks alone", async () => {
+    const study = await startLessons();
+    recordLessons(study.app, ["山"]);
     while (study.getCard()) study.markCardKnown(0);
-    expect(study.store.getState().finishedOn).toBeNull();
+    expect(isDone(study)).toBe(false);
+  });
+
+  test("does not follow from the last quick check of yesterday's session", async () => {
+    const study = await startLessons();
+    answerThroughItem(study, 15);
+    study.device.clock.shiftWallTime(MS_PER_DAY);
+    study.app.emitForeground();
+    study.answerCard(PASS);
+    expect(isDone(study)).toBe(false);
+  });
+
+  test("does not return when a change of zone repeats the date", async () => {
+    const study = await startLessons();
+    answerThroughItem(study, 15);
+    study.app.user.settings.updateSettings({ timeZone: "Pacific/Honolulu" });
+    study.device.clock.shiftWallTime(MS_PER_DAY);
+    study.answerCard(PASS);
+    expect(isDone(study)).toBe(false);
   });
 });
 

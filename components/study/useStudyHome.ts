@@ -1,28 +1,35 @@
 import {
   getNextLesson,
   getRecommendedMode,
+  isDoneForToday,
+  isLearned,
   isLongAbsence,
   isSessionInProgress,
   type SessionMode,
 } from "@sumizora/core";
 import { router, useFocusEffect } from "expo-router";
 import { useCallback } from "react";
+import { useStore } from "zustand";
 
 import { useCalendar } from "@/hooks/useCalendar";
 import { usePlanOptions } from "@/hooks/useStudyScope";
 import { useStudyService, useStudyState } from "@/hooks/useStudyService";
+import { useUserServices } from "@/hooks/useUserServices";
 
 export type StudyHome = ReturnType<typeof useStudyHome>;
 
 export function useStudyHome() {
   const study = useStudyService();
-  const { session, finishedOn } = useStudyState((state) => state);
+  const canResume = useStudyState(({ session }) => isSessionInProgress(session));
+  const finishedAt = useStudyState((state) => state.finishedAt);
+  const hasSynced = useStore(useUserServices().sync.store, (state) => state.hasSynced);
   const planOptions = usePlanOptions();
-  const { today, streak, activityByDate } = useCalendar();
+  const calendar = useCalendar();
 
-  const { reviews = 0, xp = 0 } = activityByDate.get(today) ?? {};
+  const { today, streak, activityByDate } = calendar;
   const isReturning = isLongAbsence(streak.lastActiveDate, today);
-  const canResume = isSessionInProgress(session);
+  const hasProgress =
+    activityByDate.size > 0 || [...planOptions.itemStates.values()].some(isLearned);
 
   const resumeSession = useCallback(() => {
     study.resumeSession();
@@ -42,11 +49,10 @@ export function useStudyHome() {
 
   return {
     streakLength: streak.current,
-    todayXp: xp,
-    isBeginner: planOptions.itemStates.size === 0,
+    todayXp: activityByDate.get(today)?.xp ?? 0,
+    isBeginner: hasSynced && !hasProgress,
     isReturning,
-    // The review count shows a session that was finished on another device.
-    isDone: !canResume && (finishedOn === today || reviews >= planOptions.dailySize),
+    isDone: !canResume && isDoneForToday(finishedAt, calendar, planOptions),
     mainAction: canResume
       ? ("resume" as const)
       : getRecommendedMode({ ...planOptions, isReturning }),

@@ -41,7 +41,7 @@ export function migrateStudyV1({ storage, collections }: StudyContext): void {
   collections.picks.setValues(pickedIds.map((id, index) => [id, { order: -index }]));
   const state: SavedStudyState = {
     session: v1State.session && convertSession(v1State.session),
-    finishedOn: null,
+    finishedAt: null,
   };
   if (storage.write(STUDY_STORAGE_KEY, state)) storage.remove(V1_STORAGE_KEY);
 }

@@ -5,7 +5,7 @@ import {
   createReviewInput,
   endSession,
   getCurrentCard,
-  isDailySessionComplete,
+  getFinishTime,
   isSessionInProgress,
   queueTracing,
   skipQuickCheck,
@@ -25,17 +25,14 @@ type Transition = (session: StudySession) => StudySession;
 
 /** Acts on the current card. Each answer is in the review log before the session moves on. */
 export function createSessionActions(context: StudyContext, { store, saveState }: StudyStore) {
-  const { ports, reviewLog, todayStore } = context;
+  const { ports, reviewLog } = context;
 
   const showNextCard: Transition = (session) => advanceSession(session, getSessionOptions(context));
 
   function saveSession(session: StudySession, changes?: Partial<StudyState>): void {
-    const { finishedOn } = store.getState();
-    saveState({
-      session,
-      finishedOn: isDailySessionComplete(session) ? todayStore.getState() : finishedOn,
-      ...changes,
-    });
+    const { session: previous, finishedAt } = store.getState();
+    const finishTime = previous && getFinishTime(previous, session);
+    saveState({ session, finishedAt: finishTime ?? finishedAt, ...changes });
   }
 
   function updateSession(transition: Transition): void {
@@ -49,7 +46,7 @@ export function createSessionActions(context: StudyContext, { store, saveState }
     transition: Transition,
     overrides?: { kind: ReviewKind },
   ): void {
-    const { session, finishedOn } = store.getState();
+    const { session, finishedAt } = store.getState();
     const cardInput = session && createReviewInput(session, answer);
     if (!session || !cardInput) return;
 
@@ -58,7 +55,7 @@ export function createSessionActions(context: StudyContext, { store, saveState }
     const review = reviewLog.recordReviews([input], { undoable })?.[0];
     if (!review) return;
 
-    const previousState = { session: addUnrecordedTime(session, answer.durationMs), finishedOn };
+    const previousState = { session: addUnrecordedTime(session, answer.durationMs), finishedAt };
     saveSession(transition(addReview(session, review, getStudyScope(context).itemStates)), {
       undoTarget: undoable ? { reviewId: review.id, previousState } : null,
     });

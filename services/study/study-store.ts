@@ -14,8 +14,8 @@ export const STUDY_STORAGE_KEY = "study.v2";
 
 const savedStateSchema = z.object({
   session: studySessionSchema.nullable(),
-  /** The last date on which every item of a daily session was answered. */
-  finishedOn: z.iso.date().nullable(),
+  /** When a Start or Strengthen session was last finished, in epoch milliseconds. */
+  finishedAt: z.number().nullable(),
 });
 
 export type SavedStudyState = z.infer<typeof savedStateSchema>;
@@ -36,7 +36,7 @@ export function createStudyStore(context: StudyContext) {
   const restoredSession = validateSession(savedState?.session ?? null);
   const store = createStore<StudyState>(() => ({
     session: restoredSession,
-    finishedOn: savedState?.finishedOn ?? null,
+    finishedAt: savedState?.finishedAt ?? null,
     isInterrupted: isSessionInProgress(restoredSession),
     undoTarget: null,
   }));
@@ -53,7 +53,7 @@ export function createStudyStore(context: StudyContext) {
   function saveState(changes: Partial<StudyState>): void {
     const state = { ...store.getState(), ...changes };
     const session = validateSession(state.session);
-    storage.write(STUDY_STORAGE_KEY, { session, finishedOn: state.finishedOn });
+    storage.write(STUDY_STORAGE_KEY, { session, finishedAt: state.finishedAt });
     store.setState({ ...state, session });
   }
 

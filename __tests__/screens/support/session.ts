@@ -8,6 +8,8 @@ const BUTTON_NAMES = {
   lesson: ["Got it"],
   recall: ["Show answer", "Knew it"],
   writing: ["Continue"],
+  "word-lesson": ["Got it"],
+  "word-recall": ["Show answer", "Knew it"],
 };
 
 export function getCurrentCard() {

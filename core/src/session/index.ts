@@ -3,12 +3,8 @@ export {
   getDifferingPartIds,
   getDifferingStrokeIndexes,
 } from "./comparison.ts";
-export {
-  getItemPosition,
-  getQuickCheckPosition,
-  isDailySessionComplete,
-  type SessionPosition,
-} from "./position.ts";
+export { getFinishTime, isDoneForToday } from "./completion.ts";
+export { getItemPosition, getQuickCheckPosition, type SessionPosition } from "./position.ts";
 export {
   createReviewInput,
   createSession,

@@ -1,7 +1,6 @@
-import { isStudyReview } from "../progress/grading.ts";
 import type { SessionCard } from "../scheduling/cards.ts";
 import { listQuickCheckIndexes } from "./quick-check.ts";
-import { getCurrentCard, type StudySession } from "./state.ts";
+import type { StudySession } from "./state.ts";
 
 export interface SessionPosition {
   /** One-based. */
@@ -14,20 +13,14 @@ export function getItemPosition({ cards, cardIndex }: StudySession): SessionPosi
   return { number: countItems(cards.slice(0, cardIndex + 1)), count: countItems(cards) };
 }
 
-/** Returns undefined unless the current card belongs to a quick check. */
+/** Returns undefined outside a quick check. A repeat within one keeps the position before it. */
 export function getQuickCheckPosition(session: StudySession): SessionPosition | undefined {
-  if (getCurrentCard(session)?.role !== "check") return undefined;
   const indexes = listQuickCheckIndexes(session);
-  return { number: indexes.indexOf(session.cardIndex) + 1, count: indexes.length };
+  if (indexes.length === 0) return undefined;
+  const shownIndexes = indexes.filter((index) => index <= session.cardIndex);
+  return { number: shownIndexes.length, count: indexes.length };
 }
 
-function countItems(cards: readonly SessionCard[]): number {
+export function countItems(cards: readonly SessionCard[]): number {
   return cards.filter(({ role }) => role === undefined).length;
-}
-
-/** Tells whether Start's or Strengthen's items are all behind the learner, with some study done. */
-export function isDailySessionComplete({ mode, cards, cardIndex, reviews }: StudySession): boolean {
-  return (
-    mode !== "practice" && countItems(cards.slice(cardIndex)) === 0 && reviews.some(isStudyReview)
-  );
 }

@@ -28,14 +28,15 @@ export function buildQuickCheck(
   return [...cards, { kanjiId: tracedItem.id, kind: "writing", hasGuide: true, role: "check" }];
 }
 
-/** Returns the indexes of the cards in the quick check that surrounds the current card. */
+/** Returns the indexes of the cards in the quick check that surrounds the current card, if any. */
 export function listQuickCheckIndexes({ cards, cardIndex }: StudySession): number[] {
   const previousItemIndex = cards.findLastIndex(({ role }, index) => index <= cardIndex && !role);
   const indexes: number[] = [];
   for (let index = previousItemIndex + 1; cards[index]?.role; index++) {
     if (cards[index]?.role === "check") indexes.push(index);
   }
-  return indexes;
+  const isSurrounded = Math.min(...indexes) <= cardIndex && cardIndex <= Math.max(...indexes);
+  return isSurrounded ? indexes : [];
 }
 
 /** Prefers a kanji to a part, and then the one that contains most of the others. */

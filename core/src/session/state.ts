@@ -4,6 +4,7 @@ import { reviewSchema } from "../contract/reviews.ts";
 import { isLearned } from "../progress/memory.ts";
 import type { ReviewInput } from "../progress/review.ts";
 import { type SessionCard, sessionCardSchema } from "../scheduling/cards.ts";
+import { getMissingParts } from "../scheduling/lessons.ts";
 import { canReviewItem } from "../scheduling/scope.ts";
 import { SESSION_MODES, type StudyScope } from "../scheduling/types.ts";
 import { isWordOpen } from "../scheduling/words.ts";
@@ -76,21 +77,27 @@ export function isSessionInProgress(session: StudySession | null): boolean {
 
 /** The dataset, the entitlement or another device's progress can change under a session. */
 export function removeUnavailableCards(session: StudySession, scope: StudyScope): StudySession {
+  const pendingLessonIds = session.cards
+    .slice(session.cardIndex)
+    .flatMap(({ kind, kanjiId }) => (kind === "lesson" ? kanjiId : []));
   const cards = session.cards.filter(
-    (card, index) => index < session.cardIndex || isCardAvailable(card, scope),
+    (card, index) => index < session.cardIndex || isCardAvailable(card, pendingLessonIds, scope),
   );
   if (cards.length === session.cards.length) return session;
   const hasSameCard = cards[session.cardIndex] === getCurrentCard(session);
   return hasSameCard ? { ...session, cards } : { ...session, cards, ...INITIAL_CARD_STATE };
 }
 
-function isCardAvailable(card: SessionCard, scope: StudyScope): boolean {
+function isCardAvailable(
+  card: SessionCard,
+  pendingLessonIds: string[],
+  scope: StudyScope,
+): boolean {
   switch (card.kind) {
     case "lesson": {
       const item = scope.catalogue.itemsById.get(card.kanjiId);
-      return (
-        item !== undefined && !scope.isLocked(item) && !isLearned(scope.itemStates.get(item.id))
-      );
+      if (!item || scope.isLocked(item) || isLearned(scope.itemStates.get(item.id))) return false;
+      return getMissingParts(item, scope).every(({ id }) => pendingLessonIds.includes(id));
     }
     case "recall":
     case "writing":

@@ -61,12 +61,14 @@ export function queueTracing(session: StudySession): StudySession {
   ]);
 }
 
-/** Removes the unanswered cards of the current quick check. Repeats stay. */
+/** Removes the current card and the rest of its quick check. Later repeats stay. */
 export function skipQuickCheck(session: StudySession): StudySession {
-  const skippedIndexes = listQuickCheckIndexes(session).filter(
-    (index) => index >= session.cardIndex,
+  const { cardIndex } = session;
+  const checkIndexes = listQuickCheckIndexes(session);
+  if (checkIndexes.length === 0) return session;
+  const cards = session.cards.filter(
+    (_, index) => index < cardIndex || (index > cardIndex && !checkIndexes.includes(index)),
   );
-  const cards = session.cards.filter((_, index) => !skippedIndexes.includes(index));
   return { ...session, ...INITIAL_CARD_STATE, cards };
 }
 

@@ -12,6 +12,7 @@ import {
   getItemPosition,
   getQuickCheckPosition,
   queueTracing,
+  removeUnavailableCards,
   skipQuickCheck,
   summarizeSession,
 } from "../../src/index.ts";
@@ -65,6 +66,12 @@ describe("a quick check", () => {
     return player;
   }
 
+  function reachRepeatInCheck() {
+    const player = startFirstCheck();
+    for (const result of ["fail", "pass", "pass", "pass"]) player.answerCard(result);
+    return player.session;
+  }
+
   test("follows five lessons, and the last card", () => {
     expect(formatKinds(createPlayer(LESSONS).finishSession())).toBe("lllllrrrrrllrr");
   });
@@ -89,6 +96,10 @@ describe("a quick check", () => {
     expect(getQuickCheckPosition(player.session)).toEqual({ number: 2, count: 5 });
   });
 
+  test("keeps its count on a repeat", () => {
+    expect(getQuickCheckPosition(reachRepeatInCheck())).toEqual({ number: 4, count: 5 });
+  });
+
   test("leaves the session's counter as it is", () => {
     expect(getItemPosition(startFirstCheck().session)).toEqual({ number: 5, count: 7 });
   });
@@ -100,6 +111,15 @@ describe("a quick check", () => {
       kind: "lesson",
       kanjiId: "口",
     });
+  });
+
+  test("is skipped from a repeat too", () => {
+    expect(getCurrentCard(skipQuickCheck(reachRepeatInCheck())).kanjiId).toBe("口");
+  });
+
+  test("removes no item when it is skipped twice", () => {
+    const session = skipQuickCheck(startFirstCheck().session);
+    expect(skipQuickCheck(session)).toBe(session);
   });
 
   test("adds XP but no items to the summary", () => {
@@ -136,4 +156,10 @@ describe("a forgotten card", () => {
     });
     expect(formatKinds(player.finishSession("木人一"))).toBe("rcrcrrrr");
   });
+});
+
+test("a lesson is dropped when a part is neither learned nor taught before it", () => {
+  const { session } = createPlayer(makeCards("lesson", "人亻休"));
+  const { cards } = removeUnavailableCards(session, makeOptions(getCatalogueIndex()));
+  expect(cards).toEqual(makeCards("lesson", "人亻"));
 });
