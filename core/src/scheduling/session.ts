@@ -24,8 +24,11 @@ export function buildSession(mode: SessionMode, options: SessionOptions): Sessio
   const recalls = selectRecalls(otherStates, reviewCount - writings.length, options);
 
   const recallCards = recalls.map((state) => createRecallCard(state, options));
+  // A skipped writing card records nothing, so its item's meaning would otherwise never be asked.
   const writingSlotCards = writings.map((state) =>
-    state.needsRecall ? createRecallCard(state, options) : createWritingCard(state, options),
+    state.needsRecall || isWeaknessOutlier(state, otherStates, options.now)
+      ? createRecallCard(state, options)
+      : createWritingCard(state, options),
   );
   const lessonCards = lessons.map(({ id }): SessionCard => ({ kanjiId: id, kind: "lesson" }));
   return interleaveEvenly(interleaveEvenly(recallCards, writingSlotCards), lessonCards);

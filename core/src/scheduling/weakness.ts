@@ -2,6 +2,7 @@ import { getDecay, getPassCount, isDue } from "../progress/memory.ts";
 import type { Memory } from "../progress/types.ts";
 
 const WEAK_THRESHOLD = 1.1;
+const OUTLIER_RATIO = 2;
 
 /**
  * Returns the decay of `memory`, divided by its passes if it has no lapse. The fixed grading
@@ -22,4 +23,10 @@ export function isWeak(memory: Memory, now: number): boolean {
  */
 export function getPracticeRank(memory: Memory | null, lastOrder: number, now: number): number {
   return memory && isDue(memory, now) ? -getWeakness(memory, now) : lastOrder;
+}
+
+/** Tells whether `memory` is weak, and far weaker than each of `others`. */
+export function isWeaknessOutlier(memory: Memory, others: readonly Memory[], now: number): boolean {
+  const threshold = getWeakness(memory, now) / OUTLIER_RATIO;
+  return isWeak(memory, now) && others.every((other) => getWeakness(other, now) < threshold);
 }

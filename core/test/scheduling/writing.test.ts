@@ -76,6 +76,11 @@ describe("writing slots", () => {
     expect(getCardIds(cards, "recall")).toContain("learned-5");
   });
 
+  test("ask for a meaning that has become far weaker than all others", () => {
+    const cards = buildCards({ 5: { writing: WEAK_WRITING, stability: 0.5, lapses: 1 } });
+    expect(getCardIds(cards, "recall")).toContain("learned-5");
+  });
+
   test("are one of three due items", () => {
     const options = makeOptionsFromProbabilities([0.5, 0.5, 0.5], 20, { writingEnabled: true });
     expect(getCardIds(buildSession("standard", options), "writing")).toHaveLength(1);
