@@ -16,9 +16,10 @@ test("settings that were changed offline reach the account", async ({ page, cont
   await context.setOffline(true);
   await getButton(page, "More items").click();
   await page.getByRole("switch", { name: "Writing in sessions" }).click();
+  await page.getByRole("switch", { name: "Always show the guide" }).click();
   await page.getByText("Romaji beside readings").click();
   await getButton(page, /^Time zone/).click();
-  await page.getByLabel("City or country").fill("osaka");
+  await page.getByLabel("City or country").fill("kyoto");
   await expectAccessible(page);
   await getButton(page, /^Tokyo/).click();
   await expect(getButton(page, "Time zone Tokyo")).toBeVisible();
@@ -29,6 +30,7 @@ test("settings that were changed offline reach the account", async ({ page, cont
     .toMatchObject({
       dailySize: { value: 16 },
       writingEnabled: { value: false },
+      guideAlwaysShown: { value: true },
       romajiEnabled: { value: true },
       timeZone: { value: "Asia/Tokyo" },
     });

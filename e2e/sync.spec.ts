@@ -1,7 +1,14 @@
 import type { Page } from "@playwright/test";
 
 import { callApi, downloadReviews, listPathLessons, seedHistory } from "./support/api.ts";
-import { getButton, getHeading, launchApp, openTab, signIn } from "./support/app.ts";
+import {
+  expectAccessible,
+  getButton,
+  getHeading,
+  launchApp,
+  openTab,
+  signIn,
+} from "./support/app.ts";
 import { IS_DEV_TARGET } from "./support/environment.ts";
 import { expect, test } from "./support/fixtures.ts";
 import {
@@ -77,6 +84,20 @@ test("a second browser shows identical progress", async ({ page, browser, accoun
     expect(await secondPage.innerText("body")).toBe(await page.innerText("body"));
   }).toPass();
   await secondPage.close();
+});
+
+test("a failed first sync shows no beginner's screen", async ({ page, account }) => {
+  await seedHistory(account, listPathLessons(20));
+  await setFault(account, "500");
+  await signIn(page, account);
+  await openTab(page, "Stats");
+  await expect(getHeading(page, "Your progress isn’t here yet")).toBeVisible();
+  await expect(getTile(page, "Reviews: 0")).toBeHidden();
+  await expectAccessible(page);
+
+  await setFault(account, null);
+  await page.reload();
+  await expect(getTile(page, "Reviews: 20")).toBeVisible();
 });
 
 test("a 500 shows a toast, and the upload is retried", async ({ page, account }) => {
@@ -197,15 +218,15 @@ test("a full store loses no answer silently", async ({ page, context, account })
 
 test("a screen that failed to download opens after a retry", async ({ page, account }) => {
   test.skip(IS_DEV_TARGET, "Only a web export is split into several scripts.");
-  const screensScript = /\/screens[-.]/;
-  await page.route(screensScript, (route) => route.abort());
-  await launchApp(page, account, "/known");
+  const detailsScript = /catalogue-details/;
+  await page.route(detailsScript, (route) => route.abort());
+  await launchApp(page, account, "/story/山");
   await expect(page.getByText("This hasn’t downloaded yet")).toBeVisible();
-  await expect(getButton(page, "Back")).toBeVisible();
+  await expect(getButton(page, "Close")).toBeVisible();
 
-  await page.unroute(screensScript);
+  await page.unroute(detailsScript);
   await getButton(page, "Try again").click();
-  await expect(page.getByRole("checkbox", { name: /N5/ })).toBeVisible();
+  await expect(page.getByRole("textbox", { name: "Your story" })).toBeVisible();
 });
 
 test.describe("with the service worker", () => {

@@ -1,0 +1,51 @@
+import { screen } from "expo-router/testing-library";
+import { createMMKV } from "react-native-mmkv";
+
+import { createHistory } from "../services/support/reviews";
+import { advanceTime, expectText, launchApp, pressButtons, relaunchApp } from "./support/app";
+import { openTab } from "./support/navigation";
+
+const FAILURE_TITLE = "Your progress isn’t here yet";
+
+/** Opens `url` on a device whose first sync gets one page of reviews, and then `getNextPage()`. */
+async function launchDuringFirstSync(url: string, getNextPage = () => Promise.reject()) {
+  const { account } = await launchApp("/profile");
+  account.reviews = createHistory(600);
+  createMMKV({ id: "sumizora.v1.checkpoints" }).clearAll();
+  const workingFetch = globalThis.fetch;
+  globalThis.fetch = (path, init) =>
+    path === "/reviews?after=500" ? getNextPage() : workingFetch(path, init);
+
+  const app = await relaunchApp(url);
+  // renderRouter resets the fake timers, and with them the launch sync.
+  void app.services.auth.store.getState().userServices.sync.syncNow();
+  await advanceTime();
+  return { ...app, repairLink: () => (globalThis.fetch = workingFetch) };
+}
+
+test.each(["/", "/constellation", "/stats"])("%s shows the download's progress", async (url) => {
+  await launchDuringFirstSync(url, () => new Promise(() => {}));
+  expectText("500 of 600 reviews");
+});
+
+test("Retry completes a failed download, and reveals the screen", async () => {
+  const { repairLink } = await launchDuringFirstSync("/stats");
+  expectText(FAILURE_TITLE);
+  repairLink();
+  await pressButtons("Retry");
+  expect(screen.getByLabelText("Reviews: 600")).toBeOnTheScreen();
+});
+
+test("Study anyway opens Study, with a notice", async () => {
+  const { getPathname } = await launchDuringFirstSync("/stats");
+  await pressButtons("Study anyway");
+  expect(getPathname()).toBe("/");
+  expectText("Not synced yet");
+});
+
+test("Stats keeps waiting after Study anyway", async () => {
+  await launchDuringFirstSync("/");
+  await pressButtons("Study anyway");
+  await openTab("Stats");
+  expectText(FAILURE_TITLE);
+});
