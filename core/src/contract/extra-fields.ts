@@ -21,8 +21,11 @@ export type ExtraFields = Record<string, unknown>;
  * together as JSON, so a new field needs no change to any store.
  */
 export function getExtraFields(review: Partial<Review>): ExtraFields | undefined {
-  const entries = Object.entries(review).filter(
-    ([name, value]) => !BASE_FIELD_NAMES.has(name) && value !== undefined,
-  );
-  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
+  let extraFields: ExtraFields | undefined;
+  for (const name in review) {
+    if (BASE_FIELD_NAMES.has(name) || review[name] === undefined) continue;
+    extraFields ??= {};
+    extraFields[name] = review[name];
+  }
+  return extraFields;
 }

@@ -60,14 +60,17 @@ function formatIssues({ issues }: z.ZodError): string {
 
 /** Returns `upload` as it will be downloaded. `timeZone` determines an omitted `day`. */
 export function normalizeReview(upload: ReviewUpload, timeZone = "UTC"): Review {
-  // The token identifies the user, and `synced` is a client's own state.
-  const { at, userId: _userId, synced: _synced, ...fields } = upload;
-  return {
-    ...fields,
+  const { at } = upload;
+  const review: Review = {
+    ...upload,
     id: upload.id.toLowerCase(),
     at: CANONICAL_TIME_PATTERN.test(at) ? at : new Date(at).toISOString(),
     day: upload.day ?? getLocalDate(Date.parse(at), timeZone),
     order: upload.order ?? Date.parse(at),
     sessionId: upload.sessionId?.toLowerCase() ?? null,
   };
+  // The token identifies the user, and `synced` is a client's own state.
+  delete review.userId;
+  delete review.synced;
+  return review;
 }
