@@ -48,7 +48,7 @@ describe("a full store", () => {
     device.disk.setFreeSpace(0);
     await app.syncNow();
 
-    expect(device.disk.findKeys("queue")).toEqual([]);
+    expect(device.disk.findKeys("queue/")).toEqual([]);
     expect(app.restart().getProgress()).toEqual(foldReviews(reviews));
   });
 });
@@ -73,7 +73,7 @@ describe("a corrupt value", () => {
   test("in the queue is announced, reported and kept, and blocks no other answer", async () => {
     const { app, device, account } = await createSignedInApp();
     app.recordReviews(createAnswers(3));
-    device.disk.corruptValue("queue");
+    device.disk.corruptValue("queue/");
     await app.restart().syncNow();
 
     expect(account.reviews).toHaveLength(2);
