@@ -4,7 +4,7 @@ import type { SessionCard } from "./cards.ts";
 import { planSession } from "./plan.ts";
 import { interleaveEvenly, sampleWeighted, shuffleValues, sortByKey } from "./sampling.ts";
 import type { SessionMode, SessionOptions } from "./types.ts";
-import { getWeakness } from "./weakness.ts";
+import { getWeakness, isWeaknessOutlier } from "./weakness.ts";
 import { createWritingCard, selectWritings } from "./writing.ts";
 
 const WRITING_SHARE_OF_SESSION = 0.2;
