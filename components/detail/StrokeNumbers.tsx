@@ -5,7 +5,7 @@ import {
   resamplePolyline,
   type Point,
 } from "@sumizora/core";
-import { Fragment, useMemo } from "react";
+import { Fragment } from "react";
 import { Circle, Text as SvgText } from "react-native-svg";
 
 import { FONT_FAMILIES } from "@/constants/typography";
@@ -21,7 +21,7 @@ const MAX_SLIDE_COUNT = 4;
 /** Numbers the first `count` of `strokes`, inside an Svg. */
 export function StrokeNumbers({ strokes, count }: { strokes: readonly string[]; count: number }) {
   const { colors } = useTheme();
-  const positions = useMemo(() => positionBadges(strokes), [strokes]);
+  const positions = positionBadges(strokes);
   return positions.slice(0, count).map(({ x, y }, index) => (
     <Fragment key={index}>
       <Circle

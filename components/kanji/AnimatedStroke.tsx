@@ -1,5 +1,4 @@
 import { flattenPath, getPolylineLength } from "@sumizora/core";
-import { useMemo } from "react";
 
 import { GrowingPath, type GrowingPathProps } from "./GrowingPath";
 
@@ -14,7 +13,7 @@ interface AnimatedStrokeProps extends Pick<GrowingPathProps, "path" | "color" | 
 /** Draws one stroke from start to end, inside an Svg. Change its key to play it again. */
 export function AnimatedStroke({ path, speed = 1, ...pathProps }: AnimatedStrokeProps) {
   // The polyline is slightly shorter than the curve.
-  const length = useMemo(() => getPolylineLength(flattenPath(path)) + 1, [path]);
+  const length = getPolylineLength(flattenPath(path)) + 1;
   const durationMs = (BASE_DURATION_MS + length * DURATION_MS_PER_UNIT) / speed;
   return <GrowingPath {...pathProps} path={path} length={length} durationMs={durationMs} />;
 }
