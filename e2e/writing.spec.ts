@@ -1,7 +1,6 @@
-import type { Page } from "@playwright/test";
-import { foldReviews, resamplePolyline } from "@sumizora/core";
+import { foldReviews, getBounds, resamplePolyline, STROKE_BOX_SIZE } from "@sumizora/core";
 
-import { downloadReviews, type TestAccount } from "./support/api.ts";
+import { downloadReviews } from "./support/api.ts";
 import { expectAccessible, getButton, launchApp, waitForDoubleTapWindow } from "./support/app.ts";
 import { expect, test } from "./support/fixtures.ts";
 import {
@@ -12,21 +11,12 @@ import {
   writeKanji,
 } from "./support/strokes.ts";
 import { endSession, getCard, getTile, startSession } from "./support/study.ts";
+import { expectFeedback, expectWritingReviews } from "./support/writing.ts";
 
 /** The first item of the path. */
 const KANJI_ID = "木";
 const strokes = await getStrokePoints(KANJI_ID);
 const [horizontal, vertical] = strokes;
-
-async function expectFeedback(page: Page, text: string) {
-  await expect(page.getByRole("status").filter({ hasText: text })).toBeVisible();
-}
-
-async function expectWritingReviews(account: TestAccount, expected: object[]) {
-  const downloadWritingReviews = async () =>
-    (await downloadReviews(account)).filter(({ kind }) => kind === "writing");
-  await expect.poll(downloadWritingReviews, { timeout: 15_000 }).toMatchObject(expected);
-}
 
 test.use({ hasTouch: true });
 test.beforeEach(({ page, account }) => launchApp(page, account));
@@ -70,6 +60,33 @@ test.describe("a writing card", () => {
     await expectWritingReviews(account, [{ kanjiId: KANJI_ID, result: "pass", xp: 8 }]);
     const { itemStates } = foldReviews(await downloadReviews(account));
     expect(itemStates.get(KANJI_ID).writingPasses).toBe(1);
+  });
+
+  test("explains itself to a learner who has never written", async ({ page }) => {
+    await expectFeedback(page, "Order matters. Start at the dot.");
+    await expect(page.getByTestId("start-dot")).toBeVisible();
+  });
+
+  test("shows its XP for the first clean attempt only", async ({ page }) => {
+    await writeKanji(page, KANJI_ID);
+    await expectFeedback(page, "+8 XP");
+
+    await getButton(page, "Again").click();
+    await writeKanji(page, KANJI_ID);
+    await expectFeedback(page, "Well written");
+    await expect(page.getByText("+8 XP")).toBeHidden();
+  });
+
+  test("draws live ink under the finger, on a surface around the stroke", async ({ page }) => {
+    await (await createTouchscreen(page)).dragFinger(0, horizontal);
+    const canvas = await getCanvas(page).boundingBox();
+    const ink = page.getByTestId("live-ink");
+    const expectedX = canvas.x + (getBounds(horizontal).center.x / STROKE_BOX_SIZE) * canvas.width;
+    await expect(async () => {
+      const { x, width } = await ink.boundingBox();
+      expect(Math.abs(x + width / 2 - expectedX)).toBeLessThan(2);
+    }).toPass();
+    expect((await ink.locator("..").boundingBox()).height).toBeLessThan(canvas.height / 3);
   });
 
   test("keeps a pass through a relaunch and a later miss", async ({ page, account }) => {
@@ -186,9 +203,11 @@ test.describe("Practise writing", () => {
     await getButton(page, "Next").click();
 
     await expectFeedback(page, "Write it from memory");
-    await expect(
-      page.getByTestId("guide").or(page.getByRole("progressbar")).or(page.getByText(KANJI_ID)),
-    ).toHaveCount(0);
+    const giveaways = page
+      .getByTestId("guide")
+      .or(page.getByRole("progressbar"))
+      .or(page.getByText(KANJI_ID));
+    await expect(giveaways.filter({ visible: true })).toHaveCount(0);
     await expectAccessible(page);
     await drawStrokes(
       page,

@@ -1,4 +1,4 @@
-import { expectText, launchApp, pressButtons } from "./support/app";
+import { expectText, launchApp, pressButtons, pressControl } from "./support/app";
 import { drawStroke, getStrokePoints, writeKanji } from "./support/gestures";
 import { expectOnlyWorklets } from "./support/worklets";
 
@@ -21,4 +21,26 @@ test("the canvas calls only worklets on the UI thread", async () => {
   await launchApp("/write/休");
   await pressButtons("Trace it");
   expectOnlyWorklets();
+});
+
+describe("from memory", () => {
+  async function openMemoryStep(kanjiId: string) {
+    await launchApp(`/write/${kanjiId}`);
+    await pressControl("tab", "Memory");
+  }
+
+  test("the hints name the parts, then show the guide", async () => {
+    await openMemoryStep("休");
+    await pressButtons("Hint");
+    expectText("tree");
+    await pressButtons("Show guide");
+    expectText("Trace the first stroke");
+  });
+
+  test("a look-alike is named and explained", async () => {
+    await openMemoryStep("土");
+    await writeKanji("士");
+    expectText("That is 士, samurai");
+    expectText("In 土 the bottom line is the longer one.");
+  });
 });

@@ -64,13 +64,16 @@ function isPassable(
   target: Drawing,
   maxMissCount: number,
 ): boolean {
-  const getDistanceAt = (index: number) =>
-    getStrokeDistance(skeleton[index]!, target.skeleton[index]!);
-  if (strokes.some((_, index) => getDistanceAt(index) > MAX_STROKE_DISTANCE)) return false;
+  const distances: number[] = [];
+  for (const stroke of skeleton) {
+    const distance = getStrokeDistance(stroke, target.skeleton[distances.length]!);
+    if (distance > MAX_STROKE_DISTANCE) return false;
+    distances.push(distance);
+  }
 
   let missCount = 0;
   // The furthest strokes are the likeliest misses, which end most searches at once.
-  for (const index of [...strokes.keys()].sort((a, b) => getDistanceAt(b) - getDistanceAt(a))) {
+  for (const index of [...strokes.keys()].sort((a, b) => distances[b]! - distances[a]!)) {
     if (!checkUnguidedStroke(target.item, strokes[index]!, strokes.slice(0, index)).ok) missCount++;
     if (missCount > maxMissCount) return false;
   }

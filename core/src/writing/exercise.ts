@@ -3,6 +3,7 @@ import type { ReviewResult } from "../contract/reviews.ts";
 import { checkAttemptStroke } from "./check-attempt.ts";
 import type { Polyline } from "./polyline.ts";
 import type { Confusion } from "./rivals/find-confusion.ts";
+import { getVariationFactors } from "./unguided/hand-variation.ts";
 import type { MissReason } from "./verdict.ts";
 
 const MISSES_PER_DEMONSTRATION = 3;
@@ -60,6 +61,8 @@ export interface ExerciseOptions extends Pick<WritingExercise, "kanji" | "hasGui
 }
 
 export function createExercise({ kanji, hasGuide, outcome }: ExerciseOptions): WritingExercise {
+  // The slow part of the unguided check is cached now, so that no verdict waits for it.
+  if (!hasGuide) getVariationFactors(kanji);
   const undecided = { result: null, remembered: hasGuide ? undefined : true };
   return { kanji, hasGuide, attempt: EMPTY_ATTEMPT, ...(outcome ?? undecided) };
 }

@@ -7,19 +7,19 @@ import type { StrokeProfile } from "../stroke-profile.ts";
 
 export const LANDMARKS_PER_STROKE = 3;
 
-/** Standard deviations of handwriting from its model, in box units or as ratios of a distance. */
-const DEVIATIONS = {
+/** How handwriting departs from its model: squared box units, or squared ratios of a distance. */
+const VARIANCES = {
   /** Large, since a kanji may be written anywhere. */
-  kanjiShift: 100,
-  stretchRatio: 0.06,
-  slantRatio: 0.06,
-  partShift: 1.7,
-  bandInPart: 2.5,
-  bandInSequence: 2.4,
-  strokeShift: 1.1,
-  centroid: 1,
-  endAcross: 0.9,
-  endAlong: 2.9,
+  kanjiShift: 100 ** 2,
+  stretchRatio: 0.06 ** 2,
+  slantRatio: 0.06 ** 2,
+  partShift: 1.7 ** 2,
+  bandInPart: 2.5 ** 2,
+  bandInSequence: 2.4 ** 2,
+  strokeShift: 1.1 ** 2,
+  centroid: 1 ** 2,
+  endAcross: 0.9 ** 2,
+  endAlong: 2.9 ** 2,
 };
 /** Points that are in line, like the right ends of 目, move together, which resizes their part. */
 const BAND_WIDTH = 19;
@@ -70,10 +70,10 @@ function listLandmarks({ strokes, parts }: KanjiShape, axis: Axis): Landmark[] {
 /** An end varies most in the stroke's own direction, where the hand overshoots or stops early. */
 function getOwnVariances({ samples }: StrokeProfile, axis: Axis): number[] {
   const getEndVariance = (end: Point, inner: Point) =>
-    DEVIATIONS.endAcross ** 2 + (DEVIATIONS.endAlong * getDirection(inner, end)[axis]) ** 2;
+    VARIANCES.endAcross + VARIANCES.endAlong * getDirection(inner, end)[axis] ** 2;
   return [
     getEndVariance(samples[0]!, samples[END_SAMPLE_COUNT]!),
-    DEVIATIONS.centroid ** 2,
+    VARIANCES.centroid,
     getEndVariance(samples.at(-1)!, samples.at(-1 - END_SAMPLE_COUNT)!),
   ];
 }
@@ -84,13 +84,13 @@ function getCovariance(a: Landmark, b: Landmark): number {
   const bandOverlap = Math.exp(-(across * across + along * along) / 2);
   const decay = BAND_DECAY_PER_STROKE ** Math.abs(a.strokeIndex - b.strokeIndex);
   let covariance =
-    DEVIATIONS.kanjiShift ** 2 +
-    DEVIATIONS.stretchRatio ** 2 * a.position * b.position +
-    DEVIATIONS.slantRatio ** 2 * a.crossPosition * b.crossPosition +
-    DEVIATIONS.bandInSequence ** 2 * bandOverlap * decay;
+    VARIANCES.kanjiShift +
+    VARIANCES.stretchRatio * a.position * b.position +
+    VARIANCES.slantRatio * a.crossPosition * b.crossPosition +
+    VARIANCES.bandInSequence * bandOverlap * decay;
   if (a.partIndex === b.partIndex) {
-    covariance += DEVIATIONS.partShift ** 2 + DEVIATIONS.bandInPart ** 2 * bandOverlap;
+    covariance += VARIANCES.partShift + VARIANCES.bandInPart * bandOverlap;
   }
-  if (a.strokeIndex === b.strokeIndex) covariance += DEVIATIONS.strokeShift ** 2;
+  if (a.strokeIndex === b.strokeIndex) covariance += VARIANCES.strokeShift;
   return a === b ? covariance + a.ownVariance : covariance;
 }
