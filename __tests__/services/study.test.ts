@@ -1,56 +1,19 @@
-import {
-  buildCalendar,
-  getCatalogueIndex,
-  getCurrentCard,
-  getItemPosition,
-  isDoneForToday,
-  MS_PER_DAY,
-} from "@sumizora/core";
+import { getCatalogueIndex, MS_PER_DAY } from "@sumizora/core";
 import { describe, expect, test } from "vitest";
 
 import { UNDO_WINDOW_MS } from "@/services/reviews/review-queue";
 
 import { createSignedInApp, createSignedInPair, SYNC_DELAY_MS } from "./support/device";
-
-const PASS = { result: "pass", durationMs: 3000.4 } as const;
-const FAIL = { result: "fail", durationMs: 3000.4 } as const;
+import {
+  attachStudy,
+  FAIL,
+  PASS,
+  recordLessons,
+  startLessons,
+  startRecalls,
+} from "./support/study";
 
 const { items } = getCatalogueIndex();
-
-function recordLessons(app, kanjiIds) {
-  app.recordReviews(
-    kanjiIds.map((kanjiId) => ({ ...PASS, kanjiId, kind: "lesson", sessionId: null })),
-  );
-}
-
-function attachStudy({ app, device, account }) {
-  const study = app.user.study;
-  return {
-    ...study,
-    app,
-    device,
-    account,
-    getSavedSession: () => study.store.getState().session,
-    getCard: () => getCurrentCard(study.store.getState().session),
-    restartApp: () => attachStudy({ app: app.restart(), device, account }),
-  };
-}
-
-/** Starts a new learner's first session, which holds only lessons. */
-async function startLessons() {
-  const study = attachStudy(await createSignedInApp());
-  study.startSession("standard");
-  return study;
-}
-
-/** Starts a session of three due recall cards. */
-async function startRecalls() {
-  const study = attachStudy(await createSignedInApp());
-  recordLessons(study.app, ["木", "人", "一"]);
-  study.device.clock.shiftWallTime(MS_PER_DAY / 2);
-  study.startPractice("meaning", []);
-  return study;
-}
 
 describe("resuming", () => {
   test("restores the same card and side after a restart", async () => {
@@ -253,128 +216,5 @@ describe("undo", () => {
     expect(study.store.getState().undoTarget).not.toBeNull();
     await study.device.clock.advanceBy(1);
     expect(study.store.getState().undoTarget).toBeNull();
-  });
-});
-
-describe("Done for today", () => {
-  function isDone({ app, device, store }) {
-    const { days, itemStates } = app.getProgress();
-    const { timeZone, dailySize } = app.user.settings.store.getState();
-    const calendar = buildCalendar(days, { now: device.clock.now(), timeZone });
-    return isDoneForToday(store.getState().finishedAt, calendar, { itemStates, dailySize });
-  }
-
-  /** Answers cards until the lesson of the one-based `itemNumber` is recorded. */
-  function answerThroughItem(study, itemNumber) {
-    while (getItemPosition(study.getSavedSession()).number < itemNumber) study.answerCard(PASS);
-    study.answerCard(PASS);
-  }
-
-  test("holds after a restart, for a session of one lesson and marks", async () => {
-    const study = await startLessons();
-    study.answerCard(PASS);
-    while (study.getCard().kind === "lesson") study.markCardKnown(0);
-    expect(isDone(study.restartApp())).toBe(true);
-  });
-
-  test("holds on another device", async () => {
-    const [first, second] = (await createSignedInPair()).map(attachStudy);
-    first.startSession("standard");
-    answerThroughItem(first, 15);
-    await first.app.syncNow();
-    await second.app.syncNow();
-    expect(isDone(second)).toBe(true);
-  });
-
-  test("does not count quick checks as items", async () => {
-    const study = await startLessons();
-    answerThroughItem(study, 14);
-    study.endSession();
-    expect(isDone(study)).toBe(false);
-  });
-
-  test("does not follow from marks alone", async () => {
-    const study = await startLessons();
-    recordLessons(study.app, ["山"]);
-    while (study.getCard()) study.markCardKnown(0);
-    expect(isDone(study)).toBe(false);
-  });
-
-  test("does not follow from the last quick check of yesterday's session", async () => {
-    const study = await startLessons();
-    answerThroughItem(study, 15);
-    study.device.clock.shiftWallTime(MS_PER_DAY);
-    study.app.emitForeground();
-    study.answerCard(PASS);
-    expect(isDone(study)).toBe(false);
-  });
-
-  test("does not return when a change of zone repeats the date", async () => {
-    const study = await startLessons();
-    answerThroughItem(study, 15);
-    study.app.user.settings.updateSettings({ timeZone: "Pacific/Honolulu" });
-    study.device.clock.shiftWallTime(MS_PER_DAY);
-    study.answerCard(PASS);
-    expect(isDone(study)).toBe(false);
-  });
-});
-
-describe("picks", () => {
-  test("put the newest choice first and withdraw a repeated one", async () => {
-    const study = attachStudy(await createSignedInApp());
-    ["休", "聞", "時", "聞"].forEach(study.lessonChoices.togglePick);
-    expect(study.restartApp().lessonChoices.store.getState().pickedIds).toEqual(["時", "休"]);
-  });
-
-  test("lead the next session on another device", async () => {
-    const [first, second] = (await createSignedInPair()).map(attachStudy);
-    first.lessonChoices.togglePick("山");
-    await first.app.syncNow();
-    await second.app.syncNow();
-    second.startSession("standard");
-    expect(second.getCard().kanjiId).toBe("山");
-  });
-});
-
-describe("the study state of release 1.0", () => {
-  async function restartWithV1State(sessionFields) {
-    const study = attachStudy(await createSignedInApp());
-    recordLessons(study.app, ["木"]);
-    study.app.user.storage.write("study.v1", {
-      session: {
-        id: study.device.createId(),
-        mode: "standard",
-        cards: [
-          { kanjiId: "木", kind: "lesson" },
-          { kanjiId: "人", kind: "lesson" },
-        ],
-        cardIndex: 1,
-        phase: "initial",
-        pendingAnswer: null,
-        reviews: [],
-        updatedOn: study.app.user.todayStore.getState(),
-        ...sessionFields,
-      },
-      consecutiveStrengthenCount: 2,
-      priorityIds: ["時", "休"],
-    });
-    return study.restartApp().restartApp();
-  }
-
-  test("reopens its session at the same card", async () => {
-    expect((await restartWithV1State({})).getCard()).toEqual({ kanjiId: "人", kind: "lesson" });
-  });
-
-  test("keeps the pending answer of a lesson's tracing card", async () => {
-    const study = await restartWithV1State({ cardIndex: 0, phase: "writing", pendingAnswer: FAIL });
-    study.endSession();
-    expect(study.getSavedSession().reviews).toMatchObject([
-      { kanjiId: "木", kind: "writing", result: "fail" },
-    ]);
-  });
-
-  test("keeps its Learn this next choices in order", async () => {
-    const study = await restartWithV1State({});
-    expect(study.lessonChoices.store.getState().pickedIds).toEqual(["時", "休"]);
   });
 });

@@ -1,6 +1,6 @@
 import {
   COLLECTIONS,
-  createSession,
+  createStudySession,
   reviewSchema,
   type SessionCard,
   type StudySession,
@@ -54,7 +54,7 @@ function convertSession(v1Session: V1Session): StudySession {
     return kind === "recall" ? { kanjiId, kind, isPrinted: false } : { kanjiId, kind };
   });
   return {
-    ...createSession({ id, mode, cards, updatedOn }),
+    ...createStudySession({ id, mode, cards, updatedOn }),
     cardIndex,
     reviews,
     isRevealed: phase === "revealed",

@@ -3,7 +3,7 @@ import {
   buildSession,
   buildSetPracticeSession,
   buildWordRound,
-  createSession,
+  createStudySession,
   type SessionCard,
   type SessionMode,
   type Skill,
@@ -30,7 +30,7 @@ export function createStudyService(context: StudyContext) {
   function replaceSession(mode: StudySession["mode"], buildCards: () => SessionCard[]): void {
     recordPendingWriting();
     const fields = { id: ports.createId(), mode, updatedOn: todayStore.getState() };
-    const session = createSession({ ...fields, cards: buildCards() });
+    const session = createStudySession({ ...fields, cards: buildCards() });
     studyStore.saveState({ session, undoTarget: null });
   }
 

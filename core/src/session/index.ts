@@ -7,7 +7,7 @@ export { getFinishTime, isDoneForToday } from "./completion.ts";
 export { getItemPosition, getQuickCheckPosition, type SessionPosition } from "./position.ts";
 export {
   createReviewInput,
-  createSession,
+  createStudySession,
   getCurrentCard,
   isSessionInProgress,
   removeUnavailableCards,

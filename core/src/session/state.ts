@@ -39,7 +39,7 @@ export type Answer = z.infer<typeof answerSchema>;
 
 export const INITIAL_CARD_STATE = { isRevealed: false, writing: null };
 
-export function createSession(
+export function createStudySession(
   fields: Pick<StudySession, "id" | "mode" | "cards" | "updatedOn">,
 ): StudySession {
   return {

@@ -4,11 +4,11 @@ import { findLearnedLookAlike, getDifferingStrokeIndexes, loadCatalogue } from "
 import { makeOptions, makeState } from "../scheduling/fixtures.ts";
 
 const catalogue = await loadCatalogue();
-const getKanji = (id) => catalogue.itemsById.get(id);
+const getItem = (id) => catalogue.itemsById.get(id);
 
 function findLookAlike(states) {
   return findLearnedLookAlike(
-    getKanji("待"),
+    getItem("待"),
     makeOptions(catalogue, states, { isLocked: () => false }),
   );
 }
@@ -32,5 +32,5 @@ test.each([
   ["大", "犬", []],
   ["土", "士", [0, 2]],
 ])("%s differs from %s in the strokes %j", (id, otherId, expected) => {
-  expect(getDifferingStrokeIndexes(getKanji(id), getKanji(otherId))).toEqual(expected);
+  expect(getDifferingStrokeIndexes(getItem(id), getItem(otherId))).toEqual(expected);
 });

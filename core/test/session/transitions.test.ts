@@ -5,7 +5,7 @@ import {
   advanceSession,
   appendReviews,
   createReviewInput,
-  createSession,
+  createStudySession,
   foldReviews,
   getCatalogueIndex,
   getCurrentCard,
@@ -26,7 +26,7 @@ function makeCards(kind, ids) {
 function createPlayer(cards, { history = [], writingEnabled = false } = {}) {
   let progress = foldReviews(history);
   const player = {
-    session: createSession({ id: null, mode: "standard", cards, updatedOn: TODAY }),
+    session: createStudySession({ id: null, mode: "standard", cards, updatedOn: TODAY }),
 
     answerCard(result = "pass", transition = (session) => session) {
       const input = createReviewInput(player.session, { result, durationMs: 1000 });

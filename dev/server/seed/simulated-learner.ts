@@ -5,7 +5,7 @@ import {
   createEmptyProgress,
   createReview,
   createReviewInput,
-  createSession,
+  createStudySession,
   getCurrentCard,
   getLocalDate,
   getRecallProbability,
@@ -63,7 +63,7 @@ export class SimulatedLearner {
   answerSession(cards: SessionCard[], startTime: number): void {
     const id = createFixedId(`session:${this.reviews.length}`);
     let now = startTime;
-    let session = createSession({
+    let session = createStudySession({
       id,
       mode: "standard",
       cards,
