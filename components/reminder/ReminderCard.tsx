@@ -52,7 +52,7 @@ function ReminderSettings({ reminder }: { reminder: DailyReminder }) {
           icon="notifications-off"
           iconColor="danger"
           label="Notifications are off"
-          detail="Allow them in Settings to get your reminder"
+          detail="Allow them in Settings"
           onPress={() => void allowNotifications()}
         />
       )}
