@@ -1,4 +1,4 @@
-import { getDistance } from "../writing/index.ts";
+import { getBounds, getDistance } from "../writing/index.ts";
 import { buildForest, type TreeNode } from "./forest.ts";
 import { listPartLinks, type Sky } from "./sky.ts";
 import { createSlots, takeNearestSlot, type Slot } from "./slots.ts";
@@ -18,6 +18,8 @@ const DENSE_SPACING: Spacing = { minDistance: 2.6 * STAR_RADIUS, gapRatio: 0.15 
 const SPARSE_SPACING: Spacing = { minDistance: 3 * STAR_RADIUS, gapRatio: 1 };
 /** In layout units: about the distance between neighbouring slots. */
 const MAX_ADJACENT_DISTANCE = 4 * STAR_RADIUS;
+/** A star tries only the positions this close to the centre of its linked stars. */
+const SWAP_RADIUS = 6 * STAR_RADIUS;
 const SWAP_PASS_COUNT = 3;
 
 /**
@@ -74,7 +76,9 @@ function shortenLinks({ stars, partLinks, siblingLinks }: Sky): void {
   for (let pass = 0; pass < SWAP_PASS_COUNT; pass += 1) {
     for (const vertex of vertices) {
       if (getCost(vertex) <= vertex.linkedStars.length * MAX_ADJACENT_DISTANCE ** 2) continue;
+      const { center } = getBounds(vertex.linkedStars);
       for (const other of vertices) {
+        if (getDistance(other.star, center) > SWAP_RADIUS) continue;
         const previousCost = getCost(vertex) + getCost(other);
         swapPositions(vertex.star, other.star);
         const isShorter = getCost(vertex) + getCost(other) < previousCost;
