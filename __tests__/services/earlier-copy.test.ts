@@ -114,6 +114,26 @@ describe("an adopted copy", () => {
     expect(app.restart().getProgress().totals.reviews).toBe(5);
   });
 
+  test("survives another address's sign-in until it is uploaded", async () => {
+    const { app, device, account, reviews } = await loseAccount();
+    await app.signIn();
+    device.setOnline(false);
+    await app.auth.resolveEarlierCopy("adopt");
+    app.auth.signOut();
+    device.setOnline(true);
+    await app.signIn(OTHER_EMAIL);
+    app.auth.signOut();
+    await app.signIn();
+    expect(new Set(account.reviews)).toEqual(new Set(reviews));
+  });
+
+  test("is evicted by another address's sign-in once it is uploaded", async () => {
+    const { app, device } = await adoptCopy();
+    app.auth.signOut();
+    await app.signIn(OTHER_EMAIL);
+    expect(device.disk.findKeys("chunks")).toEqual([]);
+  });
+
   test("is erased with the new account", async () => {
     const { app, device } = await adoptCopy();
     await app.auth.deleteAccount({ confirmation: "DELETE" });

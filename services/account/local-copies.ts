@@ -13,7 +13,7 @@ const recordSchema = z.object({
   userId: z.string(),
   /** The id of the account that created the copy. It names the copy's stores. */
   storageId: z.string(),
-  /** The server refused the token. It may have lost the account, so the cache must be kept. */
+  /** The server may lack the cached reviews, so they are not evicted until a sync has completed. */
   isPinned: z.boolean(),
 });
 
@@ -53,6 +53,7 @@ export function createLocalCopies(deviceStorage: DeviceStorage) {
   return {
     eraseCopy,
     pinCopy: (account: Account) => updateRecord(account, { isPinned: true }),
+    unpinCopy: (account: Account) => updateRecord(account, { isPinned: false }),
 
     /** Describes the copy that an earlier account with the same address left, if there is one. */
     findEarlierCopy(account: Account) {
@@ -61,14 +62,14 @@ export function createLocalCopies(deviceStorage: DeviceStorage) {
 
     /** One write hands the copy over. The next sync finds that the server lacks it, and uploads it. */
     adoptEarlierCopy(account: Account) {
-      const isSaved = updateRecord(account, { userId: account.id });
+      const isSaved = updateRecord(account, { userId: account.id, isPinned: true });
       if (!isSaved) throw new StorageError(STORAGE_FULL_MESSAGE);
     },
 
     /** Requires that `findEarlierCopy` returns null, so any other account's copy is empty. */
     openCopy(account: Account) {
       if (readRecord(account).userId !== account.id) eraseCopy(account);
-      updateRecord(account, { isPinned: false });
+      records.write(getKey(account), readRecord(account));
       return openStorage(account);
     },
 

@@ -38,6 +38,11 @@ export function openLogin({ ports, localCopies, credentials, onEnded }: LoginOpt
   };
   const api = createUserApi(sendRequest);
   const services = createUserServices({ ports, account, storage, sendRequest });
+  const unsubscribeFromSync = services.sync.store.subscribe(({ status }) => {
+    if (status !== "synced") return;
+    unsubscribeFromSync();
+    localCopies.unpinCopy(account);
+  });
 
   function handleRequestError(error: unknown) {
     if (hasErrorCode(error, "unauthorized")) handleRefusedToken();
