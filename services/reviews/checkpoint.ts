@@ -21,6 +21,8 @@ const headerSchema = z.object({
   dequeuedIds: z.array(z.string()),
   /** Part of `progress` was folded by an earlier release, under other rules. */
   needsReplay: z.boolean().default(false),
+  /** Part of the log was downloaded by release 1.0, which dropped the fields that it did not know. */
+  mayLackFields: z.boolean().default(true),
 });
 
 /** The fold of the server's log up to `cursor`. It is one value, so it is written atomically. */

@@ -39,6 +39,7 @@ export function createReviewHistory(
     digest: EMPTY_DIGEST,
     dequeuedIds: [],
     needsReplay: false,
+    mayLackFields: false,
     progress: createEmptyProgress(),
   };
 
@@ -80,10 +81,10 @@ export function createReviewHistory(
     return true;
   }
 
-  async function replaceLog({ reviews, cursor, digest }: ServerLog) {
+  async function replaceLog({ reviews, cursor, digest }: ServerLog, mayLackFields = false) {
     const progress = await foldInSlices(createEmptyProgress(), { reviews, history: [] }, yieldToUi);
     await cache.replaceReviews(reviews);
-    commitCheckpoint({ cursor, digest, progress, needsReplay: false }, reviews);
+    commitCheckpoint({ cursor, digest, progress, needsReplay: false, mayLackFields }, reviews);
   }
 
   /** Replays an earlier release's checkpoint. Returns false when the cache lacks some of its log. */
@@ -91,7 +92,7 @@ export function createReviewHistory(
     if (!checkpoint.needsReplay) return true;
     const cachedLog = await cache.readReviews();
     if (!areDigestsEqual(cachedLog.digest, checkpoint.digest)) return false;
-    await replaceLog({ ...cachedLog, cursor: checkpoint.cursor });
+    await replaceLog({ ...cachedLog, cursor: checkpoint.cursor }, checkpoint.mayLackFields);
     return true;
   }
 

@@ -74,7 +74,7 @@ export function createReviewSync(api: UserApi, queue: ReviewQueue, history: Revi
 
   async function syncReviews() {
     needsFullSync ||= !(await history.replayIfNeeded()) || !(await syncIncrementally());
-    if (needsFullSync) await syncFully();
+    if (needsFullSync || history.getCheckpoint().mayLackFields) await syncFully();
     needsFullSync = false;
   }
 
