@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
-import { addToDigest, EMPTY_DIGEST } from "@sumizora/core";
+import { addToDigest, EMPTY_DIGEST, foldReviews, getCollectionDigest } from "@sumizora/core";
 import { Sequelize } from "sequelize";
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from "vitest";
 
@@ -81,6 +81,28 @@ describe.runIf(HAS_POSTGRES).each(readdirSync(FIXTURES_DIRECTORY))(
       await client.post("/reviews/batch", createTestReviews(2)).expect(200);
       const { reviews, digest } = await downloadReviews(client);
       expect(digest).toEqual(addToDigest(EMPTY_DIGEST, getIds(reviews)));
+    });
+
+    it.each([
+      ["stories", "A new story."],
+      ["picks", { order: 1 }],
+    ])("extends the digest of %s with a new edit", async (name, value) => {
+      const client = createClient(api.url, expected.token);
+      const edit = { key: "森", value, editedAt: 1 };
+      await client.post(`/collections/${name}/batch`, [edit]).expect(200);
+      const { edits, digest } = (await client.get(`/collections/${name}`)).body;
+      expect(edits).toContainEqual(edit);
+      expect(digest).toEqual(getCollectionDigest(edits));
+    });
+
+    it("lets a stored mark be reverted", async () => {
+      const client = createClient(api.url, expected.token);
+      const mark = expected.responses["/reviews"].reviews.find(({ kind }) => kind === "known");
+      const { kanjiId } = mark;
+      const unmark = createTestReview({ kanjiId, kind: "unmark", order: mark.order + 1 });
+      await client.post("/reviews/batch", [unmark]).expect(200);
+      const { reviews } = await downloadReviews(client);
+      expect(foldReviews(reviews).itemStates.get(kanjiId)?.stage).toBe("unseen");
     });
   },
 );
