@@ -10,7 +10,7 @@ import { CREATE_SCHEMA_SQL } from "../src/database/migrations/001-create-schema.
 import { PostgresStorageModule } from "../src/database/postgres-storage.module.ts";
 import { hashKey, hashSecret } from "../src/hashing.ts";
 import { createClient, downloadReviews, getIds, runInParallel } from "./support/api-client.ts";
-import { createTestReviews } from "./support/reviews.ts";
+import { createTestReview, createTestReviews } from "./support/reviews.ts";
 import { createTemporaryDatabase, HAS_POSTGRES } from "./support/temporary-database.ts";
 import { TestApi } from "./support/test-api.ts";
 
