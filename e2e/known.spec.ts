@@ -42,7 +42,8 @@ test("old marks, parts included, can be undone later", async ({ page, account })
     account,
     [..."亻木休"].map((kanjiId) => ({ kanjiId, kind: "known", daysAgo: 30 })),
   );
-  await launchApp(page, account, "/known");
+  await launchApp(page, account, "/profile");
+  await getButton(page, /already know/).click();
   await getButton(page, /^Marked as known/).click();
   await getButton(page, "Select").click();
   await getButton(page, "Select all").click();

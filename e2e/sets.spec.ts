@@ -41,7 +41,7 @@ test("Learn next on an unsaved set shows on Study, and can be cancelled", async 
 }) => {
   await launchApp(page, account, "/lists/new?kanji=山川");
   await getButton(page, "Learn next").click();
-  await getButton(page, "Back").click();
+  await page.goto("/");
   await expect(getButton(page, "Next: 山, mountain")).toBeVisible();
 
   await getButton(page, /Learning next/).click();
@@ -114,7 +114,8 @@ test("repeated lapses show on Study and on the kanji's page", async ({ page, acc
 
 test("a goal gives the session size that meets it", async ({ page, account }) => {
   await page.clock.install({ time: "2026-03-01T12:00:00Z" });
-  await launchApp(page, account, "/levels/N5");
+  await launchApp(page, account);
+  await getButton(page, /^N5:/).click();
   await getButton(page, "Set a goal").click();
   await page.getByLabel("Finish by").fill("2026-03-03");
   await expect(page.getByText("No session size covers them all by 3 March")).toBeVisible();
@@ -125,7 +126,7 @@ test("a goal gives the session size that meets it", async ({ page, account }) =>
   await page.getByRole("switch").check();
   await getButton(page, "Save goal").click();
   await expect(getButton(page, "Change goal")).toBeVisible();
-  await expect(page.getByText(advice)).toBeVisible();
+  await expect(page.getByText("You’re on track for 1 April.")).toBeVisible();
   await getButton(page, "Back").click();
   await expect(page.getByText(`${parseInt(advice)} items`, { exact: true })).toBeVisible();
 });

@@ -4,6 +4,9 @@ import { Platform } from "react-native";
 
 import { expectText, launchApp, pressButtons } from "./support/app";
 
+// Jest has no native module for the Android picker.
+jest.mock("@expo/ui/community/datetime-picker", () => ({ __esModule: true, default: () => null }));
+
 test("the system's date picker sets a goal", async () => {
   await launchApp("/levels/N5");
   await pressButtons("Set a goal");

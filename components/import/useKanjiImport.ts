@@ -3,14 +3,14 @@ import {
   parseKanjiList,
   type Catalogue,
   type ImportErrorCode,
-  type KanjiList,
+  type ParsedImport,
 } from "@sumizora/core";
 import { useState } from "react";
 
 import { useCatalogue } from "@/hooks/useCatalogue";
 import { pickTextFile } from "@/services/pick-text-file";
 
-const EMPTY_LIST: KanjiList = {
+const EMPTY_LIST: ParsedImport = {
   kanjiIds: [],
   selectedIds: [],
   rowCount: 0,

@@ -26,7 +26,7 @@ export function PreviewNotes({ weakCount, lockedCount, knownCount }: PreviewNote
           icon="lock-closed"
           iconColor="muted"
           label={`${formatNumber(lockedCount)} locked for now`}
-          detail="We’ll remember them, so they open as known with a subscription."
+          detail="We’ll remember, so there’s nothing to redo once you subscribe."
         />
       )}
       {knownCount > 0 && (

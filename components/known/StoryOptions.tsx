@@ -17,7 +17,11 @@ export function StoryOptions({ storyImport }: { storyImport: StoryImport }) {
       {newStories.length > 0 && (
         <SwitchRow
           label={`Save ${formatStoryCount(newStories.length)} as my own`}
-          detail={describeStories(newStories)}
+          detail={
+            storyImport.hasSynced
+              ? describeStories(newStories)
+              : "This device hasn’t synced yet, so they may replace stories that you wrote elsewhere."
+          }
           value={storyImport.addsNew}
           onChange={storyImport.setAddsNew}
         />

@@ -8,9 +8,15 @@ export type StoryImport = ReturnType<typeof useStoryImport>;
 
 /** New stories are saved by default, and existing ones are replaced only on request. */
 export function useStoryImport(importedStories: readonly ImportedStory[]) {
-  const { stories } = useUserServices().collections;
+  const {
+    collections: { stories },
+    sync,
+  } = useUserServices();
+  const hasSynced = useStore(sync.store, (state) => state.hasSynced);
   const savedTexts = useStore(stories.store, ({ values }) => values);
-  const [addsNew, setAddsNew] = useState(true);
+  // Before the first sync, a story that seems new may replace one on the server.
+  const [addsNewChoice, setAddsNew] = useState<boolean>();
+  const addsNew = addsNewChoice ?? hasSynced;
   const [replacesExisting, setReplacesExisting] = useState(false);
 
   const newStories = importedStories.filter(({ kanjiId }) => !savedTexts.has(kanjiId));
@@ -26,6 +32,7 @@ export function useStoryImport(importedStories: readonly ImportedStory[]) {
     newStories,
     conflictingStories,
     chosenCount: chosenStories.length,
+    hasSynced,
     addsNew,
     replacesExisting,
     setAddsNew,

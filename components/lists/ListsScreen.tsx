@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 
 import { SetRow } from "@/components/sets/SetRow";
+import { FirstSyncGate } from "@/components/sync/FirstSyncGate";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
@@ -18,20 +19,22 @@ export function ListsScreen() {
       exit="back"
       trailing={<IconButton icon="add" label="New list" onPress={openEditor} />}
     >
-      <ListCard>
-        {lists.map(({ id }) => (
-          <SetRow key={id} source={{ type: "list", listId: id }} />
-        ))}
-        {lists.length === 0 && (
-          <EmptyState
-            icon="list"
-            title="No lists yet"
-            message="Keep a chapter’s or a test’s kanji together, then learn and practise just those."
-          >
-            <Button label="Make a list" onPress={openEditor} />
-          </EmptyState>
-        )}
-      </ListCard>
+      <FirstSyncGate isSkippable>
+        <ListCard>
+          {lists.map(({ id }) => (
+            <SetRow key={id} source={{ type: "list", listId: id }} />
+          ))}
+          {lists.length === 0 && (
+            <EmptyState
+              icon="list"
+              title="No lists yet"
+              message="Keep a chapter’s or a test’s kanji together, then learn and practise just those."
+            >
+              <Button label="Make a list" onPress={openEditor} />
+            </EmptyState>
+          )}
+        </ListCard>
+      </FirstSyncGate>
     </Screen>
   );
 }

@@ -17,6 +17,7 @@ export function getSetHref(source: SetSource): Href {
     case "tricky":
       return "/tricky";
     case "marked":
-      return "/marked";
+      // Profile leads here too, and its stack has no such route.
+      return "/(signed-in)/(tabs)/(study)/marked";
   }
 }

@@ -1,3 +1,3 @@
 export { checkImportSize, ImportError, type ImportErrorCode } from "./validation.ts";
-export { parseKanjiList, type KanjiList, type ListColumn } from "./kanji-list.ts";
+export { parseKanjiList, type ParsedImport, type ListColumn } from "./parser.ts";
 export type { ImportedStory } from "./stories.ts";

@@ -18,7 +18,7 @@ export interface ListColumn {
   isSelected: boolean;
 }
 
-export interface KanjiList {
+export interface ParsedImport {
   /** The distinct jōyō kanji of the selected columns, in order of appearance. */
   kanjiIds: string[];
   /** The default choice: `kanjiIds` without those that occur only on weak cards. */
@@ -37,7 +37,7 @@ export function parseKanjiList(
   text: string,
   catalogue: Catalogue,
   columnIndexes?: readonly number[],
-): KanjiList {
+): ParsedImport {
   checkImportText(text);
   const table = parseTable(text);
   const isWeakCard = createWeakCardTest(table.header);
