@@ -78,6 +78,35 @@ describe("the drawn matcher", () => {
     expect(findIds(lines, 1)).toEqual(["口"]);
   });
 
+  describe.each([
+    [
+      "a clockwise loop",
+      ([left, top, bottom]) => [[...top, ...bottom.toReversed(), ...left.toReversed()]],
+    ],
+    ["an anticlockwise loop", ([left, top, bottom]) => [[...left, ...bottom, ...top.toReversed()]]],
+    ["two Ls", ([left, top, bottom]) => [[...left, ...bottom], top]],
+  ])("with a box drawn as %s", (_, redrawBox) => {
+    it.each([
+      ["口", [0, 1, 2]],
+      ["日", [0, 1, 3]],
+      ["田", [0, 1, 4]],
+      ["中", [0, 1, 2]],
+      ["目", [0, 1, 4]],
+      ["四", [0, 1, 4]],
+      ["白", [1, 2, 4]],
+      ["話", [10, 11, 12]],
+    ])("finds %s in the first five", (id, boxIndexes) => {
+      const { traced } = getStrokes(id);
+      const otherStrokes = traced.filter((_, index) => !boxIndexes.includes(index));
+      const box = redrawBox(boxIndexes.map((index) => traced[index]));
+      expect(findIds([...box, ...otherStrokes], 5)).toContain(id);
+    });
+  });
+
+  it.each(["三", "六", "海", "語"])("finds %s written without lifting the pen", (id) => {
+    expect(findIds([getStrokes(id).traced.flat()], 1)).toEqual([id]);
+  });
+
   it("suggests a kanji that is half drawn", () => {
     expect(findIds(getStrokes("漢").traced.slice(0, 8), 5)).toContain("漢");
   });

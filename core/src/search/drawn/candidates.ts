@@ -27,39 +27,42 @@ export interface Candidate {
   penalty: number;
 }
 
+/** Adds to `penalty` for a rare item, and for one whose shape is not that of `drawing`. */
+export function createCandidate(
+  template: Template,
+  strokeCount: number,
+  { frame: drawnFrame }: Drawing,
+  penalty: number,
+): Candidate {
+  const frame = readFrame(template, strokeCount);
+  const stretch = (frame.spreadX * drawnFrame.spreadY) / (frame.spreadY * drawnFrame.spreadX);
+  const shapePenalty = PENALTIES.aspectRatio * Math.abs(Math.log(stretch));
+  const itemPenalty =
+    PENALTIES.rarity * template.rarity + (template.isRadical ? PENALTIES.radical : 0);
+  return { template, strokeCount, frame, penalty: penalty + shapePenalty + itemPenalty };
+}
+
 /** Lists each template as a finished drawing, as one still in progress, or both. */
 export function listCandidates(templates: readonly Template[], drawing: Drawing): Candidate[] {
   const drawnCount = drawing.strokes.length;
-  const drawnAspectRatio = drawing.frame.spreadX / drawing.frame.spreadY;
   const maxOmittedCount = Math.min(
     MAX_OMITTED_STROKE_COUNT,
     drawnCount / MIN_DRAWN_PER_OMITTED_STROKE,
   );
   const candidates: Candidate[] = [];
+  const addCandidate = (template: Template, strokeCount: number, penalty: number) =>
+    candidates.push(createCandidate(template, strokeCount, drawing, penalty));
 
-  function addCandidate(template: Template, strokeCount: number, penalty: number): void {
-    const frame = readFrame(template, strokeCount);
-    const stretch = Math.abs(Math.log(frame.spreadX / frame.spreadY / drawnAspectRatio));
-    candidates.push({
-      template,
-      strokeCount,
-      frame,
-      penalty: penalty + PENALTIES.aspectRatio * stretch,
-    });
-  }
-
-  templates.forEach((template, index) => {
+  templates.forEach((template) => {
     const missingCount = template.strokeCount - drawnCount;
     if (missingCount < -MAX_EXTRA_STROKE_COUNT) return;
-    const itemPenalty =
-      (PENALTIES.rarity * index) / templates.length + (template.isRadical ? PENALTIES.radical : 0);
     if (missingCount <= maxOmittedCount) {
       const penalty = (PENALTIES.omittedStroke * Math.max(0, missingCount)) / drawnCount;
-      addCandidate(template, template.strokeCount, itemPenalty + penalty);
+      addCandidate(template, template.strokeCount, penalty);
     }
     if (missingCount > 0) {
       const penalty = PENALTIES.unfinished + PENALTIES.remainingStroke * missingCount;
-      addCandidate(template, drawnCount, itemPenalty + penalty);
+      addCandidate(template, drawnCount, penalty);
     }
   });
   return candidates;

@@ -1,14 +1,14 @@
 import type { Candidate } from "./candidates.ts";
 import type { DrawnStroke } from "./drawing.ts";
 import { POINTS_PER_STROKE } from "./sketch.ts";
-import { RECORD_LENGTH } from "./templates.ts";
+import { SKETCH_LENGTH } from "./templates.ts";
 
 interface NearestStroke {
   /** -1 if no stroke is near. */
   index: number;
   /**
    * Root-mean-square distance between corresponding points, relative to the frame's spread. It is
-   * capped at 1, which limits the cost of one stray stroke.
+   * capped at the stroke's `maxDistance`, which limits the cost of one stray stroke.
    */
   distance: number;
 }
@@ -19,16 +19,16 @@ interface NearestStroke {
  */
 export function findNearestStroke(
   { template: { records }, strokeCount, frame }: Candidate,
-  stroke: DrawnStroke,
+  { sketches, maxDistance }: DrawnStroke,
   excludedIndexes?: ReadonlySet<number>,
 ): NearestStroke {
   const { centerX, centerY, spreadX, spreadY } = frame;
-  const maxSquareSum = POINTS_PER_STROKE * spreadX * spreadY;
-  let minSquareSum = maxSquareSum;
+  const unitSquareSum = POINTS_PER_STROKE * spreadX * spreadY;
+  let minSquareSum = unitSquareSum * maxDistance * maxDistance;
   let nearestIndex = -1;
 
-  for (let direction = 0; direction < stroke.length; direction++) {
-    const sketch = stroke[direction]!;
+  for (let direction = 0; direction < sketches.length; direction++) {
+    const sketch = sketches[direction]!;
     const x0 = Math.round(centerX + spreadX * sketch[0]!.x);
     const y0 = Math.round(centerY + spreadY * sketch[0]!.y);
     const x1 = Math.round(centerX + spreadX * sketch[1]!.x);
@@ -36,7 +36,7 @@ export function findNearestStroke(
     const x2 = Math.round(centerX + spreadX * sketch[2]!.x);
     const y2 = Math.round(centerY + spreadY * sketch[2]!.y);
 
-    for (let index = 0, offset = 0; index < strokeCount; index++, offset += RECORD_LENGTH) {
+    for (let index = 0, offset = 0; index < strokeCount; index++, offset += SKETCH_LENGTH) {
       const dx0 = records[offset]! - x0;
       const dy0 = records[offset + 1]! - y0;
       const startSquare = dx0 * dx0 + dy0 * dy0;
@@ -53,5 +53,5 @@ export function findNearestStroke(
       }
     }
   }
-  return { index: nearestIndex, distance: Math.sqrt(minSquareSum / maxSquareSum) };
+  return { index: nearestIndex, distance: Math.sqrt(minSquareSum / unitSquareSum) };
 }
