@@ -8,6 +8,8 @@ const getSearchBox = (page: Page) => page.getByRole("searchbox", { name: "Search
 const getResults = (page: Page) => page.getByRole("group", { name: "Results" });
 const getResult = (page: Page, id: string) =>
   getResults(page).getByRole("button", { name: new RegExp(`^${id},`) });
+/** Separates the kanji, so that they are not read as words. */
+const listKanji = (text: string) => [...text].join("、");
 
 test.beforeEach(async ({ page, account }) => {
   await launchApp(page, account);
@@ -40,7 +42,7 @@ test("a typed query finds kanji and says why they matched", async ({ page, conte
   });
 
   await test.step("a long list scrolls to its end, and a new query starts at the top", async () => {
-    await searchBox.fill("一二三四五六七八九十百千万円年月火水木金土曜春夏秋冬東西南北");
+    await searchBox.fill(listKanji("一二三四五六七八九十百千万円年月火水木金土曜春夏秋冬東西南北"));
     await getResult(page, "六").hover();
     await expect(async () => {
       await page.mouse.wheel(0, 5000);
@@ -52,16 +54,16 @@ test("a typed query finds kanji and says why they matched", async ({ page, conte
   });
 
   await test.step("a new query also starts at the top after a list of one page", async () => {
-    await searchBox.fill("一二三四五六七八九十百千万");
+    await searchBox.fill(listKanji("一二三四五六七八九十百千万"));
     await getResult(page, "万").scrollIntoViewIfNeeded();
     await expect(getResult(page, "一")).not.toBeInViewport();
-    await searchBox.fill("円年月火水木金土曜春夏秋冬");
+    await searchBox.fill(listKanji("円年月火水木金土曜春夏秋冬"));
     await expect(getResult(page, "円")).toBeInViewport();
   });
 
   await test.step("a tall window fills without scrolling", async () => {
     await page.setViewportSize({ width: 800, height: 1600 });
-    await searchBox.fill("一二三四五六七八九十百千万円年月");
+    await searchBox.fill(listKanji("一二三四五六七八九十百千万円年月"));
     await expect(getResult(page, "月")).toBeInViewport();
   });
 
@@ -88,8 +90,23 @@ test("a pasted kanji opens, and is then listed as recent", async ({ page, contex
   await expect(getHeading(page, "Recent")).toBeHidden();
 });
 
+test("a pasted sentence has furigana, and each of its words opens a sheet", async ({ page }) => {
+  await getSearchBox(page).fill("明日の試験は難しくなかった");
+  await expect(
+    page.getByRole("img", { name: /あしたのしけんはむずかしくなかった$/ }),
+  ).toBeVisible();
+  await expectAccessible(page);
+
+  await getButton(page, /^Word 難しい, むずかしい, .* · negative, past$/).click();
+  await expect(page.getByRole("dialog").getByRole("button", { name: /^難,/ })).toBeVisible();
+  await expectAccessible(page);
+});
+
 test("Parts and Draw find a kanji without typing", async ({ page }) => {
-  const getPart = (id: string) => page.getByRole("checkbox", { name: new RegExp(`^${id},`) });
+  const getPart = (id: string) =>
+    page
+      .getByRole("group", { name: "Parts by stroke count" })
+      .getByRole("button", { name: new RegExp(`^${id},`) });
 
   await test.step("the picker narrows the results and dims the other parts", async () => {
     await page.getByRole("tab", { name: "Parts" }).click();
@@ -100,6 +117,16 @@ test("Parts and Draw find a kanji without typing", async ({ page }) => {
     await expectAccessible(page);
     await getButton(page, "Clear parts").click();
     await expect(getPart("刂")).toBeEnabled();
+  });
+
+  await test.step("a part can be picked twice, and its chip removes one pick", async () => {
+    await getPart("人").click();
+    await getPart("人").click();
+    await expect(getResults(page).getByRole("button").first()).toHaveAccessibleName(/^从,/);
+    await getButton(page, /^Remove /)
+      .first()
+      .click();
+    await expect(getPart("人")).toHaveAccessibleName(/picked 1 time$/);
   });
 
   await test.step("a drawing matches in any stroke order", async () => {

@@ -28,6 +28,7 @@ const ROUTES = [
   { url: "/story/休", text: "Our story" },
   { url: "/write/休", text: "Watch its 6 strokes" },
   { url: "/item/休", text: "A reminder" },
+  { url: "/word", text: "We don’t have that word" },
   { url: "/stars", text: /Stars in view/ },
   { url: "/not-found", text: "Nothing in this part of the sky" },
 ];

@@ -33,7 +33,7 @@ export function KanjiTile({ item, isLocked, detail, width = MIN_TILE_WIDTH }: Ka
       <AppText
         variant="caption"
         align="center"
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={1.2}
         style={styles.keyword}
       >

@@ -1,12 +1,12 @@
 import type { Finder, Point } from "@sumizora/core";
-import { useDeferredValue, useMemo, type Dispatch, type SetStateAction } from "react";
+import { useDeferredValue, type Dispatch, type SetStateAction } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { InkCanvas } from "@/components/writing/InkCanvas";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
 
-import { CandidateStrip } from "./CandidateStrip";
+import { CandidateTiles } from "./CandidateTiles";
 import { ResponsiveStack } from "./ResponsiveStack";
 
 interface DrawPanelProps {
@@ -20,7 +20,7 @@ export function DrawPanel({ finder, strokes, onChange }: DrawPanelProps) {
   const [area, handleLayout] = useLayoutSize();
   // The ink is shown before the match is computed.
   const matchedStrokes = useDeferredValue(strokes);
-  const results = useMemo(() => finder.findDrawn(matchedStrokes), [finder, matchedStrokes]);
+  const results = finder.findDrawn(matchedStrokes);
 
   function addStroke(points: Point[]): void {
     const isTap = points.length < 2;
@@ -29,7 +29,8 @@ export function DrawPanel({ finder, strokes, onChange }: DrawPanelProps) {
 
   return (
     <ResponsiveStack fillsParent>
-      <CandidateStrip
+      <CandidateTiles
+        layout="strip"
         results={results}
         emptyMessage={matchedStrokes.length === 0 ? "Matches appear as you draw" : "No kanji match"}
       />

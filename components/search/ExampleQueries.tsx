@@ -7,6 +7,7 @@ const EXAMPLES = [
   { icon: "chatbubble-outline", label: "A reading", query: "mizu" },
   { icon: "book-outline", label: "A word", query: "gakkou" },
   { icon: "extension-puzzle-outline", label: "Parts", query: "person tree" },
+  { icon: "funnel-outline", label: "A filter", query: "N5 4 strokes" },
   { icon: "document-text-outline", label: "Any text", query: "今日は雨" },
 ] as const;
 

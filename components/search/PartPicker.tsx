@@ -1,5 +1,4 @@
 import { getCatalogueIndex, getItems, getPartName, type KanjiSummary } from "@sumizora/core";
-import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Glyph } from "@/components/kanji/Glyph";
@@ -23,29 +22,29 @@ interface PartPickerProps {
   partIds: readonly string[];
   selectedIds: readonly string[];
   combinableIds: ReadonlySet<string>;
-  onToggle: (partId: string) => void;
+  onPick: (partId: string) => void;
 }
 
-export function PartPicker({ partIds, selectedIds, combinableIds, onToggle }: PartPickerProps) {
+export function PartPicker({ partIds, selectedIds, combinableIds, onPick }: PartPickerProps) {
   const { bottom } = useScreenInsets();
   const [cardSize, handleLayout] = useLayoutSize();
   const gridWidth = (cardSize?.width ?? 0) - 2 * GRID_PADDING;
   const columnCount = Math.max(1, Math.floor(gridWidth / MIN_TOUCH_SIZE));
   const cellWidth = gridWidth / columnCount;
-  const rows = useMemo(() => createRows(partIds, columnCount), [partIds, columnCount]);
+  const rows = createRows(partIds, columnCount);
 
   function renderCell(cell: Cell, column: number) {
     if (typeof cell === "number")
       return <StrokeCountCell key={column} width={cellWidth} strokeCount={cell} />;
-    const isSelected = selectedIds.includes(cell.id);
+    const pickCount = selectedIds.filter((id) => id === cell.id).length;
     return (
       <PartCell
         key={column}
         width={cellWidth}
         part={cell}
-        isSelected={isSelected}
-        isDisabled={!isSelected && !combinableIds.has(cell.id)}
-        onToggle={onToggle}
+        pickCount={pickCount}
+        isDisabled={pickCount === 0 && !combinableIds.has(cell.id)}
+        onPick={onPick}
       />
     );
   }
@@ -100,30 +99,40 @@ function StrokeCountCell({ strokeCount, width }: { strokeCount: number; width: n
 interface PartCellProps {
   part: KanjiSummary;
   width: number;
-  isSelected: boolean;
+  pickCount: number;
   isDisabled: boolean;
-  onToggle: (partId: string) => void;
+  onPick: (partId: string) => void;
 }
 
-function PartCell({ part, width, isSelected, isDisabled, onToggle }: PartCellProps) {
+function PartCell({ part, width, pickCount, isDisabled, onPick }: PartCellProps) {
   const { colors } = useTheme();
+  const isSelected = pickCount > 0;
+  const label = `${part.id}, ${getPartName(part)}`;
   const inkColor = isDisabled ? colors.muted : colors.text;
   return (
     <Touchable
-      role="checkbox"
-      aria-label={`${part.id}, ${getPartName(part)}`}
-      aria-checked={isSelected}
+      aria-label={isSelected ? `${label}, picked ${formatCount(pickCount, "time")}` : label}
       disabled={isDisabled}
-      onPress={() => onToggle(part.id)}
+      onPress={() => onPick(part.id)}
       style={[styles.cell, { width }, isSelected && { backgroundColor: colors.button }]}
     >
       <Glyph item={part} size={26} color={isSelected ? colors.onButton : inkColor} />
+      {pickCount > 1 && (
+        <AppText
+          variant="micro"
+          color="onButton"
+          maxFontSizeMultiplier={1}
+          style={styles.pickCount}
+        >
+          {pickCount}
+        </AppText>
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, padding: 0, overflow: "hidden" },
+  card: { flex: 3, padding: 0, overflow: "hidden" },
   row: { flexDirection: "row" },
   grid: { padding: GRID_PADDING },
   cell: {
@@ -132,6 +141,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
+  pickCount: { position: "absolute", top: 2, right: 4 },
   strokeCount: {
     width: 30,
     height: 30,

@@ -1,15 +1,13 @@
 import { getCatalogueIndex, getItems, getPartName } from "@sumizora/core";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { useRef } from "react";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { Glyph } from "@/components/kanji/Glyph";
 import { AppText } from "@/components/ui/AppText";
-import { Icon } from "@/components/ui/Icon";
-import { Touchable } from "@/components/ui/Touchable";
-import { MIN_TOUCH_SIZE } from "@/constants/layout";
-import { useTheme } from "@/hooks/useTheme";
 
 import { ClearButton } from "./ClearButton";
 import { FieldCard } from "./FieldCard";
+import { RemovableChip } from "./RemovableChip";
 
 interface PartsFieldProps {
   partIds: string[];
@@ -17,7 +15,7 @@ interface PartsFieldProps {
 }
 
 export function PartsField({ partIds, onChange }: PartsFieldProps) {
-  const { colors } = useTheme();
+  const chipsRef = useRef<ScrollView>(null);
   if (partIds.length === 0) {
     return (
       <FieldCard icon="extension-puzzle-outline">
@@ -30,24 +28,21 @@ export function PartsField({ partIds, onChange }: PartsFieldProps) {
   return (
     <FieldCard icon="extension-puzzle-outline">
       <ScrollView
+        ref={chipsRef}
         horizontal
+        onContentSizeChange={() => chipsRef.current?.scrollToEnd()}
         showsHorizontalScrollIndicator={false}
         style={styles.fill}
         contentContainerStyle={styles.chips}
       >
-        {getItems(getCatalogueIndex(), partIds).map((part) => (
-          <Touchable
-            key={part.id}
-            aria-label={`Remove ${getPartName(part)}`}
-            onPress={() => onChange(partIds.filter((id) => id !== part.id))}
-            style={styles.target}
-          >
-            <View style={[styles.chip, { backgroundColor: colors.fill }]}>
-              <Glyph item={part} size={20} />
-              <AppText variant="callout">{getPartName(part)}</AppText>
-              <Icon name="close" size={14} color="muted" />
-            </View>
-          </Touchable>
+        {getItems(getCatalogueIndex(), partIds).map((part, index) => (
+          <RemovableChip
+            key={index}
+            label={getPartName(part)}
+            leading={<Glyph item={part} size={20} />}
+            background="fill"
+            onRemove={() => onChange(partIds.filter((_, otherIndex) => otherIndex !== index))}
+          />
         ))}
       </ScrollView>
       <ClearButton label="Clear parts" onPress={() => onChange([])} />
@@ -58,13 +53,4 @@ export function PartsField({ partIds, onChange }: PartsFieldProps) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   chips: { gap: 6 },
-  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
-  chip: {
-    minHeight: 34,
-    borderRadius: 17,
-    paddingHorizontal: 10,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 4,
-  },
 });

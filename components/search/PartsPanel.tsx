@@ -1,36 +1,41 @@
 import type { Finder } from "@sumizora/core";
-import { useCallback, useMemo, type Dispatch, type SetStateAction } from "react";
 
-import { CandidateStrip } from "./CandidateStrip";
+import { CandidateTiles } from "./CandidateTiles";
 import { PartPicker } from "./PartPicker";
 import { ResponsiveStack } from "./ResponsiveStack";
+
+/** 器 has four of 口. */
+const MAX_PICK_COUNT = 4;
 
 interface PartsPanelProps {
   finder: Finder;
   partIds: string[];
-  onChange: Dispatch<SetStateAction<string[]>>;
+  onChange: (partIds: string[]) => void;
 }
 
 export function PartsPanel({ finder, partIds, onChange }: PartsPanelProps) {
-  const { results, combinablePartIds } = useMemo(
-    () => finder.findByParts(partIds),
-    [finder, partIds],
-  );
-  const togglePart = useCallback(
-    (partId: string) =>
-      onChange((ids) =>
-        ids.includes(partId) ? ids.filter((id) => id !== partId) : [...ids, partId],
-      ),
-    [onChange],
-  );
+  const { results, combinablePartIds } = finder.findByParts(partIds);
+
+  /** Each tap adds the part once more. When no kanji has more of it, a tap removes it. */
+  function pickPart(partId: string): void {
+    const otherIds = partIds.filter((id) => id !== partId);
+    const canAdd =
+      combinablePartIds.has(partId) && partIds.length - otherIds.length < MAX_PICK_COUNT;
+    onChange(canAdd ? [...partIds, partId] : otherIds);
+  }
+
   return (
     <ResponsiveStack fillsParent>
-      <CandidateStrip results={results} emptyMessage="Kanji with those parts appear here" />
+      <CandidateTiles
+        layout="grid"
+        results={results}
+        emptyMessage="Kanji with those parts appear here. Tap a part again if you see it twice."
+      />
       <PartPicker
         partIds={finder.pickerPartIds}
         selectedIds={partIds}
         combinableIds={combinablePartIds}
-        onToggle={togglePart}
+        onPick={pickPart}
       />
     </ResponsiveStack>
   );

@@ -1,96 +1,58 @@
-import { createContext, use, useDeferredValue, useMemo, useState, type ReactNode } from "react";
-import { Platform, type LayoutChangeEvent } from "react-native";
+import type { ReactElement } from "react";
+import { Platform, StyleSheet, View } from "react-native";
 
+import { GroupedRow } from "@/components/ui/GroupedRow";
+import { Section } from "@/components/ui/Section";
 import { VirtualList } from "@/components/ui/VirtualList";
+import { GAP } from "@/constants/layout";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
+import { openKanjiPage } from "@/services/navigation";
 
-import { ResultRow, type ListedResult } from "./ResultRow";
+import { KanjiResultRow } from "./KanjiResultRow";
+import { OtherKanjiRow } from "./OtherKanjiRow";
+import type { ResultRow } from "./result-rows";
+import { WordRow } from "./WordRow";
 
-/** About as many rows as fit above a phone's keyboard. */
-const TOP_ROW_COUNT = 4;
-/** The first page's rows below the screen. They cover the start of a scroll. */
-const SPARE_ROW_COUNT = 2;
-const MIN_ROW_HEIGHT = 62;
 /** On the web "on-drag" blurs the field at any scroll, also when a keystroke shortens the list. */
 const KEYBOARD_DISMISS_MODE = Platform.OS === "web" ? "none" : "on-drag";
 
-/** Lets the header and footer change without rendering the list around them. */
-const SlotContext = createContext<{ header?: ReactNode; footer?: ReactNode }>({});
-const HeaderSlot = () => use(SlotContext).header;
-const FooterSlot = () => use(SlotContext).footer;
-
 interface ResultListProps {
-  results: readonly ListedResult[];
-  heading?: ReactNode;
-  footer?: ReactNode;
+  rows: readonly ResultRow[];
+  header?: ReactElement;
+  footer?: ReactElement;
 }
 
-/** A keystroke renders only the top rows. The rest of the first page follows in the background. */
-export function ResultList({ results, heading, footer }: ResultListProps) {
-  const deferredResults = useDeferredValue(results);
-  const header = (
-    <>
-      {heading}
-      {renderRows(results, 0, TOP_ROW_COUNT)}
-    </>
-  );
-  return (
-    <SlotContext value={{ header, footer }}>
-      <RemainingRows results={deferredResults} />
-    </SlotContext>
-  );
-}
-
-/** The rows after the first page are virtualised, and are added when the list is first scrolled. */
-function RemainingRows({ results }: Pick<ResultListProps, "results">) {
+export function ResultList({ rows, header, footer }: ResultListProps) {
   const { bottom } = useScreenInsets();
-  const [pageSize, setPageSize] = useState(TOP_ROW_COUNT);
-  const [scrolledResults, setScrolledResults] = useState<typeof results>();
-  const laterResults = useMemo(
-    () => (results === scrolledResults ? results.slice(pageSize) : null),
-    [pageSize, results, scrolledResults],
-  );
-
-  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
-    const rowCount = Math.ceil(nativeEvent.layout.height / MIN_ROW_HEIGHT) + SPARE_ROW_COUNT;
-    // A page that shrank and grew with the keyboard would restart the list.
-    setPageSize(Math.max(pageSize, rowCount));
-  }
-
   return (
     <VirtualList
       role="group"
       aria-label="Results"
-      data={laterResults}
+      data={rows}
+      getItemType={(row) => row.type}
+      renderItem={renderRow}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
       keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: bottom }}
-      onLayout={handleLayout}
-      onScroll={() => setScrolledResults(results)}
-      ListHeaderComponent={
-        <>
-          <HeaderSlot />
-          {renderRows(results, TOP_ROW_COUNT, pageSize)}
-        </>
-      }
-      ListFooterComponent={FooterSlot}
-      renderItem={({ item }) => (
-        <ResultRow {...item} isFirst={false} isLast={item === results.at(-1)} />
-      )}
     />
   );
 }
 
-/** Keyed by rank, so that new results update the rows that are already mounted. */
-function renderRows(results: readonly ListedResult[], start: number, end: number) {
-  return results
-    .slice(start, end)
-    .map((result, index) => (
-      <ResultRow
-        key={index}
-        {...result}
-        isFirst={result === results[0]}
-        isLast={result === results.at(-1)}
-      />
-    ));
+function renderRow({ item: row }: { item: ResultRow }) {
+  return (
+    <View style={row.isLast && styles.lastRow}>
+      {row.title !== undefined && <Section title={row.title} />}
+      <GroupedRow isFirst={row.isFirst} isLast={row.isLast}>
+        {row.type === "kanji" && <KanjiResultRow result={row.result} onPress={openKanjiPage} />}
+        {row.type === "word" && <WordRow match={row.match} />}
+        {row.type === "otherKanji" && <OtherKanjiRow character={row.character} />}
+      </GroupedRow>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  lastRow: { paddingBottom: GAP },
+});

@@ -38,7 +38,7 @@ function SearchModes() {
 
   function renderPanel() {
     if (mode === "type")
-      return <TypePanel finder={finder} query={query} onPickExample={setQuery} />;
+      return <TypePanel finder={finder} query={query} onChangeQuery={setQuery} />;
     if (!finder) return <FinderPending />;
     if (mode === "parts")
       return <PartsPanel finder={finder} partIds={partIds} onChange={setPartIds} />;

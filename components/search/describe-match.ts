@@ -1,8 +1,10 @@
 import {
   formatRomaji,
+  formatWordRomaji,
   getCatalogueIndex,
   getItems,
   getPartName,
+  parseWordEntry,
   stripReadingMarks,
   type KanjiSummary,
   type SearchResult,
@@ -18,12 +20,12 @@ function formatPart(part: KanjiSummary): string {
   return part.hasFontGlyph ? `${part.id} ${getPartName(part)}` : getPartName(part);
 }
 
-/** Returns the second line of a result row, which says why `item` matched. */
+/** Says why `item` matched, unless that is obvious. */
 export function describeMatch(
   item: KanjiSummary,
   { kind, text }: Omit<SearchResult, "id">,
   romajiEnabled: boolean,
-): MatchDescription {
+): MatchDescription | undefined {
   function formatReading(reading: string): string {
     const kana = stripReadingMarks(reading);
     return romajiEnabled ? `${kana} ${formatRomaji(reading)}` : kana;
@@ -31,7 +33,8 @@ export function describeMatch(
 
   switch (kind) {
     case "character":
-      return { prefix: "you typed ", highlight: item.hasFontGlyph ? text : "this part" };
+    case "filter":
+      return undefined;
     case "variant":
       return { prefix: "also written ", highlight: text };
     case "meaning":
@@ -41,15 +44,11 @@ export function describeMatch(
     case "reading":
       return { prefix: "reads ", highlight: formatReading(text) };
     case "word": {
-      const [word = "", reading = "", ...glossWords] = text.split(" ");
-      return {
-        prefix: "in ",
-        highlight: `${word} ${formatReading(reading)}`,
-        suffix: ` ${glossWords.join(" ")}`,
-      };
+      const word = parseWordEntry(text);
+      const reading = romajiEnabled ? `${word.reading} ${formatWordRomaji(word)}` : word.reading;
+      return { prefix: "in ", highlight: `${word.text} ${reading}`, suffix: ` ${word.gloss}` };
     }
     case "topic":
-    case "filter":
       return { prefix: "", highlight: text };
     case "parts": {
       const parts = getItems(getCatalogueIndex(), text.split(" "));

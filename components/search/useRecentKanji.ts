@@ -1,5 +1,5 @@
 import { getCatalogueIndex, getItems } from "@sumizora/core";
-import { useEffect, useMemo } from "react";
+import { useEffect } from "react";
 import { z } from "zod";
 
 import { useStoredValue } from "@/hooks/useStoredValue";
@@ -12,10 +12,7 @@ const recentIdsSchema = z.array(z.string());
 /** The kanji whose pages the learner opened on this device, latest first. */
 export function useRecentKanji() {
   const [recentIds, setRecentIds] = useStoredValue(STORAGE_KEY, recentIdsSchema);
-  const recentKanji = useMemo(
-    () => getItems(getCatalogueIndex(), recentIds ?? []).map(({ id }) => ({ id })),
-    [recentIds],
-  );
+  const recentKanji = getItems(getCatalogueIndex(), recentIds ?? []).map(({ id }) => ({ id }));
   return { recentKanji, clearRecent: () => setRecentIds([]) };
 }
 

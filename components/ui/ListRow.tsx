@@ -10,7 +10,7 @@ import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
 
 interface ListRowProps {
-  label: string;
+  label: ReactNode;
   /** The grey second line. */
   detail?: ReactNode;
   /** Grey text at the right. */

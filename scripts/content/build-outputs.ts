@@ -1,7 +1,7 @@
 import type { Kanji } from "../../core/src/catalogue/types.ts";
 import { encodeTemplates } from "../../core/src/search/drawn/templates.ts";
 import { computeStarPositions } from "../constellation/layout.ts";
-import { buildSearchData } from "../search/build-index.ts";
+import { buildSearchData, listShownCharacters } from "../search/build-index.ts";
 import type { SearchTables } from "../search/tables.ts";
 import { listKanjiVariants } from "../search/variants.ts";
 import { findRivals } from "../writing/rivals.ts";
@@ -44,6 +44,6 @@ export async function buildOutputs(
     createDataModule("search-index", search.index),
     createDataModule("dictionary", search.dictionary),
     createDataModule("drawn-templates", encodeTemplates(items)),
-    ...(await buildFonts(items, search.dictionary.keys)),
+    ...(await buildFonts(items, listShownCharacters(search))),
   ];
 }

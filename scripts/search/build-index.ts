@@ -26,6 +26,11 @@ import { listWordTerms } from "./word-terms.ts";
 /** Romaji has fewer distinct beginnings than English, so it needs longer keys for short buckets. */
 const BUCKET_KEY_LENGTHS = { meanings: 3, readings: 4 };
 
+interface SearchData {
+  index: IndexData;
+  dictionary: DictionaryData;
+}
+
 function buildTermIndex(
   items: readonly WithRarity<Kanji>[],
   itemIndexesByCharacter: Record<string, number>,
@@ -77,7 +82,7 @@ export function buildSearchData(
   catalogueItems: readonly Kanji[],
   courseWords: readonly Word[],
   tables: SearchTables,
-): { index: IndexData; dictionary: DictionaryData } {
+): SearchData {
   const items = sortByRarity(catalogueItems);
   const itemIndexesByCharacter = mapCharacters(items, tables.variants);
   const characterIndex = {
@@ -105,4 +110,9 @@ export function buildSearchData(
     counters,
   };
   return { index, dictionary: buildDictionary(words, tables) };
+}
+
+/** Returns text that has every character of a word or a variant, for the font to cover. */
+export function listShownCharacters({ index, dictionary }: SearchData): string {
+  return dictionary.keys + Object.keys(index.itemIndexesByCharacter).join("");
 }

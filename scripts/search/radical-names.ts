@@ -16,10 +16,22 @@ const RADICAL_NAMES = `
   .trim()
   .split(/\s+/);
 
-/** Returns the Japanese names of the part `id`, in hiragana and in romaji. */
+/** What textbooks and dictionaries call a radical, where our own name for it differs. */
+const ENGLISH_NAMES = `
+  言speech 言words ⻌walk ⻌movement 糸silk 金metal 禾grain 貝money 衤clothes 衤clothing 礻spirit
+  礻altar 疒sickness 疒illness 囗enclosure 囗box ⻖mound ⻖hill ⻏city ⻏village 彳step 亠lid 厂cliff
+  尸corpse 尸flag 攵strike 頁head 隹bird 罒net 月flesh 月meat ⺨animal ⺨beast 飠food 刂sword
+  艹plant 艹flower 宀roof 冖crown 冖cover 田field 亻man 亻human 力strength 日day 子kid
+`
+  .trim()
+  .split(/\s+/);
+
+function findNames(entries: readonly string[], id: string): string[] {
+  return entries.filter((entry) => entry.startsWith(id)).map((entry) => entry.slice(id.length));
+}
+
+/** Returns the customary names of the part `id`: in hiragana, in romaji and in English. */
 export function listRadicalNames(id: string): string[] {
-  const names = RADICAL_NAMES.filter((entry) => entry.startsWith(id)).map((entry) =>
-    entry.slice(id.length),
-  );
-  return [...names, ...names.map((name) => toRomaji(name))];
+  const names = findNames(RADICAL_NAMES, id);
+  return [...names, ...names.map((name) => toRomaji(name)), ...findNames(ENGLISH_NAMES, id)];
 }

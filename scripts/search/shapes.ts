@@ -25,6 +25,11 @@ function listStandardParts(id: string): string[] {
   return character.length > 1 ? [] : listElements(kanjidic.kanjiTree(character) ?? {});
 }
 
+/** Each of `views` describes the same strokes, so the highest count of a shape is its count. */
+function mergeCounts(views: readonly ShapeCounts[]): ShapeCounts {
+  return new Map(views.flatMap((counts) => [...counts]).sort((a, b) => a[1] - b[1]));
+}
+
 /**
  * Lists, for each part, the items in which a learner can see it: by our own split, by the standard
  * breakdown, by the table of shapes, or as the base form of one of those (食 in 飲).
@@ -47,24 +52,26 @@ export function indexHostsByShape(
     return sums;
   }
 
+  /** Returns the shapes that an item shows when it is a part of another. */
   function countShapes(itemIndex: number): ShapeCounts {
     if (countsByItem[itemIndex]) return countsByItem[itemIndex];
-    // Stored before it is filled, so that two shapes may list each other.
-    const counts: ShapeCounts = (countsByItem[itemIndex] = new Map());
-    const { id, parts, formOfId = id } = items[itemIndex]!;
+    // Stored before it is known, so that two shapes may list each other.
+    countsByItem[itemIndex] = new Map();
+    const { id, parts, isRadical, formOfId = id } = items[itemIndex]!;
     // KanjiVG repeats a part whose strokes are not consecutive, so its repeats are not counted.
-    for (const shape of toIndexes([id, formOfId, ...listStandardParts(id)])) counts.set(shape, 1);
-    for (const split of [parts.map((part) => part.id), listedShapes.get(id) ?? []]) {
-      for (const [shape, count] of sumShapes(split)) {
-        counts.set(shape, Math.max(count, counts.get(shape) ?? 0));
-      }
-    }
-    return counts;
+    const singleShapes = toIndexes([id, formOfId, ...listStandardParts(id)]);
+    return (countsByItem[itemIndex] = mergeCounts([
+      new Map(singleShapes.map((shape) => [shape, 1])),
+      sumShapes(parts.map((part) => part.id)),
+      // A kanji inside another is seen whole: the 十 of 木 is not a shape of 休.
+      sumShapes((isRadical && listedShapes.get(id)) || []),
+    ]));
   }
 
   const hosts = items.map(() => "");
-  for (const hostIndex of items.keys()) {
-    for (const [shape, count] of countShapes(hostIndex)) {
+  for (const [hostIndex, { id }] of items.entries()) {
+    const counts = mergeCounts([countShapes(hostIndex), sumShapes(listedShapes.get(id) ?? [])]);
+    for (const [shape, count] of counts) {
       hosts[shape] += packIntegers([hostIndex]).repeat(count);
     }
   }

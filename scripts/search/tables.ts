@@ -7,7 +7,7 @@ import { SEARCH_TABLES, type SearchColumn, type SearchTableName } from "./files.
 
 export type SearchTables = { [Name in SearchTableName]: TsvRow<SearchColumn<Name>>[] };
 
-const READING = /^[ぁ-ゖー]+$/;
+const READING = /^[ぁ-ゖァ-ヺー]+$/;
 const IRREGULAR_COUNT = /^(?:\d+|\*\d)=[ぁ-ゖ]+$/;
 
 /** Checks the tables that an editor writes. */
@@ -31,7 +31,7 @@ function checkTables(
 
   for (const row of [...tables.everyday, ...tables.names]) {
     check(/^\S+$/.test(row.word), row, "expected a word without spaces");
-    check(READING.test(row.reading), row, `reading must be hiragana, not "${row.reading}"`);
+    check(READING.test(row.reading), row, `reading must be kana, not "${row.reading}"`);
   }
   for (const row of [...tables.everyday, ...tables.topics]) {
     check(row.english !== "", row, "english must not be empty");

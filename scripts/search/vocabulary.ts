@@ -117,11 +117,15 @@ export function mergeVocabulary(
     const { gloss } = wordsByText.get(standardize(text))![0]!;
     mergeWord({ text, reading, gloss, wordClass: word.endsWith("〜") ? "prefix" : "suffix" });
   }
+  for (const count of listCountWords(counters)) {
+    // Without its remarks, the dictionary's gloss of 三本 is just "three".
+    mergeWord({ ...count, isLexeme: false }, RARITIES.count).gloss = count.gloss;
+  }
   for (const { text, reading, gloss, rank } of courseWords) {
     const headword = { text, reading, gloss, isSecondary: wordsByText.has(text) };
     const word = mergeWord(headword, getRankRarity(rank, RANK_COUNT));
     const glosses = [...new Set([...removeRemarks(gloss).split(/[,;] /), ...word.glosses])];
-    Object.assign(word, { gloss, glosses, isUsuallyKana: false });
+    Object.assign(word, { gloss, glosses, isUsuallyKana: false, isLexeme: true });
   }
   for (const { word: text, reading, english } of tables.everyday) {
     const listedEnglish = splitList(english, ";");
@@ -137,14 +141,14 @@ export function mergeVocabulary(
     const word = mergeWord({ text, reading, gloss, wordClass: "name" }, rarity);
     word.listedEnglish.push(...names);
   });
+  const listedReadings = new Set(tables.names.map((row) => row.reading));
   tables.surnames.forEach(({ word: text, reading }, index) => {
     const gloss = `${romanizeName(reading)} (surname)`;
     const surname = { text, reading, gloss, wordClass: "name", isLexeme: text.length > 1 } as const;
-    mergeWord(surname, index < INDEXED_SURNAME_COUNT ? RARITIES.otherSurname : undefined);
+    // Someone who types "tanaka" wants 田中, not its rare homophones.
+    const isIndexed = index < INDEXED_SURNAME_COUNT && !listedReadings.has(reading);
+    mergeWord(surname, isIndexed ? RARITIES.otherSurname : undefined);
   });
-  for (const count of listCountWords(counters)) {
-    mergeWord({ ...count, isLexeme: false }, RARITIES.count);
-  }
   return [...wordsByKey.values()];
 }
 

@@ -25,6 +25,13 @@ export function listPronunciations({ text, reading }: SearchWord): string[] {
   return text.includes("を") ? [reading, reading.replace("を", "お")] : [reading];
 }
 
+export function listIndexedGlosses(word: WithRarity<SearchWord>): string[] {
+  const count = GLOSS_RARITY_LIMITS.filter((limit) => word.rarity <= limit).length;
+  return word.glosses
+    .slice(0, word.text === word.reading ? 0 : count)
+    .filter((gloss) => createMeaningKey(gloss).split(" ").length <= MAX_GLOSS_WORD_COUNT);
+}
+
 function createWordTerms(word: WithRarity<SearchWord>, itemIndexes: number[]): WordTerms {
   const { wordClass, isUsuallyKana, rarity } = word;
   const text = formatWordEntry(word);
@@ -32,10 +39,6 @@ function createWordTerms(word: WithRarity<SearchWord>, itemIndexes: number[]): W
   const readingType = SINGLE_KANJI_WORD.test(word.text)
     ? "singleKanjiWordReading"
     : "compoundReading";
-  const glossCount = GLOSS_RARITY_LIMITS.filter((limit) => rarity <= limit).length;
-  const glosses = word.glosses
-    .slice(0, word.text === word.reading ? 0 : glossCount)
-    .filter((gloss) => createMeaningKey(gloss).split(" ").length <= MAX_GLOSS_WORD_COUNT);
   return {
     readingTerms: listPronunciations(word).flatMap((reading) =>
       createReadingTerms(reading, getCost(readingType, rarity), entry),
@@ -47,7 +50,7 @@ function createWordTerms(word: WithRarity<SearchWord>, itemIndexes: number[]): W
           index * PENALTIES.laterMeaning;
         return createMeaningTerms(english, cost, entry);
       }),
-      ...glosses.flatMap((gloss, index) =>
+      ...listIndexedGlosses(word).flatMap((gloss, index) =>
         createMeaningTerms(gloss, getCost("gloss", rarity) + index * PENALTIES.laterGloss, entry),
       ),
     ],

@@ -21,7 +21,7 @@ const ASCII_WORD = /^[a-z]+$/;
 /** Parts are separated by spaces or plus signs. Other punctuation separates the items of a list. */
 const LIST_PUNCTUATION = /[、､,，・･/／〜～~。.]/;
 /** A subject may have several meanings: "hot" is 暑 and 熱. */
-const RELATED_SUBJECT_COUNT = 2;
+const ANTONYM_SUBJECT_COUNT = 2;
 
 type Matches = Pick<ResultList, "results" | "wordHits"> & { filters?: SearchFilter[] };
 
@@ -73,16 +73,16 @@ function addRequestMatches(list: ResultList, index: SearchIndex, request: Reques
     addHosts(list, index, groups);
   }
   addTextMatches(list, index, subject, true);
-  if (wants !== "antonyms" && wants !== "lookAlikes") return;
-
-  const subjectResults = list.removeResults();
-  for (const { id, kind, text } of subjectResults.slice(0, RELATED_SUBJECT_COUNT)) {
-    const itemIndex = index.itemIndexesByCharacter[id]!;
-    if (wants === "antonyms") {
-      list.addCharacters(index.antonyms[id] ?? "", "topic", `opposite of ${id}`);
-    } else if (kind !== "parts" || id === subjectResults[0]!.id) {
+  // Something that "looks like a box" is found by the box.
+  if (wants === "lookAlikes" && IDEOGRAPH.test(subject)) {
+    for (const { id, kind, text } of list.removeResults().slice(0, 1)) {
+      const itemIndex = index.itemIndexesByCharacter[id]!;
       list.addItem(itemIndex, kind, text);
       list.addCharacters(index.getItem(itemIndex).lookAlikeIds, "topic", `looks like ${id}`);
+    }
+  } else if (wants === "antonyms") {
+    for (const { id } of list.removeResults().slice(0, ANTONYM_SUBJECT_COUNT)) {
+      list.addCharacters(index.antonyms[id] ?? "", "topic", `opposite of ${id}`);
     }
   }
 }
@@ -105,7 +105,7 @@ function addTextMatches(
   if (postings.exact.length > 0) {
     list.addPostings(postings.exact, text);
     addHosts(list, index, parsePartList(index, text));
-    list.addPostings(postings.approximate, text);
+    list.addPostings(postings.approximate);
     return;
   }
 
@@ -135,7 +135,7 @@ function addAsciiWordMatches(list: ResultList, index: SearchIndex, word: string)
     for (const quantity of listQuantities(word, index.counters)) list.addWord(quantity);
   }
   if (postings.exact.length === 0) addInexactMatches(list, index, word, postings);
-  else list.addPostings(postings.approximate, word);
+  else list.addPostings(postings.approximate);
 }
 
 /** Tries every interpretation of `query`, and returns each item's best match, best first. */

@@ -50,6 +50,11 @@ function correctReading({ romajiVocabulary }: SearchIndex, text: string): string
   return findCorrections(romajiVocabulary, romaji.replace(/[ ']/g, "")).map(respellRomaji);
 }
 
+/** Restores the vowels that are whispered in speech, and so left out by ear: mashta, des, ski. */
+function restoreVowels(romaji: string): string {
+  return romaji.replace(/([sc]h)(?=[kt]|y?$)y?/g, "$1i").replace(/s(?=[kt]| |$)/g, "su");
+}
+
 /** An empty key means that `text` has no such interpretation. */
 function matchKeys(
   index: SearchIndex,
@@ -71,6 +76,12 @@ function matchKeys(
   collectKeys(index.meanings, correctMeaning(index, meaningKey), PENALTIES.typo, corrected);
   if (approximate.length === 0) {
     collectKeys(index.readings, correctReading(index, text), PENALTIES.typo, corrected);
+    const restored = restoreVowels(text);
+    if (restored !== text) {
+      const restoredKey = toReadingKey(restored);
+      collectKeys(index.readings, [restoredKey], PENALTIES.typo, corrected);
+      collectConjugations(index, restoredKey, corrected);
+    }
   }
   return postings;
 }

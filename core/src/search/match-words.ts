@@ -20,6 +20,7 @@ const STOP_WORDS: ReadonlySet<string> = new Set(
 
 /** The cost of the rarest word's reading. */
 const MAX_WORD_COST = 300;
+const MAX_CERTAIN_COST = 160;
 /** A sentence may end in a word that is half typed. */
 const MAX_UNKNOWN_SHARE = 0.2;
 const HALF_TYPED_SYLLABLE = /[^aiueon']y?$/;
@@ -29,7 +30,10 @@ interface WordPostings {
   postings: number[];
 }
 
-/** Returns the matches of each word of a phrase, or none unless most of its words have some. */
+/**
+ * Returns the matches of each word of a phrase, or none unless most of its words have some. Half is
+ * enough if one is a common word: "tokyo skytree".
+ */
 export function matchEachWord(index: SearchIndex, text: string): WordPostings[] {
   const allWords = [...new Set(text.split(" "))];
   const contentWords = allWords.filter(
@@ -39,9 +43,12 @@ export function matchEachWord(index: SearchIndex, text: string): WordPostings[] 
   const matches = words.flatMap((word) => {
     const { exact, approximate, corrected } = matchTerms(index, word);
     const postings = exact.length > 0 ? exact : [...approximate, ...corrected];
-    return postings.length > 0 ? { word, postings } : [];
+    const isCertain =
+      exact.length > 0 && Math.min(...exact) < MAX_CERTAIN_COST * COST_UNIT && word.length > 2;
+    return postings.length > 0 ? { word, postings, isCertain } : [];
   });
-  return 2 * matches.length > words.length ? matches : [];
+  const minMatchCount = (words.length + (matches.some((match) => match.isCertain) ? 0 : 1)) / 2;
+  return matches.length >= minMatchCount ? matches : [];
 }
 
 /** Adds what all the words agree on, as in "mizu water", then the best match of each in order. */

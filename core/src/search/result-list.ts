@@ -87,8 +87,8 @@ export class ResultList {
     }
   }
 
-  /** Adds the items of `postings` in order of ascending cost. */
-  addPostings(postings: readonly number[], typedText: string): void {
+  /** Adds the items of `postings` in order of ascending cost, and with `typedText` their words too. */
+  addPostings(postings: readonly number[], typedText?: string): void {
     const { length } = postings;
     if (length === 0) return;
     const { results } = this;
@@ -101,7 +101,7 @@ export class ResultList {
       const kind = ENTRY_KINDS[header & 0b111]!;
       const itemsEnd = start + 1 + ((header >> 3) & 0b11111);
       const text = entries.slice(itemsEnd, itemsEnd + (header >> 8));
-      if (kind === "word") this.wordHits.push({ posting: start, typedText });
+      if (kind === "word" && typedText) this.wordHits.push({ posting: start, typedText });
       for (let offset = start + 1; offset < itemsEnd; offset++) {
         const itemIndex = readInteger(entries, offset);
         if (markListed(itemIndex)) results.push({ id: itemIds[itemIndex]!, kind, text });

@@ -47,24 +47,33 @@ export interface PartSelection {
   combinablePartIds: ReadonlySet<string>;
 }
 
+/** What needs the dictionary, which is larger than the index. */
+export interface TextReader {
+  /** Returns the words of Japanese `text` in order, without particles and punctuation. */
+  splitIntoWords(text: string): TextWord[];
+  lookUpWord(text: string, reading: string): Headword | undefined;
+  /** Describes a kanji that is not a jōyō kanji. */
+  describeKanji(character: string): OtherKanji | undefined;
+}
+
 export interface Finder {
   /** Returns every match, best first. A query for which `isQueryTooLong` is true has none. */
   find(query: string): SearchResult[];
   answerQuery(query: string): SearchAnswer;
-  /**
-   * Returns the words of Japanese `text` in order, without particles and punctuation. This and the
-   * next two load the dictionary, and reject if they cannot.
-   */
+  /** Returns a word that `answerQuery` can list. */
+  lookUpWord(text: string, reading: string): Headword | undefined;
+  /** Loads the dictionary. On the web it is a download. */
+  loadTextReader(): Promise<TextReader>;
+  /** Loads the dictionary, then calls its reader. */
   splitIntoWords(text: string): Promise<TextWord[]>;
-  lookUpWord(text: string, reading: string): Promise<Headword | undefined>;
-  /** Describes a kanji that is not a jōyō kanji. */
-  describeKanji(character: string): Promise<OtherKanji | undefined>;
   /** Returns the items that look like `strokes`, in any stroke order and at any size. */
   findDrawn(strokes: Point[][]): { id: string }[];
   /** Returns the items that show these parts. A part that is listed twice must occur twice. */
   findByParts(partIds: readonly string[]): PartSelection;
   /** Returns the id of the item that `text` is a form of, such as 学 for 學. */
   resolveId(text: string): string | undefined;
+  /** Returns the jōyō kanji that `character` stands for in text: 竜 for the component 龍. */
+  resolveKanjiId(character: string): string | undefined;
   /** The parts that a picker offers, by stroke count and then by frequency of use. */
   pickerPartIds: readonly string[];
 }

@@ -128,6 +128,22 @@ describe("find", () => {
     expect(finder.find(query)).toContainEqual(expect.objectContaining({ id, kind: "parts" }));
   });
 
+  test.each([
+    ["speech radical", "言"],
+    ["kanji with heart at the bottom", "心"],
+    ["how do you write mountain in Japanese?", "山"],
+    ["opposite of big", "小"],
+    ["tokyo skytree", "東"],
+    ["nomimashta", "飲"],
+    ["zashi", "雑"],
+  ])("%s starts with %s", (query, id) => {
+    expect(findIds(query)[0]).toBe(id);
+  });
+
+  test("lists the look-alikes of a kanji after it", () => {
+    expect(findIds("looks like 土")).toEqual(["土", ...catalogue.itemsById.get("土").lookAlikeIds]);
+  });
+
   test("ranks a short vowel before a long one that was typed short", () => {
     const ids = findIds("ko");
     expect(ids.slice(0, ids.indexOf("高"))).toEqual(expect.arrayContaining(["子", "古", "庫"]));

@@ -16,6 +16,7 @@ const FILTER_PATTERNS: [SearchFilter["type"], RegExp][] = [
   ["grade", /\bgrade ?([1-9])\b|\b([1-9])th grader?s?\b|^小学?([1-6])(?:年生?)?(?= |$)/],
   ["strokes", /\bstrokes?(?: count)? ?(\d{1,2})\b/],
 ];
+const PRIMARY_SCHOOL = /\b(?:elementary|primary)(?: school)?/;
 const SECONDARY_SCHOOL = /\b(?:secondary|middle|(?:junior )?high) school kanji/;
 /** What joins a filter to a query: "all N5 kanji with 8 strokes". */
 const CONNECTIVES = /\b(?:kanjis?|characters?|list|all|with|and|in|of|for|jlpt)\b|の?漢字/g;
@@ -33,7 +34,9 @@ function collapseSpaces(text: string): string {
 /** Separates the filters of normalized `query` from the rest. Returns undefined if it has none. */
 export function extractFilters(query: string): FilteredQuery | undefined {
   if (!FILTER_HINT.test(query)) return undefined;
-  const digitQuery = replaceNumberWords(query).replace(SECONDARY_SCHOOL, "grade 7");
+  const digitQuery = replaceNumberWords(query)
+    .replace(PRIMARY_SCHOOL, "")
+    .replace(SECONDARY_SCHOOL, "grade 7");
   const filters: SearchFilter[] = [];
   let text = digitQuery;
   for (const [type, pattern] of FILTER_PATTERNS) {

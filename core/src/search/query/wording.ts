@@ -16,7 +16,7 @@ const RELATIONS = [
     matchPhrases(
       "radicals?|components?|bushu|parts?$",
       "(?:kanjis?|characters?) (?:with|using|(?:that|which) (?:has|have|uses?))",
-      "contain(?:s|ing)?|in it$|on the (?:left|right|top|bottom|side)(?: side)?$",
+      "contain(?:s|ing)?|in it$|(?:on|at) (?:the )?(?:left|right|top|bottom|side)(?: side)?$",
     ),
   ],
 ] as const;

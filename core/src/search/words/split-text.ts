@@ -1,16 +1,9 @@
 import { removeInvisibleCharacters } from "../normalize.ts";
-import type { Counter } from "./counters.ts";
+import { type IndexData, toStandardForm } from "../search-index.ts";
 import { deinflect } from "./deinflect.ts";
 import type { Token } from "./lattice.ts";
 import { tokenize } from "./tokenize.ts";
 import type { Lexicon, TextWord, WordMatch } from "./types.ts";
-
-export interface TextReader {
-  lexicon: Lexicon;
-  counters: readonly Counter[];
-  /** Maps a variant to the form that the lexicon has: 學 to 学. */
-  toStandardForm(character: string): string;
-}
 
 /** A character with its separately encoded voicing mark, if it has one. */
 const CLUSTER = /[^][\udc00-\udfff]?[\u3099\u309a\uff9e\uff9f]?/g;
@@ -19,11 +12,14 @@ const FINAL_KANA = /[ぁ-ゖ]*$/;
 const KURU_ROOTS = ["く", "き", "こ"];
 
 /** Folds widths and variants. `offsets` maps each offset of the result to one of `text`. */
-function standardizeText(text: string, { toStandardForm }: TextReader) {
+function standardizeText(text: string, searchIndex: IndexData) {
   let standardText = "";
   const offsets: number[] = [];
   for (const { 0: cluster, index } of text.matchAll(CLUSTER)) {
-    standardText += toStandardForm(removeInvisibleCharacters(cluster).normalize("NFKC"));
+    standardText += toStandardForm(
+      searchIndex,
+      removeInvisibleCharacters(cluster).normalize("NFKC"),
+    );
     while (offsets.length < standardText.length) offsets.push(index);
   }
   return { standardText, offsets: [...offsets, text.length] };
@@ -46,13 +42,11 @@ function readSurface(surface: string, type: Token["type"], match: WordMatch): st
 }
 
 /** Returns the words of `text`, without its particles, its punctuation and whatever is unknown. */
-export function splitText(text: string, reader: TextReader): TextWord[] {
-  const { standardText, offsets } = standardizeText(text, reader);
-  return tokenize(standardText, reader.lexicon, reader.counters).flatMap(
-    ({ start, end, type, match }) => {
-      if (!match) return [];
-      const reading = readSurface(standardText.slice(start, end), type, match);
-      return { start: offsets[start]!, end: offsets[end]!, reading, ...match };
-    },
-  );
+export function splitText(text: string, lexicon: Lexicon, index: IndexData): TextWord[] {
+  const { standardText, offsets } = standardizeText(text, index);
+  return tokenize(standardText, lexicon, index.counters).flatMap(({ start, end, type, match }) => {
+    if (!match) return [];
+    const reading = readSurface(standardText.slice(start, end), type, match);
+    return { start: offsets[start]!, end: offsets[end]!, reading, ...match };
+  });
 }

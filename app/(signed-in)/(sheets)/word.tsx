@@ -1,0 +1,1 @@
+export { WordSheet as default } from "@/components/search/WordSheet";
