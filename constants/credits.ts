@@ -9,15 +9,27 @@ export const CREDIT_SECTIONS = [
         url: "https://kanjivg.tagaini.net",
       },
       {
-        name: "KANJIDIC2 and JMdict/EDICT",
+        name: "KANJIDIC2, JMdict/EDICT and ENAMDICT",
         description:
-          "Meanings, readings and words. Property of the Electronic Dictionary Research and Development Group, used under the Group’s licence, CC BY-SA 4.0.",
+          "Meanings, readings, words and surnames. Property of the Electronic Dictionary Research and Development Group, used under the Group’s licence, CC BY-SA 4.0.",
         url: "https://www.edrdg.org/edrdg/licence.html",
       },
       {
         name: "Kanjium",
-        description: "Look-alikes, variants and frequencies. By Uros Ozvatic, CC BY-SA 4.0.",
+        description:
+          "Look-alikes, opposites, variants and frequencies. By Uros Ozvatic, CC BY-SA 4.0.",
         url: "https://github.com/mifunetoshiro/kanjium",
+      },
+      {
+        name: "IPAdic",
+        description:
+          "How common words and surnames are. © 2000–2003 Nara Institute of Science and Technology, with entries from ICOT Free Software. Provided without warranty.",
+        url: "https://taku910.github.io/mecab/",
+      },
+      {
+        name: "Unihan",
+        description: "Variants of kanji. © Unicode, Inc., Unicode licence.",
+        url: "https://www.unicode.org/license.txt",
       },
       {
         name: "WordNet",
