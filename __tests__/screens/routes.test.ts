@@ -11,7 +11,7 @@ const ROUTES = [
   { url: "/stats", text: "See how you grow" },
   { url: "/profile", text: "Session size" },
   { url: "/about", text: /Version/ },
-  { url: "/time-zone", text: "This device’s time zone" },
+  { url: "/time-zone", text: /This device’s time zone/ },
   { url: "/delete-account", text: "Delete my account" },
   { url: "/known", text: "Mark as known" },
   { url: "/marked", text: "Nothing is marked" },
