@@ -1,7 +1,11 @@
 import { useNavigation } from "expo-router";
 import { CommonActions } from "expo-router/react-navigation";
 
-const FIRST_SCREEN_NAMES = { "(study)": "index", "(constellation)": "constellation" };
+const FIRST_SCREEN_NAMES = {
+  "(study)": "index",
+  "(constellation)": "constellation",
+  "(search)": "search",
+};
 
 /** Pops a tab to its first screen. `router.navigate` would push a second one over an open page. */
 export function useOpenTab() {

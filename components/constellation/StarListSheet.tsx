@@ -1,5 +1,5 @@
 import { cullSky, JLPT_LEVELS, sortByPriority } from "@sumizora/core";
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { z } from "zod";
@@ -9,6 +9,8 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ListCard } from "@/components/ui/ListCard";
 import { Sheet } from "@/components/ui/Sheet";
+import { useCloseScreen } from "@/hooks/useCloseScreen";
+import { openKanjiPage } from "@/services/navigation";
 
 import { describeStar } from "./describe-star";
 import { useFilteredSky } from "./useFilteredSky";
@@ -32,6 +34,7 @@ export function StarListSheet() {
   const { sky } = useFilteredSky(filter, aspectRatio);
   const stars = sortByPriority(cullSky(sky, camera, useWindowDimensions()).stars);
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  const { closeScreen } = useCloseScreen();
 
   return (
     <Sheet title={`Stars in view (${stars.length})`}>
@@ -49,7 +52,7 @@ export function StarListSheet() {
             item={star.item}
             isLocked={star.isLocked}
             detail={describeStar(star)}
-            onPress={openStar}
+            onPress={(id) => closeScreen(() => openKanjiPage(id))}
           />
         ))}
       </ListCard>
@@ -62,9 +65,4 @@ export function StarListSheet() {
       )}
     </Sheet>
   );
-}
-
-function openStar(id: string): void {
-  router.back();
-  router.push({ pathname: "/(signed-in)/(tabs)/(constellation)/kanji/[id]", params: { id } });
 }

@@ -1,6 +1,5 @@
 import { MAX_OWN_STORY_LENGTH, type Kanji } from "@sumizora/core";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { KanjiFigure } from "@/components/kanji/KanjiFigure";
@@ -14,14 +13,14 @@ import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { TextField } from "@/components/ui/TextField";
 import { GAP, GUTTER, MIN_TOUCH_SIZE } from "@/constants/layout";
-import { navigateBack } from "@/services/navigation";
+import { useCloseScreen } from "@/hooks/useCloseScreen";
 
 import { DraftNotice } from "./DraftNotice";
 import { useStoryDraft } from "./useStoryDraft";
 
 export function StoryEditor({ kanji }: { kanji: Kanji }) {
   const draft = useStoryDraft(kanji.id);
-  const [isClosing, setIsClosing] = useState(false);
+  const { isClosing, closeScreen } = useCloseScreen();
   // As the contract counts: 𠮟 is one character, though two UTF-16 units.
   const length = [...draft.text.trim()].length;
 
@@ -33,7 +32,7 @@ export function StoryEditor({ kanji }: { kanji: Kanji }) {
       cancelLabel: "Keep writing",
       onConfirm() {
         draft.discardDraft();
-        setIsClosing(true);
+        closeScreen();
       },
     });
   }
@@ -43,20 +42,16 @@ export function StoryEditor({ kanji }: { kanji: Kanji }) {
       title: "Delete your story?",
       message: "Ours takes its place on all your devices.",
       confirmLabel: "Delete my story",
-      onConfirm: () => setIsClosing(draft.restoreBundledStory()),
+      onConfirm: () => draft.restoreBundledStory() && closeScreen(),
     });
   }
 
   usePreventRemove(draft.hasChanges && !isClosing, confirmDiscard);
-  // In an effect, so that the guard above is released first.
-  useEffect(() => {
-    if (isClosing) navigateBack();
-  }, [isClosing]);
 
   const saveButton = (
     <Button
       label="Save"
-      onPress={() => setIsClosing(draft.saveDraft())}
+      onPress={() => draft.saveDraft() && closeScreen()}
       style={styles.saveButton}
     />
   );

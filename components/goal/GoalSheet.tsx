@@ -1,8 +1,8 @@
 import { getGoalOutlook, type JlptLevel } from "@sumizora/core";
-import { Redirect } from "expo-router";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { NotFoundScreen } from "@/components/navigation/NotFoundScreen";
 import { useLevelParam } from "@/components/sets/useLevelParam";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -19,7 +19,7 @@ import { useLevelGoal } from "./useLevelGoal";
 
 export function GoalSheet() {
   const level = useLevelParam();
-  if (!level) return <Redirect href="/stats" />;
+  if (!level) return <NotFoundScreen />;
   return (
     <Sheet title={`Your N${level} goal`}>
       <GoalForm level={level} />

@@ -1,6 +1,7 @@
 import { getCatalogueIndex } from "@sumizora/core";
-import { Redirect, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 
+import { NotFoundScreen } from "@/components/navigation/NotFoundScreen";
 import { CheckRow } from "@/components/ui/CheckRow";
 import { ListCard } from "@/components/ui/ListCard";
 import { Sheet } from "@/components/ui/Sheet";
@@ -12,7 +13,7 @@ import { useLists } from "./useLists";
 export function AddToListSheet() {
   const { id: kanjiId } = useLocalSearchParams<{ id: string }>();
   const { lists, saveList } = useLists();
-  if (!getCatalogueIndex().itemsById.has(kanjiId)) return <Redirect href="/lists" />;
+  if (!getCatalogueIndex().itemsById.has(kanjiId)) return <NotFoundScreen />;
 
   const toggleMember = (kanji: string) =>
     kanji.includes(kanjiId) ? kanji.replace(kanjiId, "") : kanji + kanjiId;

@@ -1,7 +1,9 @@
 import { getCatalogueIndex } from "@sumizora/core";
-import { Redirect, router, useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 
+import { LockedKanji } from "@/components/detail/LockedKanji";
 import { CataloguePending } from "@/components/kanji/CataloguePending";
+import { NotFoundScreen } from "@/components/navigation/NotFoundScreen";
 import { Sheet } from "@/components/ui/Sheet";
 import { useAccess } from "@/hooks/useAccess";
 import { useKanji } from "@/hooks/useCatalogue";
@@ -14,12 +16,10 @@ export function ItemSheet() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { isLocked } = useAccess();
   const summary = getCatalogueIndex().itemsById.get(id);
-  // Only a link can name an unknown or a locked item, and its page explains both.
-  if (!summary || isLocked(summary))
-    return <Redirect href={{ pathname: "/kanji/[id]", params: { id } }} />;
+  if (!summary) return <NotFoundScreen />;
   return (
     <Sheet title="A reminder">
-      <ItemReminder key={id} id={id} />
+      {isLocked(summary) ? <LockedKanji item={summary} /> : <ItemReminder key={id} id={id} />}
     </Sheet>
   );
 }

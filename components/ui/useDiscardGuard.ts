@@ -1,7 +1,6 @@
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useEffect, useState } from "react";
 
-import { navigateBack } from "@/services/navigation";
+import { useCloseScreen } from "@/hooks/useCloseScreen";
 
 import { confirmAction } from "./confirm-action";
 
@@ -10,23 +9,17 @@ import { confirmAction } from "./confirm-action";
  * asking, and then calls `onClosed`.
  */
 export function useDiscardGuard(hasChanges: boolean) {
-  const [closeRequest, setCloseRequest] = useState<{ onClosed?: () => void }>();
+  const { isClosing, closeScreen } = useCloseScreen();
 
-  usePreventRemove(hasChanges && !closeRequest, () =>
+  usePreventRemove(hasChanges && !isClosing, () =>
     confirmAction({
       title: "Discard your changes?",
       message: "They haven’t been saved.",
       confirmLabel: "Discard",
       cancelLabel: "Keep editing",
-      onConfirm: () => setCloseRequest({}),
+      onConfirm: () => closeScreen(),
     }),
   );
-  // In an effect, so that the guard is released first.
-  useEffect(() => {
-    if (!closeRequest) return;
-    navigateBack();
-    closeRequest.onClosed?.();
-  }, [closeRequest]);
 
-  return (onClosed?: () => void) => setCloseRequest({ onClosed });
+  return closeScreen;
 }

@@ -15,6 +15,16 @@ export function getScreenProps() {
   return getVisibleByType(ScreenStackItem).at(-1).props;
 }
 
+/** Returns the selected tab's route names, bottom first. Throws unless there is one set of tabs. */
+export function getTabStack(): string[] {
+  const tab = screen
+    .UNSAFE_getByType(Tabs.Host)
+    .findAllByType(Tabs.Screen)
+    .find(({ props }) => props.pointerEvents !== "none");
+  // A route's key is its name, a hyphen and 21 random characters.
+  return tab.findAllByType(ScreenStackItem).map(({ props }) => props.screenId.slice(0, -22));
+}
+
 export function getTabProps(title: string) {
   return screen.UNSAFE_getAllByType(Tabs.Screen).find(({ props }) => props.title === title).props;
 }

@@ -5,4 +5,5 @@ export const unstable_settings = {
   constellation: { anchor: "constellation" },
   search: { anchor: "search" },
   stats: { anchor: "stats" },
+  profile: { anchor: "profile" },
 };

@@ -1,3 +1,0 @@
-export { TabStack as default } from "@/components/navigation/TabStack";
-
-export const unstable_settings = { anchor: "profile" };
