@@ -2,8 +2,8 @@ import { useNavigation } from "expo-router";
 import { CommonActions } from "expo-router/react-navigation";
 
 const FIRST_SCREEN_NAMES = {
-  "(study)": "index",
-  "(constellation)": "constellation",
+  "(home)": "index",
+  "(sky)": "constellation",
   "(search)": "search",
 };
 

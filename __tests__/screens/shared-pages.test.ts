@@ -1,6 +1,12 @@
 import { expectText, launchApp, pressButtons, pressControl, typeText } from "./support/app";
 import { getTabStack, openTab } from "./support/navigation";
 
+// First in the file, because the router remembers the previous test's tab.
+test("a linked page opens in Study", async () => {
+  await launchApp("/kanji/休");
+  expect(getTabStack()).toEqual(["index", "kanji/[id]"]);
+});
+
 describe("a page that a modal or a sheet opens", () => {
   test("a new list opens in Study", async () => {
     await launchApp("/");
@@ -37,7 +43,7 @@ test.each([
 });
 
 test("an unknown kanji's page returns to the open Search screen", async () => {
-  await launchApp("/(signed-in)/(tabs)/(study)/kanji/x");
+  await launchApp("/(signed-in)/(tabs)/(home)/kanji/x");
   await openTab("Search");
   await openTab("Study");
   await pressButtons("Search for a kanji");

@@ -90,7 +90,7 @@ function NoStarsYet() {
       <AppText variant="callout" color="skyMuted" align="center">
         Each lesson lights one. Your first takes a minute.
       </AppText>
-      <Button label="Go to Study" onPress={() => openTab("(study)")} />
+      <Button label="Go to Study" onPress={() => openTab("(home)")} />
     </View>
   );
 }

@@ -25,7 +25,7 @@ function ConstellationButton({ id }: { id: string }) {
     <IconButton
       icon="sparkles-outline"
       label="Show in the constellation"
-      onPress={() => openTab("(constellation)", { focus: id })}
+      onPress={() => openTab("(sky)", { focus: id })}
     />
   );
 }

@@ -9,6 +9,6 @@ export function useReminderPress(): void {
   const { reminder } = useUserServices();
   const openTab = useOpenTab();
   useFocusEffect(
-    useCallback(() => reminder?.subscribeToPresses(() => openTab("(study)")), [openTab, reminder]),
+    useCallback(() => reminder?.subscribeToPresses(() => openTab("(home)")), [openTab, reminder]),
   );
 }

@@ -17,7 +17,6 @@ export function getSetHref(source: SetSource): Href {
     case "tricky":
       return "/tricky";
     case "marked":
-      // Profile leads here too, and its stack has no such route.
-      return "/(signed-in)/(tabs)/(study)/marked";
+      return "/marked";
   }
 }

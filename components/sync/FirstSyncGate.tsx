@@ -31,7 +31,7 @@ export function FirstSyncGate({
 
   function skipFirstSync(): void {
     sync.skipFirstSync();
-    if (!isSkippable) openTab("(study)");
+    if (!isSkippable) openTab("(home)");
   }
 
   if (hasSynced || (isSkippable && isSkipped)) {

@@ -2,7 +2,7 @@ export { TabStack as default } from "@/components/navigation/TabStack";
 
 export const unstable_settings = {
   anchor: "index",
-  constellation: { anchor: "constellation" },
+  sky: { anchor: "constellation" },
   search: { anchor: "search" },
   stats: { anchor: "stats" },
   profile: { anchor: "profile" },
