@@ -21,6 +21,9 @@ const STORAGE_BLOCKED_MESSAGE =
 /** Its message is for the learner. */
 export class StorageError extends Error {}
 
+/** Collections share the user store with these namespaces, so none may have one of their names. */
+type ReservedNamespace = "queue" | "rejected" | "account" | "screens";
+
 export type Credentials = SignInResponse;
 export type DeviceStorage = ReturnType<typeof createDeviceStorage>;
 export type UserStorage = ReturnType<DeviceStorage["openUserStorage"]>;
@@ -64,14 +67,16 @@ export function createDeviceStorage(ports: Ports) {
       return createJsonStorage(store, namespace, setText, () => isOpen);
     }
 
+    const openReservedNamespace = (name: ReservedNamespace) => openNamespace(userStore, name);
     return {
-      queue: openNamespace(userStore, "queue"),
-      rejected: openNamespace(userStore, "rejected"),
-      account: openNamespace(userStore, "account"),
-      screens: openNamespace(userStore, "screens"),
+      queue: openReservedNamespace("queue"),
+      rejected: openReservedNamespace("rejected"),
+      account: openReservedNamespace("account"),
+      screens: openReservedNamespace("screens"),
       checkpoint: openNamespace(checkpointStore, storageId),
       chunks: openNamespace(chunkStore, storageId),
-      openCollection: (name: CollectionName) => openNamespace(userStore, name),
+      openCollection: (name: Exclude<CollectionName, ReservedNamespace>) =>
+        openNamespace(userStore, name),
       erase() {
         userStore.clearAll();
         removeCacheKeys((key) => key.startsWith(storageId));
