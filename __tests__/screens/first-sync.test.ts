@@ -23,10 +23,13 @@ async function launchDuringFirstSync(url: string, getNextPage = () => Promise.re
   return { ...app, repairLink: () => (globalThis.fetch = workingFetch) };
 }
 
-test.each(["/", "/constellation", "/stats"])("%s shows the download's progress", async (url) => {
-  await launchDuringFirstSync(url, () => new Promise(() => {}));
-  expectText("500 of 600 reviews");
-});
+test.each(["/", "/constellation", "/stats", "/lists", "/known"])(
+  "%s shows the download's progress",
+  async (url) => {
+    await launchDuringFirstSync(url, () => new Promise(() => {}));
+    expectText("500 of 600 reviews");
+  },
+);
 
 test("Retry completes a failed download, and reveals the screen", async () => {
   const { repairLink } = await launchDuringFirstSync("/stats");
@@ -34,6 +37,14 @@ test("Retry completes a failed download, and reveals the screen", async () => {
   repairLink();
   await pressButtons("Retry");
   expect(screen.getByLabelText("Reviews: 600")).toBeOnTheScreen();
+});
+
+test("Kanji I already know accepts no import until the account's stories have arrived", async () => {
+  const { repairLink } = await launchDuringFirstSync("/known");
+  expect(screen.queryByLabelText("Text with kanji you know")).toBeNull();
+  repairLink();
+  await pressButtons("Retry");
+  expect(screen.getByLabelText("Text with kanji you know")).toBeOnTheScreen();
 });
 
 test("Study anyway opens Study, with a notice", async () => {

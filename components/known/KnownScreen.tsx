@@ -1,5 +1,6 @@
 import { getItems, isKnown, listSetItems, type JlptLevel } from "@sumizora/core";
 import { useState } from "react";
+import { useStore } from "zustand";
 
 import { ImportCard } from "@/components/import/ImportCard";
 import { useKanjiImport } from "@/components/import/useKanjiImport";
@@ -7,11 +8,13 @@ import { openSet } from "@/components/sets/open-set";
 import { PreviewGrid } from "@/components/sets/PreviewGrid";
 import { useSelection } from "@/components/sets/useSelection";
 import { useSetScope } from "@/components/sets/useSetScope";
+import { FirstSyncCard } from "@/components/sync/FirstSyncCard";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
 import { useDiscardGuard } from "@/components/ui/useDiscardGuard";
+import { useUserServices } from "@/hooks/useUserServices";
 import { formatNumber } from "@/services/format";
 
 import { LevelPicker } from "./LevelPicker";
@@ -20,7 +23,20 @@ import { formatStoryCount, StoryOptions } from "./StoryOptions";
 import { useMarks } from "./useMarks";
 import { useStoryImport } from "./useStoryImport";
 
+const TITLE = "Kanji I already know";
+
+/** Waits for the first sync. Before it, an import would replace stories that it cannot see. */
 export function KnownScreen() {
+  const hasSynced = useStore(useUserServices().sync.store, (state) => state.hasSynced);
+  if (hasSynced) return <KnownKanjiForm />;
+  return (
+    <Screen title={TITLE} exit="close">
+      <FirstSyncCard />
+    </Screen>
+  );
+}
+
+function KnownKanjiForm() {
   const scope = useSetScope();
   const { markItems } = useMarks();
   const [levels, setLevels] = useState<readonly JlptLevel[]>([]);
@@ -75,7 +91,7 @@ export function KnownScreen() {
 
   return (
     <Screen
-      title="Kanji I already know"
+      title={TITLE}
       exit="close"
       layout="fixed"
       footer={

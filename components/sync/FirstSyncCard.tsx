@@ -10,7 +10,7 @@ import { formatCount, formatNumber } from "@/services/format";
 
 import { useSyncState } from "./useSyncState";
 
-export function FirstSyncCard({ onSkip }: { onSkip: () => void }) {
+export function FirstSyncCard({ onSkip }: { onSkip?: () => void }) {
   const { status, hasFailed, isSyncRequested, requestSyncNow } = useSyncState();
   const { downloadedCount, totalCount } = useStore(useUserServices().reviewLog.downloadStore);
   const countText = `${formatNumber(downloadedCount)} of ${formatCount(totalCount, "review")}`;
@@ -36,7 +36,7 @@ export function FirstSyncCard({ onSkip }: { onSkip: () => void }) {
           <ProgressBar label="Download" fraction={downloadedCount / Math.max(totalCount, 1)} />
         )}
         {hasFailed && <Button label="Retry" isLoading={isSyncRequested} onPress={requestSyncNow} />}
-        <Button label="Study anyway" variant="tinted" onPress={onSkip} />
+        {onSkip && <Button label="Study anyway" variant="tinted" onPress={onSkip} />}
       </EmptyState>
     </Card>
   );
