@@ -1,5 +1,5 @@
 import { alignRuby, formatWordRomaji, type Finder, type Headword } from "@sumizora/core";
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { z } from "zod";
 
@@ -12,9 +12,10 @@ import { ListCard } from "@/components/ui/ListCard";
 import { ResourcePending } from "@/components/ui/ResourcePending";
 import { Sheet } from "@/components/ui/Sheet";
 import { useCatalogue } from "@/hooks/useCatalogue";
+import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useSettings } from "@/hooks/useSettings";
 import { textReaderResource } from "@/services/finder";
-import { navigateBack } from "@/services/navigation";
+import { openKanjiPage } from "@/services/navigation";
 
 import { FinderPending } from "./FinderPending";
 import { KanjiResultRow } from "./KanjiResultRow";
@@ -52,6 +53,7 @@ function WordLookup({ finder }: { finder: Finder }) {
 
 function WordDetails({ finder, word }: { finder: Finder; word: Headword }) {
   const { romajiEnabled } = useSettings().settings;
+  const { closeScreen } = useCloseScreen();
   const courseWord = useCatalogue()?.words.find(
     ({ text, reading }) => text === word.text && reading === word.reading,
   );
@@ -70,7 +72,11 @@ function WordDetails({ finder, word }: { finder: Finder; word: Headword }) {
       </Card>
       <ListCard>
         {kanjiIds.map((id) => (
-          <KanjiResultRow key={id} result={{ id }} onPress={openKanji} />
+          <KanjiResultRow
+            key={id}
+            result={{ id }}
+            onPress={() => closeScreen(() => openKanjiPage(id))}
+          />
         ))}
         {finder.answerQuery(word.text).otherKanji.map((character) => (
           <OtherKanjiRow key={character} character={character} />
@@ -78,12 +84,6 @@ function WordDetails({ finder, word }: { finder: Finder; word: Headword }) {
       </ListCard>
     </>
   );
-}
-
-/** Closes the sheet first, because on iOS whatever a sheet pushes is a modal too. */
-function openKanji(id: string): void {
-  navigateBack();
-  router.push({ pathname: "/(signed-in)/(tabs)/(search)/kanji/[id]", params: { id } });
 }
 
 const styles = StyleSheet.create({
