@@ -1,6 +1,6 @@
-import type { PlanId } from "@sumizora/core";
+import type { Account, PlanId } from "@sumizora/core";
 
-import type { UserServices } from "@/services/account/user-services";
+import type { SendRequest } from "@/services/api/http-client";
 
 /** Prices are formatted by the vendor, in the learner's currency. */
 export interface Plan {
@@ -22,4 +22,4 @@ export interface Billing {
   manage(): Promise<void>;
 }
 
-export type BillingFactory = (user: Pick<UserServices, "account" | "sendRequest">) => Billing;
+export type BillingFactory = (user: { account: Account; sendRequest: SendRequest }) => Billing;
