@@ -21,7 +21,7 @@ export function useListName(initialName = "") {
     label: "List name",
     acceptsJapanese: true,
     returnKeyType: "done",
-    defaultValue: initialName,
+    defaultValue: text,
     error: isSubmitted ? error?.issues[0]?.message : undefined,
     onChangeText: setText,
   } as const;

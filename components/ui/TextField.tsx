@@ -1,5 +1,11 @@
 import { useState, type ReactNode, type Ref } from "react";
-import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import {
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type TextInputProps,
+} from "react-native";
 
 import { GUTTER } from "@/constants/layout";
 import { FONT_FAMILIES, TEXT_STYLES } from "@/constants/typography";
@@ -21,7 +27,8 @@ export interface TextFieldProps extends Omit<TextInputProps, "value"> {
 
 /**
  * An input row for a ListCard, with its error below it. It is uncontrolled, because writing text
- * back can end Japanese composition on iOS. To replace the text, change `key` and `defaultValue`.
+ * back can end Japanese composition on iOS. If `defaultValue` is given, it must follow the typed
+ * text. To replace the text, change `key` too.
  */
 export function TextField({
   label,
@@ -34,8 +41,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const { colors } = useTheme();
-  // TextInput sends a changed `defaultValue` to the native view, as it does a `value`.
-  const [initialValue] = useState(defaultValue);
+  const writtenText = useWrittenText(defaultValue);
   const fontFamily = acceptsJapanese ? FONT_FAMILIES.japanese : FONT_FAMILIES.regular;
   return (
     <View>
@@ -44,7 +50,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
-          defaultValue={initialValue}
+          defaultValue={writtenText}
           placeholder={label}
           placeholderTextColor={colors.muted}
           style={[styles.input, { color: colors.text, fontFamily }, style]}
@@ -59,6 +65,20 @@ export function TextField({
       )}
     </View>
   );
+}
+
+/**
+ * React Native overwrites the field with `defaultValue` when that prop changes, and also when the
+ * text's colour or size does. Returns `currentText` as it was at the last change of appearance.
+ */
+function useWrittenText(currentText: string | undefined): string | undefined {
+  const { isDark } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const [written, setWritten] = useState({ isDark, fontScale, text: currentText });
+  if (isDark !== written.isDark || fontScale !== written.fontScale) {
+    setWritten({ isDark, fontScale, text: currentText });
+  }
+  return written.text;
 }
 
 const styles = StyleSheet.create({
