@@ -11,7 +11,7 @@ import { useNow } from "./useCalendar";
 import { useCatalogue } from "./useCatalogue";
 import { useProgress } from "./useProgress";
 import { useSettings } from "./useSettings";
-import { useStudyService } from "./useStudyService";
+import { useUserServices } from "./useUserServices";
 
 export function useStudyScope(): StudyScope {
   const { itemStates } = useProgress();
@@ -27,7 +27,7 @@ export function useWordScope(): WordScope {
 
 /** Returns what determines the next session's lessons. */
 export function usePlanOptions(): Required<PlanOptions> {
-  const choices = useStore(useStudyService().lessonChoices.store);
+  const choices = useStore(useUserServices().study.lessonChoices.store);
   const { dailySize } = useSettings().settings;
   return { ...useStudyScope(), ...choices, dailySize, now: useNow() };
 }

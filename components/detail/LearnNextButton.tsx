@@ -9,12 +9,12 @@ import {
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { usePlanOptions } from "@/hooks/useStudyScope";
-import { useStudyService } from "@/hooks/useStudyService";
+import { useUserServices } from "@/hooks/useUserServices";
 import { formatCount } from "@/services/format";
 
 export function LearnNextButton({ item }: { item: KanjiSummary }) {
   const options = usePlanOptions();
-  const { togglePick } = useStudyService().lessonChoices;
+  const { togglePick } = useUserServices().study.lessonChoices;
   if (options.isLocked(item) || isLearned(options.itemStates.get(item.id))) return null;
 
   const isPicked = options.pickedIds.includes(item.id);

@@ -5,14 +5,14 @@ import { getSetHref } from "@/components/sets/open-set";
 import { SetScreen } from "@/components/sets/SetScreen";
 import { SetSummary } from "@/components/sets/SetSummary";
 import { useIsQueued, useSetScope } from "@/components/sets/useSetScope";
-import { useStudyService } from "@/hooks/useStudyService";
+import { useUserServices } from "@/hooks/useUserServices";
 
 import { NewListCard } from "./NewListCard";
 
 /** Shows the kanji of a link, such as Search's "Study the rest". */
 export function UnsavedListScreen() {
   const params = useLocalSearchParams<{ kanji?: string }>();
-  const { queueSet, dequeueSet } = useStudyService().lessonChoices;
+  const { queueSet, dequeueSet } = useUserServices().study.lessonChoices;
   const items = listSetItems({ type: "unsaved", kanji: params.kanji ?? "" }, useSetScope());
   const source = { type: "unsaved", kanji: items.map(({ id }) => id).join("") } as const;
   const isQueued = useIsQueued(source);

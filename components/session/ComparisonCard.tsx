@@ -9,7 +9,7 @@ import { GAP } from "@/constants/layout";
 import { useCatalogue } from "@/hooks/useCatalogue";
 import { useForegroundTimer } from "@/hooks/useForegroundTimer";
 import { useStudyScope } from "@/hooks/useStudyScope";
-import { useStudyService } from "@/hooks/useStudyService";
+import { useUserServices } from "@/hooks/useUserServices";
 
 import { CardLayout } from "./CardLayout";
 import { ComparedKanji } from "./ComparedKanji";
@@ -20,7 +20,7 @@ import { StoryCard } from "./StoryCard";
 
 /** Follows a repeated lapse: the kanji beside its learned look-alike, and ways to relearn it. */
 export function ComparisonCard({ kanji }: { kanji: Kanji }) {
-  const { leaveCard } = useStudyService();
+  const { leaveCard } = useUserServices().study;
   const getElapsedMs = useForegroundTimer();
   const lookAlikeId = findLearnedLookAlike(kanji, useStudyScope());
   const lookAlike = useCatalogue()?.itemsById.get(lookAlikeId ?? "");

@@ -4,7 +4,7 @@ import { TextButton } from "@/components/ui/TextButton";
 import { useForegroundTimer } from "@/hooks/useForegroundTimer";
 import { useSettings } from "@/hooks/useSettings";
 import { useStudyScope } from "@/hooks/useStudyScope";
-import { useStudyService } from "@/hooks/useStudyService";
+import { useUserServices } from "@/hooks/useUserServices";
 
 import type { Action } from "./ActionBar";
 import { CardLayout } from "./CardLayout";
@@ -15,7 +15,7 @@ const READINGS_NOTE =
   "Kun is how a kanji is read alone, and on is how it’s usually read in longer words.";
 
 export function LessonCard({ kanji }: { kanji: Kanji }) {
-  const { answerCard, answerLessonAndWrite, markCardKnown } = useStudyService();
+  const { answerCard, answerLessonAndWrite, markCardKnown } = useUserServices().study;
   const { writingEnabled } = useSettings().settings;
   const { catalogue, itemStates } = useStudyScope();
   const getElapsedMs = useForegroundTimer();

@@ -7,12 +7,13 @@ import { ProgressBar } from "@/components/ui/ProgressBar";
 import { TextButton } from "@/components/ui/TextButton";
 import { COLUMN_STYLE, GAP } from "@/constants/layout";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { useStudyService, useStudyState } from "@/hooks/useStudyService";
+import { useStudyState } from "@/hooks/useStudyState";
+import { useUserServices } from "@/hooks/useUserServices";
 
 import { useAndroidBack } from "./useAndroidBack";
 
 export function SessionHeader({ session }: { session: StudySession }) {
-  const { endSession, skipQuickCheck, undoAnswer } = useStudyService();
+  const { endSession, skipQuickCheck, undoAnswer } = useUserServices().study;
   const canUndo = useStudyState(({ undoTarget }) => undoTarget !== null);
   const checkPosition = getQuickCheckPosition(session);
   const { number, count } = checkPosition ?? getItemPosition(session);

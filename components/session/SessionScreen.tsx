@@ -5,7 +5,8 @@ import { useCallback, useEffect } from "react";
 import { CataloguePending } from "@/components/kanji/CataloguePending";
 import { FullScreen } from "@/components/ui/FullScreen";
 import { useCatalogue } from "@/hooks/useCatalogue";
-import { useStudyService, useStudyState } from "@/hooks/useStudyService";
+import { useStudyState } from "@/hooks/useStudyState";
+import { useUserServices } from "@/hooks/useUserServices";
 import { navigateBack } from "@/services/navigation";
 
 import { CurrentCard } from "./CurrentCard";
@@ -13,7 +14,7 @@ import { SessionHeader } from "./SessionHeader";
 import { SummaryView } from "./SummaryView";
 
 export function SessionScreen() {
-  const { resumeSession } = useStudyService();
+  const { resumeSession } = useUserServices().study;
   const session = useStudyState((state) => state.session);
   const catalogue = useCatalogue();
 

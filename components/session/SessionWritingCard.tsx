@@ -2,7 +2,8 @@ import type { CardOfKind, Kanji } from "@sumizora/core";
 
 import { WritingCard } from "@/components/writing/WritingCard";
 import { useForegroundTimer } from "@/hooks/useForegroundTimer";
-import { useStudyService, useStudyState } from "@/hooks/useStudyService";
+import { useStudyState } from "@/hooks/useStudyState";
+import { useUserServices } from "@/hooks/useUserServices";
 
 interface SessionWritingCardProps {
   card: CardOfKind<"writing">;
@@ -10,7 +11,7 @@ interface SessionWritingCardProps {
 }
 
 export function SessionWritingCard({ card, kanji }: SessionWritingCardProps) {
-  const { reportWriting, leaveCard } = useStudyService();
+  const { reportWriting, leaveCard } = useUserServices().study;
   const storedAnswer = useStudyState(({ session }) => session?.writing?.answer);
   const getElapsedMs = useForegroundTimer();
 

@@ -16,7 +16,8 @@ import { GUTTER } from "@/constants/layout";
 import { useCalendar, useNow } from "@/hooks/useCalendar";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
 import { useWordScope } from "@/hooks/useStudyScope";
-import { useStudyService, useStudyState } from "@/hooks/useStudyService";
+import { useStudyState } from "@/hooks/useStudyState";
+import { useUserServices } from "@/hooks/useUserServices";
 import { formatCount } from "@/services/format";
 import { navigateBack } from "@/services/navigation";
 
@@ -25,7 +26,7 @@ import { SummaryItems } from "./SummaryItems";
 import { SummaryWords } from "./SummaryWords";
 
 export function SummaryView({ session }: { session: StudySession }) {
-  const { startWordRound } = useStudyService();
+  const { startWordRound } = useUserServices().study;
   const scope = useWordScope();
   const now = useNow();
   const { streak } = useCalendar();
@@ -79,7 +80,7 @@ export function SummaryView({ session }: { session: StudySession }) {
 
 /** Stays where the session header had it, for the last card's grade. */
 function FloatingUndoButton() {
-  const { undoAnswer } = useStudyService();
+  const { undoAnswer } = useUserServices().study;
   const canUndo = useStudyState(({ undoTarget }) => undoTarget !== null);
   const { top, right } = useScreenInsets();
   if (!canUndo) return null;

@@ -5,7 +5,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useCatalogue } from "@/hooks/useCatalogue";
 import { useForegroundTimer } from "@/hooks/useForegroundTimer";
-import { useStudyService } from "@/hooks/useStudyService";
+import { useUserServices } from "@/hooks/useUserServices";
 
 import { CardLayout } from "./CardLayout";
 import { FigureCard } from "./FigureCard";
@@ -23,7 +23,7 @@ export function WordCard({ card }: { card: CardOfKind<"word-lesson" | "word-reca
 }
 
 function WordLessonCard({ word }: { word: Word }) {
-  const { answerCard } = useStudyService();
+  const { answerCard } = useUserServices().study;
   const getElapsedMs = useForegroundTimer();
   const completeLesson = () => answerCard({ result: "pass", durationMs: getElapsedMs() });
   return (
@@ -58,7 +58,7 @@ function WordRecallCard({ card, word }: { card: CardOfKind<"word-recall">; word:
 
 /** An app update can remove a word from the dataset while a session is open. */
 function RemovedWordCard() {
-  const { leaveCard } = useStudyService();
+  const { leaveCard } = useUserServices().study;
   return (
     <CardLayout actions={[{ label: "Continue", keyName: "Space", onPress: () => leaveCard(0) }]}>
       <EmptyState

@@ -1,13 +1,14 @@
 import type { ReviewResult, SessionCard } from "@sumizora/core";
 
 import { useForegroundTimer } from "@/hooks/useForegroundTimer";
-import { useStudyService, useStudyState } from "@/hooks/useStudyService";
+import { useStudyState } from "@/hooks/useStudyState";
+import { useUserServices } from "@/hooks/useUserServices";
 
 import type { Action } from "./ActionBar";
 
 /** Returns the buttons of a card that the learner reveals and then grades, unless it is a repeat. */
 export function useRecallActions({ role }: SessionCard) {
-  const { answerCard, leaveCard, revealAnswer } = useStudyService();
+  const { answerCard, leaveCard, revealAnswer } = useUserServices().study;
   const isRevealed = useStudyState(({ session }) => session?.isRevealed ?? false);
   const getElapsedMs = useForegroundTimer();
 

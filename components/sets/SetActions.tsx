@@ -14,12 +14,12 @@ import { PracticeTiles } from "@/components/study/PracticeTiles";
 import { Button } from "@/components/ui/Button";
 import { EqualRow } from "@/components/ui/EqualRow";
 import { useWordScope } from "@/hooks/useStudyScope";
-import { useStudyService } from "@/hooks/useStudyService";
+import { useUserServices } from "@/hooks/useUserServices";
 
 import { useIsQueued } from "./useSetScope";
 
 export function SetActions({ source, items }: { source: SetSource; items: KanjiSummary[] }) {
-  const { startSetPractice, lessonChoices } = useStudyService();
+  const { startSetPractice, lessonChoices } = useUserServices().study;
   const scope = useWordScope();
   const isQueued = useIsQueued(source);
   const [isChoosingSkill, setIsChoosingSkill] = useState(false);

@@ -3,13 +3,13 @@ import { router } from "expo-router";
 
 import { Section } from "@/components/ui/Section";
 import { useWordScope } from "@/hooks/useStudyScope";
-import { useStudyService } from "@/hooks/useStudyService";
 import { useToday } from "@/hooks/useToday";
+import { useUserServices } from "@/hooks/useUserServices";
 
 import { PracticeTiles } from "./PracticeTiles";
 
 export function PracticeSection() {
-  const { startPractice } = useStudyService();
+  const { startPractice } = useUserServices().study;
   const scope = useWordScope();
   const skills = listPracticeSkills({ ...scope, today: useToday() });
 

@@ -13,13 +13,13 @@ import { useStore } from "zustand";
 
 import { useCalendar } from "@/hooks/useCalendar";
 import { usePlanOptions } from "@/hooks/useStudyScope";
-import { useStudyService, useStudyState } from "@/hooks/useStudyService";
+import { useStudyState } from "@/hooks/useStudyState";
 import { useUserServices } from "@/hooks/useUserServices";
 
 export type StudyHome = ReturnType<typeof useStudyHome>;
 
 export function useStudyHome() {
-  const study = useStudyService();
+  const { study } = useUserServices();
   const canResume = useStudyState(({ session }) => isSessionInProgress(session));
   const finishedAt = useStudyState((state) => state.finishedAt);
   const hasSynced = useStore(useUserServices().sync.store, (state) => state.hasSynced);
