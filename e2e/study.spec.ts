@@ -111,6 +111,12 @@ test("Learn this next teaches a kanji's parts, then the kanji", async ({ page, a
   expect(cards.map(({ kanjiId }) => kanjiId)).toEqual(["門", "耳", "聞"]);
 });
 
+test("Space operates a control that is not a button", async ({ page, account }) => {
+  await launchApp(page, account);
+  await page.getByRole("tab", { name: "Not yet" }).press("Space");
+  await expect(page.getByText("Romaji is on")).toBeVisible();
+});
+
 test("a beginner who cannot read kana gets romaji and an explanation of the readings", async ({
   page,
   account,

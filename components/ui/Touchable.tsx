@@ -9,6 +9,7 @@ import {
 import { PRESSED_OPACITY } from "@/constants/palette";
 import { playTapHaptic } from "@/services/haptics";
 
+import { KEY_PRESS_PROPS } from "./keyboard";
 import { useTapGuard } from "./useTapGuard";
 
 export type TouchableProps = Omit<PressableProps, "style"> & Pick<ViewProps, "style">;
@@ -28,6 +29,7 @@ export function Touchable({ style, onPress, ...props }: TouchableProps) {
       role="button"
       onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      {...KEY_PRESS_PROPS}
       {...props}
     />
   );

@@ -1,2 +1,14 @@
+import type { KeyboardEvent } from "react";
+
 // A browser scrolls the focused field into view itself.
 export { ScrollView as KeyboardAwareScrollView } from "react-native";
+
+/** react-native-web presses only buttons with Space, and not checkboxes, radios or tabs. */
+export const KEY_PRESS_PROPS = {
+  onKeyDown(event: KeyboardEvent<HTMLElement>): void {
+    const { key, repeat, target, currentTarget } = event;
+    if (key !== " " || target !== currentTarget || currentTarget.role === "button") return;
+    event.preventDefault();
+    if (!repeat) currentTarget.click();
+  },
+};
