@@ -30,7 +30,12 @@ test("content saved with CRLF and a BOM compiles to the bundled catalogue", asyn
   const { content, definitions, errors } = loadEditedContent(
     Object.fromEntries(files.map((file) => [file, addCrlfAndBom])),
   );
-  const omitGeometry = (item) => ({ ...item, star: undefined, strokes: undefined });
+  const omitGeometry = (item) => ({
+    ...item,
+    star: undefined,
+    strokes: undefined,
+    rivals: undefined,
+  });
 
   expect(errors).toEqual([]);
   expect(compileItems(content, definitions).map(omitGeometry)).toEqual(
