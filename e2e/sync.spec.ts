@@ -182,6 +182,15 @@ test.describe("a newer tab", () => {
     await expect(getButton(newerTab, "Use here")).toBeVisible();
   });
 
+  test("restores the typed text of an unsaved list", async ({ page, context, account }) => {
+    await launchApp(page, account, "/edit-list");
+    await page.getByLabel("List name").fill("Chapter 7");
+    await page.getByLabel("Kanji to add").fill("山川");
+    const newerTab = await openNewerTab(context, "/edit-list");
+    await expect(newerTab.getByLabel("List name")).toHaveValue("Chapter 7");
+    await expect(newerTab.getByLabel("Kanji to add")).toHaveValue("山川");
+  });
+
   test("restores typed text, labelled as a draft", async ({ page, context, account }) => {
     await launchApp(page, account, "/story/山");
     await page.getByRole("textbox", { name: "Your story" }).fill("Three peaks");

@@ -40,6 +40,7 @@ export function ImportCard({ label, kanjiImport }: { label: string; kanjiImport:
             autoCorrect={false}
             returnKeyType="done"
             submitBehavior="blurAndSubmit"
+            defaultValue={kanjiImport.typedText}
             onChangeText={kanjiImport.setText}
             style={styles.input}
           />

@@ -8,6 +8,7 @@ import {
 import { useState } from "react";
 
 import { useCatalogue } from "@/hooks/useCatalogue";
+import { useDraftText } from "@/hooks/useDraftText";
 import { pickTextFile } from "@/services/pick-text-file";
 
 const EMPTY_LIST: ParsedImport = {
@@ -29,9 +30,10 @@ interface ImportInput {
 export type KanjiImport = ReturnType<typeof useKanjiImport>;
 
 /** Holds a paste or a picked file, and the kanji that it contains. */
-export function useKanjiImport() {
+export function useKanjiImport(draftName: string) {
   const catalogue = useCatalogue();
-  const [input, setInput] = useState<ImportInput>({ text: "" });
+  const [typedText, setTypedText] = useDraftText(draftName);
+  const [input, setInput] = useState<ImportInput>({ text: typedText });
   const [fileErrorCode, setFileErrorCode] = useState<ImportErrorCode>();
   const [isReading, setIsReading] = useState(false);
   const { list, errorCode } = parseInput(input, catalogue);
@@ -39,6 +41,11 @@ export function useKanjiImport() {
   function replaceInput(nextInput: ImportInput): void {
     setFileErrorCode(undefined);
     setInput(nextInput);
+  }
+
+  function setText(text: string): void {
+    setTypedText(text);
+    replaceInput({ text });
   }
 
   function pickFile(): void {
@@ -53,13 +60,14 @@ export function useKanjiImport() {
 
   return {
     list,
+    typedText,
     fileName: input.fileName,
     hasInput: input.fileName !== undefined || input.text !== "",
     isCatalogueLoaded: catalogue !== undefined,
     isReading,
     errorCode: fileErrorCode ?? errorCode,
     pickFile,
-    setText: (text: string) => replaceInput({ text }),
+    setText,
     setColumnIndexes: (columnIndexes: number[]) => replaceInput({ ...input, columnIndexes }),
   };
 }

@@ -40,7 +40,7 @@ function KnownKanjiForm() {
   const scope = useSetScope();
   const { markItems } = useMarks();
   const [levels, setLevels] = useState<readonly JlptLevel[]>([]);
-  const kanjiImport = useKanjiImport();
+  const kanjiImport = useKanjiImport("known-kanji");
   const { list, fileName, hasInput } = kanjiImport;
   const storyImport = useStoryImport(list.stories);
 

@@ -20,8 +20,8 @@ export function ListEditorScreen() {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const { lists, saveList } = useLists();
   const list = lists.find((candidate) => candidate.id === id);
-  const { fieldProps, isChanged, submitName } = useListName(list?.name);
-  const kanjiImport = useKanjiImport();
+  const { fieldProps, isChanged, submitName } = useListName(list);
+  const kanjiImport = useKanjiImport(`list-kanji/${list?.id ?? "new"}`);
 
   const ids = new Set([...(list?.kanji ?? ""), ...kanjiImport.list.kanjiIds]);
   const selection = useSelection(getItems(getCatalogueIndex(), [...ids]), ids);

@@ -2,10 +2,13 @@ import { listNameSchema } from "@sumizora/core";
 import { useRef, useState } from "react";
 import type { TextInput } from "react-native";
 
+import { useDraftText } from "@/hooks/useDraftText";
+
 /** Holds the name field of a list. Its error appears after the first attempt to save. */
-export function useListName(initialName = "") {
+export function useListName(list?: { id: string; name: string }) {
+  const initialName = list?.name ?? "";
   const ref = useRef<TextInput>(null);
-  const [text, setText] = useState(initialName);
+  const [text, setText] = useDraftText(`list-name/${list?.id ?? "new"}`, initialName);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { data: name, error } = listNameSchema.safeParse(text);
 

@@ -19,7 +19,7 @@ export function ActiveTabGate({ children }: PropsWithChildren) {
           <EmptyState
             icon="browsers-outline"
             title="Sumizora is open in another tab"
-            message="It runs in one tab at a time. Everything you did here is saved."
+            message="It runs in one tab at a time. Your progress and your drafts are saved."
           >
             <Button label="Use here" onPress={() => window.location.reload()} />
           </EmptyState>
