@@ -101,6 +101,10 @@ function addTextMatches(
     return;
   }
 
+  // These come first, because a rare kanji can have the exact meaning "counter for animals".
+  const counters = listRequestedCounters(text, index.counters);
+  for (const counter of counters) list.addWord(describeCounter(counter));
+
   const postings = matchTerms(index, text);
   if (postings.exact.length > 0) {
     list.addPostings(postings.exact, text);
@@ -110,8 +114,6 @@ function addTextMatches(
   }
 
   if (hasSpace) addHosts(list, index, parsePartDescription(index, text));
-  const counters = listRequestedCounters(text, index.counters);
-  for (const counter of counters) list.addWord(describeCounter(counter));
   if (counters.length > 0) return;
 
   const request = parseRequest(text);
