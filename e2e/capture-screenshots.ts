@@ -1,15 +1,22 @@
 import { chromium } from "@playwright/test";
 
 import { grantSubscription, createAccount, listPathLessons, seedHistory } from "./support/api.ts";
-import { getButton, openTab, signIn } from "./support/app.ts";
+import { openTab, signIn } from "./support/app.ts";
 import { APP_URL, getLaunchOptions } from "./support/environment.ts";
 import setUpServer from "./support/global-setup.ts";
-import { drawStrokes, getStrokePoints } from "./support/strokes.ts";
-import { answerCard, getCurrentCard, startSession } from "./support/study.ts";
+import { writeKanji } from "./support/strokes.ts";
+import {
+  answerCard,
+  closeSummary,
+  endSession,
+  getCurrentCard,
+  startSession,
+} from "./support/study.ts";
 
 /** Writes the README's pictures to docs/images/. */
 
 const LESSON_ID = "時";
+const COMPOUND_WORD = /^[一-龯]{2}, /;
 const ANIMATION_TIME_MS = 3000;
 
 const stopServer = await setUpServer();
@@ -34,26 +41,38 @@ try {
     daysAgo: Math.floor((lessonCount - index) / 25),
   }));
   await grantSubscription(account);
-  await seedHistory(account, lessons);
+  await seedHistory(account, [
+    ...lessons,
+    { kanjiId: "土", kind: "lesson", daysAgo: 1 },
+    { kanjiId: "土", kind: "writing", daysAgo: 1 },
+  ]);
   await signIn(page, account);
   await captureScreen("study");
 
   await openTab(page, "Search");
-  await page.getByRole("searchbox").fill("sun");
+  await page.getByRole("searchbox").fill("明日の試験は難しくなかった");
   await captureScreen("search");
 
   await page.goto("/constellation?focus=休");
   await captureScreen("constellation");
 
   await openTab(page, "Study");
+  await startSession(page, "Writing");
+  await writeKanji(page, "士");
+  await captureScreen("writing");
+  await endSession(page);
+  await closeSummary(page);
+
   await startSession(page);
   while ((await getCurrentCard(page)).kanjiId !== LESSON_ID) await answerCard(page);
   await captureScreen("lesson");
 
-  await getButton(page, "Write it").click();
-  const strokes = await getStrokePoints(LESSON_ID);
-  await drawStrokes(page, [...strokes.slice(0, 4), strokes[5]]);
-  await captureScreen("writing");
+  await answerCard(page);
+  await endSession(page);
+  await startSession(page, "Read words");
+  while ((await page.getByRole("img", { name: COMPOUND_WORD }).count()) === 0)
+    await answerCard(page);
+  await captureScreen("word");
 } finally {
   await browser.close();
   await stopServer();
