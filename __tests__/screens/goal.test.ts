@@ -2,6 +2,7 @@ import DateTimePicker from "@expo/ui/community/datetime-picker";
 import { act, screen } from "expo-router/testing-library";
 import { Platform } from "react-native";
 
+import { makeReview } from "../../core/test/progress/fixtures";
 import { expectText, launchApp, pressButtons } from "./support/app";
 
 // Jest has no native module for the Android picker.
@@ -15,4 +16,11 @@ test("the system's date picker sets a goal", async () => {
   act(() => onValueChange({}, new Date(2030, 6, 4, 23, 30)));
   await pressButtons("Save goal");
   expectText(/You’re on track for 4 July 2030/);
+});
+
+test("a forecast that depends on Learn next says so until it is chosen", async () => {
+  await launchApp("/levels/N5", { reviews: [makeReview({ kind: "known", kanjiId: "背" })] });
+  expectText(/if you choose Learn next/);
+  await pressButtons("Learn next");
+  expect(screen.queryByText(/if you choose Learn next/)).toBeNull();
 });

@@ -21,10 +21,14 @@ export function getFinishDate({ today, lessonCount, pace }: Forecast): LocalDate
 }
 
 export function describeForecast(forecast: Forecast): string {
-  const { pace, needsSubscription } = forecast;
+  const { pace, needsLearnNext, needsSubscription } = forecast;
   const basis = pace.isMeasured ? "At your pace" : `At ${pace.dailySize} items a day`;
-  const condition = needsSubscription ? ", with a subscription" : "";
-  return `${basis} you finish ${describeFinishTime(forecast)}${condition}.`;
+  const clauses = [
+    `${basis} you finish ${describeFinishTime(forecast)}`,
+    needsSubscription && "with a subscription",
+    needsLearnNext && "if you choose Learn next",
+  ];
+  return `${clauses.filter(Boolean).join(", ")}.`;
 }
 
 export function describeOutlook(goalDate: LocalDate, forecast: Forecast): string {

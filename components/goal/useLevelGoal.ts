@@ -2,6 +2,7 @@ import {
   countLessonsToFinish,
   getSetKey,
   measurePace,
+  needsLevelQueued,
   type JlptLevel,
   type LocalDate,
 } from "@sumizora/core";
@@ -22,12 +23,13 @@ export function useLevelGoal(level: JlptLevel) {
 
   const pace = measurePace({ ...options, today, activityByDate, baseline: goal?.baseline });
   const lessonCount = countLessonsToFinish(level, options);
+  const needsLearnNext = needsLevelQueued(level, options);
   const needsSubscription = options.catalogue.items.some(
     (item) => item.jlptLevel === level && options.isLocked(item),
   );
 
   return {
-    forecast: { today, pace, lessonCount, needsSubscription },
+    forecast: { today, pace, lessonCount, needsLearnNext, needsSubscription },
     goalDate: goal?.date,
     saveGoal: (date: LocalDate) =>
       goals.setValue(key, { date, baseline: { endDate: today, dailySize: pace.dailySize } }),

@@ -51,7 +51,7 @@ function listLessons(targets: readonly KanjiSummary[], count: number, scope: Stu
   return [...lessons].slice(0, count);
 }
 
-function getPartsOfMarkedItems(scope: StudyScope): Set<KanjiSummary> {
+export function getPartsOfMarkedItems(scope: StudyScope): Set<KanjiSummary> {
   const markedIds = [...scope.itemStates.values()]
     .filter((state) => state.stateBeforeMark !== null)
     .map(({ kanjiId }) => kanjiId);

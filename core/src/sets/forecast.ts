@@ -4,7 +4,7 @@ import { MAX_DAILY_SIZE, MIN_DAILY_SIZE } from "../contract/settings.ts";
 import type { Calendar } from "../progress/calendar.ts";
 import { getEpochDay } from "../progress/dates.ts";
 import type { ItemStates, LocalDate } from "../progress/types.ts";
-import { selectLessons } from "../scheduling/lessons.ts";
+import { getPartsOfMarkedItems, selectLessons } from "../scheduling/lessons.ts";
 import type { LessonChoices, StudyScope } from "../scheduling/types.ts";
 
 // Fitted to the simulated learners of bench/scheduling. See getLessonCurve.
@@ -69,10 +69,27 @@ export function measurePace(options: PaceOptions): Pace {
   };
 }
 
-/** Counts the lessons through the last kanji of `level`, with all that precede it, locked or not. */
+/**
+ * Counts the lessons through the last kanji of `level`, with all that precede it, locked or not.
+ * If `needsLevelQueued`, they are counted as if the level were queued.
+ */
 export function countLessonsToFinish(level: JlptLevel, options: StudyScope & LessonChoices) {
+  if (!needsLevelQueued(level, options)) return listLessonsToFinish(level, options).length;
+  const levelItems = options.catalogue.items.filter(({ jlptLevel }) => jlptLevel === level);
+  const queuedIds = levelItems.map(({ id }) => id);
+  return listLessonsToFinish(level, { ...options, queuedIds }).length;
+}
+
+/** True if the last lesson of `level` is a part of a marked kanji, which the path defers. */
+export function needsLevelQueued(level: JlptLevel, options: StudyScope & LessonChoices): boolean {
+  const lastLesson = listLessonsToFinish(level, options).at(-1);
+  if (!lastLesson || options.queuedIds?.includes(lastLesson.id)) return false;
+  return getPartsOfMarkedItems(options).has(lastLesson);
+}
+
+function listLessonsToFinish(level: JlptLevel, options: StudyScope & LessonChoices) {
   const lessons = selectLessons(Infinity, { ...options, isLocked: () => false });
-  return lessons.map(({ jlptLevel }) => jlptLevel).lastIndexOf(level) + 1;
+  return lessons.slice(0, lessons.map(({ jlptLevel }) => jlptLevel).lastIndexOf(level) + 1);
 }
 
 /** Returns the number of calendar days that `lessonCount` more lessons take. */

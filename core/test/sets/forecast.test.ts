@@ -8,8 +8,9 @@ import {
   forecastDayCount,
   getGoalOutlook,
   measurePace,
+  needsLevelQueued,
 } from "../../src/sets/index.ts";
-import { makeOptions, TODAY } from "../scheduling/fixtures.ts";
+import { makeOptions, makeState, TODAY } from "../scheduling/fixtures.ts";
 
 const getDateAfter = (dayCount) => getDateOfEpochDay(getEpochDay(TODAY) + dayCount);
 
@@ -77,6 +78,29 @@ describe("countLessonsToFinish", () => {
   test("is lower once the level is queued", () => {
     const options = makeOptions(catalogue, [], { queuedIds: levelItems.map(({ id }) => id) });
     expect(countLessonsToFinish(3, options)).toBeLessThan(levelItems.at(-1).pathOrder);
+  });
+});
+
+describe("a level that holds a part of a marked kanji", () => {
+  const catalogue = getCatalogueIndex();
+  const levelItems = catalogue.items.filter(({ jlptLevel }) => jlptLevel === 3);
+  const markedStates = catalogue.items
+    .filter(({ jlptLevel }) => jlptLevel > 3)
+    .map(({ id }) => makeState(id, 30, 0, { stateBeforeMark: {} }));
+  const options = makeOptions(catalogue, markedStates);
+  const queuedOptions = { ...options, queuedIds: levelItems.map(({ id }) => id) };
+
+  test("takes fewer lessons than without the marks", () => {
+    expect(countLessonsToFinish(3, options)).toBeLessThan(levelItems.at(-1).pathOrder);
+  });
+
+  test("needs to be queued", () => {
+    expect(needsLevelQueued(3, options)).toBe(true);
+    expect(needsLevelQueued(3, queuedOptions)).toBe(false);
+  });
+
+  test("keeps its lesson count once it is queued", () => {
+    expect(countLessonsToFinish(3, queuedOptions)).toBe(countLessonsToFinish(3, options));
   });
 });
 
