@@ -68,6 +68,12 @@ describe("a quick check", () => {
     await pressButtons("Skip quick check");
     expectText("6 of 15");
   });
+
+  test("has one Skip button on its tracing card", async () => {
+    await reachQuickCheck();
+    while (getCurrentCard().kind === "recall") await passCard();
+    expect(screen.getAllByRole("button", { name: /^Skip/ })).toHaveLength(1);
+  });
 });
 
 describe("a word round", () => {
@@ -85,6 +91,13 @@ describe("a word round", () => {
       { kind: "word-lesson", xp: 0 },
       { kind: "word-recall", xp: 5 },
     ]);
+  });
+
+  test("names a kanji's other reading as the one that it has on its own", async () => {
+    const reviews = [..."電車"].map((kanjiId) => makeReview({ kind: "known", kanjiId }));
+    await launchApp("/lists/new?kanji=電", { reviews });
+    await pressButtons("Practise", "Words");
+    expectText("シャ here, and くるま on its own");
   });
 
   test("hides the reading until Show answer", async () => {

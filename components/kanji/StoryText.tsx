@@ -11,10 +11,12 @@ interface StoryTextProps {
   kanji: Kanji;
   /** The learner's own story, which replaces the bundled one. */
   ownStory?: string | null;
+  /** Omits the part colours, for a figure that is coloured by another rule. */
+  isPlain?: boolean;
 }
 
 /** A story, and any note on what one of its parts really stands for. */
-export function StoryText({ kanji, ownStory }: StoryTextProps) {
+export function StoryText({ kanji, ownStory, isPlain }: StoryTextProps) {
   return (
     <>
       {ownStory ? (
@@ -22,7 +24,7 @@ export function StoryText({ kanji, ownStory }: StoryTextProps) {
           {ownStory}
         </AppText>
       ) : (
-        <BundledStory kanji={kanji} />
+        <BundledStory kanji={kanji} isPlain={isPlain} />
       )}
       {kanji.partNote !== undefined && (
         <AppText variant="caption" color="muted">
@@ -34,7 +36,7 @@ export function StoryText({ kanji, ownStory }: StoryTextProps) {
 }
 
 /** Shows each part's name in that part's colour, and the keyword in bold. */
-function BundledStory({ kanji }: { kanji: Kanji }) {
+function BundledStory({ kanji, isPlain }: Omit<StoryTextProps, "ownStory">) {
   const theme = useTheme();
   const { story, storyHighlights } = kanji;
   return (
@@ -43,7 +45,7 @@ function BundledStory({ kanji }: { kanji: Kanji }) {
         story.slice(storyHighlights[index - 1]?.end, start),
         <Text
           key={start}
-          style={[styles.highlight, { color: getPartColor(theme, kanji, componentId) }]}
+          style={[styles.highlight, !isPlain && { color: getPartColor(theme, kanji, componentId) }]}
         >
           {story.slice(start, end)}
         </Text>,

@@ -29,8 +29,8 @@ interface ComparedKanjiProps {
 
 /** A kanji in grey, with what sets it apart from `other` in colour. */
 export function ComparedKanji({ kanji, other, colorIndex }: ComparedKanjiProps) {
-  const { colors, partColors } = useTheme();
-  const color = partColors[colorIndex] ?? colors.accent;
+  const { colors } = useTheme();
+  const color = usePartColor(colorIndex);
   const size = Math.min(MAX_FIGURE_SIZE, (useCardContentWidth() - GAP) / 2);
   const differingStrokes = getDifferingStrokeIndexes(kanji, other).map(
     (index) => kanji.strokes[index],
@@ -52,6 +52,15 @@ export function ComparedKanji({ kanji, other, colorIndex }: ComparedKanjiProps) 
       <AppText variant="heading" align="center">
         {kanji.keyword}
       </AppText>
+    </View>
+  );
+}
+
+/** The chips of the parts that `ComparedKanji` colours. */
+export function DifferingParts({ kanji, other, colorIndex }: ComparedKanjiProps) {
+  const color = usePartColor(colorIndex);
+  return (
+    <View style={styles.parts}>
       {getItems(getCatalogueIndex(), getDifferingPartIds(kanji, other)).map((part) => (
         <PartChip key={part.id} part={part} color={color} onPress={openItemSheet} />
       ))}
@@ -59,6 +68,12 @@ export function ComparedKanji({ kanji, other, colorIndex }: ComparedKanjiProps) 
   );
 }
 
+function usePartColor(colorIndex: number): string {
+  const { colors, partColors } = useTheme();
+  return partColors[colorIndex] ?? colors.accent;
+}
+
 const styles = StyleSheet.create({
   column: { flex: 1, alignItems: "center", gap: 8 },
+  parts: { flexGrow: 1, minWidth: "45%", maxWidth: "100%", alignItems: "center", gap: 8 },
 });

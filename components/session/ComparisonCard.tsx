@@ -12,7 +12,7 @@ import { useStudyScope } from "@/hooks/useStudyScope";
 import { useUserServices } from "@/hooks/useUserServices";
 
 import { CardLayout } from "./CardLayout";
-import { ComparedKanji } from "./ComparedKanji";
+import { ComparedKanji, DifferingParts } from "./ComparedKanji";
 import { FigureCard } from "./FigureCard";
 import { MeaningBlock } from "./MeaningBlock";
 import { openItemSheet } from "./open-item-sheet";
@@ -35,6 +35,10 @@ export function ComparisonCard({ kanji }: { kanji: Kanji }) {
             <ComparedKanji kanji={kanji} other={lookAlike} colorIndex={0} />
             <ComparedKanji kanji={lookAlike} other={kanji} colorIndex={2} />
           </View>
+          <View style={styles.parts}>
+            <DifferingParts kanji={kanji} other={lookAlike} colorIndex={0} />
+            <DifferingParts kanji={lookAlike} other={kanji} colorIndex={2} />
+          </View>
         </FigureCard>
       ) : (
         <FigureCard kanji={kanji} caption="A tricky one">
@@ -42,7 +46,7 @@ export function ComparisonCard({ kanji }: { kanji: Kanji }) {
           <MeaningBlock kanji={kanji} onPressPart={openItemSheet} />
         </FigureCard>
       )}
-      <StoryCard kanji={kanji} />
+      <StoryCard kanji={kanji} isPlain={lookAlike !== undefined} />
       <ListCard>
         <ListRow
           icon="create-outline"
@@ -63,4 +67,6 @@ export function ComparisonCard({ kanji }: { kanji: Kanji }) {
 
 const styles = StyleSheet.create({
   pair: { alignSelf: "stretch", flexDirection: "row", gap: GAP, paddingTop: 8 },
+  // A row of its own, because a long name or large text needs more than half the width.
+  parts: { alignSelf: "stretch", flexDirection: "row", flexWrap: "wrap", gap: 8 },
 });

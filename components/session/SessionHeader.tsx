@@ -1,4 +1,9 @@
-import { getItemPosition, getQuickCheckPosition, type StudySession } from "@sumizora/core";
+import {
+  getCurrentCard,
+  getItemPosition,
+  getQuickCheckPosition,
+  type StudySession,
+} from "@sumizora/core";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -12,12 +17,17 @@ import { useUserServices } from "@/hooks/useUserServices";
 
 import { useAndroidBack } from "./useAndroidBack";
 
+/** The header does not scroll, so larger text would take its height from the card. */
+const MAX_FONT_SCALE = 1.3;
+
 export function SessionHeader({ session }: { session: StudySession }) {
   const { endSession, skipQuickCheck, undoAnswer } = useUserServices().study;
   const canUndo = useStudyState(({ undoTarget }) => undoTarget !== null);
   const checkPosition = getQuickCheckPosition(session);
   const { number, count } = checkPosition ?? getItemPosition(session);
   const position = `${number} of ${count}`;
+  // A writing card ends its check, and has a Skip of its own.
+  const canSkipCheck = getCurrentCard(session)?.kind !== "writing";
 
   useAndroidBack(endSession);
   // Only the web honours `aria-live` on text.
@@ -30,14 +40,23 @@ export function SessionHeader({ session }: { session: StudySession }) {
         <>
           <View style={styles.check}>
             <View aria-live="polite" style={styles.checkLabels}>
-              <AppText variant="captionStrong">Quick check</AppText>
-              <AppText variant="caption" color="muted" style={styles.position}>
+              <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                Quick check
+              </AppText>
+              <AppText
+                variant="caption"
+                color="muted"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                style={styles.position}
+              >
                 {position}
               </AppText>
             </View>
             <ProgressBar label="Quick check progress" fraction={number / count} color="violet" />
           </View>
-          <TextButton label="Skip" aria-label="Skip quick check" onPress={skipQuickCheck} />
+          {canSkipCheck && (
+            <TextButton label="Skip" aria-label="Skip quick check" onPress={skipQuickCheck} />
+          )}
         </>
       ) : (
         <>

@@ -6,11 +6,17 @@ import { StoryText } from "@/components/kanji/StoryText";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 
-export function StoryCard({ kanji, note }: { kanji: Kanji; note?: string }) {
+interface StoryCardProps {
+  kanji: Kanji;
+  note?: string;
+  isPlain?: boolean;
+}
+
+export function StoryCard({ kanji, note, isPlain }: StoryCardProps) {
   const { story } = useOwnStory(kanji.id);
   return (
     <Card style={styles.card}>
-      <StoryText kanji={kanji} ownStory={story} />
+      <StoryText kanji={kanji} ownStory={story} isPlain={isPlain} />
       {note !== undefined && (
         <AppText variant="caption" color="muted">
           {note}

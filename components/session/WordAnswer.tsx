@@ -73,5 +73,10 @@ function describeReading(word: Word, kanji: Kanji): string {
   const reading = stripReadingMarks(segment.dictionaryReading);
   if (soundPartId) return `${reading}, like its part ${soundPartId}`;
   if (!otherReading) return reading;
-  return `${reading} here, and ${stripReadingMarks(otherReading.text)} in ${otherReading.word.text}`;
+
+  const otherKana = stripReadingMarks(otherReading.text);
+  const otherWord = otherReading.word.text;
+  if (otherWord === word.text) return `${reading} here, and also read ${otherKana}`;
+  if (otherWord === kanji.id) return `${reading} here, and ${otherKana} on its own`;
+  return `${reading} here, and ${otherKana} in ${otherWord}`;
 }

@@ -54,7 +54,7 @@ export async function answerCards(page: Page, count: number) {
 export async function finishSession(page: Page) {
   const cards: SessionCard[] = [];
   while (await getButton(page, "End session").isVisible()) {
-    const isQuickCheck = await getButton(page, "Skip quick check").isVisible();
+    const isQuickCheck = await page.getByText("Quick check", { exact: true }).isVisible();
     const card = await answerCard(page);
     if (!isQuickCheck) cards.push(card);
   }
