@@ -24,7 +24,7 @@ export function SyncRow() {
           ? "Not yet synced on this device"
           : `Last synced ${formatTimeAgo(now - lastSyncedAt)}`
       }
-      trailing={<SyncNowButton />}
+      action={<SyncNowButton />}
     />
   );
 }

@@ -24,7 +24,7 @@ export function KanjiSetsCard({ kanjiId }: { kanjiId: string }) {
         <ListRow
           icon="checkmark-done"
           label="Marked as known"
-          trailing={<TextButton label="Unmark" onPress={() => confirmUnmark([kanjiId])} />}
+          action={<TextButton label="Unmark" onPress={() => confirmUnmark([kanjiId])} />}
         />
       )}
       <ListRow

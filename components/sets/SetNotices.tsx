@@ -33,7 +33,7 @@ export function SetNotices({ queuedCount, lockedCount }: SetNoticesProps) {
           detail={
             isStale ? "Connect to confirm your subscription." : "Skipped until you subscribe."
           }
-          trailing={
+          action={
             !isStale && <TextButton label="Upgrade" onPress={() => router.push("/upgrade")} />
           }
         />

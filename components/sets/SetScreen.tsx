@@ -113,7 +113,7 @@ export function SetScreen({ source, header, footer, emptyState }: SetScreenProps
             <StatusKey hasLockedItems={lockedCount > 0} />
           )
         }
-        footer={footer}
+        footer={!isSelecting && footer}
       />
     </Screen>
   );

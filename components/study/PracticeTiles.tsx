@@ -6,6 +6,7 @@ import { EqualRow } from "@/components/ui/EqualRow";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { CARD_RADIUS, GAP } from "@/constants/layout";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { useTheme } from "@/hooks/useTheme";
 
 const TILES: Record<Skill, { label: string; icon: IconName }> = {
@@ -21,6 +22,7 @@ interface PracticeTilesProps {
 
 export function PracticeTiles({ skills, onSelect }: PracticeTilesProps) {
   const { colors } = useTheme();
+  const isStacked = useIsLargeText();
   return (
     <EqualRow>
       {skills.map((skill) => (
@@ -28,7 +30,7 @@ export function PracticeTiles({ skills, onSelect }: PracticeTilesProps) {
           key={skill}
           aria-label={TILES[skill].label}
           onPress={() => onSelect(skill)}
-          style={[styles.tile, { backgroundColor: colors.card }]}
+          style={[styles.tile, isStacked && styles.stackedTile, { backgroundColor: colors.card }]}
         >
           <Icon name={TILES[skill].icon} size={22} color="accent" />
           <AppText variant="callout">{TILES[skill].label}</AppText>
@@ -40,4 +42,5 @@ export function PracticeTiles({ skills, onSelect }: PracticeTilesProps) {
 
 const styles = StyleSheet.create({
   tile: { alignItems: "center", gap: 4, paddingVertical: GAP, borderRadius: CARD_RADIUS },
+  stackedTile: { flexDirection: "row", justifyContent: "center", gap: 8, paddingVertical: 8 },
 });

@@ -110,8 +110,8 @@ const styles = StyleSheet.create({
   card: { gap: GAP, paddingTop: 64, overflow: "hidden", backgroundColor: SKY_COLORS.skyEdge },
   // A fixed height keeps the stars from showing behind a message or enlarged text.
   sky: { position: "absolute", top: 0, left: 0, right: 0, height: 120 },
-  sizeRow: { flexDirection: "row", alignItems: "flex-end", gap: GAP },
-  size: { flex: 1 },
+  sizeRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", gap: GAP },
+  size: { flexGrow: 1, flexShrink: 1 },
   status: { flexDirection: "row", alignItems: "center", gap: 4 },
   statusText: { flexShrink: 1 },
 });

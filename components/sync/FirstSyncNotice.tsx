@@ -13,7 +13,7 @@ export function FirstSyncNotice() {
         icon={hasFailed ? "cloud-offline-outline" : "cloud-download-outline"}
         label={hasFailed ? "Not synced yet" : "Still downloading"}
         detail="You may meet lessons that you’ve already had."
-        trailing={hasFailed && <SyncNowButton />}
+        action={hasFailed && <SyncNowButton />}
       />
     </ListCard>
   );

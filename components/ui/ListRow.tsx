@@ -19,6 +19,8 @@ interface ListRowProps {
   iconColor?: ColorName;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** A text button at the right. Like `value`, it moves below the label in large text. */
+  action?: ReactNode;
   /** "accent" and "danger" mark an action, which has no chevron. */
   color?: "text" | "accent" | "danger";
   onPress?: () => void;
@@ -33,6 +35,7 @@ export function ListRow({
   iconColor = "accent",
   leading,
   trailing,
+  action,
   color = "text",
   onPress,
   "aria-label": ariaLabel,
@@ -54,8 +57,10 @@ export function ListRow({
           </AppText>
         )}
         {isStacked && valueText}
+        {isStacked && action && <View style={styles.stackedAction}>{action}</View>}
       </View>
       {!isStacked && valueText}
+      {!isStacked && action}
       {trailing}
     </>
   );
@@ -81,5 +86,6 @@ const styles = StyleSheet.create({
     gap: GAP,
   },
   text: { flex: 1 },
+  stackedAction: { alignItems: "flex-start" },
   value: { maxWidth: "50%", textAlign: "right" },
 });

@@ -24,6 +24,7 @@ export function ScreenHeader({ title, exit, trailing }: ScreenHeaderProps) {
           <AppText
             variant={exit ? "heading" : "largeTitle"}
             role="heading"
+            numberOfLines={2}
             maxFontSizeMultiplier={1.5}
           >
             {title}
