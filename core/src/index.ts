@@ -3,6 +3,7 @@ export * from "./catalogue/index.ts";
 export * from "./constellation/index.ts";
 export * from "./contract/index.ts";
 export * from "./double-tap.ts";
+export * from "./group-by-key.ts";
 export * from "./import/index.ts";
 export * from "./progress/index.ts";
 export * from "./random.ts";

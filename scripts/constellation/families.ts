@@ -1,5 +1,7 @@
 import type { KanjiSummary } from "@sumizora/core";
 
+import { groupByKey } from "../../core/src/group-by-key.ts";
+
 export type LayoutItem = Pick<KanjiSummary, "id" | "componentIds">;
 
 const MIN_FAMILY_SIZE = 7;
@@ -25,11 +27,8 @@ export function groupIntoFamilies(items: readonly LayoutItem[]): LayoutItem[][] 
   // A common part such as 亻 is nobody's least-used part; it joins its earliest user.
   for (const node of nodes) mergeSmallFamily(node, [...node.users, ...node.components]);
 
-  const itemsByFamily = new Map<GraphNode[], LayoutItem[]>();
-  for (const { family, item } of nodes) {
-    itemsByFamily.set(family, [...(itemsByFamily.get(family) ?? []), item]);
-  }
-  return [...itemsByFamily.values()];
+  const nodesByFamily = groupByKey(nodes, (node) => node.family);
+  return Array.from(nodesByFamily.values(), (members) => members.map(({ item }) => item));
 }
 
 function buildGraph(items: readonly LayoutItem[]): GraphNode[] {

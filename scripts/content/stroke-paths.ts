@@ -1,5 +1,7 @@
 import svgpath from "svgpath";
 
+import { BOX_CENTER } from "../../core/src/writing/point.ts";
+
 export interface Bounds {
   left: number;
   top: number;
@@ -7,7 +9,6 @@ export interface Bounds {
   bottom: number;
 }
 
-const BOX_CENTER = 109 / 2;
 /** The longer side of an enlarged cut-out, close to that of a simple kanji such as 日. */
 const CUT_OUT_SIZE = 76;
 const MAX_CUT_OUT_SCALE = 1.8;
@@ -58,7 +59,7 @@ export function fitStrokesToBox(strokes: readonly string[]): string[] {
       .abs()
       .translate(-(left + right) / 2, -(top + bottom) / 2)
       .scale(scale)
-      .translate(BOX_CENTER, BOX_CENTER)
+      .translate(BOX_CENTER.x, BOX_CENTER.y)
       .toString(),
   );
 }

@@ -1,4 +1,5 @@
 import { stripReadingMarks } from "../../core/src/catalogue/readings.ts";
+import { compareStrings } from "../../core/src/compare-strings.ts";
 import { packIntegers, packWideIntegers } from "../../core/src/search/packed-integers.ts";
 import {
   CELL_SEPARATOR,
@@ -70,7 +71,7 @@ export function buildDictionary(
   const postings = words
     .filter((word) => word.isLexeme)
     .flatMap((word) => listPostings(word, preferredReadings.get(formatAffix(word))))
-    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)));
+    .sort((a, b) => compareStrings(a.key, b.key));
   const entryIndexes = new Map(
     Array.from(new Set(postings.map(({ entry }) => entry)), (entry, index) => [entry, index]),
   );

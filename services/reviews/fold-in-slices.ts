@@ -1,4 +1,10 @@
-import { applyLateReviews, applyReviews, type Progress, type Review } from "@sumizora/core";
+import {
+  applyLateReviews,
+  applyReviews,
+  groupByKey,
+  type Progress,
+  type Review,
+} from "@sumizora/core";
 
 import type { Ports } from "@/services/ports";
 
@@ -27,9 +33,9 @@ export async function foldInSlices(
 
 /** The order of reviews matters only within one kanji id, so the slices are independent. */
 function splitByKanji({ reviews, history }: FoldInput): FoldInput[] {
-  const historyByKanji = groupByKanji(history);
+  const historyByKanji = groupByKey(history, (review) => review.kanjiId);
   const slices: FoldInput[] = [];
-  for (const [kanjiId, kanjiReviews] of groupByKanji(reviews)) {
+  for (const [kanjiId, kanjiReviews] of groupByKey(reviews, (review) => review.kanjiId)) {
     const kanjiHistory = historyByKanji.get(kanjiId) ?? [];
     const slice = slices.at(-1);
     if (slice && slice.reviews.length + slice.history.length < SLICE_SIZE) {
@@ -40,14 +46,4 @@ function splitByKanji({ reviews, history }: FoldInput): FoldInput[] {
     }
   }
   return slices;
-}
-
-function groupByKanji(reviews: readonly Review[]): Map<string, Review[]> {
-  const groups = new Map<string, Review[]>();
-  for (const review of reviews) {
-    const group = groups.get(review.kanjiId);
-    if (group) group.push(review);
-    else groups.set(review.kanjiId, [review]);
-  }
-  return groups;
 }

@@ -1,11 +1,11 @@
 import type { KanjiSummary } from "../catalogue/types.ts";
 import type { Entitlement } from "../contract/entitlement.ts";
-import { MS_PER_DAY } from "../progress/dates.ts";
+import { MS_PER_DAY, MS_PER_MINUTE } from "../progress/dates.ts";
 
 const CACHE_LIFETIME_MS = 7 * MS_PER_DAY;
 const GRACE_PERIOD_MS = 3 * MS_PER_DAY;
 /** Automatic time corrections move a clock backwards by less than this. */
-const CLOCK_TOLERANCE_MS = 10 * 60_000;
+const CLOCK_TOLERANCE_MS = 10 * MS_PER_MINUTE;
 
 /** "stale" is a subscription that cannot be trusted until the server confirms it again. */
 export type Access = "free" | "subscribed" | "stale";

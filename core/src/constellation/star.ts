@@ -1,4 +1,5 @@
 import type { KanjiSummary } from "../catalogue/types.ts";
+import { compareStrings } from "../compare-strings.ts";
 import type { ItemState, LocalDate } from "../progress/types.ts";
 import type { Point } from "../writing/point.ts";
 
@@ -30,8 +31,7 @@ export function isStarLit({ brightness }: Star): boolean {
 
 /** Orders `stars`, given in path order: lit ones from the newest, then unseen, then locked. */
 export function sortByPriority(stars: readonly Star[]): Star[] {
-  const compareDates = (a: Star, b: Star) =>
-    Number(a.learnedOn > b.learnedOn) - Number(a.learnedOn < b.learnedOn);
+  const compareDates = (a: Star, b: Star) => compareStrings(a.learnedOn, b.learnedOn);
   return [
     ...stars.filter(isStarLit).sort(compareDates).reverse(),
     ...stars.filter((star) => !isStarLit(star) && !star.isLocked),

@@ -1,3 +1,4 @@
+import { groupByKey } from "../group-by-key.ts";
 import { splitAnkiHeaders } from "./anki.ts";
 import { getCellKind, listFilledCells, normalizeCell } from "./cells.ts";
 import { findKeyColumns, isSingleKanjiColumn } from "./columns.ts";
@@ -32,7 +33,8 @@ export function parseTable(text: string): Table {
     (index) => !anki.metadataIndexes.includes(index) && rows.some((row) => row[index]?.trim()),
   );
 
-  const groups = groupRows(rows, anki.noteTypeIndex).map((groupedRows) => {
+  const rowsByNoteType = groupByKey(rows, (row) => row[anki.noteTypeIndex]);
+  const groups = Array.from(rowsByNoteType.values(), (groupedRows) => {
     const records = sampleRows(groupedRows).filter(isRecord);
     const keyIndexes = findKeyColumns(records, columnIndexes, { ...anki, header });
     if (keyIndexes.length === 0) return { rows: groupedRows, keyIndexes: columnIndexes };
@@ -52,16 +54,6 @@ function splitCells({ body, delimiter, isAnkiExport }: ReturnType<typeof splitAn
   return rows.map((row) =>
     row.length > lastIndex ? [...row.slice(0, lastIndex), row.slice(lastIndex).join(" ")] : row,
   );
-}
-
-function groupRows(rows: readonly Row[], columnIndex: number): Row[][] {
-  const groups = new Map<string | undefined, Row[]>();
-  for (const row of rows) {
-    const group = groups.get(row[columnIndex]) ?? [];
-    group.push(row);
-    groups.set(row[columnIndex], group);
-  }
-  return [...groups.values()];
 }
 
 /** A title fills one cell. So does a word without a meaning, but not in a table of single kanji. */

@@ -1,3 +1,4 @@
+import { compareStrings } from "../compare-strings.ts";
 import type { Review } from "../contract/reviews.ts";
 import type { ActivityTotals, DayActivity, LocalDate, Progress } from "./types.ts";
 
@@ -34,5 +35,5 @@ export function addToDay(day: DayActivity, review: Review): void {
   const key = review.sessionId.slice(-SESSION_KEY_LENGTH);
   const durationsByKey = new Map(day.sessions);
   durationsByKey.set(key, (durationsByKey.get(key) ?? 0) + review.durationMs);
-  day.sessions = [...durationsByKey].sort(([a], [b]) => (a < b ? -1 : 1));
+  day.sessions = [...durationsByKey].sort(([a], [b]) => compareStrings(a, b));
 }

@@ -1,3 +1,4 @@
+import { compareStrings } from "../compare-strings.ts";
 import type { Review } from "../contract/reviews.ts";
 import { getReviewRule } from "./grading.ts";
 import type { Progress } from "./types.ts";
@@ -32,6 +33,6 @@ export function sequenceReviews(progress: Progress, reviews: readonly Review[]):
 
 export function sortUniqueReviews(reviews: readonly Review[]): Review[] {
   return [...reviews]
-    .sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : a.id > b.id ? 1 : 0))
+    .sort((a, b) => a.order - b.order || compareStrings(a.id, b.id))
     .filter((review, index, sorted) => review.id !== sorted[index + 1]?.id);
 }

@@ -4,7 +4,7 @@ import { filterSenses, type Sense } from "./sense-filter.ts";
 const MAX_SENSE_COUNT = 3;
 const MAX_GLOSSES_PER_SENSE = 4;
 
-const KANJI_PATTERN = /\p{Script=Han}/u;
+export const KANJI_PATTERN = /\p{Script=Han}/u;
 const COMMON_ENTRY_PATTERN = /^(\S+) \[(\S+)\] \/(.+)\/\(P\)\/$/;
 /** Leading tags such as "(v5m,vi) (2) (uk) ". */
 const LEADING_TAGS_PATTERN = /^(?:[({][\w,:-]+[)}] )+/;

@@ -1,5 +1,6 @@
 import type { Word } from "../../../core/src/catalogue/types.ts";
 import { getWordId } from "../../../core/src/catalogue/words.ts";
+import { compareStrings } from "../../../core/src/compare-strings.ts";
 import { groupByKeys } from "../group-by.ts";
 import type { Content } from "../read-content.ts";
 import { COMMON_FORMS, JOYO_IDS, toOfficialForms } from "../sources/kanjidic.ts";
@@ -58,7 +59,7 @@ export function compileWords({
   // The id breaks ties, so that the order of an editor's rows never changes the dataset.
   entries.sort(
     (a, b) =>
-      a.tier - b.tier || getFrequencyRank(a) - getFrequencyRank(b) || (a.id < b.id ? -1 : 1),
+      a.tier - b.tier || getFrequencyRank(a) - getFrequencyRank(b) || compareStrings(a.id, b.id),
   );
   return new Map(entries.map((entry, index) => [entry.id, compileWord(entry, index)]));
 }

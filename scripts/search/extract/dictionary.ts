@@ -1,11 +1,11 @@
 import type { WordClass } from "../../../core/src/search/words/types.ts";
 import { groupByKeys } from "../../content/group-by.ts";
-import { parseSenses } from "../../content/sources/edict.ts";
+import { KANJI_PATTERN, parseSenses } from "../../content/sources/edict.ts";
 import { filterSenses, type Sense } from "../../content/sources/sense-filter.ts";
 import type { CommonWord } from "../../content/words/common-words.ts";
 import { removeRemarks } from "../../content/words/remarks.ts";
 import type { SearchRow } from "../files.ts";
-import { getWordKey, HAS_KANJI } from "../word-key.ts";
+import { getWordKey } from "../word-key.ts";
 import type { Morpheme } from "./ipadic.ts";
 
 interface EdictEntry {
@@ -73,7 +73,7 @@ function listAffixRows(
     const entries = morphemes
       .filter((morpheme) => partOfSpeech.test(morpheme.partOfSpeech))
       .flatMap((morpheme) => entriesByKey.get(getWordKey(morpheme)) ?? [])
-      .filter(({ text }) => HAS_KANJI.test(text));
+      .filter(({ text }) => KANJI_PATTERN.test(text));
     return Array.from(groupByKeys(entries, ({ text }) => [text]).values(), (homographs) => {
       const { text, reading, senses } = homographs[0]!;
       const sense = senses.find((candidate) => hasTag(candidate, tag)) ?? senses[0]!;
@@ -111,7 +111,7 @@ export function extractDictionary(
   const words = [...entriesByKey.values()]
     .flatMap((entries) => entries.find(({ senses }) => senses.some(isFree)) ?? [])
     .filter((word) => word.isCommon || freeMorphemes.has(getWordKey(word)))
-    .filter(({ text, isCommon }) => HAS_KANJI.test(text) || (isCommon && text.length > 1));
+    .filter(({ text, isCommon }) => KANJI_PATTERN.test(text) || (isCommon && text.length > 1));
   const homographs = groupByKeys(words, ({ text }) => [text]);
 
   const wordRows = words

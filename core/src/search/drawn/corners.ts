@@ -1,11 +1,9 @@
-import type { Point } from "../../writing/point.ts";
 import {
   getAngleBetween,
   getBounds,
-  getDistance,
+  getDistanceToPolyline,
   getPolylineLength,
   getVector,
-  interpolatePoint,
   type Polyline,
 } from "../../writing/polyline.ts";
 
@@ -14,19 +12,13 @@ const TOLERANCE = 0.03;
 const MAX_HOOK_LENGTH = 0.08;
 const MIN_CORNER_RADIANS = (35 * Math.PI) / 180;
 
-function getDistanceToSegment(point: Point, start: Point, end: Point): number {
-  const along = getVector(start, end);
-  const toPoint = getVector(start, point);
-  const fraction = (toPoint.x * along.x + toPoint.y * along.y) / (along.x ** 2 + along.y ** 2 || 1);
-  return getDistance(point, interpolatePoint(start, end, Math.max(0, Math.min(1, fraction))));
-}
-
 /** Returns the indexes between `first` and `last` that the Douglas-Peucker algorithm keeps. */
 function findVertices(points: Polyline, first: number, last: number, tolerance: number): number[] {
+  const chord = [points[first]!, points[last]!];
   let farthest = first;
   let maxDistance = tolerance;
   for (let index = first + 1; index < last; index++) {
-    const distance = getDistanceToSegment(points[index]!, points[first]!, points[last]!);
+    const distance = getDistanceToPolyline(points[index]!, chord);
     if (distance > maxDistance) [farthest, maxDistance] = [index, distance];
   }
   if (farthest === first) return [];

@@ -1,0 +1,14 @@
+/** Equivalent to `Map.groupBy`, which Node 20 lacks. */
+export function groupByKey<Key, Value>(
+  values: Iterable<Value>,
+  getKey: (value: Value) => Key,
+): Map<Key, Value[]> {
+  const groups = new Map<Key, Value[]>();
+  for (const value of values) {
+    const key = getKey(value);
+    const group = groups.get(key);
+    if (group) group.push(value);
+    else groups.set(key, [value]);
+  }
+  return groups;
+}
