@@ -99,7 +99,7 @@ export function defineItems(content: Content, reportError: ReportError): Definit
     };
   }
 
-  // Sorted, so that the order of an editor's rows never changes the dataset.
+  // Sorted, so that the order of a table's rows never changes the dataset.
   const ids = [...new Set([...JOYO_IDS, ...content.components.keys()])].sort();
   return new Map(ids.map((id) => [id, defineItem(id)]));
 }

@@ -4,7 +4,7 @@ import { JLPT_LEVELS, type JlptLevel } from "../../core/src/catalogue/types.ts";
 
 export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, "../..");
 
-/** The editor's files, relative to the repository root. */
+/** The content tables, relative to the repository root. */
 export const CONTENT_FILES = {
   keywords: "content/keywords.tsv",
   components: "content/components.tsv",

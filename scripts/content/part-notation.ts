@@ -39,7 +39,7 @@ export function findUncoveredStrokes(item: {
   return [...item.strokes.keys()].filter((index) => !coveredIndexes.has(index));
 }
 
-/** Formats zero-based `strokeIndexes` as the one-based numbers that editors use. */
+/** Formats zero-based `strokeIndexes` as the one-based numbers of the content tables. */
 export function formatStrokeNumbers(strokeIndexes: readonly number[]): string {
   return strokeIndexes.map((index) => index + 1).join(",");
 }

@@ -31,14 +31,14 @@ function indexByItem<Row extends TsvRow<"item">>(
 
 export function listStoryFiles(rootDirectory: string): string[] {
   const directory = path.join(rootDirectory, STORY_DIRECTORY);
-  // A leading "." or "~" marks an editor's lock or backup file.
+  // A leading "." or "~" marks a text editor's lock or backup file.
   return (existsSync(directory) ? readdirSync(directory) : [])
     .filter((name) => /^[^.~].*\.tsv$/i.test(name))
     .sort()
     .map((name) => `${STORY_DIRECTORY}/${name}`);
 }
 
-/** Reads the editor's files from `content/` in `rootDirectory`. */
+/** Reads the tables of `content/` in `rootDirectory`. */
 export function readContent(rootDirectory: string, reportError: ReportError) {
   function readTable<Column extends string>(file: string, columns: readonly Column[]) {
     return readTsvFile(rootDirectory, file, columns, reportError);

@@ -41,7 +41,7 @@ function formatRow(cells: readonly (string | number)[]): string {
   return cells.map((cell) => String(cell).replace(/[|^]/g, " ")).join(CELL_SEPARATOR);
 }
 
-/** Lists the ways that `word` may appear in text. `preferredReading` is the editor's, if any. */
+/** Lists the ways that `word` may appear in text. `preferredReading` is from its table, if any. */
 function listPostings(word: SearchWord, preferredReading: string | undefined) {
   const { text, reading, gloss, wordClass, rarity, isUsuallyKana } = word;
   const formatEntry = (spelling: string) =>

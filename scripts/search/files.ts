@@ -14,7 +14,7 @@ export const SEARCH_TABLES = {
     file: "content/search/extracted/variants.tsv",
     columns: ["variant", "kanji", "sources"],
   },
-  // An editor writes these.
+  // These are edited directly.
   counters: {
     file: "content/search/counters.tsv",
     columns: ["word", "reading", "irregular", "gloss", "nouns"],

@@ -10,7 +10,7 @@ export type SearchTables = { [Name in SearchTableName]: TsvRow<SearchColumn<Name
 const READING = /^[ぁ-ゖァ-ヺー]+$/;
 const IRREGULAR_COUNT = /^(?:\d+|\*\d)=[ぁ-ゖ]+$/;
 
-/** Checks the tables that an editor writes. */
+/** Checks the tables that are not extracted from a source. */
 function checkTables(
   tables: SearchTables,
   itemsById: ReadonlyMap<string, unknown>,

@@ -18,7 +18,7 @@ export interface SearchWord extends Headword {
   wordClass: WordClass;
   /** From 0 to 1 for a word in the index. A word without one is only in the dictionary. */
   rarity?: number;
-  /** The English that finds it: what an editor listed, and what a dictionary gives. */
+  /** The English that finds it: what our tables list, and what a dictionary gives. */
   listedEnglish: string[];
   glosses: string[];
   isUsuallyKana: boolean;
@@ -76,7 +76,7 @@ function parseDictionaryRow(row: SearchRow<"dictionary">, rank: number): SearchW
   };
 }
 
-/** Merges the dictionary, the course's words, the editor's tables, surnames and counts. */
+/** Merges the dictionary, the course's words, everyday English, names, surnames and counts. */
 export function mergeVocabulary(
   tables: SearchTables,
   courseWords: readonly Word[],

@@ -14,7 +14,7 @@ export const MATCH_COSTS = {
   compoundReading: { base: 60, rarityRange: 210 },
   /** Such a word usually repeats one of its kanji's readings, and so ranks after it. */
   singleKanjiWordReading: { base: 150, rarityRange: 100 },
-  /** English that an editor listed as a way to ask for a word. */
+  /** English that a table in content/search lists for a word. */
   listedEnglish: { base: 50, rarityRange: 60 },
   /** A name in its English spelling. "Sato" is 里 before it is 佐藤. */
   name: { base: 130, rarityRange: 40 },

@@ -3,7 +3,7 @@ import type { ReportError } from "../errors.ts";
 import type { Content } from "../read-content.ts";
 import { createGlyphTest, readSourceFont } from "../sources/font-files.ts";
 
-/** Checks that a bundled font has every character of the editor's text. */
+/** Checks that a bundled font has every character of the content tables' text. */
 export function checkGlyphs(
   content: Content,
   definitions: Definitions,

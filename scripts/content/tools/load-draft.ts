@@ -9,7 +9,7 @@ export interface Draft {
   itemsById: ReadonlyMap<string, CompiledItem>;
 }
 
-/** Compiles the content for the editor's tools, which must work while it still has errors. */
+/** Compiles the content for the editing tools, which must work while it still has errors. */
 export function loadDraft(rootDirectory: string): Draft {
   const { content, definitions, errors } = loadContent(rootDirectory);
   if (errors.length > 0) {

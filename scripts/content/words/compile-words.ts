@@ -56,7 +56,7 @@ export function compileWords({
     };
   }
 
-  // The id breaks ties, so that the order of an editor's rows never changes the dataset.
+  // The id breaks ties, so that the order of a table's rows never changes the dataset.
   entries.sort(
     (a, b) =>
       a.tier - b.tier || getFrequencyRank(a) - getFrequencyRank(b) || compareStrings(a.id, b.id),

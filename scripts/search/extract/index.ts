@@ -67,7 +67,7 @@ writeTable(
     KANJIDIC2: listKanjidicVariantPairs(kanjidicXml),
     Kanjium: listKanjiumVariantPairs(),
     Unihan: listUnihanVariantPairs(unihanText),
-    editor: NAME_FORM_PAIRS,
+    Sumizora: NAME_FORM_PAIRS,
     EDICT: listSpellingVariantPairs(edictLines),
   }),
 );
