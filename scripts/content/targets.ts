@@ -19,7 +19,7 @@ const TEXT_COVERAGE_TARGETS = [
   { itemCount: 1000, minPercent: 80 },
 ];
 
-export function compareWithMaximum(name: string, count: number, maximum: number): TargetResult {
+function compareWithMaximum(name: string, count: number, maximum: number): TargetResult {
   return { name, measured: String(count), target: `≤ ${maximum}`, isMet: count <= maximum };
 }
 

@@ -16,7 +16,7 @@ const MIN_DIFFERENCE = 7;
 const MAX_COUNT_PER_KIND = 2;
 /** An end this close to another stroke is seen as meeting it. */
 const MAX_CONTACT_DISTANCE = 8;
-/** The form of a shorter stroke, a dot, is a matter of taste. */
+/** The form of a shorter stroke, a dot, varies too much between writers. */
 const MIN_LINE_LENGTH = 15;
 const MAX_PARALLEL_ANGLE = 0.35;
 const MAX_STRAIGHT_SINUOSITY = 1.15;

@@ -9,7 +9,9 @@ export function parseUtcOffset(text: string): number | undefined {
     .replace(/\s/g, "")
     .replace(/[−–—ー]/, "-");
   const [, sign, hours, minutes = 0] = OFFSET_PATTERN.exec(compactText) ?? [];
-  return sign ? Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes)) : undefined;
+  if (!sign) return undefined;
+  const absoluteMinutes = Number(hours) * 60 + Number(minutes);
+  return sign === "-" ? -absoluteMinutes : absoluteMinutes;
 }
 
 /** Returns undefined for a zone that the platform rejects, as Hermes does some valid ones. */

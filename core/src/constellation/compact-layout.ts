@@ -75,13 +75,13 @@ function shortenLinks({ stars, partLinks, siblingLinks }: Sky): void {
 
   for (let pass = 0; pass < SWAP_PASS_COUNT; pass += 1) {
     for (const vertex of vertices) {
-      if (getCost(vertex) <= vertex.linkedStars.length * MAX_ADJACENT_DISTANCE ** 2) continue;
+      if (getLinkCost(vertex) <= vertex.linkedStars.length * MAX_ADJACENT_DISTANCE ** 2) continue;
       const { center } = getBounds(vertex.linkedStars);
       for (const other of vertices) {
         if (getDistance(other.star, center) > SWAP_RADIUS) continue;
-        const previousCost = getCost(vertex) + getCost(other);
+        const previousCost = getLinkCost(vertex) + getLinkCost(other);
         swapPositions(vertex.star, other.star);
-        const isShorter = getCost(vertex) + getCost(other) < previousCost;
+        const isShorter = getLinkCost(vertex) + getLinkCost(other) < previousCost;
         if (!isShorter) swapPositions(vertex.star, other.star);
       }
     }
@@ -89,7 +89,7 @@ function shortenLinks({ stars, partLinks, siblingLinks }: Sky): void {
 }
 
 /** Squared, because one long link passes behind other stars, and two short ones do not. */
-function getCost({ star, linkedStars }: { star: Star; linkedStars: Star[] }): number {
+function getLinkCost({ star, linkedStars }: { star: Star; linkedStars: Star[] }): number {
   return linkedStars.reduce((sum, other) => sum + getDistance(star, other) ** 2, 0);
 }
 

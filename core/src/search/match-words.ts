@@ -10,7 +10,7 @@ import { getKanaSpellingCost, type Token } from "./words/lattice.ts";
 import { tokenize } from "./words/tokenize.ts";
 import type { LexiconEntry } from "./words/types.ts";
 
-/** English and romaji words that would bury the rest of a phrase under their homophones. */
+/** English and romaji words whose homophones would outrank the rest of a phrase. */
 const STOP_WORDS: ReadonlySet<string> = new Set(
   `a an the i i'm im me my you your you're he she it it's its we they his her our their this that is
    am are was were be do does did don't can will would have has very so some of for in on at by with
@@ -75,7 +75,7 @@ export function addBestMatches(
 }
 
 /** Returns the index's words that are read as `kana`. */
-export function lookUpReading(index: SearchIndex, kana: string): LexiconEntry[] {
+function lookUpReading(index: SearchIndex, kana: string): LexiconEntry[] {
   const postings: number[] = [];
   collectKeys(index.readings, [toReadingKey(kana)], 0, postings);
   return postings.flatMap((posting) => {

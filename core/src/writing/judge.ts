@@ -33,7 +33,7 @@ export interface Match {
   cost: number;
 }
 
-/** How one drawn stroke is held against the model. Tracing and free writing each have their own. */
+/** Compares one drawn stroke with the model. Tracing and free writing each have their own. */
 export interface Matcher {
   /** The drawn stroke in the model's frame, where the fixed tolerance applies. */
   alignedPoints: Polyline;

@@ -10,7 +10,7 @@ import { decodeTemplates, type Template, type TemplateSets } from "./templates.t
 
 const MAX_RESULT_COUNT = 30;
 /** After such a stroke-for-stroke match, the slower comparisons would change nothing. */
-const CONVINCING_MATCH = { minStrokeCount: 5, maxCost: 0.25 };
+const CONCLUSIVE_MATCH = { minStrokeCount: 5, maxCost: 0.25 };
 
 /** Returns the likeliest items first, for strokes in any order, at any size and position. */
 type DrawnMatcher = (strokes: readonly Polyline[]) => { id: string }[];
@@ -30,10 +30,10 @@ export async function loadDrawnMatcher(catalogue: CatalogueIndex): Promise<Drawn
     const joined = joinSplitCorners(asDrawn);
     if (joined.length < asDrawn.length)
       matches.push(...matchTemplates(getTemplates("strokes"), joined));
-    const isConvincing =
-      asDrawn.length >= CONVINCING_MATCH.minStrokeCount &&
-      matches.some(({ cost }) => cost < CONVINCING_MATCH.maxCost);
-    if (!isConvincing) {
+    const isConclusive =
+      asDrawn.length >= CONCLUSIVE_MATCH.minStrokeCount &&
+      matches.some(({ cost }) => cost < CONCLUSIVE_MATCH.maxCost);
+    if (!isConclusive) {
       matches.push(...matchLines(getTemplates("lines"), asDrawn));
       matches.push(...matchTrajectory(getTemplates("trajectories"), asDrawn));
     }

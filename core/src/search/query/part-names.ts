@@ -71,13 +71,17 @@ export function parsePartList(index: SearchIndex, text: string): PartGroup[] {
   return groups.length > MAX_PART_COUNT ? [] : groups;
 }
 
+/** Replaces a match of REPEATED_PART with its name, repeated. */
+function expandRepeatedPart(_match: string, ...captures: (string | undefined)[]): string {
+  const [leadingName, trailingCount, leadingCount, trailingName] = captures;
+  return `${leadingName ?? trailingName} `.repeat(Number(trailingCount ?? leadingCount));
+}
+
 /** Returns the parts that `text` describes in words, if it describes several: "three trees". */
 export function parsePartDescription(index: SearchIndex, text: string): PartGroup[] {
   const partList = replaceNumberWords(text.replace("double", "2").replace("triple", "3"))
     .replace(LAYOUT_WORDS, "")
-    .replace(REPEATED_PART, (_, ...groups: (string | undefined)[]) =>
-      `${groups[0] ?? groups[3]} `.repeat(Number(groups[1] ?? groups[2])),
-    );
+    .replace(REPEATED_PART, expandRepeatedPart);
   const groups = partList === text ? [] : parsePartList(index, partList);
   return groups.length > 1 ? groups : [];
 }

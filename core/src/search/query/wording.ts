@@ -4,16 +4,19 @@ export interface Request {
   wants: "itself" | "hosts" | "antonyms" | "lookAlikes";
 }
 
-function matchPhrases(...phrases: string[]): RegExp {
+function createPhrasePattern(...phrases: string[]): RegExp {
   return new RegExp(`\\b(?:${phrases.join("|")})\\b`, "g");
 }
 
 const RELATIONS = [
-  ["antonyms", matchPhrases("(?:opposite|antonym)(?: of| to)?")],
-  ["lookAlikes", matchPhrases("looks? like", "similar to", "shaped like", "resembl(?:es|ing)")],
+  ["antonyms", createPhrasePattern("(?:opposite|antonym)(?: of| to)?")],
+  [
+    "lookAlikes",
+    createPhrasePattern("looks? like", "similar to", "shaped like", "resembl(?:es|ing)"),
+  ],
   [
     "hosts",
-    matchPhrases(
+    createPhrasePattern(
       "radicals?|components?|bushu|parts?$",
       "(?:kanjis?|characters?) (?:with|using|(?:that|which) (?:has|have|uses?))",
       "contain(?:s|ing)?|in it$|(?:on|at) (?:the )?(?:left|right|top|bottom|side)(?: side)?$",
@@ -21,7 +24,7 @@ const RELATIONS = [
   ],
 ] as const;
 
-const FRAMES = matchPhrases(
+const FILLER_PHRASES = createPhrasePattern(
   "how (?:(?:do|can|would) (?:you|i) |to )?(?:write|say|spell|read|draw|pronounce)",
   "what(?:'?s| is| are| does)|which|show me|^(?:find|search for|look up|write)",
   "(?:in|into) (?:japanese|kanji)",
@@ -32,18 +35,18 @@ const FRAMES = matchPhrases(
   "(?:on|kun)[ ']?yomi",
   "surname|(?:family|last) name|stroke order|verb|adjective|noun",
 );
-const JAPANESE_FRAME = /[ の](?:かんじ|漢字)$/;
-/** What is left at the ends of a subject when its frame is gone: "the … for love". */
-const LOOSE_ENDS = /^(?: |(?:the|an?|for|of|that|is|with|read|called) )+| +$/g;
+const JAPANESE_FILLER = /[ の](?:かんじ|漢字)$/;
+/** What precedes a subject once its filler phrases are removed: "the … for love". */
+const LEADING_STOP_WORDS = /^(?: |(?:the|an?|for|of|that|is|with|read|called) )+/;
 
 /** Reads normalized `text` as a request. Returns undefined if it has no wording to remove. */
 export function parseRequest(text: string): Request | undefined {
   const [wants, relation] = RELATIONS.find(([, pattern]) => text.search(pattern) !== -1) ?? [];
   const subject = (relation ? text.replace(relation, "") : text)
-    .replace(FRAMES, "")
-    .replace(JAPANESE_FRAME, "")
+    .replace(FILLER_PHRASES, "")
+    .replace(JAPANESE_FILLER, "")
     .replace(/ +/g, " ");
   if (subject === text) return undefined;
-  const trimmedSubject = subject.trim().replace(LOOSE_ENDS, "");
+  const trimmedSubject = subject.trim().replace(LEADING_STOP_WORDS, "");
   return trimmedSubject === "" ? undefined : { subject: trimmedSubject, wants: wants ?? "itself" };
 }

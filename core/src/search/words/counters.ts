@@ -33,7 +33,7 @@ const SEMI_VOICING_MARK = "\u309a";
 const NOT_A_NUMBER = /^[一二三四五六七八九]{2}$|^[万億兆]/;
 const FRACTION_COUNTER = "分の";
 
-function readCount(value: number, { reading, irregularReadings }: Counter): string {
+function getCountReading(value: number, { reading, irregularReadings }: Counter): string {
   const lastDigit = value % 10;
   const wholeReading = irregularReadings[value];
   const endReading = irregularReadings[`*${lastDigit}`];
@@ -64,7 +64,7 @@ export function spellCount(value: number, counter?: Counter): Headword {
   if (!counter) return { ...number, gloss: digits };
   return {
     text: number.text + counter.text,
-    reading: readCount(value, counter),
+    reading: getCountReading(value, counter),
     gloss: `${digits} (${counter.gloss})`,
   };
 }

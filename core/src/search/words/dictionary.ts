@@ -13,7 +13,7 @@ export interface DictionaryData {
   otherKanji: string;
 }
 
-export const POSTING_LENGTH = 3;
+const POSTING_LENGTH = 3;
 export const ROW_SEPARATOR = "|";
 export const CELL_SEPARATOR = "^";
 
@@ -41,7 +41,7 @@ function findLowerBound(values: readonly string[], value: string): number {
   return low;
 }
 
-export function openDictionary(data: DictionaryData): Dictionary {
+function openDictionary(data: DictionaryData): Dictionary {
   const keys = data.keys.split(ROW_SEPARATOR);
   const entries = data.entries.split(ROW_SEPARATOR);
   const otherKanji = data.otherKanji.split(ROW_SEPARATOR);

@@ -26,7 +26,7 @@ function standardizeText(text: string, searchIndex: IndexData) {
 }
 
 /** Swaps the headword's okurigana for those of `surface`, the word as it is written. */
-function readSurface(surface: string, type: Token["type"], match: WordMatch): string {
+function getSurfaceReading(surface: string, type: Token["type"], match: WordMatch): string {
   const { text, reading } = match.headword;
   if (KANA_ONLY.test(surface)) return surface;
   if (match.forms.length === 0) return reading;
@@ -46,7 +46,7 @@ export function splitText(text: string, lexicon: Lexicon, index: IndexData): Tex
   const { standardText, offsets } = standardizeText(text, index);
   return tokenize(standardText, lexicon, index.counters).flatMap(({ start, end, type, match }) => {
     if (!match) return [];
-    const reading = readSurface(standardText.slice(start, end), type, match);
+    const reading = getSurfaceReading(standardText.slice(start, end), type, match);
     return { start: offsets[start]!, end: offsets[end]!, reading, ...match };
   });
 }

@@ -2,7 +2,7 @@ import type { Polyline } from "../polyline.ts";
 import { createSkeleton, measureFeature, type Skeleton } from "./features.ts";
 import type { Rival, StrokeDifference } from "./types.ts";
 
-/** A drawing that lies between two kanji gets the benefit of the doubt. */
+/** A drawing that lies between two kanji is accepted as the expected one. */
 const MIN_TOTAL_VOTE = 2.5;
 
 /** A finished drawing that shows a rival rather than the kanji. */

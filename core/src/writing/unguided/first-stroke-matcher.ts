@@ -62,7 +62,7 @@ export function createFirstStrokeMatcher(model: Model, points: Polyline): Matche
     },
     margins: {
       ...MARGINS,
-      next: canBeSecond ? MARGINS.next - weighPosition(model, onCanvas) : undefined,
+      next: canBeSecond ? MARGINS.next - getPositionEvidence(model, onCanvas) : undefined,
     },
     formLimits: isLongStroke(expected) ? LONG_STROKE_LIMITS : FORM_LIMITS,
   };
@@ -82,7 +82,7 @@ function isCopyOfFirstStroke(model: Model, points: Polyline): boolean {
 }
 
 /** Positive if the kanji would be more central with `drawn` as its second stroke than its first. */
-function weighPosition(model: Model, drawn: StrokeProfile): number {
+function getPositionEvidence(model: Model, drawn: StrokeProfile): number {
   function getCost(strokeIndex: number): number {
     const { centroid } = model.getStroke(strokeIndex).profile;
     const usualCentroid = interpolatePoint(BOX_CENTER, centroid, TYPICAL_SCALE);

@@ -1,7 +1,7 @@
 import { compareForms, getDamping, getPenalty } from "../comparison.ts";
 import type { Match } from "../judge.ts";
 import type { StrokeProfile } from "../stroke-profile.ts";
-import { compareCourses } from "./course.ts";
+import { compareDirections } from "./directions.ts";
 
 export const FORM_LIMITS = {
   detour: 0.36,
@@ -13,7 +13,7 @@ export const FORM_LIMITS = {
 
 /** The cost leaves out size and position, which depend on the learner's frame. */
 export function matchFreeForm(drawn: StrokeProfile, reference: StrokeProfile): Match {
-  const shape = compareCourses(drawn, reference) * getDamping(drawn, reference);
+  const shape = compareDirections(drawn, reference) * getDamping(drawn, reference);
   const form = { ...compareForms(drawn, reference), shape };
   // Here and in the matchers, weights and margins are fitted to handwriting: see docs/writing.md.
   const cost =

@@ -12,10 +12,10 @@ const getDirections = memoizeByIdentity(({ samples }: StrokeProfile) =>
 
 /**
  * Compares the directions that two strokes take in turn, by dynamic time warping, so that a corner
- * still matches when its arms have other proportions. Returns 0 for equal courses, and about 1 for
- * perpendicular ones.
+ * still matches when its arms have other proportions. Returns 0 for equal directions, and about 1
+ * for perpendicular ones.
  */
-export function compareCourses(drawn: StrokeProfile, reference: StrokeProfile): number {
+export function compareDirections(drawn: StrokeProfile, reference: StrokeProfile): number {
   const referenceDirections = getDirections(reference);
   const count = referenceDirections.length;
   /** `costs[j]` is the cheapest match of the drawn segments so far with the first `j` others. */
