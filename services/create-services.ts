@@ -2,7 +2,7 @@ import { randomUUID } from "expo-crypto";
 
 import { createAuth } from "@/services/account/auth";
 import type { BillingFactory } from "@/services/billing";
-import { startCrashReporter } from "@/services/crash-reports/start-reporter";
+import { startSentry } from "@/services/crash-reports/sentry";
 import { restrictToActiveTab } from "@/services/platform/active-tab";
 import { systemClock } from "@/services/platform/clock";
 import { isInForeground, subscribeToForeground } from "@/services/platform/foreground";
@@ -32,7 +32,7 @@ export type Services = ReturnType<typeof createServices>;
 export function createServices(options: ServicesOptions) {
   const apiUrl = options.apiUrl.replace(/\/+$/, "");
   const crashReporter = options.sentryDsn
-    ? startCrashReporter(options.sentryDsn)
+    ? startSentry(options.sentryDsn)
     : DISABLED_CRASH_REPORTER;
   const network = createNetworkStore();
   const createId = () => randomUUID();
