@@ -17,11 +17,7 @@ export function StoryOptions({ storyImport }: { storyImport: StoryImport }) {
       {newStories.length > 0 && (
         <SwitchRow
           label={`Save ${formatStoryCount(newStories.length)} as my own`}
-          detail={
-            storyImport.hasSynced
-              ? describeStories(newStories)
-              : "This device hasn’t synced yet, so they may replace stories that you wrote elsewhere."
-          }
+          detail={describeStories(newStories)}
           value={storyImport.addsNew}
           onChange={storyImport.setAddsNew}
         />

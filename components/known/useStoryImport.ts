@@ -8,15 +8,9 @@ export type StoryImport = ReturnType<typeof useStoryImport>;
 
 /** New stories are saved by default, and existing ones are replaced only on request. */
 export function useStoryImport(importedStories: readonly ImportedStory[]) {
-  const {
-    collections: { stories },
-    sync,
-  } = useUserServices();
-  const hasSynced = useStore(sync.store, (state) => state.hasSynced);
+  const { stories } = useUserServices().collections;
   const savedTexts = useStore(stories.store, ({ values }) => values);
-  // Before the first sync, a story that seems new may replace one on the server.
-  const [addsNewChoice, setAddsNew] = useState<boolean>();
-  const addsNew = addsNewChoice ?? hasSynced;
+  const [addsNew, setAddsNew] = useState(true);
   const [replacesExisting, setReplacesExisting] = useState(false);
 
   const newStories = importedStories.filter(({ kanjiId }) => !savedTexts.has(kanjiId));
@@ -32,7 +26,6 @@ export function useStoryImport(importedStories: readonly ImportedStory[]) {
     newStories,
     conflictingStories,
     chosenCount: chosenStories.length,
-    hasSynced,
     addsNew,
     replacesExisting,
     setAddsNew,
