@@ -59,7 +59,7 @@ export function ImportCard({ label, kanjiImport }: { label: string; kanjiImport:
             icon="document-text-outline"
             label={fileName}
             detail={list.rowCount > 0 && formatCount(list.rowCount, "row")}
-            trailing={<TextButton label="Change" onPress={() => kanjiImport.setText("")} />}
+            action={<TextButton label="Change" onPress={() => kanjiImport.setText("")} />}
           />
         )}
         {list.columns.length > 0 && (

@@ -38,7 +38,13 @@ export function CandidateTiles({ layout, results, emptyMessage }: CandidateTiles
       style={[styles.card, styles[layout]]}
     >
       {items.length === 0 ? (
-        <AppText variant="callout" color="muted" align="center" style={styles.message}>
+        <AppText
+          variant="callout"
+          color="muted"
+          align="center"
+          style={styles.message}
+          maxFontSizeMultiplier={1.3}
+        >
           {emptyMessage}
         </AppText>
       ) : (

@@ -6,7 +6,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { formatCount } from "@/services/format";
 
 import { ClearButton } from "./ClearButton";
-import { FieldCard } from "./FieldCard";
+import { EmptyFieldCard, FieldCard } from "./FieldCard";
 
 interface DrawingFieldProps {
   strokes: Point[][];
@@ -15,13 +15,7 @@ interface DrawingFieldProps {
 
 export function DrawingField({ strokes, onChange }: DrawingFieldProps) {
   if (strokes.length === 0) {
-    return (
-      <FieldCard icon="brush-outline">
-        <AppText color="muted" style={styles.text}>
-          Draw in any stroke order
-        </AppText>
-      </FieldCard>
-    );
+    return <EmptyFieldCard icon="brush-outline" placeholder="Draw in any stroke order" />;
   }
   return (
     <FieldCard icon="brush-outline">

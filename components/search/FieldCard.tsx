@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from "react";
 import { StyleSheet } from "react-native";
 
+import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Icon, type IconName } from "@/components/ui/Icon";
 
@@ -14,6 +15,16 @@ export function FieldCard({ icon, children }: PropsWithChildren<{ icon: IconName
   );
 }
 
+export function EmptyFieldCard({ icon, placeholder }: { icon: IconName; placeholder: string }) {
+  return (
+    <FieldCard icon={icon}>
+      <AppText color="muted" maxFontSizeMultiplier={1.2} style={styles.placeholder}>
+        {placeholder}
+      </AppText>
+    </FieldCard>
+  );
+}
+
 const styles = StyleSheet.create({
   card: {
     minHeight: 52,
@@ -23,4 +34,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 10,
   },
+  placeholder: { flex: 1 },
 });

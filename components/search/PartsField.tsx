@@ -3,10 +3,9 @@ import { useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { Glyph } from "@/components/kanji/Glyph";
-import { AppText } from "@/components/ui/AppText";
 
 import { ClearButton } from "./ClearButton";
-import { FieldCard } from "./FieldCard";
+import { EmptyFieldCard, FieldCard } from "./FieldCard";
 import { RemovableChip } from "./RemovableChip";
 
 interface PartsFieldProps {
@@ -18,11 +17,7 @@ export function PartsField({ partIds, onChange }: PartsFieldProps) {
   const chipsRef = useRef<ScrollView>(null);
   if (partIds.length === 0) {
     return (
-      <FieldCard icon="extension-puzzle-outline">
-        <AppText color="muted" style={styles.fill}>
-          Tap the parts you can see
-        </AppText>
-      </FieldCard>
+      <EmptyFieldCard icon="extension-puzzle-outline" placeholder="Tap the parts you can see" />
     );
   }
   return (

@@ -75,5 +75,5 @@ function usePartColor(colorIndex: number): string {
 
 const styles = StyleSheet.create({
   column: { flex: 1, alignItems: "center", gap: 8 },
-  parts: { flexGrow: 1, minWidth: "45%", maxWidth: "100%", alignItems: "center", gap: 8 },
+  parts: { alignItems: "center", gap: 8 },
 });

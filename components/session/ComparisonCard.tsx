@@ -36,8 +36,12 @@ export function ComparisonCard({ kanji }: { kanji: Kanji }) {
             <ComparedKanji kanji={lookAlike} other={kanji} colorIndex={2} />
           </View>
           <View style={styles.parts}>
-            <DifferingParts kanji={kanji} other={lookAlike} colorIndex={0} />
-            <DifferingParts kanji={lookAlike} other={kanji} colorIndex={2} />
+            <View style={styles.leftParts}>
+              <DifferingParts kanji={kanji} other={lookAlike} colorIndex={0} />
+            </View>
+            <View style={styles.rightParts}>
+              <DifferingParts kanji={lookAlike} other={kanji} colorIndex={2} />
+            </View>
           </View>
         </FigureCard>
       ) : (
@@ -69,4 +73,6 @@ const styles = StyleSheet.create({
   pair: { alignSelf: "stretch", flexDirection: "row", gap: GAP, paddingTop: 8 },
   // A row of its own, because a long name or large text needs more than half the width.
   parts: { alignSelf: "stretch", flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  leftParts: { minWidth: "47%", maxWidth: "100%", marginRight: "auto" },
+  rightParts: { minWidth: "47%", maxWidth: "100%", marginLeft: "auto" },
 });
