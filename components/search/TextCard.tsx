@@ -34,7 +34,7 @@ export function TextCard({ finder, text, words }: TextCardProps) {
     unlearnedIds.includes(finder.resolveKanjiId(character) ?? "");
 
   return (
-    <Card style={styles.card}>
+    <Card testID="pasted-text" style={styles.card}>
       <RubyText runs={isCut ? runs.slice(0, PREVIEW_RUN_COUNT) : runs} isMarked={isUnlearned} />
       {isCut && <TextButton label="Show all the text" onPress={() => setIsExpanded(true)} />}
       <View style={kanjiIds.length > 0 ? styles.footer : styles.emptyFooter}>
