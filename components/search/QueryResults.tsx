@@ -23,6 +23,8 @@ export function QueryResults({ finder, query, onChangeQuery }: QueryResultsProps
   const words = textWords ? removeRepeatedWords(textWords) : answer.words;
   return (
     <ResultList
+      // Each query starts at the top.
+      key={query}
       rows={listAnswerRows(answer, words)}
       header={
         <>

@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { FlatList, Platform, StyleSheet, View } from "react-native";
 
 import { GroupedRow } from "@/components/ui/GroupedRow";
 import { Section } from "@/components/ui/Section";
-import { VirtualList } from "@/components/ui/VirtualList";
 import { GAP } from "@/constants/layout";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
 import { openKanjiPage } from "@/services/navigation";
@@ -22,14 +21,15 @@ interface ResultListProps {
   footer?: ReactElement;
 }
 
+/** Not a VirtualList, which would take several layout passes to measure its rows at each key. */
 export function ResultList({ rows, header, footer }: ResultListProps) {
   const { bottom } = useScreenInsets();
   return (
-    <VirtualList
+    <FlatList
       role="group"
       aria-label="Results"
       data={rows}
-      getItemType={(row) => row.type}
+      windowSize={3}
       renderItem={renderRow}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
