@@ -17,6 +17,8 @@ const FONT_SIZE = 4.4;
 const SAMPLE_SPACING = 3;
 /** How many samples a badge may slide along its stroke. */
 const MAX_SLIDE_COUNT = 4;
+/** Ink that is further than this from the start of a stroke cannot touch its badge. */
+const MAX_INK_DISTANCE = MAX_SLIDE_COUNT * SAMPLE_SPACING + BADGE_RADIUS;
 
 /** Numbers the first `count` of `strokes`, inside an Svg. */
 export function StrokeNumbers({ strokes, count }: { strokes: readonly string[]; count: number }) {
@@ -54,7 +56,10 @@ function positionBadges(strokes: readonly string[]): Point[] {
   });
   const badges: Point[] = [];
   for (const polyline of polylines) {
-    const otherInk = polylines.filter((other) => other !== polyline).flat();
+    const otherInk = polylines
+      .filter((other) => other !== polyline)
+      .flat()
+      .filter((point) => getDistance(point, polyline[0]!) <= MAX_INK_DISTANCE);
     const candidates = polyline.slice(
       0,
       Math.min(MAX_SLIDE_COUNT + 1, Math.ceil(polyline.length / 2)),

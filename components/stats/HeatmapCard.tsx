@@ -1,11 +1,15 @@
-import { buildHeatmap, HEATMAP_STEP_MINIMUMS, type ActivityTotals } from "@sumizora/core";
+import {
+  buildHeatmap,
+  HEATMAP_STEP_MINIMUMS,
+  type ActivityTotals,
+  type Calendar,
+} from "@sumizora/core";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { GAP } from "@/constants/layout";
-import { useCalendar } from "@/hooks/useCalendar";
 import { useTheme } from "@/hooks/useTheme";
 import { formatCount, formatDuration, formatNumber } from "@/services/format";
 import { formatDate } from "@/services/format-date";
@@ -13,8 +17,7 @@ import { formatDate } from "@/services/format-date";
 import { CELLS_PER_GRID, HeatmapGrid } from "./HeatmapGrid";
 import { Readout } from "./Readout";
 
-export function HeatmapCard() {
-  const calendar = useCalendar();
+export function HeatmapCard({ calendar }: { calendar: Calendar }) {
   const { today, activityByDate } = calendar;
   const cells = buildHeatmap(calendar);
   const [touchedDate, setTouchedDate] = useState<string>();

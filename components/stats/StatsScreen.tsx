@@ -16,7 +16,8 @@ import { LockedInsights } from "./LockedInsights";
 
 export function StatsScreen() {
   const progress = useProgress();
-  const { streak } = useCalendar();
+  const calendar = useCalendar();
+  const { streak } = calendar;
   const { writableKanjiCount, readableWordCount } = countSkills(progress);
   const { reviews, xp, durationMs } = progress.totals;
   const levels = getLevelProgress(getCatalogueIndex(), progress.itemStates);
@@ -54,7 +55,7 @@ export function StatsScreen() {
           />
           <StatTile icon="star" iconColor="gold" label="XP" value={formatNumber(xp)} />
         </StatRow>
-        <HeatmapCard />
+        <HeatmapCard calendar={calendar} />
         <Section title="Skills">
           <StatRow>
             <StatTile

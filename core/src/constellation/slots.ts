@@ -6,7 +6,7 @@ const MIN_SPIRAL_DISTANCE = 1.6;
 /** 2 gives an ellipse. A higher exponent also fills the corners of the screen. */
 const OUTLINE_EXPONENT = 4;
 
-/** A position that one star can take. Slots form a doubly linked list in order of `y`. */
+/** A position that one star can take. Free slots form a doubly linked list in order of `y`. */
 export interface Slot extends Point {
   isTaken: boolean;
   above?: Slot;
@@ -52,5 +52,9 @@ export function takeNearestSlot(target: Slot): Slot {
     }
   }
   nearestSlot.isTaken = true;
+  // A taken slot keeps its own links, so a search can still start from it.
+  const { above, below } = nearestSlot;
+  if (above) above.below = below;
+  if (below) below.above = above;
   return nearestSlot;
 }

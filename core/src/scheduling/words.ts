@@ -42,12 +42,15 @@ export function rankStudiedWords(options: RoundOptions): Word[] {
 /** Returns the due words, weakest first, and then the open words that have never been shown. */
 export function listDueAndNewWords(options: RoundOptions): Word[] {
   const words = options.words.filter((word) => isWordDueOrNew(word, options));
-  return [...new Set([...rankStudiedWords({ ...options, words }), ...words])];
+  const newWords = words.filter(
+    (word) => !options.wordStates.has(word.id) && isWordOpen(word, options),
+  );
+  return [...rankStudiedWords({ ...options, words }), ...newWords];
 }
 
 /** Tells whether `buildWordRound` has a card. */
 export function hasWordRound(options: RoundOptions): boolean {
-  return options.words.some((word) => isWordDueOrNew(word, options));
+  return options.words.some((word) => isWordDueOrNew(word, options) && isWordOpen(word, options));
 }
 
 /** Returns the round that a summary offers. Of the new words, those with `newKanjiIds` come first. */
@@ -76,7 +79,7 @@ export function createWordCards(
 
 function isWordDueOrNew(word: Word, options: RoundOptions): boolean {
   const state = options.wordStates.get(word.id);
-  return (!state || isDue(state, options.now)) && isWordOpen(word, options);
+  return !state || isDue(state, options.now);
 }
 
 function createWordCard(kind: "word-lesson" | "word-recall", word: Word): SessionCard {

@@ -36,7 +36,8 @@ interface PaceOptions extends Pick<Calendar, "today" | "activityByDate"> {
 
 export function measurePace(options: PaceOptions): Pace {
   const { today, activityByDate, itemStates, dailySize, baseline } = options;
-  const getAge = (date: LocalDate) => Math.max(0, getEpochDay(today) - getEpochDay(date));
+  const lastDay = getEpochDay(today);
+  const getAge = (date: LocalDate) => Math.max(0, lastDay - getEpochDay(date));
 
   const studyDays = Array.from(activityByDate, ([date, { reviews }]) => ({
     age: getAge(date),

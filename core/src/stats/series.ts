@@ -73,8 +73,8 @@ function listSessions(days: Progress["days"]): SessionTime[] {
 function groupByPeriod<Entry extends { date: LocalDate }>(entries: Entry[], today: LocalDate) {
   if (entries.length === 0) return [];
   const lastDay = getEpochDay(today);
-  const getAgeInDays = ({ date }: Entry) => Math.max(0, lastDay - getEpochDay(date));
-  const dayCount = Math.max(...entries.map(getAgeInDays)) + 1;
+  const agesInDays = entries.map(({ date }) => Math.max(0, lastDay - getEpochDay(date)));
+  const dayCount = Math.max(...agesInDays) + 1;
   const periodLength = Math.ceil(dayCount / MAX_POINT_COUNT);
 
   const periods = Array.from({ length: Math.ceil(dayCount / periodLength) }, (_, index) => ({
@@ -82,8 +82,8 @@ function groupByPeriod<Entry extends { date: LocalDate }>(entries: Entry[], toda
     endDate: getDateOfEpochDay(lastDay - index * periodLength),
     entries: [] as Entry[],
   }));
-  for (const entry of entries) {
-    periods[Math.floor(getAgeInDays(entry) / periodLength)]?.entries.push(entry);
-  }
+  entries.forEach((entry, index) => {
+    periods[Math.floor(agesInDays[index]! / periodLength)]?.entries.push(entry);
+  });
   return periods.reverse();
 }
