@@ -58,7 +58,7 @@ export function buildWordRound(
   newKanjiIds: readonly string[],
   options: WordScope & SessionOptions,
 ): SessionCard[] {
-  const words = [...new Set([...listOpenWordsWith(newKanjiIds, options), ...options.words])];
+  const words = [...new Set([...listGainedWords(newKanjiIds, options), ...options.words])];
   const roundWords = listDueAndNewWords({ ...options, words }).slice(0, WORD_ROUND_SIZE);
   return createWordCards(roundWords, options);
 }

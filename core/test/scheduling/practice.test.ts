@@ -38,8 +38,8 @@ describe("a word round", () => {
     expect(buildWordRound([], makeWordOptions({ 一: 0, 木: 0, 一本: 0, 林: 9 }))).toEqual([]);
   });
 
-  test("starts with the words of the kanji that were just taught", () => {
-    expect(buildWordRound(["本"], makeWordOptions())[0].wordId).toBe("一本");
+  test("starts with the compounds of the kanji that were just taught", () => {
+    expect(buildWordRound(["木", "本"], makeWordOptions())[0].wordId).toBe("一本");
   });
 
   test("has no new word while ten are due", () => {
