@@ -1,4 +1,4 @@
-import { expect, it } from "vitest";
+import { it } from "vitest";
 
 import { describeApi } from "./support/test-api.ts";
 
