@@ -81,5 +81,7 @@ function createMeaningCards(states: readonly ItemState[], options: SessionOption
 
 function createWritingCards(states: readonly ItemState[], options: SessionOptions): SessionCard[] {
   const weakestStates = rankWritings(states, options).slice(0, options.dailySize);
-  return weakestStates.map((state) => createWritingCard(state, options));
+  return weakestStates.map((state) =>
+    state.needsRecall ? createRecallCard(state, options) : createWritingCard(state, options),
+  );
 }

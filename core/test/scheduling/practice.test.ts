@@ -79,6 +79,13 @@ describe("a practice session", () => {
     ]);
   });
 
+  test("of writing gives a failed writing its recall card first", () => {
+    const states = [makeState("木", 2, 1, { writing: makeWriting(0.8, 1), needsRecall: true })];
+    expect(buildPracticeSession("writing", makeOptions(SMALL_CATALOGUE, states))).toMatchObject([
+      { kanjiId: "木", kind: "recall" },
+    ]);
+  });
+
   test("of words holds the weakest studied words and no new one", () => {
     const options = makeWordOptions({ 一: 1, 木: 5 }, { dailySize: 1 });
     expect(formatCards(buildPracticeSession("reading", options))).toEqual(["word-recall 木"]);
