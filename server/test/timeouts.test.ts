@@ -8,13 +8,29 @@ import { expect, it, onTestFinished, vi } from "vitest";
 
 import { QUERY_TIMEOUT_MS } from "../src/database/timeouts.ts";
 import { SHUTDOWN_TIMEOUT_MS } from "../src/http/shutdown-deadline.ts";
-import { describeInMemory, describeOnPostgres } from "./support/test-api.ts";
+import { describeInMemory, describeOnPostgres, type TestApi } from "./support/test-api.ts";
 
 const BLOCKED_QUERIES_SQL =
   "FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))";
 
 function mockTimeouts() {
   vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"], shouldClearNativeTimers: true });
+}
+
+/** Starts a request whose query waits for a lock. */
+async function startBlockedRequest(api: TestApi) {
+  vi.spyOn(Logger.prototype, "error").mockImplementationOnce(() => {});
+  const account = await api.createAccount();
+  const lockHolder = new pg.Client(api.database.url);
+  await lockHolder.connect();
+  onTestFinished(() => lockHolder.end());
+  await lockHolder.query("BEGIN; LOCK TABLE entitlements");
+
+  const status = account.get("/entitlement").then((response) => response.status);
+  await expect
+    .poll(() => lockHolder.query(`SELECT ${BLOCKED_QUERIES_SQL}`), { timeout: 30_000 })
+    .toMatchObject({ rowCount: 1 });
+  return { lockHolder, status };
 }
 
 describeInMemory("shutdown", (api) => {
@@ -54,22 +70,6 @@ describeInMemory("shutdown with a keep-alive client", (api) => {
 });
 
 describeOnPostgres("a query", (api) => {
-  /** Starts a request whose query waits for a lock. */
-  async function startBlockedRequest() {
-    vi.spyOn(Logger.prototype, "error").mockImplementationOnce(() => {});
-    const account = await api.createAccount();
-    const lockHolder = new pg.Client(api.database.url);
-    await lockHolder.connect();
-    onTestFinished(() => lockHolder.end());
-    await lockHolder.query("BEGIN; LOCK TABLE entitlements");
-
-    const status = account.get("/entitlement").then((response) => response.status);
-    await expect
-      .poll(() => lockHolder.query(`SELECT ${BLOCKED_QUERIES_SQL}`), { timeout: 30_000 })
-      .toMatchObject({ rowCount: 1 });
-    return { lockHolder, status };
-  }
-
   it.each([
     ["statement_timeout", "1min"],
     ["idle_in_transaction_session_timeout", "15s"],
@@ -77,24 +77,35 @@ describeOnPostgres("a query", (api) => {
     const settings = await api.app.get(Sequelize).query(`SHOW ${name}`, { plain: true });
     expect(settings).toEqual({ [name]: value });
   });
+});
 
-  it.each(["pg_cancel_backend", "pg_terminate_backend"])("gives a 503 after %s", async (name) => {
-    const { lockHolder, status } = await startBlockedRequest();
-    await lockHolder.query(`SELECT ${name}(pid) ${BLOCKED_QUERIES_SQL}`);
-    expect(await status).toBe(503);
+// Each failure below has its own app, because a pool hands out a terminated connection until its
+// socket has closed.
+
+for (const name of ["pg_cancel_backend", "pg_terminate_backend"]) {
+  describeOnPostgres(`a query interrupted by ${name}`, (api) => {
+    it("gives a 503", async () => {
+      const { lockHolder, status } = await startBlockedRequest(api);
+      await lockHolder.query(`SELECT ${name}(pid) ${BLOCKED_QUERIES_SQL}`);
+      expect(await status).toBe(503);
+    });
   });
+}
 
-  it("gives a 503 when its socket closes without a reply", async () => {
+describeOnPostgres("a query whose socket closes without a reply", (api) => {
+  it("gives a 503", async () => {
     const query = vi.spyOn(pg.Client.prototype, "query");
-    const { status } = await startBlockedRequest();
+    const { status } = await startBlockedRequest(api);
     const callIndex = query.mock.calls.findIndex(([sql]) => /FROM "entitlements"/.test(sql));
     query.mock.contexts[callIndex].connection.stream.destroy();
     expect(await status).toBe(503);
   });
+});
 
-  it("gives a 503 when it gets no answer", async () => {
+describeOnPostgres("a query that gets no answer", (api) => {
+  it("gives a 503", async () => {
     mockTimeouts();
-    const { status } = await startBlockedRequest();
+    const { status } = await startBlockedRequest(api);
     await vi.advanceTimersByTimeAsync(QUERY_TIMEOUT_MS);
     expect(await status).toBe(503);
   });
