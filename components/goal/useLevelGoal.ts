@@ -2,7 +2,6 @@ import {
   countLessonsToFinish,
   getSetKey,
   measurePace,
-  needsLevelQueued,
   type JlptLevel,
   type LocalDate,
 } from "@sumizora/core";
@@ -22,8 +21,7 @@ export function useLevelGoal(level: JlptLevel) {
   const { today, activityByDate } = useCalendar();
 
   const pace = measurePace({ ...options, today, activityByDate, baseline: goal?.baseline });
-  const lessonCount = countLessonsToFinish(level, options);
-  const needsLearnNext = needsLevelQueued(level, options);
+  const { lessonCount, needsLearnNext } = countLessonsToFinish(level, options);
   const needsSubscription = options.catalogue.items.some(
     (item) => item.jlptLevel === level && options.isLocked(item),
   );

@@ -72,20 +72,22 @@ export function measurePace(options: PaceOptions): Pace {
 
 /**
  * Counts the lessons through the last kanji of `level`, with all that precede it, locked or not.
- * If `needsLevelQueued`, they are counted as if the level were queued.
+ * If that kanji is a part of a marked one, the path defers it. `needsLearnNext` is then true, and
+ * the lessons are counted as if the level were queued.
  */
 export function countLessonsToFinish(level: JlptLevel, options: StudyScope & LessonChoices) {
-  if (!needsLevelQueued(level, options)) return listLessonsToFinish(level, options).length;
+  const lessons = listLessonsToFinish(level, options);
+  const lastLesson = lessons.at(-1);
+  const needsLearnNext =
+    lastLesson !== undefined &&
+    !options.queuedIds?.includes(lastLesson.id) &&
+    getPartsOfMarkedItems(options).has(lastLesson);
+  if (!needsLearnNext) return { lessonCount: lessons.length, needsLearnNext };
+
   const levelItems = options.catalogue.items.filter(({ jlptLevel }) => jlptLevel === level);
   const queuedIds = levelItems.map(({ id }) => id);
-  return listLessonsToFinish(level, { ...options, queuedIds }).length;
-}
-
-/** True if the last lesson of `level` is a part of a marked kanji, which the path defers. */
-export function needsLevelQueued(level: JlptLevel, options: StudyScope & LessonChoices): boolean {
-  const lastLesson = listLessonsToFinish(level, options).at(-1);
-  if (!lastLesson || options.queuedIds?.includes(lastLesson.id)) return false;
-  return getPartsOfMarkedItems(options).has(lastLesson);
+  const queuedLessons = listLessonsToFinish(level, { ...options, queuedIds });
+  return { lessonCount: queuedLessons.length, needsLearnNext };
 }
 
 function listLessonsToFinish(level: JlptLevel, options: StudyScope & LessonChoices) {

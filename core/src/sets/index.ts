@@ -1,9 +1,4 @@
-export {
-  countLessonsToFinish,
-  forecastDayCount,
-  measurePace,
-  needsLevelQueued,
-} from "./forecast.ts";
+export { countLessonsToFinish, forecastDayCount, measurePace } from "./forecast.ts";
 export { getGoalOutlook, type GoalOutlook } from "./goal.ts";
 export { getSetKey, listSetItems, type SetScope } from "./members.ts";
 export {

@@ -8,7 +8,6 @@ import {
   forecastDayCount,
   getGoalOutlook,
   measurePace,
-  needsLevelQueued,
 } from "../../src/sets/index.ts";
 import { makeOptions, makeState, TODAY } from "../scheduling/fixtures.ts";
 
@@ -72,12 +71,14 @@ describe("countLessonsToFinish", () => {
   const levelItems = catalogue.items.filter(({ jlptLevel }) => jlptLevel === 3);
 
   test("includes everything earlier on the path, though it is locked", () => {
-    expect(countLessonsToFinish(3, makeOptions(catalogue))).toBe(levelItems.at(-1).pathOrder);
+    expect(countLessonsToFinish(3, makeOptions(catalogue)).lessonCount).toBe(
+      levelItems.at(-1).pathOrder,
+    );
   });
 
   test("is lower once the level is queued", () => {
     const options = makeOptions(catalogue, [], { queuedIds: levelItems.map(({ id }) => id) });
-    expect(countLessonsToFinish(3, options)).toBeLessThan(levelItems.at(-1).pathOrder);
+    expect(countLessonsToFinish(3, options).lessonCount).toBeLessThan(levelItems.at(-1).pathOrder);
   });
 });
 
@@ -91,16 +92,18 @@ describe("a level that holds a part of a marked kanji", () => {
   const queuedOptions = { ...options, queuedIds: levelItems.map(({ id }) => id) };
 
   test("takes fewer lessons than without the marks", () => {
-    expect(countLessonsToFinish(3, options)).toBeLessThan(levelItems.at(-1).pathOrder);
+    expect(countLessonsToFinish(3, options).lessonCount).toBeLessThan(levelItems.at(-1).pathOrder);
   });
 
   test("needs to be queued", () => {
-    expect(needsLevelQueued(3, options)).toBe(true);
-    expect(needsLevelQueued(3, queuedOptions)).toBe(false);
+    expect(countLessonsToFinish(3, options).needsLearnNext).toBe(true);
+    expect(countLessonsToFinish(3, queuedOptions).needsLearnNext).toBe(false);
   });
 
   test("keeps its lesson count once it is queued", () => {
-    expect(countLessonsToFinish(3, queuedOptions)).toBe(countLessonsToFinish(3, options));
+    expect(countLessonsToFinish(3, queuedOptions).lessonCount).toBe(
+      countLessonsToFinish(3, options).lessonCount,
+    );
   });
 });
 
