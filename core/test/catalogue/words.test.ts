@@ -46,6 +46,13 @@ describe("the catalogue's words", () => {
   test.each(["置く", "難しい", "投げる", "守る", "脱ぐ"])("lead with %s for its kanji", (text) => {
     expect(itemsById.get(text[0]).words[0].text).toBe(text);
   });
+
+  test.each(["葉書", "馬鹿", "お目に掛かる", "平仮名", "一昨日", "駄目"])(
+    "exclude %s, which is usually written with more kana",
+    (text) => {
+      expect(words.filter((word) => word.text === text)).toEqual([]);
+    },
+  );
 });
 
 describe("getReadingInWord", () => {
