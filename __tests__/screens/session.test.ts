@@ -100,6 +100,13 @@ describe("a word round", () => {
     expectText("シャ here, and くるま on its own");
   });
 
+  test("gives a kanji's reading as it sounds in the word", async () => {
+    const reviews = [makeReview({ kind: "known", kanjiId: "休" })];
+    await launchApp("/lists/new?kanji=休", { reviews });
+    await pressButtons("Practise", "Words");
+    expectText("やす here, from やすむ");
+  });
+
   test("hides the reading until Show answer", async () => {
     await startWordRound();
     while (getCurrentCard().kind === "word-lesson") await pressButtons("Got it");

@@ -66,11 +66,12 @@ function WordKanjiRow({ word, kanjiId }: { word: Word; kanjiId: string }) {
 }
 
 function describeReading(word: Word, kanji: Kanji): string {
-  const { segment, soundPartId, otherReading } = getReadingInWord(word, kanji);
+  const { segment, isAltered, soundPartId, otherReading } = getReadingInWord(word, kanji);
   if (segment.dictionaryReading === undefined) {
     return `${segment.text} has a special reading here, ${segment.reading}`;
   }
   const reading = stripReadingMarks(segment.dictionaryReading);
+  if (isAltered) return `${segment.reading} here, from ${reading}`;
   if (soundPartId) return `${reading}, like its part ${soundPartId}`;
   if (!otherReading) return reading;
 
@@ -78,5 +79,5 @@ function describeReading(word: Word, kanji: Kanji): string {
   const otherWord = otherReading.word.text;
   if (otherWord === word.text) return `${reading} here, and also read ${otherKana}`;
   if (otherWord === kanji.id) return `${reading} here, and ${otherKana} on its own`;
-  return `${reading} here, and ${otherKana} in ${otherWord}`;
+  return `${reading} here, and ${otherKana} as in ${otherWord}`;
 }

@@ -1,8 +1,13 @@
+import { toHiragana } from "wanakana";
+
+import { stripReadingMarks } from "./readings.ts";
 import type { Kanji, MainReading, Word, WordSegment } from "./types.ts";
 
 export interface ReadingInWord {
   /** The part of the word that holds the kanji. Its `dictionaryReading` is absent if irregular. */
   segment: WordSegment;
+  /** True when the kanji does not sound like its whole `dictionaryReading`: で for で.る in 出口. */
+  isAltered: boolean;
   /** Set when the kanji's sound part gives the reading that is used here. */
   soundPartId?: string;
   /** Another main reading of the kanji, of the same type if there is one, with its word. */
@@ -26,6 +31,7 @@ export function getReadingInWord(word: Word, kanji: Kanji): ReadingInWord {
   );
   return {
     segment,
+    isAltered: toHiragana(stripReadingMarks(dictionaryReading ?? "")) !== segment.reading,
     soundPartId: dictionaryReading === kanji.soundPartReading ? kanji.soundPartId : undefined,
     otherReading: otherReadings.find(({ type }) => type === usedType) ?? otherReadings[0],
   };

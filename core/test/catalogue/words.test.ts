@@ -74,6 +74,15 @@ describe("getReadingInWord", () => {
     });
   });
 
+  test.each([
+    ["出口:でぐち", "出", true],
+    ["出口:でぐち", "口", true],
+    ["学校:がっこう", "学", true],
+    ["学校:がっこう", "校", false],
+  ])("in %s, %s has isAltered = %s", (wordId, kanjiId, expected) => {
+    expect(getReading(wordId, kanjiId).isAltered).toBe(expected);
+  });
+
   test("returns the whole compound for an irregular reading", () => {
     expect(getReading("今日:きょう", "日").segment).toEqual({ text: "今日", reading: "きょう" });
   });
