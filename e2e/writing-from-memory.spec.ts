@@ -75,6 +75,7 @@ test("a look-alike is shown beside the kanji, and kept with the review", async (
 
   await getButton(page, "Try again").click();
   await writeKanji(page, "土");
+  await expectFeedback(page, "Well written");
   await expectWritingReviews(account, [
     TRACING,
     { result: "pass", remembered: false, mistakenForId: "士" },

@@ -39,7 +39,7 @@ export function ExerciseView(props: ExerciseViewProps) {
           kanji={kanji}
           caption={caption}
           cornerAction={cornerAction}
-          isFromMemory={writing.remembered !== undefined}
+          isFromMemory={writing.isFromMemory}
         />
       }
       renderCanvas={(size) =>

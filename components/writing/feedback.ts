@@ -80,9 +80,10 @@ export function getInstruction(writing: WritingController, isIntroduction: boole
   return { ...INSTRUCTION_STYLE, title: "Trace the first stroke", detail };
 }
 
-function getCompletionFeedback({ attempt, hasGuide, isClean }: WritingController): Feedback {
+function getCompletionFeedback(writing: WritingController): Feedback {
+  const { attempt, hasGuide, isClean, remembered } = writing;
   if (isClean) {
-    const title = hasGuide ? "Well written" : "Written from memory";
+    const title = remembered && !hasGuide ? "Written from memory" : "Well written";
     return { icon: "checkmark-circle", color: "success", title, detail: "Every stroke in order." };
   }
   const misses = attempt.missCount === 1 ? "1 miss" : `${attempt.missCount} misses`;

@@ -36,7 +36,7 @@ export const reviewSchema = z.looseObject({
   /** The IANA zone of `day`. */
   timeZone: storableTextSchema.min(1).max(64).optional(),
   wordId: storableTextSchema.min(1).max(64).optional(),
-  /** Present when a writing card began without its guide: whether the first attempt was clean. */
+  /** Present when a writing card grades the writing: whether it was written from memory. */
   remembered: z.boolean().optional(),
   /** The look-alike that was written in place of this kanji. */
   mistakenForId: kanjiIdSchema.optional(),

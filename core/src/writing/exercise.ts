@@ -12,7 +12,10 @@ const MISSES_PER_DEMONSTRATION = 3;
 export interface WritingOutcome {
   /** "pass" once any attempt is clean; until then, "fail" after a miss or a look at the answer. */
   result: ReviewResult;
-  /** True only for a clean first attempt with no guide. Absent if the card began with its guide. */
+  /**
+   * True for a clean first attempt with no guide, and false after a failure. Absent if the card
+   * began with its guide, or was only started over.
+   */
   remembered?: boolean;
   /** The first look-alike that the learner wrote in place of the kanji. */
   mistakenForId?: string;
@@ -34,6 +37,8 @@ interface WritingAttempt {
 export interface WritingExercise extends Omit<WritingOutcome, "result"> {
   kanji: Kanji;
   hasGuide: boolean;
+  /** Whether the exercise began without its guide. */
+  isFromMemory: boolean;
   attempt: WritingAttempt;
   /** While this is null, `remembered` tells whether a pass would still count as remembering. */
   result: ReviewResult | null;
@@ -64,7 +69,13 @@ export function createExercise({ kanji, hasGuide, outcome }: ExerciseOptions): W
   // The slow part of the unguided check is cached now, so that no verdict waits for it.
   if (!hasGuide) getVariationFactors(kanji);
   const undecided = { result: null, remembered: hasGuide ? undefined : true };
-  return { kanji, hasGuide, attempt: EMPTY_ATTEMPT, ...(outcome ?? undecided) };
+  return {
+    kanji,
+    hasGuide,
+    isFromMemory: !hasGuide,
+    attempt: EMPTY_ATTEMPT,
+    ...(outcome ?? undecided),
+  };
 }
 
 export function getWritingOutcome(exercise: WritingExercise): WritingOutcome | undefined {
@@ -106,17 +117,16 @@ function updateAttempt(
   return { ...exercise, attempt: { ...exercise.attempt, ...changes } };
 }
 
-function ruleOutRemembering(exercise: WritingExercise): WritingExercise {
-  return exercise.remembered && !exercise.result ? { ...exercise, remembered: false } : exercise;
-}
-
 function recordFailure(exercise: WritingExercise): WritingExercise {
-  return { ...ruleOutRemembering(exercise), result: exercise.result ?? "fail" };
+  if (exercise.result) return exercise;
+  return { ...exercise, result: "fail", remembered: exercise.isFromMemory ? false : undefined };
 }
 
+/** Starting over without a miss is neither remembering nor forgetting. */
 function restartAttempt(exercise: WritingExercise): WritingExercise {
-  const hasStarted = exercise.attempt.accepted.length > 0;
-  return updateAttempt(hasStarted ? ruleOutRemembering(exercise) : exercise, EMPTY_ATTEMPT);
+  const isFirstAttemptAbandoned = !exercise.result && exercise.attempt.accepted.length > 0;
+  const remembered = isFirstAttemptAbandoned ? undefined : exercise.remembered;
+  return { ...exercise, remembered, attempt: EMPTY_ATTEMPT };
 }
 
 function applyStroke(

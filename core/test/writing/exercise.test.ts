@@ -104,7 +104,7 @@ describe("the outcome of an exercise", () => {
     expect(getWritingOutcome(applyActions(...actions))).toEqual({ result });
   });
 
-  it.each<[string, WritingAction[], string, boolean]>([
+  it.each<[string, WritingAction[], string, boolean | undefined]>([
     ["a clean first attempt", [first, second], "pass", true],
     ["a miss after a clean first attempt", [first, second, restart, second], "pass", true],
     ["the guide after a clean first attempt", [first, second, showGuide], "pass", true],
@@ -112,7 +112,8 @@ describe("the outcome of an exercise", () => {
     ["the guide", [showGuide], "fail", false],
     ["a demonstration", [{ type: "startDemonstration" }], "fail", false],
     ["a clean attempt after a miss", [second, restart, first, second], "pass", false],
-    ["a clean attempt after starting over", [first, restart, first, second], "pass", false],
+    ["a clean attempt after starting over", [first, restart, first, second], "pass", undefined],
+    ["a miss after starting over", [first, restart, second], "fail", false],
     ["tracing the guide", [showGuide, first, second], "pass", false],
   ])("from memory, reflects %s", (_name, actions, result, remembered) => {
     expect(getWritingOutcome(writeFromMemory(actions))).toEqual({ result, remembered });
