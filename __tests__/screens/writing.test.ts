@@ -37,6 +37,14 @@ describe("from memory", () => {
     expectText("Trace the first stroke");
   });
 
+  test("the first hint names the parts after a miss too", async () => {
+    await openMemoryStep("休");
+    const [firstStroke] = await getStrokePoints("休");
+    await drawStroke([...firstStroke].reverse());
+    await pressButtons("Hint");
+    expectText("tree");
+  });
+
   test("a look-alike is named and explained", async () => {
     await openMemoryStep("土");
     await writeKanji("士");

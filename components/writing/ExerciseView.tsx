@@ -27,10 +27,12 @@ export function ExerciseView(props: ExerciseViewProps) {
   const { writing, caption, cornerAction, passXp, exitLabel, onExit } = props;
   const { kanji, hasGuide, attempt } = writing;
   const { confusion } = attempt;
-  const [hasPartsHint, setHasPartsHint] = useState(false);
+  const [attemptAtHint, setAttemptAtHint] = useState<typeof attempt>();
   const isIntroduction = props.isIntroduction && hasGuide;
   const verdict = getVerdictFeedback(writing);
-  const canNameParts = kanji.parts.length > 0 && !hasPartsHint;
+  const canNameParts = kanji.parts.length > 0 && !attemptAtHint;
+  // The hint replaces a verdict that preceded it, and gives way to later ones.
+  const showsParts = attemptAtHint && !hasGuide && (!verdict || attempt === attemptAtHint);
 
   return (
     <WritingLayout
@@ -52,7 +54,7 @@ export function ExerciseView(props: ExerciseViewProps) {
       buttons={
         <AttemptButtons
           writing={writing}
-          onNameParts={canNameParts ? () => setHasPartsHint(true) : undefined}
+          onNameParts={canNameParts ? () => setAttemptAtHint(attempt) : undefined}
           exitLabel={exitLabel}
           onExit={onExit}
         />
@@ -61,7 +63,7 @@ export function ExerciseView(props: ExerciseViewProps) {
       {hasGuide && !confusion && (
         <StrokeProgress writtenCount={attempt.accepted.length} strokeCount={kanji.strokeCount} />
       )}
-      {hasPartsHint && !hasGuide && !verdict ? (
+      {showsParts ? (
         <PartsHint kanji={kanji} />
       ) : (
         <FeedbackCard

@@ -1,5 +1,5 @@
 import type { Polyline } from "@sumizora/core";
-import { type PropsWithChildren } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 
 import { GestureArea } from "@/components/ui/GestureArea";
@@ -17,6 +17,8 @@ interface InkCanvasProps extends PropsWithChildren {
   accessibilityLabel: string;
   /** Finished strokes, shown as they were drawn. */
   strokes?: readonly Polyline[];
+  /** Appears over the finished strokes. */
+  overlay?: ReactNode;
   onStroke: StrokeHandler;
 }
 
@@ -25,6 +27,7 @@ export function InkCanvas({
   size,
   accessibilityLabel,
   strokes = [],
+  overlay,
   onStroke,
   children,
 }: InkCanvasProps) {
@@ -40,6 +43,7 @@ export function InkCanvas({
               <StaticStroke path={strokes.map(createInkPath).join("")} color={colors.text} />
             </StrokeLayer>
           )}
+          {overlay}
           <LiveInk {...inkValues} canvasSize={size} />
         </Paper>
       </View>

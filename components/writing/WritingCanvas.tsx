@@ -16,14 +16,14 @@ import { WrittenStrokes } from "./WrittenStrokes";
 
 const HINT_SPEED = 0.4;
 
-interface AttemptProps {
+interface HintProps {
   writing: WritingController;
   /** Marks the start of every stroke, not only after a miss. */
   showsEveryStart?: boolean;
 }
 
-export function WritingCanvas({ size, ...attemptProps }: AttemptProps & { size: number }) {
-  const { writing } = attemptProps;
+export function WritingCanvas({ size, ...hintProps }: HintProps & { size: number }) {
+  const { writing } = hintProps;
   const { kanji } = writing;
   const isDemonstrating = writing.attempt.status === "demonstrating";
 
@@ -33,6 +33,7 @@ export function WritingCanvas({ size, ...attemptProps }: AttemptProps & { size: 
       accessibilityLabel={`Canvas for writing “${kanji.keyword}”`}
       // Without a guide the ink stays as drawn, since the next stroke is placed relative to it.
       strokes={writing.hasGuide || isDemonstrating ? [] : writing.attempt.accepted}
+      overlay={!isDemonstrating && <HintLayer {...hintProps} />}
       onStroke={writing.actions.drawStroke}
     >
       {isDemonstrating ? (
@@ -45,31 +46,37 @@ export function WritingCanvas({ size, ...attemptProps }: AttemptProps & { size: 
           />
         </View>
       ) : (
-        <AttemptLayer {...attemptProps} />
+        <GuideLayer writing={writing} />
       )}
     </InkCanvas>
   );
 }
 
-function AttemptLayer({ writing, showsEveryStart = false }: AttemptProps) {
+function GuideLayer({ writing }: { writing: WritingController }) {
   const { colors } = useTheme();
   const { kanji, hasGuide, isComplete } = writing;
-  const { accepted, miss, missCount } = writing.attempt;
-  const expectedPath = kanji.strokes[accepted.length];
-  const { scale, offset } = getModelAlignment(writing);
-  const modelTransform = `translate(${offset.x} ${offset.y}) scale(${scale})`;
-
+  if (!hasGuide && !isComplete) return null;
   return (
     <StrokeLayer>
-      <G transform={modelTransform}>
-        {(hasGuide || isComplete) && (
-          <StaticStroke path={kanji.strokes.join("")} color={colors.guide} testID="guide" />
-        )}
+      <G transform={getModelTransform(writing)}>
+        <StaticStroke path={kanji.strokes.join("")} color={colors.guide} testID="guide" />
         {hasGuide && <WrittenStrokes writing={writing} />}
       </G>
+    </StrokeLayer>
+  );
+}
+
+/** Lies over the ink, because many strokes start on an earlier one. */
+function HintLayer({ writing, showsEveryStart = false }: HintProps) {
+  const { colors } = useTheme();
+  const { accepted, miss, missCount } = writing.attempt;
+  const expectedPath = writing.kanji.strokes[accepted.length];
+  if (expectedPath === undefined || !(miss || showsEveryStart)) return null;
+  return (
+    <StrokeLayer>
       {miss && <MissedStroke key={missCount} drawn={miss.points} />}
-      <G transform={modelTransform}>
-        {expectedPath !== undefined && miss && (
+      <G transform={getModelTransform(writing)}>
+        {miss && (
           <G testID="stroke-hint">
             <AnimatedStroke
               key={missCount}
@@ -79,10 +86,13 @@ function AttemptLayer({ writing, showsEveryStart = false }: AttemptProps) {
             />
           </G>
         )}
-        {expectedPath !== undefined && (miss || showsEveryStart) && (
-          <StartDot path={expectedPath} />
-        )}
+        <StartDot path={expectedPath} />
       </G>
     </StrokeLayer>
   );
+}
+
+function getModelTransform(writing: WritingController): string {
+  const { scale, offset } = getModelAlignment(writing);
+  return `translate(${offset.x} ${offset.y}) scale(${scale})`;
 }
