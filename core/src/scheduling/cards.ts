@@ -5,8 +5,8 @@ const baseCardSchema = z.object({
   kanjiId: z.string(),
   /**
    * Absent on the cards that count as the session's items. A "check" asks for what was just
-   * taught, a "repeat" shows a forgotten card again without a grade, and an "extra" belongs to the
-   * card before it.
+   * taught or miswritten, a "repeat" shows a forgotten card again without a grade, and an "extra"
+   * belongs to the card before it.
    */
   role: z.enum(["check", "repeat", "extra"]).optional(),
 });

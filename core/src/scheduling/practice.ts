@@ -79,9 +79,16 @@ function createMeaningCards(states: readonly ItemState[], options: SessionOption
   return shuffleValues(cards, random);
 }
 
+/** The card after a failed writing is a recall, so those items are checked first and written last. */
 function createWritingCards(states: readonly ItemState[], options: SessionOptions): SessionCard[] {
   const weakestStates = rankWritings(states, options).slice(0, options.dailySize);
-  return weakestStates.map((state) =>
-    state.needsRecall ? createRecallCard(state, options) : createWritingCard(state, options),
-  );
+  const failedStates = weakestStates.filter(({ needsRecall }) => needsRecall);
+  const otherStates = weakestStates.filter(({ needsRecall }) => !needsRecall);
+  return [
+    ...failedStates.map((state) => ({
+      ...createRecallCard(state, options),
+      role: "check" as const,
+    })),
+    ...[...otherStates, ...failedStates].map((state) => createWritingCard(state, options)),
+  ];
 }

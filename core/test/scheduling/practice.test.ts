@@ -79,10 +79,15 @@ describe("a practice session", () => {
     ]);
   });
 
-  test("of writing gives a failed writing its recall card first", () => {
-    const states = [makeState("木", 2, 1, { writing: makeWriting(0.8, 1), needsRecall: true })];
+  test("of writing asks a failed writing's meaning first, and its writing last", () => {
+    const states = [
+      makeState("木", 2, 1, { writing: makeWriting(0.8, 1), needsRecall: true }),
+      makeState("一", 2, 1, { writing: makeWriting(2, 1) }),
+    ];
     expect(buildPracticeSession("writing", makeOptions(SMALL_CATALOGUE, states))).toMatchObject([
-      { kanjiId: "木", kind: "recall" },
+      { kanjiId: "木", kind: "recall", role: "check" },
+      { kanjiId: "一", kind: "writing" },
+      { kanjiId: "木", kind: "writing" },
     ]);
   });
 
