@@ -81,7 +81,7 @@ export function createUnseenState(kanjiId: string): ItemState {
 }
 
 export function createUnseenWordState(): WordState {
-  return { ...UNTAUGHT_MEMORY, lastOrder: 0 };
+  return { ...UNTAUGHT_MEMORY, lastResult: null, lastOrder: 0 };
 }
 
 function applyWordLesson(state: WordState, { at }: Review): void {
@@ -91,4 +91,5 @@ function applyWordLesson(state: WordState, { at }: Review): void {
 function applyWordRecall(state: WordState, review: Review): void {
   applyWordLesson(state, review);
   gradeMemory(state, review.result, Date.parse(review.at));
+  state.lastResult = review.result;
 }

@@ -12,7 +12,7 @@ import {
 import type { DayActivity, LocalDate, Progress } from "./types.ts";
 
 /** Increment when a grading rule or a row changes. New columns must be optional. */
-const SNAPSHOT_VERSION = 2;
+const SNAPSHOT_VERSION = 3;
 
 type DayRow = [
   date: LocalDate,

@@ -33,7 +33,12 @@ export type ItemRow = [
   mistakenForIds?: readonly string[],
 ];
 
-export type WordRow = [wordId: string, memory: MemoryRow, lastOrder: number];
+export type WordRow = [
+  wordId: string,
+  memory: MemoryRow,
+  lastOrder: number,
+  lastResult?: WordState["lastResult"],
+];
 
 export function encodeItem(state: ItemState): ItemRow {
   return [
@@ -78,11 +83,11 @@ export function decodeItem(row: ItemRow): ItemState {
 }
 
 export function encodeWord([wordId, state]: [string, WordState]): WordRow {
-  return [wordId, encodeMemory(state), state.lastOrder];
+  return [wordId, encodeMemory(state), state.lastOrder, state.lastResult];
 }
 
 export function decodeWord(row: WordRow): WordState {
-  return { ...decodeMemory(row[1]), lastOrder: row[2] };
+  return { ...decodeMemory(row[1]), lastOrder: row[2], lastResult: row[3] ?? null };
 }
 
 function encodeMeaning(state: MeaningState): MeaningRow {

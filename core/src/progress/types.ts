@@ -1,3 +1,5 @@
+import type { ReviewResult } from "../contract/reviews.ts";
+
 type Stage = "unseen" | "learning" | "known";
 
 /** A calendar date in the learner's time zone, formatted as yyyy-MM-dd. */
@@ -46,6 +48,8 @@ export interface ItemState extends MeaningState {
 }
 
 export interface WordState extends Memory {
+  /** Null until the word has been asked. */
+  lastResult: ReviewResult | null;
   /** The highest `order` among the word's applied reviews. */
   lastOrder: number;
 }

@@ -5,9 +5,9 @@ export function canWriteKanji(state: ItemState | undefined): boolean {
   return (state?.writing?.consecutivePasses ?? 0) > 0;
 }
 
-/** Tells whether the word has been studied, and passed again after any lapse. */
+/** Tells whether the word was known when it was last asked. */
 export function canReadWord(state: WordState | undefined): boolean {
-  return state !== undefined && (state.lapses === 0 || state.consecutivePasses > 0);
+  return state?.lastResult === "pass";
 }
 
 export function countSkills({ itemStates, wordStates }: Progress) {

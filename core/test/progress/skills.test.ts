@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
 import { foldReviews } from "../../src/progress/index.ts";
+import { canReadWord } from "../../src/stats/index.ts";
 import { foldItem, getTimeAfter, makeReview, START_TIME } from "./fixtures.ts";
 
 const WORD_ID = "木:き";
@@ -99,6 +100,19 @@ describe("a word", () => {
   test("never changes its kanji's state", () => {
     const reviews = [makeWordReview("word-lesson", 1), makeWordReview("word-recall", 3, "fail")];
     expect(foldItem([LESSON, ...reviews])).toEqual(foldItem([LESSON]));
+  });
+
+  test.each([
+    [[], false],
+    [["pass"], true],
+    [["pass", "fail"], false],
+    [["fail", "pass"], true],
+  ])("after the results %j, has canReadWord = %s", (results, expected) => {
+    const recalls = results.map((result, index) =>
+      makeWordReview("word-recall", (index + 1) / 1000, result),
+    );
+    const { wordStates } = foldReviews([makeWordReview("word-lesson", 0), ...recalls]);
+    expect(canReadWord(wordStates.get(WORD_ID))).toBe(expected);
   });
 
   test.each([
