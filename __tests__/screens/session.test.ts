@@ -107,6 +107,19 @@ describe("a word round", () => {
     expectText("やす here, from やすむ");
   });
 
+  test("is offered as a review while it has no new word", async () => {
+    const reviews = [makeReview(), makeReview({ kind: "word-lesson", wordId: "木:き" })];
+    await launchApp("/", { reviews });
+    await pressButtons("Meanings", "Show answer", "Knew it");
+    expectText("Review words");
+  });
+
+  test("lists a forgotten word in its summary", async () => {
+    await startWordRound();
+    await pressButtons("Got it", "Show answer", "Forgot", "End session");
+    expectText("Worth another look");
+  });
+
   test("hides the reading until Show answer", async () => {
     await startWordRound();
     while (getCurrentCard().kind === "word-lesson") await pressButtons("Got it");

@@ -1,7 +1,7 @@
 import {
   getNextLesson,
-  hasWordRound,
   listGainedWords,
+  selectRoundWords,
   summarizeSession,
   type StudySession,
 } from "@sumizora/core";
@@ -29,20 +29,23 @@ export function SummaryView({ session }: { session: StudySession }) {
   const { startWordRound } = useUserServices().study;
   const scope = useWordScope();
   const now = useNow();
-  const { streak } = useCalendar();
+  const { streak, today } = useCalendar();
 
   const summary = summarizeSession(session);
-  const { itemIds, newIds, wordIds, countsForStreak, xp, durationMs } = summary;
+  const { itemIds, newIds, wordIds, forgottenWordIds, countsForStreak, xp, durationMs } = summary;
   const hasNewItems = newIds.length > 0;
   const studiedWords = scope.words.filter(({ id }) => wordIds.includes(id));
   const reviewedIds = [...itemIds, ...studiedWords.flatMap(({ kanjiIds }) => kanjiIds)];
+  const forgottenWords = studiedWords.filter(({ id }) => forgottenWordIds.includes(id));
+  const nextWords = selectRoundWords({ ...scope, now, today });
+  const hasNewWords = nextWords.some(({ id }) => !scope.wordStates.has(id));
 
   const actions: Action[] = [
     {
-      label: "Read words",
+      label: hasNewWords ? "Read words" : "Review words",
       variant: "secondary",
-      isHidden: !hasWordRound({ ...scope, now }),
-      onPress: () => startWordRound(newIds, scope.words),
+      isHidden: nextWords.length === 0,
+      onPress: () => startWordRound(scope.words),
     },
     { label: "Done", keyName: "Space", onPress: navigateBack },
   ];
@@ -71,6 +74,7 @@ export function SummaryView({ session }: { session: StudySession }) {
         {hasNewItems && !getNextLesson(scope) && <PathEndCard />}
         <SummaryWords title="You can now read" words={listGainedWords(newIds, scope)} />
         <SummaryWords title="Words in this round" words={studiedWords} />
+        <SummaryWords title="Worth another look" words={forgottenWords} />
         <SummaryItems summary={summary} />
       </SkyScreen>
       <FloatingUndoButton />

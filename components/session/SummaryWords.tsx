@@ -1,6 +1,7 @@
 import type { Word } from "@sumizora/core";
 import { StyleSheet, View } from "react-native";
 
+import { RubyText } from "@/components/kanji/RubyText";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { GUTTER } from "@/constants/layout";
@@ -16,13 +17,15 @@ export function SummaryWords({ title, words }: { title: string; words: readonly 
         {title}
       </AppText>
       <View style={styles.words}>
-        {words.slice(0, MAX_LISTED_WORD_COUNT).map(({ id, text }) => (
-          <AppText key={id} variant="heading">
-            {text}
-          </AppText>
+        {words.slice(0, MAX_LISTED_WORD_COUNT).map(({ id, segments }) => (
+          <RubyText key={id} runs={segments} />
         ))}
         {unlistedCount > 0 && (
-          <AppText variant="callout" color="muted">{`and ${unlistedCount} more`}</AppText>
+          <AppText
+            variant="callout"
+            color="muted"
+            style={styles.more}
+          >{`and ${unlistedCount} more`}</AppText>
         )}
       </View>
     </Card>
@@ -34,8 +37,9 @@ const styles = StyleSheet.create({
   words: {
     flexDirection: "row",
     flexWrap: "wrap",
-    alignItems: "baseline",
+    alignItems: "flex-end",
     columnGap: GUTTER,
     rowGap: 6,
   },
+  more: { marginBottom: 4 },
 });

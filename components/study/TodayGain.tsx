@@ -1,4 +1,4 @@
-import { listGainedWords } from "@sumizora/core";
+import { listGainedWords, listIdsTaughtOn } from "@sumizora/core";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -11,10 +11,7 @@ const NAMED_WORD_COUNT = 3;
 /** Says what today's lessons have added. */
 export function TodayGain() {
   const scope = useWordScope();
-  const today = useToday();
-  const newIds = [...scope.itemStates.values()]
-    .filter(({ learnedOn, stateBeforeMark }) => learnedOn === today && !stateBeforeMark)
-    .map(({ kanjiId }) => kanjiId);
+  const newIds = listIdsTaughtOn(useToday(), scope);
   const words = listGainedWords(newIds, scope).slice(0, NAMED_WORD_COUNT);
 
   if (newIds.length === 0) return <Phrase text="You looked after your stars." />;

@@ -57,8 +57,8 @@ export function createStudyService(context: StudyContext) {
         buildSetPracticeSession(skill, kanjiIds, getWordOptions(words)),
       ),
 
-    startWordRound: (newKanjiIds: readonly string[], words: readonly Word[]) =>
-      replaceSession("practice", () => buildWordRound(newKanjiIds, getWordOptions(words))),
+    startWordRound: (words: readonly Word[]) =>
+      replaceSession("practice", () => buildWordRound(getWordOptions(words))),
 
     resumeSession: () => studyStore.saveState({ isInterrupted: false }),
   };

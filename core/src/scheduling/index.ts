@@ -3,7 +3,7 @@ export { getMissingParts, getNextLesson, selectLessons } from "./lessons.ts";
 export { countSessionsUntilPick, planSession } from "./plan.ts";
 export { buildPracticeSession, buildSetPracticeSession, listPracticeSkills } from "./practice.ts";
 export { getRecommendedMode, isLongAbsence } from "./recommendation.ts";
-export { canReviewItem } from "./scope.ts";
+export { canReviewItem, listIdsTaughtOn } from "./scope.ts";
 export { buildSession } from "./session.ts";
 export {
   SKILLS,
@@ -15,4 +15,4 @@ export {
   type StudyScope,
   type WordScope,
 } from "./types.ts";
-export { buildWordRound, hasWordRound, listGainedWords, listOpenWordsWith } from "./words.ts";
+export { buildWordRound, listGainedWords, listOpenWordsWith, selectRoundWords } from "./words.ts";

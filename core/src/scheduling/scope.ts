@@ -1,5 +1,5 @@
 import { isLearned } from "../progress/memory.ts";
-import type { ItemState } from "../progress/types.ts";
+import type { ItemState, LocalDate } from "../progress/types.ts";
 import type { StudyScope } from "./types.ts";
 
 /** Tells whether the item is in the catalogue, learned and unlocked. */
@@ -19,4 +19,11 @@ export function listReviewableStates({ catalogue, itemStates, isLocked }: StudyS
     if (state && isLearned(state) && !isLocked(item)) states.push(state);
   }
   return states;
+}
+
+/** A mark sets `learnedOn` too, but teaches nothing. */
+export function listIdsTaughtOn(date: LocalDate, { itemStates }: StudyScope): string[] {
+  return [...itemStates.values()]
+    .filter(({ learnedOn, stateBeforeMark }) => learnedOn === date && !stateBeforeMark)
+    .map(({ kanjiId }) => kanjiId);
 }

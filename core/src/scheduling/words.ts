@@ -2,7 +2,7 @@ import type { Word } from "../catalogue/types.ts";
 import { isDue } from "../progress/memory.ts";
 import type { SessionCard } from "./cards.ts";
 import { shuffleValues, sortByKey } from "./sampling.ts";
-import { canReviewItem } from "./scope.ts";
+import { canReviewItem, listIdsTaughtOn } from "./scope.ts";
 import type { SessionOptions, StudyScope, WordScope } from "./types.ts";
 import { getPracticeRank } from "./weakness.ts";
 
@@ -48,19 +48,15 @@ export function listDueAndNewWords(options: RoundOptions): Word[] {
   return [...rankStudiedWords({ ...options, words }), ...newWords];
 }
 
-/** Tells whether `buildWordRound` has a card. */
-export function hasWordRound(options: RoundOptions): boolean {
-  return options.words.some((word) => isWordDueOrNew(word, options) && isWordOpen(word, options));
+/** Returns the words of the round that a summary offers. Today's are the first of the new ones. */
+export function selectRoundWords(options: RoundOptions & Pick<SessionOptions, "today">): Word[] {
+  const gainedWords = listGainedWords(listIdsTaughtOn(options.today, options), options);
+  const words = [...new Set([...gainedWords, ...options.words])];
+  return listDueAndNewWords({ ...options, words }).slice(0, WORD_ROUND_SIZE);
 }
 
-/** Returns the round that a summary offers. Of the new words, those with `newKanjiIds` come first. */
-export function buildWordRound(
-  newKanjiIds: readonly string[],
-  options: WordScope & SessionOptions,
-): SessionCard[] {
-  const words = [...new Set([...listGainedWords(newKanjiIds, options), ...options.words])];
-  const roundWords = listDueAndNewWords({ ...options, words }).slice(0, WORD_ROUND_SIZE);
-  return createWordCards(roundWords, options);
+export function buildWordRound(options: WordScope & SessionOptions): SessionCard[] {
+  return createWordCards(selectRoundWords(options), options);
 }
 
 /** Studied words are asked first. A new word is shown, and then asked at the end. */

@@ -12,6 +12,7 @@ export interface SessionSummary {
   forgottenIds: string[];
   /** Every word that was shown or answered, once. */
   wordIds: string[];
+  forgottenWordIds: string[];
   /** False when items were only marked as known. */
   countsForStreak: boolean;
   xp: number;
@@ -27,6 +28,7 @@ export function summarizeSession({ reviews, unrecordedDurationMs }: StudySession
     newIds: listIds(({ kind }) => kind === "lesson"),
     forgottenIds: listIds(isItemForgotten),
     wordIds: listIds((review) => getReviewRule(review)?.subject === "word"),
+    forgottenWordIds: listIds(({ kind, result }) => kind === "word-recall" && result === "fail"),
     countsForStreak: reviews.some(isStudyReview),
     xp: reviews.reduce((sum, { xp }) => sum + xp, 0),
     durationMs: reviews.reduce((sum, { durationMs }) => sum + durationMs, unrecordedDurationMs),

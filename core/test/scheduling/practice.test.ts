@@ -6,7 +6,14 @@ import {
   buildWordRound,
   listPracticeSkills,
 } from "../../src/scheduling/index.ts";
-import { getCardIds, makeOptions, makeState, makeWriting, SMALL_CATALOGUE } from "./fixtures.ts";
+import {
+  getCardIds,
+  makeOptions,
+  makeState,
+  makeWriting,
+  SMALL_CATALOGUE,
+  TODAY,
+} from "./fixtures.ts";
 
 const WORDS = ["一", "木", "一本", "休", "林"].map((id) => ({ id, kanjiIds: [...id] }));
 const LEARNED_STATES = [..."一木本林"].map((id) => makeState(id, 2, 1));
@@ -25,7 +32,7 @@ function formatCards(cards) {
 
 describe("a word round", () => {
   test("asks due words, shows new ones, and asks those at the end", () => {
-    expect(formatCards(buildWordRound([], makeWordOptions({ 木: 1 })))).toEqual([
+    expect(formatCards(buildWordRound(makeWordOptions({ 木: 1 })))).toEqual([
       "word-recall 木",
       "word-lesson 一",
       "word-lesson 一本",
@@ -35,11 +42,13 @@ describe("a word round", () => {
   });
 
   test("leaves out words that are not due, or have an unlearned or a locked kanji", () => {
-    expect(buildWordRound([], makeWordOptions({ 一: 0, 木: 0, 一本: 0, 林: 9 }))).toEqual([]);
+    expect(buildWordRound(makeWordOptions({ 一: 0, 木: 0, 一本: 0, 林: 9 }))).toEqual([]);
   });
 
-  test("starts with the compounds of the kanji that were just taught", () => {
-    expect(buildWordRound(["木", "本"], makeWordOptions())[0].wordId).toBe("一本");
+  test("starts with the compounds of the kanji that were taught today", () => {
+    const options = makeWordOptions();
+    for (const id of "木本") options.itemStates.set(id, makeState(id, 2, 0, { learnedOn: TODAY }));
+    expect(buildWordRound(options)[0].wordId).toBe("一本");
   });
 
   test("has no new word while ten are due", () => {
@@ -50,9 +59,7 @@ describe("a word round", () => {
     const options = makeWordOptions(Object.fromEntries(dueWords.map(({ id }) => [id, 1])), {
       words: [...WORDS, ...dueWords],
     });
-    expect(buildWordRound([], options).map(({ kind }) => kind)).toEqual(
-      Array(10).fill("word-recall"),
-    );
+    expect(buildWordRound(options).map(({ kind }) => kind)).toEqual(Array(10).fill("word-recall"));
   });
 });
 

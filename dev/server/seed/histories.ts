@@ -43,7 +43,7 @@ export function createYearHistory(now: number): Review[] {
     const mode = getRecommendedMode({ ...options, isReturning: false });
     learner.answerSession(buildSession(mode, options), session.now);
     if (random() < WORD_ROUND_PROBABILITY) {
-      learner.answerSession(buildWordRound([], options), session.now + SESSION_INTERVAL_MS / 2);
+      learner.answerSession(buildWordRound(options), session.now + SESSION_INTERVAL_MS / 2);
     }
   }
   for (const kanjiId of MARKED_KANJI) {
