@@ -19,10 +19,10 @@ import { useUserServices } from "@/hooks/useUserServices";
 export type StudyHome = ReturnType<typeof useStudyHome>;
 
 export function useStudyHome() {
-  const { study } = useUserServices();
+  const { study, collections, sync } = useUserServices();
   const canResume = useStudyState(({ session }) => isSessionInProgress(session));
-  const finishedAt = useStudyState((state) => state.finishedAt);
-  const hasSynced = useStore(useUserServices().sync.store, (state) => state.hasSynced);
+  const finishTime = useStore(collections.finishTimes.store, ({ values }) => values.get("session"));
+  const hasSynced = useStore(sync.store, (state) => state.hasSynced);
   const planOptions = usePlanOptions();
   const calendar = useCalendar();
 
@@ -52,7 +52,7 @@ export function useStudyHome() {
     todayXp: activityByDate.get(today)?.xp ?? 0,
     isBeginner: hasSynced && !hasProgress,
     isReturning,
-    isDone: !canResume && isDoneForToday(finishedAt, calendar, planOptions),
+    isDone: !canResume && isDoneForToday(finishTime, calendar),
     mainAction: canResume
       ? ("resume" as const)
       : getRecommendedMode({ ...planOptions, isReturning }),

@@ -39,10 +39,7 @@ export function migrateStudyV1({ storage, collections }: StudyContext): void {
 
   const pickedIds = v1State.priorityIds.slice(0, COLLECTIONS.picks.maxCount);
   collections.picks.setValues(pickedIds.map((id, index) => [id, { order: -index }]));
-  const state: SavedStudyState = {
-    session: v1State.session && convertSession(v1State.session),
-    finishedAt: null,
-  };
+  const state: SavedStudyState = { session: v1State.session && convertSession(v1State.session) };
   if (storage.write(STUDY_STORAGE_KEY, state)) storage.remove(V1_STORAGE_KEY);
 }
 

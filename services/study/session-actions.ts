@@ -26,13 +26,15 @@ type Transition = (session: StudySession) => StudySession;
 /** Acts on the current card. Each answer is in the review log before the session moves on. */
 export function createSessionActions(context: StudyContext, { store, saveState }: StudyStore) {
   const { ports, reviewLog } = context;
+  const { finishTimes } = context.collections;
 
   const showNextCard: Transition = (session) => advanceSession(session, getSessionOptions(context));
 
   function saveSession(session: StudySession, changes?: Partial<StudyState>): void {
-    const { session: previous, finishedAt } = store.getState();
+    const previous = store.getState().session;
     const finishTime = previous && getFinishTime(previous, session);
-    saveState({ session, finishedAt: finishTime ?? finishedAt, ...changes });
+    if (finishTime) finishTimes.setValue("session", finishTime);
+    saveState({ session, ...changes });
   }
 
   function updateSession(transition: Transition): void {
@@ -46,7 +48,7 @@ export function createSessionActions(context: StudyContext, { store, saveState }
     transition: Transition,
     overrides?: { kind: ReviewKind },
   ): void {
-    const { session, finishedAt } = store.getState();
+    const { session } = store.getState();
     const cardInput = session && createReviewInput(session, answer);
     if (!session || !cardInput) return;
 
@@ -55,9 +57,13 @@ export function createSessionActions(context: StudyContext, { store, saveState }
     const review = reviewLog.recordReviews([input], { undoable })?.[0];
     if (!review) return;
 
-    const previousState = { session: addUnrecordedTime(session, answer.durationMs), finishedAt };
+    const undoTarget = {
+      reviewId: review.id,
+      session: addUnrecordedTime(session, answer.durationMs),
+      finishTime: finishTimes.store.getState().values.get("session") ?? null,
+    };
     saveSession(transition(addReview(session, review, getStudyScope(context).itemStates)), {
-      undoTarget: undoable ? { reviewId: review.id, previousState } : null,
+      undoTarget: undoable ? undoTarget : null,
     });
     if (undoable) ports.clock.startTimer(() => expireUndo(review.id), UNDO_WINDOW_MS);
   }
@@ -129,8 +135,10 @@ export function createSessionActions(context: StudyContext, { store, saveState }
 
     undoAnswer(): void {
       const { undoTarget } = store.getState();
-      const isUndone = undoTarget !== null && reviewLog.undoReview(undoTarget.reviewId);
-      saveState({ ...(isUndone && undoTarget.previousState), undoTarget: null });
+      store.setState({ undoTarget: null });
+      if (!undoTarget || !reviewLog.undoReview(undoTarget.reviewId)) return;
+      finishTimes.setValue("session", undoTarget.finishTime);
+      saveState({ session: undoTarget.session });
     },
   };
 }

@@ -12,19 +12,15 @@ import { getStudyScope, type StudyContext } from "./study-context";
 
 export const STUDY_STORAGE_KEY = "study.v2";
 
-const savedStateSchema = z.object({
-  session: studySessionSchema.nullable(),
-  /** When a Start or Strengthen session was last finished, in epoch milliseconds. */
-  finishedAt: z.number().nullable(),
-});
+const savedStateSchema = z.object({ session: studySessionSchema.nullable() });
 
 export type SavedStudyState = z.infer<typeof savedStateSchema>;
 
 export interface StudyState extends SavedStudyState {
   /** True from a launch in mid-session until that session is shown again. */
   isInterrupted: boolean;
-  /** The last answer and the state before it, while the undo window is open. */
-  undoTarget: { reviewId: string; previousState: SavedStudyState } | null;
+  /** The last answer and the values before it, while the undo window is open. */
+  undoTarget: { reviewId: string; session: StudySession; finishTime: number | null } | null;
 }
 
 export type StudyStore = ReturnType<typeof createStudyStore>;
@@ -36,7 +32,6 @@ export function createStudyStore(context: StudyContext) {
   const restoredSession = validateSession(savedState?.session ?? null);
   const store = createStore<StudyState>(() => ({
     session: restoredSession,
-    finishedAt: savedState?.finishedAt ?? null,
     isInterrupted: isSessionInProgress(restoredSession),
     undoTarget: null,
   }));
@@ -53,7 +48,7 @@ export function createStudyStore(context: StudyContext) {
   function saveState(changes: Partial<StudyState>): void {
     const state = { ...store.getState(), ...changes };
     const session = validateSession(state.session);
-    storage.write(STUDY_STORAGE_KEY, { session, finishedAt: state.finishedAt });
+    storage.write(STUDY_STORAGE_KEY, { session });
     store.setState({ ...state, session });
   }
 

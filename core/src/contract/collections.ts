@@ -61,6 +61,14 @@ export const COLLECTIONS = {
     limitMessage: "You already have a goal for every level.",
     batchSize: 5,
   },
+  /** When a Start or Strengthen session was last finished, in epoch milliseconds. */
+  finishTimes: {
+    keySchema: z.literal("session"),
+    valueSchema: z.int(),
+    maxCount: 1,
+    limitMessage: "We couldn’t note that today’s session is done.",
+    batchSize: 1,
+  },
 } satisfies Record<string, CollectionDefinition>;
 
 export type CollectionName = keyof typeof COLLECTIONS;

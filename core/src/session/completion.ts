@@ -1,6 +1,5 @@
 import type { Calendar } from "../progress/calendar.ts";
 import { isStudyReview } from "../progress/grading.ts";
-import type { PlanOptions } from "../scheduling/types.ts";
 import { countItems } from "./position.ts";
 import type { StudySession } from "./state.ts";
 
@@ -15,23 +14,14 @@ export function getFinishTime(previous: StudySession, session: StudySession): nu
   return lastReview && Date.parse(lastReview.at);
 }
 
-/**
- * `finishedAt` is the last `getFinishTime` on this device. A session on another device shows as
- * `dailySize` different items that were reviewed today.
- */
+/** `finishTime` is the last result of `getFinishTime`, on any device. */
 export function isDoneForToday(
-  finishedAt: number | null,
+  finishTime: number | undefined,
   { today, activityByDate }: Calendar,
-  { itemStates, dailySize }: Pick<PlanOptions, "itemStates" | "dailySize">,
 ): boolean {
   const activity = activityByDate.get(today);
-  if (!activity) return false;
-  const { firstAt, lastAt, reviews } = activity;
-  if (finishedAt !== null && finishedAt >= firstAt && finishedAt <= lastAt) return true;
-
-  // A mark also raises `lastOrder`, but it is not among `reviews`.
-  const itemCount = [...itemStates.values()].filter(({ lastOrder }) => lastOrder >= firstAt).length;
-  return Math.min(itemCount, reviews) >= dailySize;
+  if (!activity || finishTime === undefined) return false;
+  return finishTime >= activity.firstAt && finishTime <= activity.lastAt;
 }
 
 function hasItemsLeft({ cards, cardIndex }: StudySession): boolean {
