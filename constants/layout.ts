@@ -4,6 +4,7 @@ export const GUTTER = 16;
 export const GAP = 12;
 export const CARD_RADIUS = 24;
 export const MIN_TOUCH_SIZE = 44;
+export const BUTTON_HEIGHT = 52;
 export const MAX_COLUMN_WIDTH = 560;
 export const TAB_BAR_HEIGHT = 64;
 

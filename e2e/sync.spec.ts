@@ -111,6 +111,23 @@ test("a 500 shows a toast, and the upload is retried", async ({ page, account })
   await expectServerReviewCount(account, 1);
 });
 
+test("a toast in a session covers neither the kanji nor the buttons", async ({ page, account }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await launchApp(page, account);
+  await startSession(page);
+  await setFault(account, "500");
+  await answerCard(page);
+  const toast = await page.getByRole("alert").boundingBox();
+  const figure = await page
+    .getByTestId(/^card:/)
+    .getByRole("img")
+    .first()
+    .boundingBox();
+  const button = await getButton(page, "Got it").boundingBox();
+  expect(toast.y).toBeGreaterThan(figure.y + figure.height);
+  expect(toast.y + toast.height).toBeLessThan(button.y);
+});
+
 test("a timeout shows a toast, and the upload is retried", async ({ page, account }) => {
   await page.clock.install();
   await launchApp(page, account);

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 
-import { GAP } from "@/constants/layout";
+import { BUTTON_HEIGHT, GAP } from "@/constants/layout";
 import type { ColorName } from "@/constants/palette";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -56,7 +56,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: 52,
+    minHeight: BUTTON_HEIGHT,
     borderRadius: 26,
     paddingHorizontal: GAP,
     paddingVertical: 4,

@@ -1,7 +1,9 @@
+import { usePathname } from "expo-router";
 import { StyleSheet, View } from "react-native";
 
-import { COLUMN_STYLE, GAP, GUTTER, MIN_TOUCH_SIZE } from "@/constants/layout";
+import { BUTTON_HEIGHT, COLUMN_STYLE, GAP, GUTTER, MIN_TOUCH_SIZE } from "@/constants/layout";
 import { SKY_COLORS } from "@/constants/palette";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
 import type { Toast as ToastContent } from "@/services/toast";
 
@@ -9,11 +11,10 @@ import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { TextButton } from "./TextButton";
 
-/** Appears just below the header, where it covers neither its buttons nor an answer button. */
 export function Toast({ message, action, onDismiss }: ToastContent & { onDismiss: () => void }) {
-  const { top } = useScreenInsets();
+  const position = useToastPosition();
   return (
-    <View style={[styles.column, { top: top + MIN_TOUCH_SIZE + GAP }]}>
+    <View style={[styles.column, position]}>
       <View style={styles.toast}>
         <AppText role="alert" variant="callout" color="skyText" style={styles.message}>
           {message}
@@ -38,6 +39,17 @@ export function Toast({ message, action, onDismiss }: ToastContent & { onDismiss
       </View>
     </View>
   );
+}
+
+/** Just below the header. A session has its question there, so it is above the row of buttons. */
+function useToastPosition() {
+  const { top, bottom } = useScreenInsets();
+  const isSession = usePathname() === "/session";
+  // Stacked buttons have no known height.
+  const areButtonsStacked = useIsLargeText();
+  return isSession && !areButtonsStacked
+    ? { bottom: bottom + BUTTON_HEIGHT + GAP }
+    : { top: top + MIN_TOUCH_SIZE + GAP };
 }
 
 const styles = StyleSheet.create({
