@@ -2,7 +2,14 @@ import { screen } from "expo-router/testing-library";
 import { createMMKV } from "react-native-mmkv";
 
 import { createHistory } from "../services/support/reviews";
-import { advanceTime, expectText, launchApp, pressButtons, relaunchApp } from "./support/app";
+import {
+  advanceTime,
+  expectText,
+  launchApp,
+  pressButtons,
+  relaunchApp,
+  typeText,
+} from "./support/app";
 import { openTab } from "./support/navigation";
 
 const FAILURE_TITLE = "Your progress isn’t here yet";
@@ -23,7 +30,7 @@ async function launchDuringFirstSync(url: string, getNextPage = () => Promise.re
   return { ...app, repairLink: () => (globalThis.fetch = workingFetch) };
 }
 
-test.each(["/", "/constellation", "/stats", "/lists", "/known"])(
+test.each(["/", "/constellation", "/stats", "/lists", "/known", "/levels/N5", "/story/木"])(
   "%s shows the download's progress",
   async (url) => {
     await launchDuringFirstSync(url, () => new Promise(() => {}));
@@ -59,4 +66,16 @@ test("Stats keeps waiting after Study anyway", async () => {
   await pressButtons("Study anyway");
   await openTab("Stats");
   expectText(FAILURE_TITLE);
+});
+
+test("a kanji's page does not call it unstarted", async () => {
+  await launchDuringFirstSync("/kanji/雨");
+  expectText("Practise writing");
+  expect(screen.queryByText("Not started")).toBeNull();
+});
+
+test("pasted text has no count of learned kanji", async () => {
+  await launchDuringFirstSync("/search");
+  await typeText("Search kanji", "雨が降る。");
+  expect(screen.getByTestId("pasted-text")).not.toHaveTextContent(/You have learned/);
 });

@@ -1,6 +1,5 @@
 import { getItems, isKnown, listSetItems, type JlptLevel } from "@sumizora/core";
 import { useState } from "react";
-import { useStore } from "zustand";
 
 import { ImportCard } from "@/components/import/ImportCard";
 import { useKanjiImport } from "@/components/import/useKanjiImport";
@@ -14,7 +13,7 @@ import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
 import { useDiscardGuard } from "@/components/ui/useDiscardGuard";
-import { useUserServices } from "@/hooks/useUserServices";
+import { useHasSynced } from "@/hooks/useHasSynced";
 import { formatNumber } from "@/services/format";
 
 import { LevelPicker } from "./LevelPicker";
@@ -27,7 +26,7 @@ const TITLE = "Kanji I already know";
 
 /** Waits for the first sync. Before it, an import would replace stories that it cannot see. */
 export function KnownScreen() {
-  const hasSynced = useStore(useUserServices().sync.store, (state) => state.hasSynced);
+  const hasSynced = useHasSynced();
   if (hasSynced) return <KnownKanjiForm />;
   return (
     <Screen title={TITLE} exit="close">

@@ -5,6 +5,7 @@ import { STATUS_LABELS } from "@/components/sets/status-style";
 import { AppText } from "@/components/ui/AppText";
 import { useAccess } from "@/hooks/useAccess";
 import { useKanji } from "@/hooks/useCatalogue";
+import { useHasSynced } from "@/hooks/useHasSynced";
 import { useProgress } from "@/hooks/useProgress";
 import { useSettings } from "@/hooks/useSettings";
 
@@ -46,6 +47,7 @@ export function KanjiResultRow({ result: { id, kind, text = "" }, onPress }: Kan
 /** Returns "メイ、あかるい · Known". */
 function useKanjiSummary(id: string): string {
   const stage = useProgress().itemStates.get(id)?.stage ?? "unseen";
+  const status = useHasSynced() && STATUS_LABELS[stage];
   const readings = useKanji(id)?.mainReadings.map(({ text }) => stripReadingMarks(text));
-  return [readings?.join("、"), STATUS_LABELS[stage]].filter(Boolean).join(" · ");
+  return [readings?.join("、"), status].filter(Boolean).join(" · ");
 }

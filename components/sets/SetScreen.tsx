@@ -11,6 +11,7 @@ import { FirstSyncGate } from "@/components/sync/FirstSyncGate";
 import { ListCard } from "@/components/ui/ListCard";
 import { Screen } from "@/components/ui/Screen";
 import { TextButton } from "@/components/ui/TextButton";
+import { useHasSynced } from "@/hooks/useHasSynced";
 import { openKanjiPage } from "@/services/navigation";
 
 import { GridTile } from "./GridTile";
@@ -36,6 +37,7 @@ interface SetScreenProps {
 /** The screen of any set of kanji: a level, a list, or the tricky or marked ones. */
 export function SetScreen({ source, header, footer, emptyState }: SetScreenProps) {
   const scope = useSetScope();
+  const hasSynced = useHasSynced();
   const title = getSetName(source, scope);
   const items = listSetItems(source, scope);
   const isQueued = useIsQueued(source);
@@ -69,7 +71,7 @@ export function SetScreen({ source, header, footer, emptyState }: SetScreenProps
     );
   }
 
-  if (items.length === 0) {
+  if (!hasSynced || items.length === 0) {
     return (
       <Screen title={title} exit="back">
         <FirstSyncGate>

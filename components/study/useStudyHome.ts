@@ -12,6 +12,7 @@ import { useCallback } from "react";
 import { useStore } from "zustand";
 
 import { useCalendar } from "@/hooks/useCalendar";
+import { useHasSynced } from "@/hooks/useHasSynced";
 import { usePlanOptions } from "@/hooks/useStudyScope";
 import { useStudyState } from "@/hooks/useStudyState";
 import { useUserServices } from "@/hooks/useUserServices";
@@ -19,10 +20,10 @@ import { useUserServices } from "@/hooks/useUserServices";
 export type StudyHome = ReturnType<typeof useStudyHome>;
 
 export function useStudyHome() {
-  const { study, collections, sync } = useUserServices();
+  const { study, collections } = useUserServices();
   const canResume = useStudyState(({ session }) => isSessionInProgress(session));
   const finishTime = useStore(collections.finishTimes.store, ({ values }) => values.get("session"));
-  const hasSynced = useStore(sync.store, (state) => state.hasSynced);
+  const hasSynced = useHasSynced();
   const planOptions = usePlanOptions();
   const calendar = useCalendar();
 

@@ -3,6 +3,7 @@ import { ScrollView } from "react-native";
 import { useStore } from "zustand";
 
 import { COLUMN_STYLE } from "@/constants/layout";
+import { useHasSynced } from "@/hooks/useHasSynced";
 import { useOpenTab } from "@/hooks/useOpenTab";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
 import { useUserServices } from "@/hooks/useUserServices";
@@ -24,7 +25,7 @@ export function FirstSyncGate({
   children,
 }: FirstSyncGateProps) {
   const { sync } = useUserServices();
-  const hasSynced = useStore(sync.store, (state) => state.hasSynced);
+  const hasSynced = useHasSynced();
   const isSkipped = useStore(sync.store, (state) => state.isFirstSyncSkipped);
   const { bottom } = useScreenInsets();
   const openTab = useOpenTab();
