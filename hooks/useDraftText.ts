@@ -7,20 +7,21 @@ const MAX_DRAFT_LENGTH = 20_000;
 
 /**
  * Holds a field's text, and stores it until the caller unmounts. It is therefore restored only after
- * an interruption: the app was killed, or another browser tab took over.
+ * an interruption: the app was killed, or another browser tab took over. Until it is edited, it
+ * follows `savedText`, which a sync can change.
  */
-export function useDraftText(name: string, initialText = "") {
+export function useDraftText(name: string, savedText = "") {
   const { storage } = useUserServices();
   const key = `draft-text/${name}`;
-  const [text, setText] = useState(() => storage.readText(key) ?? initialText);
+  const [draft, setDraft] = useState(() => storage.readText(key));
 
   useEffect(() => () => storage.remove(key), [storage, key]);
 
   function changeText(nextText: string): void {
-    setText(nextText);
+    setDraft(nextText);
     if (nextText.length <= MAX_DRAFT_LENGTH) storage.writeText(key, nextText);
     else storage.remove(key);
   }
 
-  return [text, changeText] as const;
+  return [draft ?? savedText, changeText] as const;
 }

@@ -1,4 +1,4 @@
-import { getGoalOutlook, type JlptLevel } from "@sumizora/core";
+import { getGoalOutlook, type JlptLevel, type LocalDate } from "@sumizora/core";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -30,11 +30,11 @@ export function GoalSheet() {
 function GoalForm({ level }: { level: JlptLevel }) {
   const { forecast, goalDate, saveGoal, deleteGoal } = useLevelGoal(level);
   const { settings, updateSettings } = useSettings();
-  const [date, setDate] = useState(
-    goalDate && goalDate >= forecast.today ? goalDate : getFinishDate(forecast),
-  );
+  const [chosenDate, setChosenDate] = useState<LocalDate>();
   const [isSizeAccepted, setIsSizeAccepted] = useState(false);
 
+  const defaultDate = goalDate && goalDate >= forecast.today ? goalDate : getFinishDate(forecast);
+  const date = chosenDate ?? defaultDate;
   const outlook = getGoalOutlook(date, forecast);
   const largerSize =
     outlook.status === "reachable" && outlook.dailySize > settings.dailySize
@@ -42,15 +42,18 @@ function GoalForm({ level }: { level: JlptLevel }) {
       : null;
 
   function submitGoal(): void {
-    if (!saveGoal(date)) return;
-    if (largerSize !== null && isSizeAccepted) updateSettings({ dailySize: largerSize });
+    const isSizeChanged = largerSize !== null && isSizeAccepted;
+    // An edit that changes nothing would still supersede a newer one from another device.
+    const hasChanges = date !== goalDate || isSizeChanged;
+    if (hasChanges && !saveGoal(date)) return;
+    if (isSizeChanged) updateSettings({ dailySize: largerSize });
     navigateBack();
   }
 
   return (
     <>
       <ListCard>
-        <DateRow label="Finish by" date={date} minDate={forecast.today} onChange={setDate} />
+        <DateRow label="Finish by" date={date} minDate={forecast.today} onChange={setChosenDate} />
       </ListCard>
       <Card aria-live="polite" style={styles.outlook}>
         <AppText variant="bodyStrong">{describeOutlook(date, forecast)}</AppText>

@@ -6,9 +6,9 @@ import { useDraftText } from "@/hooks/useDraftText";
 
 /** Holds the name field of a list. Its error appears after the first attempt to save. */
 export function useListName(list?: { id: string; name: string }) {
-  const initialName = list?.name ?? "";
+  const savedName = list?.name ?? "";
   const ref = useRef<TextInput>(null);
-  const [text, setText] = useDraftText(`list-name/${list?.id ?? "new"}`, initialName);
+  const [text, setText] = useDraftText(`list-name/${list?.id ?? "new"}`, savedName);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { data: name, error } = listNameSchema.safeParse(text);
 
@@ -28,5 +28,5 @@ export function useListName(list?: { id: string; name: string }) {
     error: isSubmitted ? error?.issues[0]?.message : undefined,
     onChangeText: setText,
   } as const;
-  return { fieldProps, isChanged: text !== initialName, submitName };
+  return { fieldProps, isChanged: text !== savedName, submitName };
 }

@@ -134,10 +134,11 @@ export function createSessionActions(context: StudyContext, { store, saveState }
     },
 
     undoAnswer(): void {
-      const { undoTarget } = store.getState();
+      const { session, undoTarget } = store.getState();
       store.setState({ undoTarget: null });
       if (!undoTarget || !reviewLog.undoReview(undoTarget.reviewId)) return;
-      finishTimes.setValue("session", undoTarget.finishTime);
+      const hasFinishedSession = session && getFinishTime(undoTarget.session, session);
+      if (hasFinishedSession) finishTimes.setValue("session", undoTarget.finishTime);
       saveState({ session: undoTarget.session });
     },
   };
