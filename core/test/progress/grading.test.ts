@@ -124,6 +124,11 @@ describe("unmark", () => {
     expect(foldItem([makeReview(), unmark]).stability).toBe(2);
   });
 
+  test("reverts a mark that was renewed after a lapse", () => {
+    const secondMark = makeReview({ kind: "known", now: getTimeAfter(31) });
+    expect(foldItem([mark, makeRecall("fail", 30), secondMark, unmark]).stage).toBe("unseen");
+  });
+
   test("reverts the marks of two devices at once", () => {
     const secondMark = makeReview({ kind: "known", now: getTimeAfter(2) });
     expect(foldItem([mark, secondMark, unmark]).stage).toBe("unseen");
