@@ -1,4 +1,3 @@
-import { getItems } from "../catalogue/lookup.ts";
 import type { Kanji } from "../catalogue/types.ts";
 import { canReviewItem } from "../scheduling/scope.ts";
 import type { StudyScope } from "../scheduling/types.ts";
@@ -11,11 +10,7 @@ const DIFFERENCE_SHARE = 0.5;
 /** Returns the learned item that `kanji` is most likely to be confused with. */
 export function findLearnedLookAlike(kanji: Kanji, scope: StudyScope): string | undefined {
   const mistakenForIds = scope.itemStates.get(kanji.id)?.mistakenForIds ?? [];
-  const closeSiblingIds = getItems(scope.catalogue, kanji.siblingIds)
-    .filter(({ componentIds }) => componentIds.length === kanji.componentIds.length)
-    .map(({ id }) => id);
-  const candidateIds = [...mistakenForIds, ...kanji.lookAlikeIds, ...closeSiblingIds];
-  return candidateIds.find((id) => canReviewItem(id, scope));
+  return [...mistakenForIds, ...kanji.lookAlikeIds].find((id) => canReviewItem(id, scope));
 }
 
 /** Returns the parts of `kanji` that `other` lacks, or none if the two share no part. */

@@ -17,6 +17,11 @@ test("a look-alike must be learned", () => {
   expect([findLookAlike([]), findLookAlike([makeState("持", 2, 0)])]).toEqual([undefined, "持"]);
 });
 
+test("a kanji that only shares a part is no look-alike", () => {
+  const options = makeOptions(catalogue, [makeState("古", 2, 0)]);
+  expect(findLearnedLookAlike(getItem("中"), options)).toBeUndefined();
+});
+
 test("a look-alike that was written by mistake comes first", () => {
   const states = [
     makeState("待", 2, 0, { mistakenForIds: ["侍"] }),
