@@ -48,7 +48,7 @@ export function DeleteAccountScreen() {
         <ListRow
           icon="create-outline"
           iconColor="danger"
-          label="Your stories and settings"
+          label="Your stories, lists, goals and settings"
           detail="You can export a copy from Profile"
         />
         <ListRow

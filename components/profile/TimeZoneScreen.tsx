@@ -36,7 +36,7 @@ export function TimeZoneScreen() {
   return (
     <Screen title="Time zone" exit="back" layout="fixed">
       <AppText variant="callout" color="muted">
-        {`Your study day ends at midnight, ${formatZoneCity(settings.timeZone)} time. Changing it keeps your past days as they are.`}
+        {`Your study day ends at midnight, ${formatZoneCity(settings.timeZone)} time. Changing it keeps your streak and every review.`}
       </AppText>
       <ListCard>
         <TextField
