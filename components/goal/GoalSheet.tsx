@@ -59,6 +59,7 @@ function GoalForm({ level }: { level: JlptLevel }) {
         <AppText variant="bodyStrong">{describeOutlook(date, forecast)}</AppText>
         <AppText variant="callout" color="muted">
           {describeForecast(forecast)}
+          {!forecast.pace.isMeasured && " After a week of study, we’ll use your own pace."}
         </AppText>
       </Card>
       {largerSize !== null && (

@@ -38,7 +38,9 @@ export function describeOutlook(goalDate: LocalDate, forecast: Forecast): string
     case "on-track":
       return `You’re on track for ${date}.`;
     case "reachable":
-      return `${outlook.dailySize} items every day would make it by ${date}.`;
+      return forecast.pace.isMeasured
+        ? `${outlook.dailySize} items every day would make it by ${date}.`
+        : `${outlook.dailySize} items every day would make it by ${date}, at a typical pace.`;
     case "unreachable":
       return `No session size covers them all by ${date}, but every kanji you learn counts.`;
     case "expired":

@@ -21,13 +21,9 @@ export function useLevelGoal(level: JlptLevel) {
   const { today, activityByDate } = useCalendar();
 
   const pace = measurePace({ ...options, today, activityByDate, baseline: goal?.baseline });
-  const { lessonCount, needsLearnNext } = countLessonsToFinish(level, options);
-  const needsSubscription = options.catalogue.items.some(
-    (item) => item.jlptLevel === level && options.isLocked(item),
-  );
 
   return {
-    forecast: { today, pace, lessonCount, needsLearnNext, needsSubscription },
+    forecast: { today, pace, ...countLessonsToFinish(level, options) },
     goalDate: goal?.date,
     saveGoal: (date: LocalDate) =>
       goals.setValue(key, { date, baseline: { endDate: today, dailySize: pace.dailySize } }),

@@ -1,11 +1,8 @@
-import type { JlptLevel } from "../catalogue/types.ts";
 import type { Goal } from "../contract/sets.ts";
 import { MAX_DAILY_SIZE, MIN_DAILY_SIZE } from "../contract/settings.ts";
 import type { Calendar } from "../progress/calendar.ts";
 import { getEpochDay } from "../progress/dates.ts";
 import type { ItemStates, LocalDate } from "../progress/types.ts";
-import { getPartsOfMarkedItems, selectLessons } from "../scheduling/lessons.ts";
-import type { LessonChoices, StudyScope } from "../scheduling/types.ts";
 
 // Fitted to the simulated learners of bench/scheduling. See getLessonCurve.
 const CURVE_EXPONENT = 0.82;
@@ -70,45 +67,28 @@ export function measurePace(options: PaceOptions): Pace {
   };
 }
 
-/**
- * Counts the lessons through the last kanji of `level`, with all that precede it, locked or not.
- * If that kanji is a part of a marked one, the path defers it. `needsLearnNext` is then true, and
- * the lessons are counted as if the level were queued.
- */
-export function countLessonsToFinish(level: JlptLevel, options: StudyScope & LessonChoices) {
-  const lessons = listLessonsToFinish(level, options);
-  const lastLesson = lessons.at(-1);
-  const needsLearnNext =
-    lastLesson !== undefined &&
-    !options.queuedIds?.includes(lastLesson.id) &&
-    getPartsOfMarkedItems(options).has(lastLesson);
-  if (!needsLearnNext) return { lessonCount: lessons.length, needsLearnNext };
-
-  const levelItems = options.catalogue.items.filter(({ jlptLevel }) => jlptLevel === level);
-  const queuedIds = levelItems.map(({ id }) => id);
-  const queuedLessons = listLessonsToFinish(level, { ...options, queuedIds });
-  return { lessonCount: queuedLessons.length, needsLearnNext };
-}
-
-function listLessonsToFinish(level: JlptLevel, options: StudyScope & LessonChoices) {
-  const lessons = selectLessons(Infinity, { ...options, isLocked: () => false });
-  return lessons.slice(0, lessons.map(({ jlptLevel }) => jlptLevel).lastIndexOf(level) + 1);
-}
-
 /** Returns the number of calendar days that `lessonCount` more lessons take. */
 export function forecastDayCount(lessonCount: number, pace: Pace): number {
   const { lessonYield, dailySize, studyDayCount, studyDayShare } = pace;
   const finalValue = getLessonCurve(studyDayCount) + lessonCount / lessonYield / dailySize;
-  const finalDayCount = Math.max(1, finalValue - CURVE_OFFSET) ** (1 / CURVE_EXPONENT);
-  return Math.ceil((finalDayCount - studyDayCount) / studyDayShare);
+  return Math.ceil((Math.max(1, invertLessonCurve(finalValue)) - studyDayCount) / studyDayShare);
 }
 
 /** Returns the smallest daily session that teaches `lessonCount` in time, or null if none does. */
 export function findRequiredSize(lessonCount: number, dayCount: number, pace: Pace): number | null {
-  const { lessonYield, studyDayCount } = pace;
-  const growth = getLessonCurve(studyDayCount + dayCount) - getLessonCurve(studyDayCount);
-  const size = Math.ceil(lessonCount / lessonYield / growth);
-  return size <= MAX_DAILY_SIZE ? Math.max(MIN_DAILY_SIZE, size) : null;
+  for (let size = MIN_DAILY_SIZE; size <= MAX_DAILY_SIZE; size++) {
+    if (forecastDayCount(lessonCount, resizePace(pace, size)) <= dayCount) return size;
+  }
+  return null;
+}
+
+/**
+ * Returns the pace of a session of `dailySize` on every day. The review load follows the lessons so
+ * far, so the learner resumes from the day on which that size would have taught as many.
+ */
+export function resizePace(pace: Pace, dailySize: number): Pace {
+  const curveValue = (getLessonCurve(pace.studyDayCount) * pace.dailySize) / dailySize;
+  return { ...pace, dailySize, studyDayCount: invertLessonCurve(curveValue), studyDayShare: 1 };
 }
 
 /**
@@ -117,6 +97,10 @@ export function findRequiredSize(lessonCount: number, dayCount: number, pace: Pa
  */
 function getLessonCurve(studyDayCount: number): number {
   return studyDayCount === 0 ? 0 : CURVE_OFFSET + studyDayCount ** CURVE_EXPONENT;
+}
+
+function invertLessonCurve(curveValue: number): number {
+  return Math.max(0, curveValue - CURVE_OFFSET) ** (1 / CURVE_EXPONENT);
 }
 
 function getMeanSize(days: readonly { size: number }[]): number {

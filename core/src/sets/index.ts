@@ -1,6 +1,7 @@
-export { countLessonsToFinish, forecastDayCount, measurePace } from "./forecast.ts";
+export { forecastDayCount, measurePace } from "./forecast.ts";
 export { getGoalOutlook, type GoalOutlook } from "./goal.ts";
 export { getSetKey, listSetItems, type SetScope } from "./members.ts";
+export { countLessonsToFinish } from "./remaining-lessons.ts";
 export {
   getKanjiStatus,
   getSetProgress,

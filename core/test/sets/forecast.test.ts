@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
 import { getCatalogueIndex, getDateOfEpochDay, getEpochDay } from "../../src/index.ts";
-import { findRequiredSize } from "../../src/sets/forecast.ts";
+import { findRequiredSize, resizePace } from "../../src/sets/forecast.ts";
 import {
   countLessonsToFinish,
   forecastDayCount,
@@ -76,6 +76,13 @@ describe("countLessonsToFinish", () => {
     );
   });
 
+  test("leaves out locked lessons that a free learner's sessions skip", () => {
+    const queuedIds = levelItems.filter(({ tier }) => tier === "paid").map(({ id }) => id);
+    expect(countLessonsToFinish(5, makeOptions(catalogue, [], { queuedIds }))).toEqual(
+      countLessonsToFinish(5, makeOptions(catalogue)),
+    );
+  });
+
   test("is lower once the level is queued", () => {
     const options = makeOptions(catalogue, [], { queuedIds: levelItems.map(({ id }) => id) });
     expect(countLessonsToFinish(3, options).lessonCount).toBeLessThan(levelItems.at(-1).pathOrder);
@@ -107,12 +114,21 @@ describe("a level that holds a part of a marked kanji", () => {
   });
 });
 
+test("resizing to the same size changes no forecast", () => {
+  expect(forecastDayCount(500, resizePace(DAILY_PACE, 15))).toBe(forecastDayCount(500, DAILY_PACE));
+});
+
+test("twice the size takes less than half as long, because the review load stays", () => {
+  const dayCount = forecastDayCount(500, resizePace(DAILY_PACE, 30));
+  expect(dayCount).toBeLessThan(forecastDayCount(500, DAILY_PACE) / 2);
+});
+
 test("the required size is the smallest whose forecast meets the date", () => {
   const sizes = listAges(46, 1, 5);
   fc.assert(
     fc.property(fc.integer({ min: 1, max: 2400 }), fc.nat(900), (lessonCount, dayCount) => {
       const isEnough = (dailySize) =>
-        forecastDayCount(lessonCount, { ...DAILY_PACE, dailySize }) <= dayCount;
+        forecastDayCount(lessonCount, resizePace(DAILY_PACE, dailySize)) <= dayCount;
       expect(findRequiredSize(lessonCount, dayCount, DAILY_PACE)).toBe(
         sizes.find(isEnough) ?? null,
       );
