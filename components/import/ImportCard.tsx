@@ -65,6 +65,14 @@ export function ImportCard({ label, kanjiImport }: { label: string; kanjiImport:
         {list.columns.length > 0 && (
           <ColumnPicker columns={list.columns} onChange={kanjiImport.setColumnIndexes} />
         )}
+        {list.columns.some((column) => column.isSelected && column.hasSentences) && (
+          <ListRow
+            icon="alert-circle-outline"
+            iconColor="flame"
+            label="This column holds sentences"
+            detail="All their kanji count, examples too. In Anki, export Notes, not Cards, to get the words alone."
+          />
+        )}
         {errorMessage && (
           <AppText role="alert" variant="callout" color="danger" style={styles.error}>
             {errorMessage}

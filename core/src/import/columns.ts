@@ -34,9 +34,10 @@ export function findKeyColumns(
   return isTable ? [keyIndex] : kanjiIndexes;
 }
 
-export function isSingleKanjiColumn(rows: readonly Row[], index: number): boolean {
-  const kinds = rows.map((row) => getCellKind(row[index])).filter((kind) => kind !== "empty");
-  return isMajority(kinds, (kind) => kind === "kanji");
+/** Tells whether most of the column's filled cells are of `kind`. */
+export function isColumnOfKind(kind: CellKind, rows: readonly Row[], index: number): boolean {
+  const kinds = rows.map((row) => getCellKind(row[index])).filter((other) => other !== "empty");
+  return isMajority(kinds, (other) => other === kind);
 }
 
 /** Repetition lowers the score, because radicals, lessons and parts of speech repeat. */
@@ -53,7 +54,7 @@ function hasRecords(rows: readonly Row[], indexes: readonly number[], keyIndex: 
   const [, ...laterIndexes] = indexes;
   const isGrid =
     indexes.length >= MIN_GRID_COLUMNS &&
-    laterIndexes.every((index) => isSingleKanjiColumn(rows, index));
+    laterIndexes.every((index) => isColumnOfKind("kanji", rows, index));
   if (isGrid) return false;
 
   const isDescription = (row: Row, index: number) =>

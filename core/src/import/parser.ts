@@ -1,5 +1,6 @@
 import type { Catalogue } from "../catalogue/types.ts";
 import { getCellKind, hasKanji, normalizeCell } from "./cells.ts";
+import { isColumnOfKind } from "./columns.ts";
 import { normalizeTitle } from "./header.ts";
 import { sampleRows } from "./rows.ts";
 import { parseStory, type ImportedStory } from "./stories.ts";
@@ -15,6 +16,8 @@ export interface ListColumn {
   /** Empty without a header. */
   title: string;
   examples: string[];
+  /** Sentences hold kanji that their cards do not test. */
+  hasSentences: boolean;
   isSelected: boolean;
 }
 
@@ -85,6 +88,7 @@ function describeColumns(
       index,
       title: normalizeCell(header[index]),
       examples: [...new Set(cells)].slice(0, EXAMPLE_COUNT),
+      hasSentences: isColumnOfKind("text", sample, index),
       isSelected: selectedIndexes.includes(index),
     };
   });

@@ -3,6 +3,7 @@ import Papa from "papaparse";
 export type Row = readonly string[];
 
 const DELIMITERS = ["\t", ";", "|", ",", " - "];
+const SPACES = ["\u3000", " "];
 const PREVIEW_LENGTH = 200_000;
 const PREVIEW_ROW_COUNT = 100;
 const SAMPLE_SIZE = 200;
@@ -39,16 +40,27 @@ export function listColumnIndexes(rows: readonly Row[]): number[] {
 
 /** Papa Parse's own detection fails on a title above two columns, and on commas inside cells. */
 function detectDelimiter(text: string): string {
-  const start = text.slice(0, PREVIEW_LENGTH);
   const candidates = DELIMITERS.flatMap((delimiter) => {
-    const config = { delimiter, preview: PREVIEW_ROW_COUNT, skipEmptyLines: true };
-    const { data } = Papa.parse<string[]>(start, config);
-    const splitRows = data.filter((row) => row.length > 1);
-    return 3 * splitRows.length > data.length ? { delimiter, ...getUsualWidth(splitRows) } : [];
+    const rows = previewRows(text, delimiter);
+    const splitRows = rows.filter((row) => row.length > 1);
+    return 3 * splitRows.length > rows.length ? { delimiter, ...getUsualWidth(splitRows) } : [];
   });
   // Tabs do not occur in ordinary text, so they need not give rows of equal length.
   if (candidates.some(({ delimiter }) => delimiter === "\t")) return "\t";
-  return candidates.sort(compareWidths)[0]?.delimiter ?? "\t";
+  const [bestCandidate] = candidates.sort(compareWidths);
+  return bestCandidate?.delimiter ?? SPACES.find((space) => isSpacedTable(text, space)) ?? "\t";
+}
+
+/** Prose has spaces too, so every row must have the same length and none may hold a sentence. */
+function isSpacedTable(text: string, space: string): boolean {
+  const rows = previewRows(text, space);
+  const { width, rowCount } = getUsualWidth(rows);
+  return width > 1 && rowCount === rows.length && rowCount > 1 && !text.includes("。");
+}
+
+function previewRows(text: string, delimiter: string): Row[] {
+  const config = { delimiter, preview: PREVIEW_ROW_COUNT, skipEmptyLines: true };
+  return Papa.parse<string[]>(text.slice(0, PREVIEW_LENGTH), config).data;
 }
 
 function compareWidths(a: ReturnType<typeof getUsualWidth>, b: typeof a): number {

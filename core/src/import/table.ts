@@ -1,7 +1,7 @@
 import { groupByKey } from "../group-by-key.ts";
 import { splitAnkiHeaders } from "./anki.ts";
 import { getCellKind, listFilledCells, normalizeCell } from "./cells.ts";
-import { findKeyColumns, isSingleKanjiColumn } from "./columns.ts";
+import { findKeyColumns, isColumnOfKind } from "./columns.ts";
 import { splitHeader } from "./header.ts";
 import { listColumnIndexes, parseRows, sampleRows, type Row } from "./rows.ts";
 
@@ -58,7 +58,7 @@ function splitCells({ body, delimiter, isAnkiExport }: ReturnType<typeof splitAn
 
 /** A title fills one cell. So does a word without a meaning, but not in a table of single kanji. */
 function removeTitleRows({ rows, keyIndexes }: RowGroup, records: Row[], header: Row): Row[] {
-  const isKanjiTable = keyIndexes.every((index) => isSingleKanjiColumn(records, index));
+  const isKanjiTable = keyIndexes.every((index) => isColumnOfKind("kanji", records, index));
   if (!isKanjiTable && keyIndexes.length > 1) return rows;
 
   // Where every other key is one kanji, a first row with a longer key is an unfamiliar header.

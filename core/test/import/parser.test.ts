@@ -39,6 +39,8 @@ describe("text without records is read whole", () => {
     ["one line of words", "学校, りんご, 先生", "学校先生"],
     ["one line of tabbed kanji", "日\t月\t火", "日月火"],
     ["rows of words", "学校, 先生, 山\n電車, テレビ, 川", "学校先生山電車川"],
+    ["spaced rows of words", "学校 先生 山\n電車 テレビ 川", "学校先生山電車川"],
+    ["spaced sentences", "私は 学生 です。\n彼は 先生 です。", "私学生彼先"],
     ["a word on each line", "学校\n単語\n先生", "学校単語先生"],
     ["a grid with row labels", "Week 1,日,月,火\nWeek 2,水,木,金", "日月火水木金"],
     ["a column for each lesson", "Lesson 1,Lesson 2\n日,会\n月,同", "日会月同"],
@@ -73,6 +75,12 @@ describe("the key column is found", () => {
     ["by Anki's column names", "#separator:Semicolon\n#columns:Part;Kanji\n人;休\n日;明", "休明"],
     ["twice in a side-by-side sheet", "Kanji,Example,Kanji,Example\n山,火山,川,小川", "山川"],
     ["in lines typed with dashes", "山 - mountain - 火山\n川 - river - 小川", "山川"],
+    ["in lines typed with spaces", "山 やま 富士山\n川 かわ 小川", "山川"],
+    [
+      "in lines typed with full-width spaces",
+      "山\u3000やま\u3000富士山\n川\u3000かわ\u3000小川",
+      "山川",
+    ],
     ["in a Markdown table", "| 漢字 | 例 |\n|---|---|\n| 山 | 火山 |", "山"],
     [
       "when cells hold more commas than delimiters",
@@ -164,6 +172,11 @@ describe("columns", () => {
 
   test("the caller's choice overrides the detected one", () => {
     expect(parseFixture("class-sheet.csv", [2]).selectedIds.join("")).toBe("百円玉時計千葉");
+  });
+
+  test("one of sentences is flagged", () => {
+    const { columns } = parseFixture("anki-vocabulary.txt");
+    expect(columns.map(({ hasSentences }) => hasSentences)).toEqual([false, true]);
   });
 
   test("prose has none", () => {
