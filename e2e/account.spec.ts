@@ -39,6 +39,12 @@ test("a new learner creates an account with a mailed code", async ({ page, conte
   await expect(getHeading(page, "Sumizora")).toBeVisible();
 
   await test.step("offline, Welcome asks for a connection", async () => {
+    // An icon whose font fails to load logs an error.
+    await page.waitForFunction(() =>
+      [...document.fonts].some(
+        ({ family, status }) => family === "ionicons" && status === "loaded",
+      ),
+    );
     await context.setOffline(true);
     await expect(page.getByText("Connect to create your account.")).toBeVisible();
     await context.setOffline(false);
@@ -60,7 +66,10 @@ test("a new learner creates an account with a mailed code", async ({ page, conte
   });
 
   await test.step("a resent code, typed with a space, opens Study", async () => {
+    // The server stores a code only after mailing it.
+    const resendResponse = page.waitForResponse("**/auth/signup");
     await getButton(page, "Send a new code").click();
+    await resendResponse;
     const code = await readMailedCode(email, 2);
     await submitCode(page, `${code.slice(0, 3)} ${code.slice(3)}`);
     await expect(getHeading(page, "Study")).toBeVisible();
@@ -219,7 +228,7 @@ test("acceptance 11: a deleted account is signed out and cannot sign in", async 
   await getButton(page, "Delete my account").click();
 
   await expect(page.getByText("Your account has been deleted.")).toBeVisible();
-  await getButton(page, "Dismiss").click();
+  await expect(page.getByText("Your account has been deleted.")).toBeHidden();
   // Only the random id of the active tab remains.
   expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([
     "sumizora.tabs\\active-id",

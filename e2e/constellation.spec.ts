@@ -98,8 +98,12 @@ test("going back restores a view that was dragged and zoomed by wheel", async ({
   const home = await locateStar(page, "木");
   await page.mouse.move(home.x, home.y);
   await page.mouse.wheel(0, -200);
+  await waitUntilSkySettles(page);
   await page.mouse.down();
-  await page.mouse.move(home.x - 40, home.y, { steps: 20 });
+  await page.mouse.move(home.x - 40, home.y, { steps: 3 });
+  // The pointer stops before it lifts, so that the sky does not glide.
+  await page.waitForTimeout(200);
+  await page.mouse.move(home.x - 40, home.y + 1);
   await page.mouse.up();
   await waitUntilSkySettles(page);
   const moved = await locateStar(page, "木");

@@ -117,6 +117,7 @@ test("a goal gives the session size that meets it", async ({ page, account }) =>
   await launchApp(page, account);
   await getButton(page, /^N5:/).click();
   await getButton(page, "Set a goal").click();
+  await expect(page.getByRole("dialog")).toBeVisible();
   await page.getByLabel("Finish by").fill("2026-03-03");
   await expect(page.getByText("No session size covers them all by 3 March")).toBeVisible();
 

@@ -95,6 +95,13 @@ describe("presentation", () => {
     expect(screen.UNSAFE_queryByType(FullWindowOverlay) !== null).toBe(Platform.OS === "ios");
   });
 
+  test("a toast can be dismissed", async () => {
+    await launchApp("/upgrade");
+    act(() => showToast({ message: "Saved" }));
+    await pressButtons("Dismiss");
+    expect(screen.queryByText("Saved")).toBeNull();
+  });
+
   test("a dragged sheet closes to its opener", async () => {
     const { getPathname } = await launchApp("/constellation");
     await pressButtons(/^List/);

@@ -9,6 +9,6 @@ export async function readMailedCode(email: string, mailCount = 1): Promise<stri
     return mails.filter(({ to }) => to[0].address === email);
   }
   await expect.poll(listMails).toHaveLength(mailCount);
-  const [newestMail] = (await listMails()).sort((a, b) => b.time.localeCompare(a.time));
+  const newestMail = (await listMails()).at(-1);
   return newestMail.subject.split(" ")[0];
 }
