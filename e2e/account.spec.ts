@@ -33,6 +33,13 @@ function submitCode(page: Page, code: string) {
   return getField(page, "6-digit code").fill(code);
 }
 
+/** Waits for the response, because the server stores a code only after mailing it. */
+async function resendCode(page: Page) {
+  const response = page.waitForResponse("**/auth/signup");
+  await getButton(page, "Send a new code").press("Enter");
+  await response;
+}
+
 test("a new learner creates an account with a mailed code", async ({ page, context }) => {
   const email = `${randomUUID()}@example.com`;
   await page.goto("/");
@@ -66,10 +73,7 @@ test("a new learner creates an account with a mailed code", async ({ page, conte
   });
 
   await test.step("a resent code, typed with a space, opens Study", async () => {
-    // The server stores a code only after mailing it.
-    const resendResponse = page.waitForResponse("**/auth/signup");
-    await getButton(page, "Send a new code").click();
-    await resendResponse;
+    await resendCode(page);
     const code = await readMailedCode(email, 2);
     await submitCode(page, `${code.slice(0, 3)} ${code.slice(3)}`);
     await expect(getHeading(page, "Study")).toBeVisible();
@@ -89,7 +93,7 @@ test.describe("the code screen", () => {
   test("sends and takes a new code after a relaunch", async ({ page }) => {
     await page.goto("/");
     await getButton(page, "Enter the code we sent you").click();
-    await getButton(page, "Send a new code").press("Enter");
+    await resendCode(page);
     await submitCode(page, await readMailedCode(email, 2));
     await expect(getField(page, "Password")).toBeFocused();
     await getField(page, "Password").fill(NEW_PASSWORD);
