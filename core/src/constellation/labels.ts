@@ -5,7 +5,7 @@ import { isStarLit, sortByPriority, STAR_RADIUS, type Star } from "./star.ts";
 /** From this scale up every star has a label. Below it, labels keep the size that they have here. */
 const FULL_LABEL_SCALE = 1.1;
 /** In screen points, at scale 0. Without a gap, labels would hide the sky from afar. */
-const MAX_LABEL_GAP = 60;
+const MAX_LABEL_GAP = 26;
 /** The scale at which the labels of the closest stars touch. */
 const MIN_GAPLESS_SCALE = 0.9;
 /** This many of the newest stars need no gap, so that a beginner can read all of theirs. */
