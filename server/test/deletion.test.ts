@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 
-import { SchedulerRegistry } from "@nestjs/schedule";
 import { beforeEach, expect, it } from "vitest";
 
 import {
@@ -47,10 +46,6 @@ function deleteAccount(client: Client) {
   return client.post("/account/delete", { confirmation: "DELETE" }).expect(204);
 }
 
-function runScheduledPurge(api: TestApi) {
-  return api.app.get(SchedulerRegistry).getCronJob("purge").fireOnTick();
-}
-
 describeApi("account deletion", (api) => {
   it("requires the typed confirmation", async () => {
     const account = await api.createAccount();
@@ -92,7 +87,7 @@ describeApi("account deletion", (api) => {
     const tablet = await api.signIn(phone.email);
     await deleteAccount(phone);
     advanceClock({ days });
-    await runScheduledPurge(api);
+    await api.getPurgeJob().fireOnTick();
     expect((await tablet.get("/reviews").expect(401)).body.code).toBe(code);
   });
 
@@ -161,7 +156,7 @@ describeOnPostgres("stored records", (api) => {
   it("purges expired codes, tokens and counters, and nothing else", async () => {
     await api.confirmCode((await createAccountWithData(api)).email).expect(200);
     advanceClock({ days: 180 });
-    await runScheduledPurge(api);
+    await api.getPurgeJob().fireOnTick();
     expect(Object.keys(await readTables()).sort()).toEqual([
       "collection_edits",
       "entitlements",

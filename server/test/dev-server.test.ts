@@ -3,7 +3,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 
 import { COLLECTIONS, foldReviews, getTrickyReason, isMarked, MS_PER_DAY } from "@sumizora/core";
-import { beforeAll, expect, it, onTestFinished } from "vitest";
+import { beforeAll, beforeEach, expect, it, onTestFinished, vi } from "vitest";
 
 import { MemoryStorageModule } from "../../dev/server/memory/memory-storage.module.ts";
 import { type Login, readLogins } from "../../dev/server/seed/logins.ts";
@@ -17,7 +17,15 @@ describeInMemory("test logins", (api) => {
   const signIn = ({ email, password }: Login) => api.signIn(email, password);
   const listReviews = async (login: Login) => (await downloadReviews(await signIn(login))).reviews;
 
-  beforeAll(() => seedLogins(api.app));
+  // The simulated histories depend on the date and the time of day.
+  const seedTime = new Date(2027, 0, 15, 15);
+
+  beforeAll(async () => {
+    vi.setSystemTime(seedTime);
+    await seedLogins(api.app);
+  });
+
+  beforeEach(() => void vi.setSystemTime(seedTime));
 
   it("has a new learner", async () => {
     expect(await listReviews(newLearner)).toEqual([]);

@@ -92,6 +92,6 @@ describeApi("sign-in, tokens and reset", (api) => {
     const known = await api.guest.post("/auth/reset", { email: (await api.createAccount()).email });
     const email = createEmail();
     await api.guest.post("/auth/reset", { email }).expect(known.status, known.body);
-    expect(api.latestMails.get(email).text).not.toMatch(/\d/);
+    expect(api.getLatestMail(email).text).not.toMatch(/\d/);
   });
 });

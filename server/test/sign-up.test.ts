@@ -15,8 +15,7 @@ describeApi("sign-up", (api) => {
   async function startSignUp() {
     const email = createEmail();
     await signUp(email).expect(202);
-    const code = api.getMailedCode(email);
-    return { email, code, wrongCode: code === "000000" ? "000001" : "000000" };
+    return { email, code: api.getMailedCode(email), wrongCode: api.getWrongCode(email) };
   }
 
   it("signs in once the mailed code is confirmed", async () => {
@@ -53,7 +52,7 @@ describeApi("sign-up", (api) => {
   it("leads the owner of a known address back to the same account", async () => {
     const { id, email } = await api.createAccount();
     await signUp(email);
-    expect(api.latestMails.get(email).text).toContain("You already have an account");
+    expect(api.getLatestMail(email).text).toContain("You already have an account");
     expect((await api.confirmCode(email)).body.user.id).toBe(id);
   });
 

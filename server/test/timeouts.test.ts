@@ -17,6 +17,10 @@ function mockTimeouts() {
   vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"], shouldClearNativeTimers: true });
 }
 
+function waitUntilNotListening(api: TestApi) {
+  return expect.poll(() => api.app.getHttpServer().listening, { timeout: 30_000 }).toBe(false);
+}
+
 /** Starts a request whose query waits for a lock. */
 async function startBlockedRequest(api: TestApi) {
   vi.spyOn(Logger.prototype, "error").mockImplementationOnce(() => {});
@@ -44,7 +48,10 @@ describeInMemory("shutdown", (api) => {
     await once(api.app.getHttpServer(), "request");
 
     mockTimeouts();
-    await Promise.all([api.app.close(), vi.advanceTimersByTimeAsync(SHUTDOWN_TIMEOUT_MS)]);
+    const closing = api.app.close();
+    await waitUntilNotListening(api);
+    await vi.advanceTimersByTimeAsync(SHUTDOWN_TIMEOUT_MS);
+    await closing;
     expect(await failure).toMatchObject([{ code: "ECONNRESET" }]);
   });
 });
@@ -62,9 +69,9 @@ describeInMemory("shutdown with a keep-alive client", (api) => {
 
     const closeAllConnections = vi.spyOn(server, "closeAllConnections");
     const closing = api.app.close();
-    await expect.poll(() => server.listening, { timeout: 30_000 }).toBe(false);
+    await waitUntilNotListening(api);
     slowRequest.end("}");
-    await closing;
+    await Promise.all([once(slowRequest, "response"), closing]);
     expect(closeAllConnections).not.toHaveBeenCalled();
   });
 });

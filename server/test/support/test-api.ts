@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import path from "node:path";
 
 import type { NestExpressApplication } from "@nestjs/platform-express";
+import { SchedulerRegistry } from "@nestjs/schedule";
 import { afterAll, afterEach, beforeAll, describe, vi } from "vitest";
 
 import { MemoryStorageModule } from "../../../dev/server/memory/memory-storage.module.ts";
@@ -33,15 +34,17 @@ const TEST_CONFIG: ServerConfig = {
   PAGES_DIRECTORY: path.resolve(import.meta.dirname, "../../../pages"),
 };
 
-/** The app on a loopback port, with a mailer that records the latest mail to each address. */
+/** The app on a loopback port, with a mailer that records the mails to each address. */
 export class TestApi {
   app: NestExpressApplication;
   url: string;
   guest: Client;
   database?: TemporaryDatabase;
-  readonly latestMails = new Map<string, Mail>();
+  private readonly mailsByRecipient = new Map<string, Mail[]>();
   readonly mailer = {
-    sendMail: async (recipient: string, mail: Mail) => void this.latestMails.set(recipient, mail),
+    sendMail: async (recipient: string, mail: Mail) => {
+      this.mailsByRecipient.set(recipient, [...this.listMails(recipient), mail]);
+    },
   };
 
   async start(storageModule = MemoryStorageModule.forRoot(), config: Partial<ServerConfig> = {}) {
@@ -51,6 +54,8 @@ export class TestApi {
       storageModule,
       extraModules: [DevRoutesModule],
     });
+    // A run on the hour would overlap whichever test is in progress.
+    await this.getPurgeJob().stop();
     this.url = `http://127.0.0.1:${await startListening(this.app)}`;
     this.guest = createClient(this.url);
     return this;
@@ -61,8 +66,24 @@ export class TestApi {
     await this.database?.drop();
   }
 
+  getPurgeJob() {
+    return this.app.get(SchedulerRegistry).getCronJob("purge");
+  }
+
+  getLatestMail(email: string) {
+    return this.listMails(email).at(-1);
+  }
+
   getMailedCode(email: string) {
-    return this.latestMails.get(email)?.text.match(/\b\d{6}\b/)?.[0];
+    return parseCode(this.getLatestMail(email));
+  }
+
+  /** Returns a code that differs from every code that was mailed to `email`. */
+  getWrongCode(email: string) {
+    const mailedCodes = this.listMails(email).map(parseCode);
+    let candidate = 100_000;
+    while (mailedCodes.includes(String(candidate))) candidate++;
+    return String(candidate);
   }
 
   confirmCode(email: string, overrides: { code?: string; password?: string } = {}) {
@@ -86,6 +107,14 @@ export class TestApi {
     const { body } = await this.guest.post("/auth/signin", { email, password }).expect(200);
     return createClient(this.url, body.token);
   }
+
+  private listMails(email: string) {
+    return this.mailsByRecipient.get(email) ?? [];
+  }
+}
+
+function parseCode(mail?: Mail) {
+  return mail?.text.match(/\b\d{6}\b/)?.[0];
 }
 
 type Suite = (api: TestApi) => void;
