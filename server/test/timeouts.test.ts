@@ -6,22 +6,18 @@ import pg from "pg";
 import { Sequelize } from "sequelize-typescript";
 import { expect, it, onTestFinished, vi } from "vitest";
 
-import { QUERY_TIMEOUT_MS } from "../src/database/timeouts.ts";
+import { SOCKET_TIMEOUT_MS } from "../src/database/timeouts.ts";
 import { SHUTDOWN_TIMEOUT_MS } from "../src/http/shutdown-deadline.ts";
 import { describeInMemory, describeOnPostgres, type TestApi } from "./support/test-api.ts";
 
 const BLOCKED_QUERIES_SQL =
   "FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))";
 
-function mockTimeouts() {
-  vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"], shouldClearNativeTimers: true });
-}
-
 function waitUntilNotListening(api: TestApi) {
   return expect.poll(() => api.app.getHttpServer().listening, { timeout: 30_000 }).toBe(false);
 }
 
-/** Starts a request whose query waits for a lock. */
+/** Starts a request whose query waits for a lock. `socket` is that query's connection. */
 async function startBlockedRequest(api: TestApi) {
   vi.spyOn(Logger.prototype, "error").mockImplementationOnce(() => {});
   const account = await api.createAccount();
@@ -30,11 +26,13 @@ async function startBlockedRequest(api: TestApi) {
   onTestFinished(() => lockHolder.end());
   await lockHolder.query("BEGIN; LOCK TABLE entitlements");
 
+  const query = vi.spyOn(pg.Client.prototype, "query");
   const status = account.get("/entitlement").then((response) => response.status);
   await expect
     .poll(() => lockHolder.query(`SELECT ${BLOCKED_QUERIES_SQL}`), { timeout: 30_000 })
     .toMatchObject({ rowCount: 1 });
-  return { lockHolder, status };
+  const callIndex = query.mock.calls.findIndex(([sql]) => /FROM "entitlements"/.test(sql));
+  return { lockHolder, status, socket: query.mock.contexts[callIndex].connection.stream };
 }
 
 describeInMemory("shutdown", (api) => {
@@ -47,7 +45,7 @@ describeInMemory("shutdown", (api) => {
     stalledRequest.write("{");
     await once(api.app.getHttpServer(), "request");
 
-    mockTimeouts();
+    vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"], shouldClearNativeTimers: true });
     const closing = api.app.close();
     await waitUntilNotListening(api);
     await vi.advanceTimersByTimeAsync(SHUTDOWN_TIMEOUT_MS);
@@ -101,19 +99,18 @@ for (const name of ["pg_cancel_backend", "pg_terminate_backend"]) {
 
 describeOnPostgres("a query whose socket closes without a reply", (api) => {
   it("gives a 503", async () => {
-    const query = vi.spyOn(pg.Client.prototype, "query");
-    const { status } = await startBlockedRequest(api);
-    const callIndex = query.mock.calls.findIndex(([sql]) => /FROM "entitlements"/.test(sql));
-    query.mock.contexts[callIndex].connection.stream.destroy();
+    const { socket, status } = await startBlockedRequest(api);
+    socket.destroy();
     expect(await status).toBe(503);
   });
 });
 
 describeOnPostgres("a query that gets no answer", (api) => {
-  it("gives a 503", async () => {
-    mockTimeouts();
-    const { status } = await startBlockedRequest(api);
-    await vi.advanceTimersByTimeAsync(QUERY_TIMEOUT_MS);
+  it("gives a 503 when its socket times out", async () => {
+    const { socket, status } = await startBlockedRequest(api);
+    expect(socket.timeout).toBe(SOCKET_TIMEOUT_MS);
+    // Fake timers do not apply to sockets.
+    socket.setTimeout(1);
     expect(await status).toBe(503);
   });
 });

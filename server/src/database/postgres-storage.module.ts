@@ -33,7 +33,7 @@ import { SettingsStore } from "../settings/settings.store.ts";
 import { SyncHeadModel } from "../sync/sync-head.model.ts";
 import { POSTGRES_CONNECT_TIMEOUT_MS, createConnectionError } from "./connection-error.ts";
 import { migrateDatabase } from "./migrate.ts";
-import { QUERY_TIMEOUT_MS, setSessionTimeouts } from "./timeouts.ts";
+import { createSocketWithTimeout, setSessionTimeouts } from "./timeouts.ts";
 
 const MODELS = [
   CodeModel,
@@ -70,7 +70,7 @@ export class PostgresStorageModule implements OnModuleInit {
       pool: { max: 10, acquire: 15_000 },
       dialectOptions: {
         connectionTimeoutMillis: POSTGRES_CONNECT_TIMEOUT_MS,
-        query_timeout: QUERY_TIMEOUT_MS,
+        stream: createSocketWithTimeout,
         keepAlive: true,
       },
       hooks: { afterConnect: setSessionTimeouts },
