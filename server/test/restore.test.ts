@@ -17,10 +17,10 @@ async function collectSyncErrorCodes(client) {
   return [...new Set(responses.flatMap(({ body }) => body.code ?? []))];
 }
 
+beforeEach(() => void vi.spyOn(Logger.prototype, "error").mockReturnValue());
+
 // pg_restore --clean drops the constraints and the tables, then refills the tables one by one.
 describeOnPostgres("a database in mid-restore", (api) => {
-  beforeEach(() => void vi.spyOn(Logger.prototype, "error").mockReturnValue());
-
   it("asks for a sign-in when a token is missing", async () => {
     const account = await api.createAccount();
     await api.database.query("DELETE FROM tokens");
@@ -46,6 +46,14 @@ describeOnPostgres("a database in mid-restore", (api) => {
     const account = await api.createAccount();
     await api.database.query("ALTER TABLE tokens DROP CONSTRAINT tokens_user_id_fkey");
     await api.database.query("DELETE FROM users");
+    expect(await collectSyncErrorCodes(account)).toEqual(["unavailable"]);
+  });
+});
+
+describeOnPostgres("a database whose primary keys are not yet restored", (api) => {
+  it("asks for a retry", async () => {
+    const account = await api.createAccount();
+    await api.database.query("ALTER TABLE reviews DROP CONSTRAINT reviews_pkey");
     expect(await collectSyncErrorCodes(account)).toEqual(["unavailable"]);
   });
 });

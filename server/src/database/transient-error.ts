@@ -8,6 +8,7 @@ const TRANSIENT_SQLSTATE_PREFIXES = [
   "25P03", // idle_in_transaction_session_timeout
   "40", // transaction_rollback, such as a deadlock
   "42P01", // undefined_table, during a restore
+  "42P10", // invalid_column_reference: ON CONFLICT before a restore has added the primary keys
   "53", // insufficient_resources
   "57", // operator_intervention, such as a shutdown or a statement timeout
 ];
