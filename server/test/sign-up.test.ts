@@ -113,6 +113,14 @@ describeApi("sign-up", (api) => {
     await createClient(api.url, body.token).get("/entitlement").expect(200);
   });
 
+  it("signs in each of several parallel confirmations with one password", async () => {
+    const { email } = await startSignUp();
+    const responses = await runInParallel(3, () => api.confirmCode(email).expect(200));
+    for (const { body } of responses) {
+      await createClient(api.url, body.token).get("/entitlement").expect(200);
+    }
+  });
+
   it("sends another code without the password", async () => {
     const { email } = await startSignUp();
     await api.guest.post("/auth/signup", { email }).expect(202);

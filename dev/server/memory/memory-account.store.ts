@@ -26,7 +26,10 @@ export class MemoryAccountStore implements AccountStore {
   }
 
   async saveCredentials(account: StoredAccount) {
-    const user = this.findUser(account.email) ?? createUserRecord(account);
+    const storedUser = this.findUser(account.email);
+    if (storedUser?.account.passwordHash === account.passwordHash) return storedUser.account;
+
+    const user = storedUser ?? createUserRecord(account);
     user.account = { ...user.account, passwordHash: account.passwordHash };
     const { users, tokens, revokedTokens } = this.database.tables;
     users.set(user.account.id, user);

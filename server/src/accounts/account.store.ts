@@ -27,7 +27,8 @@ export abstract class AccountStore {
 
   /**
    * Inserts `account`. If its address has an account already, atomically replaces that account's
-   * password hash and revokes its tokens instead. Returns the stored account.
+   * password hash and revokes its tokens instead. An unchanged hash, as in a repeated confirmation,
+   * revokes nothing. Returns the stored account.
    */
   abstract saveCredentials(account: StoredAccount): Promise<StoredAccount>;
 

@@ -1,5 +1,5 @@
 import { Injectable } from "@nestjs/common";
-import { Op } from "sequelize";
+import { Op, QueryTypes } from "sequelize";
 import { Sequelize } from "sequelize-typescript";
 
 import { RevokedTokenModel } from "../auth/tokens/revoked-token.model.ts";
@@ -18,7 +18,9 @@ import { UserModel } from "./user.model.ts";
 const UPSERT_USER_SQL = `
   INSERT INTO users (id, email, password_hash, created_at)
   VALUES ($id, $email, $passwordHash, $createdAt)
-  ON CONFLICT (email) DO UPDATE SET password_hash = excluded.password_hash`;
+  ON CONFLICT (email) DO UPDATE SET password_hash = excluded.password_hash
+  WHERE users.password_hash <> excluded.password_hash
+  RETURNING id`;
 
 const REVOKE_TOKENS_SQL = `
   WITH revoked AS (DELETE FROM tokens WHERE user_id = $userId RETURNING *)
@@ -38,7 +40,11 @@ export class SequelizeAccountStore implements AccountStore {
 
   saveCredentials(account: StoredAccount): Promise<StoredAccount> {
     return this.sequelize.transaction(async (transaction) => {
-      await this.sequelize.query(UPSERT_USER_SQL, { bind: { ...account }, transaction });
+      const changedRows = await this.sequelize.query(UPSERT_USER_SQL, {
+        bind: { ...account },
+        type: QueryTypes.SELECT,
+        transaction,
+      });
       const user = await UserModel.findOne({
         where: { email: account.email },
         raw: true,
@@ -49,7 +55,7 @@ export class SequelizeAccountStore implements AccountStore {
       if (userId === account.id) {
         const heads = SYNC_COLLECTIONS.map((collection) => ({ userId, collection, ...EMPTY_HEAD }));
         await SyncHeadModel.bulkCreate(heads, { transaction });
-      } else {
+      } else if (changedRows.length > 0) {
         await this.sequelize.query(REVOKE_TOKENS_SQL, { bind: { userId }, transaction });
       }
       return user;

@@ -78,9 +78,6 @@ export class AuthService {
 
   /** Creates the account if `email` has none. The caller must have verified the address. */
   async setPasswordAndSignIn(email: string, passwordHash: string): Promise<SignInResponse> {
-    const stored = await this.accountStore.findByEmail(email);
-    // A repeated confirmation must not revoke the tokens that were issued since the first.
-    if (stored?.passwordHash === passwordHash) return this.createSignInResponse(stored);
     const account = { id: randomUUID(), email, passwordHash, createdAt: new Date() };
     return this.createSignInResponse(await this.accountStore.saveCredentials(account));
   }

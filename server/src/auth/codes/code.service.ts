@@ -48,7 +48,9 @@ export class CodeService {
       return (await verifySecret(stored.passwordHash, password)) ? stored.passwordHash : null;
     }
     const redeemed = { ...stored, ...INITIAL_ATTEMPTS, passwordHash: await hashSecret(password) };
-    return (await this.codeStore.saveRedeemedCode(redeemed)) ? redeemed.passwordHash : null;
+    if (await this.codeStore.saveRedeemedCode(redeemed)) return redeemed.passwordHash;
+    // A concurrent request redeemed or replaced the code. It may have sent the same password.
+    return this.redeemCode(requester, code, password);
   }
 
   revokeCodes(email: string): Promise<void> {
