@@ -27,27 +27,26 @@ const APPEND_REVIEWS_SQL = `
   WITH head AS (
     SELECT cursor, count < ${MAX_REVIEW_COUNT} AS has_capacity FROM sync_heads
     WHERE user_id = $userId AND collection = 'reviews' FOR UPDATE
+  ), batch AS (
+    SELECT head.cursor + position AS sequence, upload.*
+    FROM head, json_to_recordset($rows) AS upload (
+      position int, id uuid, id_hash bigint, kanji_id text, kind text, result text, duration_ms int,
+      xp int, at timestamptz, day date, "order" bigint, session_id uuid, extra_fields text
+    )
+    WHERE head.has_capacity
   ), inserted AS (
     INSERT INTO reviews (
       user_id, sequence,
       id, kanji_id, kind, result, duration_ms, xp, at, day, "order", session_id, extra_fields
     )
-    SELECT $userId, head.cursor + position,
-      id, kanji_id, kind, result, duration_ms, xp, at, day, "order", session_id, extra_fields
-    FROM head, unnest(
-      $id::uuid[], $kanjiId::text[], $kind::text[], $result::text[], $durationMs::int[],
-      $xp::int[], $at::timestamptz[], $day::date[], $order::bigint[], $sessionId::uuid[],
-      $extraFields::json[]
-    ) WITH ORDINALITY AS batch (
-      id, kanji_id, kind, result, duration_ms, xp, at, day, "order", session_id, extra_fields, position
-    )
-    WHERE head.has_capacity
+    SELECT $userId, sequence,
+      id, kanji_id, kind, result, duration_ms, xp, at, day, "order", session_id, extra_fields::json
+    FROM batch
     ON CONFLICT (user_id, id) DO NOTHING
     RETURNING sequence
   ), added AS (
-    SELECT max(sequence) AS cursor, count(*) AS count,
-      sum(($idHash::bigint[])[sequence - head.cursor]) AS checksum
-    FROM inserted, head
+    SELECT max(sequence) AS cursor, count(*) AS count, sum(id_hash) AS checksum
+    FROM inserted JOIN batch USING (sequence)
   ), advanced AS (
     UPDATE sync_heads SET
       cursor = added.cursor,
@@ -64,7 +63,7 @@ export class SequelizeReviewStore implements ReviewStore {
   async appendReviews(userId: string, reviews: Review[]): Promise<boolean> {
     return this.withHead(userId, async () => {
       const [head] = await this.sequelize.query<{ hasCapacity: boolean }>(APPEND_REVIEWS_SQL, {
-        bind: { userId, ...toColumnArrays(reviews) },
+        bind: { userId, rows: JSON.stringify(reviews.map(toUploadRow)) },
         type: QueryTypes.SELECT,
       });
       return head?.hasCapacity;
@@ -97,20 +96,22 @@ async function computeHead(userId: string): Promise<SyncHead> {
   return { cursor: Number(records.at(-1)?.sequence ?? 0), ...addToDigest(EMPTY_DIGEST, ids) };
 }
 
-function toColumnArrays(reviews: Review[]) {
+function toUploadRow(review: Review, index: number) {
   return {
-    id: reviews.map((review) => review.id),
-    idHash: reviews.map((review) => hashId(review.id)),
-    kanjiId: reviews.map((review) => review.kanjiId),
-    kind: reviews.map((review) => review.kind),
-    result: reviews.map((review) => review.result),
-    durationMs: reviews.map((review) => review.durationMs),
-    xp: reviews.map((review) => review.xp),
-    at: reviews.map((review) => review.at),
-    day: reviews.map((review) => review.day),
-    order: reviews.map((review) => review.order),
-    sessionId: reviews.map((review) => review.sessionId),
-    extraFields: reviews.map((review) => getExtraFields(review) ?? null),
+    position: index + 1,
+    id: review.id,
+    id_hash: hashId(review.id),
+    kanji_id: review.kanjiId,
+    kind: review.kind,
+    result: review.result,
+    duration_ms: review.durationMs,
+    xp: review.xp,
+    at: review.at,
+    day: review.day,
+    order: review.order,
+    session_id: review.sessionId,
+    // As text, because json_to_recordset refuses NUL and unpaired surrogates in a nested value.
+    extra_fields: JSON.stringify(getExtraFields(review)),
   };
 }
 
