@@ -30,6 +30,16 @@ describe("tabs", () => {
     },
   );
 
+  test.each([
+    ["18.6", false],
+    ["26.0", Platform.OS === "ios"],
+  ])("on version %s, a large title's bar has isTransparent = %s", async (version, expected) => {
+    const versionSpy = jest.spyOn(Platform, "Version", "get").mockReturnValue(version);
+    await launchApp("/");
+    versionSpy.mockRestore();
+    expect(getScreenProps().headerConfig.backgroundColor === "transparent").toBe(expected);
+  });
+
   test("a page that does not scroll is laid out below its header", async () => {
     await launchApp("/search");
     expect(getScreenProps().headerConfig.translucent).toBe(false);

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
-import { FlatList, Platform, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 
 import { GroupedRow } from "@/components/ui/GroupedRow";
+import { KEYBOARD_DISMISS_MODE } from "@/components/ui/keyboard";
 import { Section } from "@/components/ui/Section";
 import { GAP } from "@/constants/layout";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
@@ -11,9 +12,6 @@ import { KanjiResultRow } from "./KanjiResultRow";
 import { OtherKanjiRow } from "./OtherKanjiRow";
 import type { ResultRow } from "./result-rows";
 import { WordRow } from "./WordRow";
-
-/** On the web "on-drag" blurs the field at any scroll, also when a keystroke shortens the list. */
-const KEYBOARD_DISMISS_MODE = Platform.OS === "web" ? "none" : "on-drag";
 
 interface ResultListProps {
   rows: readonly ResultRow[];

@@ -2,6 +2,7 @@ import type { KanjiSummary } from "@sumizora/core";
 import { Fragment, type ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
+import { KEYBOARD_DISMISS_MODE } from "@/components/ui/keyboard";
 import { CARD_RADIUS, GAP, GUTTER } from "@/constants/layout";
 import { useCardContentWidth } from "@/hooks/useCardContentWidth";
 import { useIsLargeText } from "@/hooks/useIsLargeText";
@@ -41,6 +42,7 @@ export function KanjiGrid({ items, renderTile, header, heading, footer }: KanjiG
       windowSize={5}
       showsVerticalScrollIndicator={false}
       automaticallyAdjustKeyboardInsets
+      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <>

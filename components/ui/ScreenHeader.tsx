@@ -1,8 +1,9 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { GAP } from "@/constants/layout";
+import { useTheme } from "@/hooks/useTheme";
 import { navigateBack } from "@/services/navigation";
 
 import { IconButton } from "./IconButton";
@@ -22,6 +23,7 @@ export function ScreenHeader({
   trailing,
   isContentFixed,
 }: ScreenHeaderProps & { isContentFixed: boolean }) {
+  const { colors } = useTheme();
   const leading = exit === "close" && (
     <IconButton icon="close" label="Close" onPress={navigateBack} />
   );
@@ -30,6 +32,7 @@ export function ScreenHeader({
       options={{
         title,
         headerLargeTitleEnabled: !exit,
+        headerStyle: needsHeaderBackground() ? { backgroundColor: colors.page } : undefined,
         // iOS lays content out under a large title, and only a scroll view insets itself.
         headerTransparent: isContentFixed ? false : undefined,
         headerLeft: leading ? () => <View style={{ marginRight: GAP }}>{leading}</View> : undefined,
@@ -40,6 +43,11 @@ export function ScreenHeader({
       }}
     />
   );
+}
+
+/** A large title's bar is transparent. Only iOS 26 blurs what is under it, and a colour hides its title. */
+function needsHeaderBackground(): boolean {
+  return Platform.OS === "ios" && parseInt(Platform.Version, 10) < 26;
 }
 
 /** The app's buttons have their own background, so iOS 26 must not add its glass one. */

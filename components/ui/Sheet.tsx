@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from "react";
-import { ScrollView, View } from "react-native";
+import { Platform, ScrollView, StyleSheet, View } from "react-native";
 
 import { COLUMN_STYLE, GAP } from "@/constants/layout";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
@@ -21,10 +21,15 @@ export function Sheet({ title, children }: SheetProps) {
       nestedScrollEnabled
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={COLUMN_STYLE}
+      contentContainerStyle={styles.content}
     >
       <SheetHeader title={title} onClose={navigateBack} />
       <View style={{ gap: GAP, paddingBottom: bottom }}>{children}</View>
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  // Android passes a drag on to the sheet only while the content overflows.
+  content: { ...COLUMN_STYLE, minHeight: Platform.OS === "android" ? "101%" : undefined },
+});

@@ -12,3 +12,6 @@ export const KEY_PRESS_PROPS = {
     if (!repeat) currentTarget.click();
   },
 };
+
+/** "on-drag" would blur the field at any scroll, also when a keystroke shortens the list. */
+export const KEYBOARD_DISMISS_MODE = "none";
