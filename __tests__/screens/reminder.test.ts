@@ -35,6 +35,12 @@ jest.mock("expo", () => {
   return { ...expo, requireNativeModule };
 });
 
+// jest-expo reports a fixed time zone, whereas a phone's agrees with that of `Date`.
+jest.mock("expo-localization", () => ({
+  ...jest.requireActual("expo-localization"),
+  getCalendars: () => [{ timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone }],
+}));
+
 beforeEach(() => {
   resetNotificationCenter();
   jest.mocked(AppState.addEventListener).mockClear();

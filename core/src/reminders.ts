@@ -1,4 +1,6 @@
+import { fromZonedTime } from "date-fns-tz/fromZonedTime";
 import { addDays } from "date-fns/addDays";
+import { parseISO } from "date-fns/parseISO";
 import { set } from "date-fns/set";
 
 import type { KanjiSummary } from "./catalogue/index.ts";
@@ -27,16 +29,19 @@ interface ReminderOptions extends Pick<Calendar, "activityByDate"> {
   time: TimeOfDay;
   /** The zone of the study day, which may differ from the device's. */
   timeZone: string;
+  /** Hermes keeps the zone of its launch for `Date`, so the current one is passed in. */
+  deviceTimeZone: string;
   /** The next lessons, in order. */
   lessons: readonly KanjiSummary[];
 }
 
 /** Returns a reminder for each day of the coming week that has no study yet. */
 export function planReminders(options: ReminderOptions): Reminder[] {
-  const { now, time, timeZone, activityByDate, lessons } = options;
+  const { now, time, timeZone, deviceTimeZone, activityByDate, lessons } = options;
+  const today = parseISO(getLocalDate(now, deviceTimeZone));
   const text = formatReminderText(lessons);
   return Array.from({ length: REMINDER_COUNT + 1 }, (_, dayOffset) =>
-    setTimeOfDay(addDays(now, dayOffset), time).getTime(),
+    getEpochTime(setTimeOfDay(addDays(today, dayOffset), time), deviceTimeZone),
   )
     .filter((at) => at >= now + MIN_LEAD_MS)
     .slice(0, REMINDER_COUNT)
@@ -46,6 +51,11 @@ export function planReminders(options: ReminderOptions): Reminder[] {
 
 export function setTimeOfDay(date: Date, { hours, minutes }: TimeOfDay): Date {
   return set(date, { hours, minutes, seconds: 0, milliseconds: 0 });
+}
+
+/** Hermes rejects some valid zones. Like `getLocalDate`, this then uses the zone of `Date`. */
+function getEpochTime(clockTime: Date, timeZone: string): number {
+  return fromZonedTime(clockTime, timeZone).getTime() || clockTime.getTime();
 }
 
 function formatReminderText(lessons: readonly KanjiSummary[]) {

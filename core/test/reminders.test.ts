@@ -18,6 +18,7 @@ function plan({
     now: new Date(now).getTime(),
     time: { hours: 19, minutes: 30 },
     timeZone: "Europe/London",
+    deviceTimeZone: "Europe/London",
     activityByDate: new Map(studiedDates.map((date) => [date, { reviews: 1 }])),
     lessons: lessonIds.map((id) => itemsById.get(id)),
     ...options,
@@ -41,6 +42,14 @@ test("a day with study is skipped", () => {
 test("the study day follows the learner's time zone, not the device's", () => {
   // 19:30 in London is already 11 January in Tokyo.
   expect(listDays(plan({ timeZone: "Asia/Tokyo", studiedDates: ["2026-01-10"] }))).toContain(10);
+});
+
+test.each([
+  ["Asia/Tokyo", "2026-01-10T19:30+09:00"],
+  ["America/Los_Angeles", "2026-01-10T19:30-08:00"],
+  ["Rejected/Zone", "2026-01-10T19:30Z"],
+])("with deviceTimeZone %s, the first is at %s", (deviceTimeZone, expected) => {
+  expect(plan({ deviceTimeZone })[0].at).toBe(Date.parse(expected));
 });
 
 test("the time of day holds across a change of the clocks", () => {

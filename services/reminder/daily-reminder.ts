@@ -47,7 +47,8 @@ export function createDailyReminder(notifier: Notifier, context: ReminderContext
     const { activityByDate } = buildCalendar(days, { now, timeZone });
     const lessonOptions = { ...getStudyScope(context), ...lessonChoices.store.getState() };
     const lessons = selectLessons(dailySize, lessonOptions);
-    return planReminders({ now, time, timeZone, activityByDate, lessons });
+    const deviceTimeZone = ports.clock.getTimeZone();
+    return planReminders({ now, time, timeZone, deviceTimeZone, activityByDate, lessons });
   }
 
   function updateSchedule(): void {
