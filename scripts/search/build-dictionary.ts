@@ -1,13 +1,8 @@
 import { stripReadingMarks } from "../../core/src/catalogue/readings.ts";
-import { compareStrings } from "../../core/src/compare-strings.ts";
-import { packIntegers, packWideIntegers } from "../../core/src/search/packed-integers.ts";
-import {
-  CELL_SEPARATOR,
-  type DictionaryData,
-  ROW_SEPARATOR,
-} from "../../core/src/search/words/dictionary.ts";
+import { type DictionaryData, encodeWordRow } from "../../core/src/search/words/dictionary.ts";
 import { getKanaSpellingCost } from "../../core/src/search/words/lattice.ts";
-import { WORD_CLASSES } from "../../core/src/search/words/types.ts";
+import { buildSortedTable, type Row } from "../../core/src/search/words/sorted-table.ts";
+import type { SearchRow } from "./files.ts";
 import type { SearchTables } from "./tables.ts";
 import type { SearchWord } from "./vocabulary.ts";
 
@@ -37,16 +32,10 @@ function getSpellingCost(word: SearchWord): number {
   return isUnusualSpelling ? cost + SPELLING_COSTS.usuallyKana : cost;
 }
 
-function formatRow(cells: readonly (string | number)[]): string {
-  return cells.map((cell) => String(cell).replace(/[|^]/g, " ")).join(CELL_SEPARATOR);
-}
-
 /** Lists the ways that `word` may appear in text. `preferredReading` is from its table, if any. */
-function listPostings(word: SearchWord, preferredReading: string | undefined) {
-  const { text, reading, gloss, wordClass, rarity, isUsuallyKana } = word;
-  const formatEntry = (spelling: string) =>
-    formatRow([WORD_CLASSES.indexOf(wordClass), spelling, reading, gloss]);
-  const postings = [];
+function listWordRows(word: SearchWord, preferredReading: string | undefined): Row[] {
+  const { text, reading, rarity, isUsuallyKana } = word;
+  const rows: Row[] = [];
 
   if (preferredReading !== "") {
     const isSecondary = preferredReading !== undefined || word.isSecondary;
@@ -54,13 +43,18 @@ function listPostings(word: SearchWord, preferredReading: string | undefined) {
       reading === preferredReading
         ? SPELLING_COSTS.preferred
         : getSpellingCost(word) + (isSecondary ? SPELLING_COSTS.secondary : 0);
-    postings.push({ key: text, entry: formatEntry(text), cost });
+    rows.push(encodeWordRow(text, { ...word, cost }));
   }
   if (rarity !== undefined && text !== reading && !isRareName(word)) {
     const cost = getKanaSpellingCost(reading, rarity, isUsuallyKana);
-    postings.push({ key: reading, entry: formatEntry(isUsuallyKana ? reading : text), cost });
+    rows.push(encodeWordRow(reading, { ...word, text: isUsuallyKana ? reading : text, cost }));
   }
-  return postings;
+  return rows;
+}
+
+function createKanjiRow({ kanji, on, kun, meanings }: SearchRow<"kanji">): Row {
+  const readings = [on, kun].filter(Boolean).map(stripReadingMarks).join("、");
+  return [kanji, readings, meanings.replaceAll(";", ",")];
 }
 
 export function buildDictionary(
@@ -68,31 +62,11 @@ export function buildDictionary(
   tables: SearchTables,
 ): DictionaryData {
   const preferredReadings = new Map(tables.preferredReadings.map((row) => [row.word, row.reading]));
-  const postings = words
+  const wordRows = words
     .filter((word) => word.isLexeme)
-    .flatMap((word) => listPostings(word, preferredReadings.get(formatAffix(word))))
-    .sort((a, b) => compareStrings(a.key, b.key));
-  const entryIndexes = new Map(
-    Array.from(new Set(postings.map(({ entry }) => entry)), (entry, index) => [entry, index]),
-  );
-  return {
-    keys: postings.map(({ key }) => key).join(ROW_SEPARATOR),
-    postings: postings
-      .map(
-        ({ entry, cost }) =>
-          packWideIntegers([entryIndexes.get(entry)!]) + packIntegers([Math.round(cost)]),
-      )
-      .join(""),
-    entries: [...entryIndexes.keys()].join(ROW_SEPARATOR),
-    otherKanji: tables.kanji
-      .filter((row) => row.grade === "")
-      .map(({ kanji, on, kun, meanings }) => {
-        const readings = [on, kun].filter(Boolean).map(stripReadingMarks).join("、");
-        return formatRow([kanji, readings, meanings.replaceAll(";", ",")]);
-      })
-      .sort()
-      .join(ROW_SEPARATOR),
-  };
+    .flatMap((word) => listWordRows(word, preferredReadings.get(formatAffix(word))));
+  const kanjiRows = tables.kanji.filter((row) => row.grade === "").map(createKanjiRow);
+  return { words: buildSortedTable(wordRows), otherKanji: buildSortedTable(kanjiRows) };
 }
 
 /** Marks where an affix attaches, as the table of preferred readings does: 〜人. */

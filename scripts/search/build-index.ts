@@ -114,5 +114,5 @@ export function buildSearchData(
 
 /** Returns text that has every character of a word or a variant, for the font to cover. */
 export function listShownCharacters({ index, dictionary }: SearchData): string {
-  return dictionary.keys + Object.keys(index.itemIndexesByCharacter).join("");
+  return dictionary.words.blocks.join("") + Object.keys(index.itemIndexesByCharacter).join("");
 }

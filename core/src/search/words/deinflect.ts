@@ -1,4 +1,4 @@
-import { CONJUGATIONS, type StemName } from "./conjugations.ts";
+import { type Conjugation, CONJUGATIONS, type StemName } from "./conjugations.ts";
 import { ENDINGS } from "./endings.ts";
 import type { WordClass } from "./types.ts";
 
@@ -20,6 +20,11 @@ interface Rule {
   conjugatesAs?: WordClass;
 }
 
+interface RuleIndex {
+  rulesByEnding: Map<string, Rule[]>;
+  maxEndingLength: number;
+}
+
 /** 食べさせられたくなかった has five. */
 const MAX_FORM_COUNT = 6;
 
@@ -37,66 +42,53 @@ export function getFormsCost(forms: readonly string[]): number {
   return forms.reduce((sum, form) => sum + (WEAK_FORM_COSTS[form] ?? FORM_COST), 0);
 }
 
-function listRules(): Rule[] {
-  return CONJUGATIONS.flatMap(({ wordClass, dictionaryEnding, stems }) =>
-    Object.entries(stems).flatMap(([stemName, stem]) =>
-      stem === undefined
-        ? []
-        : ENDINGS[stemName as StemName].map(([text, form, conjugatesAs]) => ({
-            inflectedEnding: stem + text,
-            dictionaryEnding,
-            wordClass,
-            form,
-            conjugatesAs,
-          })),
-    ),
+function listRules({ wordClass, dictionaryEnding, stems }: Conjugation): Rule[] {
+  return Object.entries(stems).flatMap(([stemName, stem]) =>
+    stem === undefined
+      ? []
+      : ENDINGS[stemName as StemName].map(([text, form, conjugatesAs]) => ({
+          inflectedEnding: stem + text,
+          dictionaryEnding,
+          wordClass,
+          form,
+          conjugatesAs,
+        })),
   );
 }
 
-/** A trie of the inflected endings, read from their last character. */
-interface RuleNode {
-  rules: Rule[];
-  children: Map<string, RuleNode>;
-}
-
-function buildRuleTrie(): RuleNode {
-  const root: RuleNode = { rules: [], children: new Map() };
-  for (const rule of listRules()) {
-    let node = root;
-    for (const character of [...rule.inflectedEnding].reverse()) {
-      const child = node.children.get(character) ?? { rules: [], children: new Map() };
-      node.children.set(character, child);
-      node = child;
-    }
-    node.rules.push(rule);
+function buildRuleIndex(): RuleIndex {
+  const rulesByEnding = new Map<string, Rule[]>();
+  let maxEndingLength = 0;
+  for (const rule of CONJUGATIONS.flatMap(listRules)) {
+    const rules = rulesByEnding.get(rule.inflectedEnding);
+    if (rules) rules.push(rule);
+    else rulesByEnding.set(rule.inflectedEnding, [rule]);
+    maxEndingLength = Math.max(maxEndingLength, rule.inflectedEnding.length);
   }
-  return root;
+  return { rulesByEnding, maxEndingLength };
 }
 
-let ruleTrie: RuleNode | undefined;
+let ruleIndex: RuleIndex | undefined;
 
-function findRules(text: string): Rule[] {
-  const rules: Rule[] = [];
-  let node: RuleNode | undefined = (ruleTrie ??= buildRuleTrie());
-  for (let offset = text.length - 1; node; offset--) {
-    rules.push(...node.rules);
-    node = node.children.get(text.charAt(offset));
-  }
-  return rules;
-}
-
+/** Undoes each ending that `text` may have, shortest first. `outer` is what produced `text`. */
 function undoEnding(text: string, outer?: Deinflection): Deinflection[] {
-  return findRules(text)
-    .filter((rule) => !outer || rule.conjugatesAs === outer.wordClass)
-    .map(({ inflectedEnding, dictionaryEnding, wordClass, form }) => {
-      const rootLength = text.length - inflectedEnding.length;
-      return {
-        text: text.slice(0, rootLength) + dictionaryEnding,
-        wordClass,
-        forms: outer ? [form, ...outer.forms] : [form],
-        rootLength: Math.min(rootLength, outer?.rootLength ?? rootLength),
-      };
-    });
+  const { rulesByEnding, maxEndingLength } = (ruleIndex ??= buildRuleIndex());
+  const minRootLength = Math.max(0, text.length - maxEndingLength);
+  const deinflections: Deinflection[] = [];
+  for (let rootLength = text.length; rootLength >= minRootLength; rootLength--) {
+    const rules = rulesByEnding.get(text.slice(rootLength));
+    if (!rules) continue;
+    for (const rule of rules) {
+      if (outer && rule.conjugatesAs !== outer.wordClass) continue;
+      deinflections.push({
+        text: text.slice(0, rootLength) + rule.dictionaryEnding,
+        wordClass: rule.wordClass,
+        forms: outer ? [rule.form, ...outer.forms] : [rule.form],
+        rootLength: outer ? Math.min(rootLength, outer.rootLength) : rootLength,
+      });
+    }
+  }
+  return deinflections;
 }
 
 /**

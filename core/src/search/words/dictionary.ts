@@ -1,21 +1,13 @@
-import { readInteger, readWideInteger } from "../packed-integers.ts";
+import { findRows, type Row, type SortedTable } from "./sorted-table.ts";
 import { type Lexicon, type LexiconEntry, WORD_CLASSES } from "./types.ts";
 
-/** What `npm run content` builds for reading text. Each field but `postings` is a list of lines. */
+/** What `npm run content` builds for reading text. */
 export interface DictionaryData {
-  /** Spellings and readings, sorted. A key occurs once for each word that it may mean. */
-  keys: string;
-  /** For each key, the packed index of its entry (two units) and its packed cost. */
-  postings: string;
-  /** An index into WORD_CLASSES, a spelling, a reading and a gloss. */
-  entries: string;
+  /** A row for each word that a spelling or a reading may mean. */
+  words: SortedTable;
   /** A kanji outside the course, its readings and its meanings. */
-  otherKanji: string;
+  otherKanji: SortedTable;
 }
-
-const POSTING_LENGTH = 3;
-export const ROW_SEPARATOR = "|";
-export const CELL_SEPARATOR = "^";
 
 /** A kanji that is not among the jōyō kanji. */
 export interface OtherKanji {
@@ -29,51 +21,38 @@ export interface Dictionary {
   describeKanji(character: string): OtherKanji | undefined;
 }
 
-/** Returns the index of the first of the sorted `values` that is not less than `value`. */
-function findLowerBound(values: readonly string[], value: string): number {
-  let low = 0;
-  let high = values.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (values[middle]! < value) low = middle + 1;
-    else high = middle;
-  }
-  return low;
+/** Omits the spelling or the reading where it equals `key`. */
+export function encodeWordRow(key: string, entry: LexiconEntry): Row {
+  return [
+    key,
+    entry.text === key ? "" : entry.text,
+    entry.reading === key ? "" : entry.reading,
+    entry.gloss,
+    String(WORD_CLASSES.indexOf(entry.wordClass)),
+    String(Math.round(entry.cost)),
+  ];
 }
 
-function openDictionary(data: DictionaryData): Dictionary {
-  const keys = data.keys.split(ROW_SEPARATOR);
-  const entries = data.entries.split(ROW_SEPARATOR);
-  const otherKanji = data.otherKanji.split(ROW_SEPARATOR);
-
-  function readEntry(keyIndex: number): LexiconEntry {
-    const offset = keyIndex * POSTING_LENGTH;
-    const entry = entries[readWideInteger(data.postings, offset)]!;
-    const [classIndex, text = "", reading = "", gloss = ""] = entry.split(CELL_SEPARATOR);
-    const cost = readInteger(data.postings, offset + 2);
-    return { text, reading, gloss, wordClass: WORD_CLASSES[Number(classIndex)]!, cost };
-  }
-
+function decodeWordRow([key, text, reading, gloss = "", classIndex, cost]: Row): LexiconEntry {
   return {
-    lexicon(text) {
-      const matches: LexiconEntry[] = [];
-      for (let index = findLowerBound(keys, text); keys[index] === text; index++) {
-        matches.push(readEntry(index));
-      }
-      return matches;
-    },
-    describeKanji(character) {
-      const row = otherKanji[findLowerBound(otherKanji, character)] ?? "";
-      const [rowCharacter, readings = "", meaning = ""] = row.split(CELL_SEPARATOR);
-      return rowCharacter === character ? { character, readings, meaning } : undefined;
-    },
+    text: text || key,
+    reading: reading || key,
+    gloss,
+    wordClass: WORD_CLASSES[Number(classIndex)]!,
+    cost: Number(cost),
   };
 }
 
-let dictionary: Dictionary | undefined;
-
-/** On the web the first call is a download, so a failure is not memoised. */
+/** On the web the first call is a download. */
 export async function loadDictionary(): Promise<Dictionary> {
-  const { default: data } = await import("../../../data/dictionary.js");
-  return (dictionary ??= openDictionary(data));
+  const { words, otherKanji } = (await import("../../../data/dictionary.js")).default;
+  return {
+    lexicon: (text) => findRows(words, text).map(decodeWordRow),
+    describeKanji(character) {
+      const [row] = findRows(otherKanji, character);
+      if (!row) return undefined;
+      const [, readings = "", meaning = ""] = row;
+      return { character, readings, meaning };
+    },
+  };
 }

@@ -50,8 +50,9 @@ function listWordTokens(window: string, offset: number, lexicon: Lexicon): Token
       if (!deinflection && FUNCTION_WORDS.has(word)) {
         tokens.push({ start, end, type: "functionWord", cost: TOKEN_COSTS.functionWord });
       }
-      for (const { wordClass, cost, ...headword } of lexicon(word)) {
-        if (deinflection && wordClass !== deinflection.wordClass) continue;
+      for (const entry of lexicon(word)) {
+        if (deinflection && entry.wordClass !== deinflection.wordClass) continue;
+        const { wordClass, cost, ...headword } = entry;
         const totalCost = TOKEN_COSTS.word + cost + getFormsCost(forms);
         const match = { headword, forms };
         const isHiragana = HIRAGANA_ONLY.test(word);
