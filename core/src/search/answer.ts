@@ -1,16 +1,15 @@
 import { getWordId } from "../catalogue/words.ts";
 import { parseWordEntry, readEntry } from "./entries.ts";
 import { findMatches, isQueryTooLong } from "./find.ts";
-import { normalizeText } from "./normalize.ts";
 import { spellInKana, toReadingKey } from "./reading-key.ts";
 import type { WordHit } from "./result-list.ts";
 import type { SearchIndex } from "./search-index.ts";
 import type { SearchAnswer } from "./types.ts";
-import { deinflect, getFormsCost } from "./words/deinflect.ts";
+import { canInflect, deinflect, getFormsCost } from "./words/deinflect.ts";
 import type { WordClass, WordMatch } from "./words/types.ts";
 
-/** For the whole query, or for each word of a phrase. */
-const MAX_WORD_COUNTS = { query: 4, phraseWord: 1 };
+/** For a query of one word. A phrase gets the best match of each of its words. */
+const MAX_WORD_COUNT = 4;
 
 const KANJI = /[\u3400-\u9fff\uf900-\ufaff]|[\ud840-\ud8bf][\udc00-\udfff]/g;
 /** A kanji that touches another kanji, kana, a digit or 々 is part of a word. */
@@ -20,6 +19,7 @@ const WRITTEN_WORD = new RegExp(
 
 /** Returns the inflections that turn the word read as `reading` into `typedText`, if any do. */
 function findForms(typedText: string, reading: string, wordClass: WordClass): readonly string[] {
+  if (!canInflect(wordClass)) return [];
   const typedKana = spellInKana(toReadingKey(typedText));
   const kana = spellInKana(toReadingKey(reading));
   if (typedKana === "" || typedKana === kana) return [];
@@ -36,15 +36,23 @@ export function readWordHit(index: SearchIndex, hit: WordHit): WordMatch {
   return { headword, forms: findForms(hit.typedText, headword.reading, wordClass) };
 }
 
+/** Decodes only as many of `hits` as it takes to find `maxCount` different words. */
+function readFirstWords(index: SearchIndex, hits: readonly WordHit[], maxCount: number) {
+  const wordsById = new Map<string, WordMatch>();
+  for (const hit of hits) {
+    if (wordsById.size === maxCount) break;
+    const word = readWordHit(index, hit);
+    const id = getWordId(word.headword.text, word.headword.reading);
+    if (!wordsById.has(id)) wordsById.set(id, word);
+  }
+  return [...wordsById.values()];
+}
+
 function selectWords(index: SearchIndex, wordHits: readonly WordHit[]): WordMatch[] {
   const typedTexts = wordHits.map((hit) => ("headword" in hit ? hit.headword.text : hit.typedText));
-  const distinctTexts = [...new Set(typedTexts)];
-  const maxCount = distinctTexts.length > 1 ? MAX_WORD_COUNTS.phraseWord : MAX_WORD_COUNTS.query;
-  const words = distinctTexts.flatMap((typedText) => {
-    const hits = wordHits.filter((_, rank) => typedTexts[rank] === typedText);
-    return removeRepeatedWords(hits.map((hit) => readWordHit(index, hit))).slice(0, maxCount);
-  });
-  return removeRepeatedWords(words);
+  if (new Set(typedTexts).size <= 1) return readFirstWords(index, wordHits, MAX_WORD_COUNT);
+  const bestHits = wordHits.filter((_, rank) => typedTexts.indexOf(typedTexts[rank]!) === rank);
+  return removeRepeatedWords(bestHits.map((hit) => readWordHit(index, hit)));
 }
 
 /** Keeps the first match of each headword. */
@@ -57,7 +65,7 @@ export function removeRepeatedWords(matches: readonly WordMatch[]): WordMatch[] 
 export function answerQuery(index: SearchIndex, query: string): SearchAnswer {
   const { results, wordHits, filters = [] } = findMatches(index, query);
   const text = isQueryTooLong(query) || filters.length > 0 ? "" : query.normalize("NFKC");
-  const typedKanji = [...new Set(normalizeText(text).match(KANJI))];
+  const typedKanji = [...new Set(text.match(KANJI))];
   return {
     results,
     words: selectWords(index, wordHits),

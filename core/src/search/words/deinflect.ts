@@ -37,6 +37,12 @@ const WEAK_FORM_COSTS: Record<string, number> = {
   "with する": 30,
 };
 
+const INFLECTING_CLASSES = new Set(CONJUGATIONS.map(({ wordClass }) => wordClass));
+
+export function canInflect(wordClass: WordClass): boolean {
+  return INFLECTING_CLASSES.has(wordClass);
+}
+
 /** Returns how unlikely a word is to have all of `forms`. */
 export function getFormsCost(forms: readonly string[]): number {
   return forms.reduce((sum, form) => sum + (WEAK_FORM_COSTS[form] ?? FORM_COST), 0);
