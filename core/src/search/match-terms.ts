@@ -1,4 +1,5 @@
 import { formatRomaji } from "../catalogue/readings.ts";
+import { combinePatterns } from "./combine-patterns.ts";
 import { PENALTIES } from "./costs.ts";
 import { DEGREE_SUFFIX, getBaseForms, INFLECTION_SUFFIX, toMeaningKey } from "./english.ts";
 import { readEntry } from "./entries.ts";
@@ -10,7 +11,14 @@ import { findCorrections } from "./typos.ts";
 import { deinflect, getFormsCost } from "./words/deinflect.ts";
 
 /** Spellings that are common in English and occur in no reading. */
-const NOT_ROMAJI = /l(?!t)|c[^yhc]|r[^aiueoyhc]|[bdfgkpt][hr]|s[kmnptw]|v/;
+const NOT_ROMAJI = combinePatterns([
+  /v/,
+  /l(?!t)/, // "ltu" types っ
+  /c[^yhc]/,
+  /r[^aiueoyhc]/,
+  /[bdfgkpt][hr]/,
+  /s[kmnptw]/,
+]);
 
 function collectMeaning({ meanings }: SearchIndex, key: string, postings: Postings): void {
   collectPrefix(meanings, key, postings);

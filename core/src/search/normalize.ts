@@ -2,9 +2,16 @@
 const INVISIBLE = /[\u00ad\u200b-\u200f\u2060\ufeff]|[\ufe00-\ufe0f]|\udb40[\udd00-\uddef]/g;
 const APOSTROPHES = /[‘’ʼ`]/g;
 
-/** Emoji, and all but Latin letters, digits, apostrophes, kana, radicals, strokes and kanji. */
-const SEPARATORS =
-  /(?:[\ud800-\ud83f\ud8c0-\udbff][\udc00-\udfff]|[^a-z0-9'à-öø-žぁ-ゖァ-ヺー\u2e80-\u2eff\u31c0-\u31ef\u3400-\u9fff\ud800-\udfff\uf900-\ufaff])+/g;
+const WORD_CHARACTERS = [
+  "a-z0-9'à-öø-ž",
+  "ぁ-ゖァ-ヺー",
+  "\\u2e80-\\u2eff\\u31c0-\\u31ef", // Radicals and strokes
+  "\\u3400-\\u9fff\\uf900-\\ufaff", // Kanji
+  "\\ud800-\\udfff", // Surrogates
+].join("");
+/** A surrogate pair outside the two planes of kanji, such as an emoji. */
+const ASTRAL_SYMBOL = /[\ud800-\ud83f\ud8c0-\udbff][\udc00-\udfff]/;
+const SEPARATORS = new RegExp(`(?:${ASTRAL_SYMBOL.source}|[^${WORD_CHARACTERS}])+`, "g");
 
 /** An apostrophe is significant only inside a word (one's) or after n (kin'). */
 const QUOTES = /(^| )'+|([^n])'+(?= |$)/g;

@@ -9,6 +9,8 @@
  * おお and おう sound the same, and both are ou.
  */
 
+import { combinePatterns } from "./combine-patterns.ts";
+
 const VOWELS = "aiueo";
 
 /** Each row is in the order of VOWELS. A space is a syllable that does not exist. */
@@ -60,8 +62,8 @@ for (const [romaji, characters] of Object.entries(OTHER_CHARACTERS)) {
   for (const character of characters) ROMAJI_BY_CHARACTER.set(character, romaji);
 }
 
-/** A spelling followed by `$` is a syllable whose vowel is not typed yet. */
-const OTHER_SPELLING = /s[hi]|t(?:i|su|s$)|zi|c(?:ch|[hy]|c?$)|jy?|d(?:[iuy]|zu|z$)|f(?:u|$)/;
+/** The keys of KEY_SPELLINGS. One followed by `$` is a syllable whose vowel is not typed yet. */
+const OTHER_SPELLING = /sh|si|ti|tsu|ts$|zi|cch|ch|cy|cc$|c$|jy|j|di|du|dy|dzu|dz$|fu|f$/;
 
 // prettier-ignore
 const KEY_SPELLINGS: Record<string, string> = {
@@ -73,15 +75,24 @@ const KEY_SPELLINGS: Record<string, string> = {
   f: "hu", fu: "hu",
 };
 
-/** Romaji that none of the replacements would change. */
-const PLAIN_SYLLABLES =
-  /^[aiueo]?(?:[kgnhbpmrwy][aiueo]|[stz][aueo]|d[aeo]|[aiue_]|[kgsztnhbpmr]y[aiuo]|n')*[kgsztdnbpmrwy]?$/;
+const PLAIN_SYLLABLE = combinePatterns([
+  /[kgnhbpmrwy][aiueo]/,
+  /[stz][aueo]/,
+  /d[aeo]/,
+  /[aiue_]/, // A bare o may be the second half of a long vowel.
+  /[kgsztnhbpmr]y[aiuo]/,
+  /n'/,
+]);
+/** Romaji that no replacement would change: any first vowel, syllables, and a half-typed one. */
+const PLAIN_SYLLABLES = new RegExp(`^[aiueo]?(?:${PLAIN_SYLLABLE.source})*[kgsztdnbpmrwy]?$`);
 
 const NOT_ASCII = /[^ -z]/;
 const SMALL_Y = /y?iY/g;
-const DOUBLED_CONSONANT = /[xl]tu|([kgsztdhbp])(?=\1)/g;
+/** The first of two equal consonants, or an input method's spelling of っ. */
+const DOUBLED_CONSONANT = /([kgsztdhbp])(?=\1)|xtu|ltu/g;
+/** "nn" or "n" that starts no syllable, or the m of "shimbun". */
 const SYLLABIC_N = /nn(?![aiueoy])'?|n(?=[^aiueoy'])|m(?=[bpm])/g;
-const LONG_O = /o(?:o|h(?![aiueoy]))/g;
+const LONG_O = /oo|oh(?![aiueoy])/g;
 
 function transliterate(text: string): string {
   const { length } = text;

@@ -1,6 +1,7 @@
 import type { SearchIndex } from "../search-index.ts";
 import type { SearchFilter } from "../types.ts";
 import { replaceNumberWords } from "./number-words.ts";
+import { collapseSpaces, compilePhrases } from "./phrases.ts";
 
 /** KANJIDIC's grade for the jōyō kanji that are taught after the six years of primary school. */
 export const SECONDARY_SCHOOL_GRADE = 8;
@@ -9,17 +10,28 @@ const LAST_PRIMARY_GRADE = 6;
 /** Rules out nearly every other query at the cost of one test. */
 const FILTER_HINT = /\d|stroke|grade|level|jlpt|school kanji/;
 
-/** The one group that matches holds the value. An earlier pattern claims a number first. */
+/**
+ * These see numbers as `replaceNumberWords` writes them, and capture the filter's value. An earlier
+ * pattern claims a number first.
+ */
 const FILTER_PATTERNS: [SearchFilter["type"], RegExp][] = [
-  ["level", /\b(?:(?:jlpt ?)?(?:level )?n|jlpt(?: level)?|level) ?([1-5])\b(?: level)?/],
-  ["strokes", /\b(\d{1,2}) ?(?:strokes?\b|画(?= |$))/],
-  ["grade", /\bgrade ?([1-9])\b|\b([1-9])th grader?s?\b|^小学?([1-6])(?:年生?)?(?= |$)/],
-  ["strokes", /\bstrokes?(?: count)? ?(\d{1,2})\b/],
+  ["level", /\b(?:jlpt ?)?(?:level )?n ?([1-5])\b(?: level)?/], // n4, jlpt n4, n4 level
+  ["level", /\b(?:jlpt level|jlpt|level) ?([1-5])\b(?: level)?/], // jlpt 4, level 4
+  ["strokes", /\b(\d\d?) ?strokes?\b/], // 8 strokes
+  ["strokes", /\b(\d\d?) ?画(?= |$)/], // 8画
+  ["grade", /\b([1-9])th grader?s?\b/], // 4th grade, 4th graders
+  ["grade", /\bgrade ?([1-9])\b/], // grade 4
+  ["grade", /^小学?([1-6])(?:年生|年)?(?= |$)/], // 小4, 小学4年生
+  ["strokes", /\bstrokes?(?: count)? ?(\d\d?)\b/], // strokes 8, stroke count 8
 ];
-const PRIMARY_SCHOOL = /\b(?:elementary|primary)(?: school)?/;
-const SECONDARY_SCHOOL = /\b(?:secondary|middle|(?:junior )?high) school kanji/;
+const PRIMARY_SCHOOL = compilePhrases(["(elementary|primary) [school]"]);
+const SECONDARY_SCHOOL = compilePhrases(["(secondary|middle|junior high|high) school kanji"]);
 /** What joins a filter to a query: "all N5 kanji with 8 strokes". */
-const CONNECTIVES = /\b(?:kanjis?|characters?|list|all|with|and|in|of|for|jlpt)\b|の?漢字/g;
+const CONNECTIVES = compilePhrases([
+  "(kanji|kanjis|character|characters|list|jlpt)",
+  "(all|with|and|in|of|for)",
+]);
+const JAPANESE_CONNECTIVES = /の?漢字/g;
 
 interface FilteredQuery {
   filters: SearchFilter[];
@@ -27,8 +39,13 @@ interface FilteredQuery {
   text: string;
 }
 
-function collapseSpaces(text: string): string {
-  return text.replace(/ +/g, " ").trim();
+function removeConnectives(text: string): string {
+  return collapseSpaces(text.replace(CONNECTIVES, "").replace(JAPANESE_CONNECTIVES, ""));
+}
+
+function parseFilterValue(type: SearchFilter["type"], digits: string): number {
+  const value = Number(digits);
+  return type === "grade" && value > LAST_PRIMARY_GRADE ? SECONDARY_SCHOOL_GRADE : value;
 }
 
 /** Separates the filters of normalized `query` from the rest. Returns undefined if it has none. */
@@ -41,18 +58,15 @@ export function extractFilters(query: string): FilteredQuery | undefined {
   let text = digitQuery;
   for (const [type, pattern] of FILTER_PATTERNS) {
     for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
-      const number = Number(match.slice(1).join(""));
-      const isSecondary = type === "grade" && number > LAST_PRIMARY_GRADE;
-      const value = isSecondary ? SECONDARY_SCHOOL_GRADE : number;
-      const remainingQuery = digitQuery.replace(match[0], " ").replace(CONNECTIVES, "");
-      if (!filters.some((filter) => filter.type === type && filter.value === value)) {
-        filters.push({ type, value, remainingQuery: collapseSpaces(remainingQuery) });
-      }
-      text = text.replace(match[0], " ");
+      const [filterText, digits] = match;
+      const value = parseFilterValue(type, digits!);
+      text = text.replace(filterText, " ");
+      if (filters.some((filter) => filter.type === type && filter.value === value)) continue;
+      const remainingQuery = removeConnectives(digitQuery.replace(filterText, " "));
+      filters.push({ type, value, remainingQuery });
     }
   }
-  if (filters.length === 0) return undefined;
-  return { filters, text: collapseSpaces(text.replace(CONNECTIVES, "")) };
+  return filters.length > 0 ? { filters, text: removeConnectives(text) } : undefined;
 }
 
 /** Filters of one type are alternatives: "N5 N4" admits both levels. */

@@ -23,10 +23,18 @@ const IRREGULAR_ORDINALS = new Map([
   ["twelfth", "twelve"],
 ]);
 
+/** Normalization has made a space of the comma in "1,000". */
+const DIGIT_BEFORE_THOUSANDS = /(\d) (?=\d{3}\b)/g;
+const DIGIT_WITH_ORDINAL_SUFFIX = /(\d)(?:st|nd|rd)\b/g;
+const DIGIT_WITH_K = /(\d)k\b/g;
+const SCALE_WITH_AND = /(hundred|thousand) and /g;
+const DIGITS = /^\d+$/;
+
+/** A number that is being read, one word at a time. */
 interface NumberPhrase {
-  /** What is already multiplied by a thousand or more. */
-  closed: number;
-  open: number;
+  /** The sum of the groups that "thousand" or a larger scale has ended. */
+  finishedGroups: number;
+  currentGroup: number;
   isOrdinal: boolean;
 }
 
@@ -34,10 +42,41 @@ function toCardinal(word: string): string {
   return IRREGULAR_ORDINALS.get(word) ?? word.replace(/ieth$/, "y").replace(/th$/, "");
 }
 
+/** Returns undefined if `word` is not a number. */
+function startPhrase(word: string): NumberPhrase | undefined {
+  const cardinal = toCardinal(word);
+  const value = DIGITS.test(cardinal)
+    ? Number(cardinal)
+    : (VALUES.get(cardinal) ?? SCALES.get(cardinal));
+  if (value === undefined) return undefined;
+  return { finishedGroups: 0, currentGroup: value, isOrdinal: cardinal !== word };
+}
+
 /** "Twenty one" is one number, and "two one" is two. */
-function canAppend({ closed, open, isOrdinal }: NumberPhrase, value: number): boolean {
-  const total = closed + open;
-  return !isOrdinal && total >= 20 && total % (value < 10 ? 10 : 100) === 0;
+function canAddValue(phrase: NumberPhrase, value: number): boolean {
+  const total = phrase.finishedGroups + phrase.currentGroup;
+  return !phrase.isOrdinal && total >= 20 && total % (value < 10 ? 10 : 100) === 0;
+}
+
+/** Returns undefined if `word` does not continue `phrase`. */
+function extendPhrase(phrase: NumberPhrase, word: string): NumberPhrase | undefined {
+  const { finishedGroups, currentGroup } = phrase;
+  const cardinal = toCardinal(word);
+  const isOrdinal = cardinal !== word;
+  const scale = SCALES.get(cardinal);
+  if (scale !== undefined) {
+    const product = (currentGroup || 1) * scale;
+    return scale === 100
+      ? { finishedGroups, currentGroup: product, isOrdinal }
+      : { finishedGroups: finishedGroups + product, currentGroup: 0, isOrdinal };
+  }
+  const value = VALUES.get(cardinal);
+  if (value === undefined || !canAddValue(phrase, value)) return undefined;
+  return { finishedGroups, currentGroup: currentGroup + value, isOrdinal };
+}
+
+function formatPhrase({ finishedGroups, currentGroup, isOrdinal }: NumberPhrase): string {
+  return `${finishedGroups + currentGroup}${isOrdinal ? "th" : ""}`;
 }
 
 /**
@@ -45,36 +84,18 @@ function canAppend({ closed, open, isOrdinal }: NumberPhrase, value: number): bo
  * becomes "21th", and "1 000" becomes "1000".
  */
 export function replaceNumberWords(text: string): string {
-  const pieces: (string | NumberPhrase)[] = [];
   const words = text
-    .replace(/(\d) (?=\d{3}\b)/g, "$1")
-    .replace(/(\d)(?:st|nd|rd)\b/g, "$1th")
-    .replace(/(\d)k\b/g, "$1 thousand")
-    .replace(/(hundred|thousand) and /g, "$1 ")
+    .replace(DIGIT_BEFORE_THOUSANDS, "$1")
+    .replace(DIGIT_WITH_ORDINAL_SUFFIX, "$1th")
+    .replace(DIGIT_WITH_K, "$1 thousand")
+    .replace(SCALE_WITH_AND, "$1 ")
     .split(" ");
+  const tokens: (string | NumberPhrase)[] = [];
   for (const word of words) {
-    const cardinal = toCardinal(word);
-    const isOrdinal = cardinal !== word;
-    const last = pieces.at(-1);
-    const phrase = typeof last === "object" ? last : undefined;
-    const value = VALUES.get(cardinal);
-    const scale = SCALES.get(cardinal);
-    if (scale !== undefined && phrase) {
-      const product = (phrase.open || 1) * scale;
-      const [closed, open] = scale === 100 ? [0, product] : [product, 0];
-      pieces.splice(-1, 1, { closed: phrase.closed + closed, open, isOrdinal });
-    } else if (value !== undefined && phrase && canAppend(phrase, value)) {
-      pieces.splice(-1, 1, { ...phrase, open: phrase.open + value, isOrdinal });
-    } else {
-      const open = value ?? scale ?? (/^\d+$/.test(cardinal) ? Number(cardinal) : undefined);
-      pieces.push(open === undefined ? word : { closed: 0, open, isOrdinal });
-    }
+    const previous = tokens.at(-1);
+    const extended = typeof previous === "object" ? extendPhrase(previous, word) : undefined;
+    if (extended) tokens[tokens.length - 1] = extended;
+    else tokens.push(startPhrase(word) ?? word);
   }
-  return pieces
-    .map((piece) =>
-      typeof piece === "string"
-        ? piece
-        : `${piece.closed + piece.open}${piece.isOrdinal ? "th" : ""}`,
-    )
-    .join(" ");
+  return tokens.map((token) => (typeof token === "string" ? token : formatPhrase(token))).join(" ");
 }

@@ -15,6 +15,7 @@ const MONTHS =
   "january february march april may june july august september october november december".split(
     " ",
   );
+const MIN_MONTH_ABBREVIATION_LENGTH = 3;
 const LAST_DAY_OF_MONTH = 31;
 const MAX_LISTED_COUNTER_COUNT = 3;
 
@@ -22,7 +23,15 @@ const MAX_LISTED_COUNTER_COUNT = 3;
 const QUANTITY = /(\d+)(th\b)?(\D*)/g;
 /** "x9" and "b52" are not quantities. */
 const NUMBER_IN_WORD = /[a-z]\d/;
-const COUNTING_WORD = /\b(?:count(?:ers?|ing|s)?|measure word|classifier)\b/;
+const COUNTING_WORD = /\b(?:count|counts|counter|counters|counting|measure word|classifier)\b/;
+const DATE_WORD = /\b(?:day|month)\b/;
+
+interface Quantity {
+  value: number;
+  isOrdinal: boolean;
+  /** The words after the number. */
+  unit: string;
+}
 
 /** Returns the counters for what the words of `text` name, best first. */
 function rankCounters(text: string, counters: readonly Counter[]): Counter[] {
@@ -52,34 +61,61 @@ function findCounterByReading(text: string, value: number, counters: readonly Co
   );
 }
 
+function parseQuantities(digitText: string): Quantity[] {
+  if (NUMBER_IN_WORD.test(digitText)) return [];
+  return Array.from(digitText.matchAll(QUANTITY), ([, digits, ordinalMark, unit = ""]) => ({
+    value: Number(digits),
+    isOrdinal: ordinalMark !== undefined,
+    unit,
+  })).filter(({ value }) => value < NUMBER_LIMIT);
+}
+
+/** Returns the month, from 1 to 12, that a word of `text` names or abbreviates. */
+function findMonth(text: string): number | undefined {
+  const words = text.split(" ").filter((word) => word.length >= MIN_MONTH_ABBREVIATION_LENGTH);
+  const index = MONTHS.findIndex((name) => words.some((word) => name.startsWith(word)));
+  return index === -1 ? undefined : index + 1;
+}
+
+function isDayOfMonth(value: number): boolean {
+  return value >= 1 && value <= LAST_DAY_OF_MONTH;
+}
+
+function spellWithCounter(value: number, counterText: string, counters: readonly Counter[]) {
+  const counter = counters.find(({ text }) => text === counterText);
+  return spellCount(value, counter);
+}
+
+function spellDayOrYear(value: number, counters: readonly Counter[]): Headword {
+  if (value === 1) return FIRST_OF_MONTH;
+  return spellWithCounter(value, isDayOfMonth(value) ? "日" : "年", counters);
+}
+
+/** Without a unit, the counter is looked for in all of `text`: "page 3". */
+function spellQuantity(quantity: Quantity, text: string, counters: readonly Counter[]): Headword[] {
+  const { value, isOrdinal, unit } = quantity;
+  const dates = isOrdinal && isDayOfMonth(value) ? [spellDayOrYear(value, counters)] : [];
+  if (dates.length > 0 && DATE_WORD.test(unit)) return dates;
+  const counter =
+    rankCounters(unit || text, counters).find((candidate) => canCount(value, candidate)) ??
+    findCounterByReading(unit, value, counters);
+  if (counter || !isOrdinal) return [spellCount(value, counter)];
+  return [spellOrdinal(value), ...dates, spellWithCounter(value, "番目", counters)];
+}
+
 /** Returns the Japanese for each number, date and count in normalized `text`. */
 export function listQuantities(text: string, counters: readonly Counter[]): Headword[] {
   const digitText = replaceNumberWords(text);
-  if (!/\d/.test(digitText) || NUMBER_IN_WORD.test(digitText)) return [];
-  const words = digitText.split(" ").filter((word) => word.length >= 3);
-  const month = 1 + MONTHS.findIndex((name) => words.some((word) => name.startsWith(word)));
-
-  const spellWith = (value: number, counterText: string) =>
-    spellCount(
-      value,
-      counters.find((counter) => counter.text === counterText),
-    );
-  const spellDay = (day: number) => (day === 1 ? FIRST_OF_MONTH : spellWith(day, "日"));
-
-  const quantities = Array.from(digitText.matchAll(QUANTITY)).flatMap((match) => {
-    const [, digits, ordinalMark, unit = ""] = match;
-    const value = Number(digits);
-    const isDay = value >= 1 && value <= LAST_DAY_OF_MONTH;
-    if (value >= NUMBER_LIMIT) return [];
-    if (month > 0) return isDay ? spellDay(value) : spellWith(value, "年");
-    if (ordinalMark && isDay && /\b(?:day|month)\b/.test(unit)) return spellDay(value);
-    const counter =
-      rankCounters(unit || digitText, counters).find((candidate) => canCount(value, candidate)) ??
-      findCounterByReading(unit, value, counters);
-    if (counter || !ordinalMark) return spellCount(value, counter);
-    return [spellOrdinal(value), ...(isDay ? [spellDay(value)] : []), spellWith(value, "番目")];
-  });
-  return month > 0 ? [spellWith(month, "月"), ...quantities] : quantities;
+  const quantities = /\d/.test(digitText) ? parseQuantities(digitText) : [];
+  if (quantities.length === 0) return [];
+  const month = findMonth(digitText);
+  if (month === undefined) {
+    return quantities.flatMap((quantity) => spellQuantity(quantity, digitText, counters));
+  }
+  return [
+    spellWithCounter(month, "月", counters),
+    ...quantities.map(({ value }) => spellDayOrYear(value, counters)),
+  ];
 }
 
 /** Returns the counters that normalized `text` asks for: "counter for flat things". */
