@@ -21,7 +21,7 @@ import { buildEnglishVocabulary, buildRomajiVocabulary } from "./typo-vocabulari
 import { mapCharacters, mapVariantComponents } from "./variants.ts";
 import { mergeVocabulary, type SearchWord, selectIndexedWords } from "./vocabulary.ts";
 import { getWordKey } from "./word-key.ts";
-import { listWordTerms } from "./word-terms.ts";
+import { listFallbackTerms, listWordTerms } from "./word-terms.ts";
 
 /** Romaji has fewer distinct beginnings than English, so it needs longer keys for short buckets. */
 const BUCKET_KEY_LENGTHS = { meanings: 3, readings: 4 };
@@ -43,7 +43,7 @@ function buildTermIndex(
   const dictionaryMeanings = new Map(
     tables.kanji.map((row) => [toOfficialForms(row.kanji), splitList(row.meanings, ";")]),
   );
-  const meaningTerms = selectBestTermsPerKey([
+  const mainMeaningTerms = selectBestTermsPerKey([
     ...itemMeaningTerms,
     ...wordTerms.meaningTerms,
     ...tables.topics.flatMap((row) => listTopicTerms(row, itemIndexesByCharacter)),
@@ -51,6 +51,10 @@ function buildTermIndex(
       listRareMeaningTerms(item, itemIndex, dictionaryMeanings.get(item.id) ?? []),
     ),
   ]);
+  const meaningTerms = [
+    ...mainMeaningTerms,
+    ...listFallbackTerms(words, mainMeaningTerms, itemIndexesByCharacter),
+  ];
 
   const wordClasses = new Map(words.map((word) => [getWordKey(word), word.wordClass]));
   const dictionaryTerms = [

@@ -12,12 +12,13 @@ import { selectBestTerms, type Term } from "./entries.ts";
 
 /** Bounds the work of a query, and keeps "k" from listing half the dictionary. */
 const MAX_COMPLETION_COUNT = 12;
-/** A query that is a key is probably finished: it gets a few completions, if nearly as cheap. */
+/** A key that finds an item is probably finished: it gets a few completions, if nearly as cheap. */
 const MAX_EXTRA_COMPLETION_COUNT = 3;
 const MAX_EXTRA_COMPLETION_COST = 40;
 
 function selectCompletions(longerTerms: readonly Term[], ownTerms: readonly Term[]): Term[] {
-  if (ownTerms.length === 0) return selectBestTerms(longerTerms, MAX_COMPLETION_COUNT);
+  const hasOwnItem = ownTerms.some((term) => term.entry.itemIndexes.length > 0);
+  if (!hasOwnItem) return selectBestTerms(longerTerms, MAX_COMPLETION_COUNT);
   const maxCost = Math.min(...ownTerms.map((term) => term.cost)) + MAX_EXTRA_COMPLETION_COST;
   const candidates = longerTerms.filter((term) => term.cost <= maxCost);
   return selectBestTerms(candidates, MAX_EXTRA_COMPLETION_COUNT, ownTerms);

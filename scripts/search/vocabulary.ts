@@ -16,11 +16,13 @@ import { getWordKey } from "./word-key.ts";
 /** What all the sources together say about one word. */
 export interface SearchWord extends Headword {
   wordClass: WordClass;
-  /** From 0 to 1 for a word in the index. A word without one is only in the dictionary. */
+  /** From 0 to 1 for a word whose reading is in the index. */
   rarity?: number;
   /** The English that finds it: what our tables list, and what a dictionary gives. */
   listedEnglish: string[];
   glosses: string[];
+  /** EDICT marks it as common. */
+  isCommon?: boolean;
   isUsuallyKana: boolean;
   /** Its spelling more often has another reading. */
   isSecondary: boolean;
@@ -61,15 +63,17 @@ function formatGloss(glosses: readonly string[]): string {
 
 function parseDictionaryRow(row: SearchRow<"dictionary">, rank: number): SearchWord {
   const glosses = splitList(row.glosses, ";");
-  const isCommon = row.tags.includes("common") && !KATAKANA_WORD.test(row.word);
+  const isCommon = row.tags.includes("common");
+  const isIndexed = isCommon && !KATAKANA_WORD.test(row.word);
   return {
     text: row.word,
     reading: row.reading,
     gloss: formatGloss(glosses),
     wordClass: row.class as WordClass,
-    rarity: isCommon ? getRankRarity(rank, RANK_COUNT) : undefined,
+    rarity: isIndexed ? getRankRarity(rank, RANK_COUNT) : undefined,
     listedEnglish: [],
     glosses,
+    isCommon,
     isUsuallyKana: row.tags.includes("kana") || row.word === row.reading,
     isSecondary: row.tags.includes("secondary"),
     isLexeme: true,

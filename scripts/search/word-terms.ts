@@ -1,5 +1,7 @@
 import { PENALTIES } from "../../core/src/search/costs.ts";
+import { DEGREE_SUFFIX, getBaseForms, INFLECTION_SUFFIX } from "../../core/src/search/english.ts";
 import { type Entry, formatWordEntry } from "../../core/src/search/entries.ts";
+import { groupByKeys } from "../content/group-by.ts";
 import { selectBestTermsPerKey, type Term } from "./entries.ts";
 import { createMeaningKey, createMeaningTerms } from "./meaning-terms.ts";
 import { getCost, type WithRarity } from "./rarity.ts";
@@ -12,6 +14,7 @@ interface WordTerms {
 }
 
 const SINGLE_KANJI_WORD = /^\p{Script=Han}\p{Script=Hiragana}{0,3}$/u;
+const ENGLISH_WORD = /^[a-z]{3,}$/;
 /** Longer glosses are definitions, which nobody types. */
 const MAX_GLOSS_WORD_COUNT = 3;
 /** To keep the index small, a word has one gloss for each of these rarities that it is within. */
@@ -32,10 +35,16 @@ export function listIndexedGlosses(word: WithRarity<SearchWord>): string[] {
     .filter((gloss) => createMeaningKey(gloss).split(" ").length <= MAX_GLOSS_WORD_COUNT);
 }
 
-function createWordTerms(word: WithRarity<SearchWord>, itemIndexes: number[]): WordTerms {
-  const { wordClass, isUsuallyKana, rarity } = word;
-  const text = formatWordEntry(word);
-  const entry: Entry = { kind: "word", text, itemIndexes, wordClass, isUsuallyKana };
+function createWordEntry(word: SearchWord, itemIndexesByCharacter: Record<string, number>): Entry {
+  const { wordClass, isUsuallyKana } = word;
+  const itemIndexes = [...new Set(word.text)].flatMap(
+    (character) => itemIndexesByCharacter[character] ?? [],
+  );
+  return { kind: "word", text: formatWordEntry(word), itemIndexes, wordClass, isUsuallyKana };
+}
+
+function createWordTerms(word: WithRarity<SearchWord>, entry: Entry): WordTerms {
+  const { wordClass, rarity } = word;
   const readingType = SINGLE_KANJI_WORD.test(word.text)
     ? "singleKanjiWordReading"
     : "compoundReading";
@@ -63,10 +72,7 @@ export function listWordTerms(
   itemIndexesByCharacter: Record<string, number>,
 ): WordTerms {
   const termsByWord = words.map((word) =>
-    createWordTerms(
-      word,
-      [...new Set(word.text)].flatMap((character) => itemIndexesByCharacter[character] ?? []),
-    ),
+    createWordTerms(word, createWordEntry(word, itemIndexesByCharacter)),
   );
   return {
     readingTerms: termsByWord.flatMap((terms) => terms.readingTerms),
@@ -75,4 +81,31 @@ export function listWordTerms(
       MAX_WORDS_PER_GLOSS,
     ),
   };
+}
+
+/**
+ * Returns a term for each English word that is the first gloss of a common word, and that no form
+ * of `otherTerms` has. Without one, "taxi" would be a typo of "tax", and "frog" would find nothing.
+ */
+export function listFallbackTerms(
+  words: readonly SearchWord[],
+  otherTerms: readonly Term[],
+  itemIndexesByCharacter: Record<string, number>,
+): Term[] {
+  const otherKeys = new Set(otherTerms.map((term) => term.key));
+  const isMissing = (key: string) =>
+    [key, ...getBaseForms(key, INFLECTION_SUFFIX), ...getBaseForms(key, DEGREE_SUFFIX)].every(
+      (form) => !otherKeys.has(form),
+    );
+  const wordsByKey = groupByKeys(
+    words.filter((word) => word.isCommon),
+    (word) => word.glosses.slice(0, 1).map(createMeaningKey),
+  );
+  return [...wordsByKey]
+    .filter(([key]) => ENGLISH_WORD.test(key) && isMissing(key))
+    .map(([key, [commonestWord]]) => ({
+      key,
+      cost: getCost("gloss", 1),
+      entry: createWordEntry(commonestWord!, itemIndexesByCharacter),
+    }));
 }

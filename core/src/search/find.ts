@@ -4,6 +4,7 @@ import { matchAsciiWord, matchTerms } from "./match-terms.ts";
 import { addBestMatches, matchEachWord, tokenizeReading } from "./match-words.ts";
 import { IDEOGRAPH, KANA, LATIN, normalizeText } from "./normalize.ts";
 import { extractFilters, passesFilters } from "./query/filters.ts";
+import { expandNumberNotation } from "./query/notation.ts";
 import { getPartGroup, parsePartDescription, parsePartList } from "./query/part-names.ts";
 import { listQuantities, listRequestedCounters } from "./query/quantities.ts";
 import { parseRequest, type Request } from "./query/wording.ts";
@@ -149,7 +150,7 @@ export function findMatches(index: SearchIndex, query: string): Matches {
     return list;
   }
 
-  const normalizedQuery = normalizeText(query);
+  const normalizedQuery = normalizeText(expandNumberNotation(query));
   const { text, filters } = extractFilters(normalizedQuery) ?? { text: normalizedQuery };
   if (ASCII_WORD.test(text)) addAsciiWordMatches(list, index, text);
   else if (text !== "") addTextMatches(list, index, text, !LIST_PUNCTUATION.test(query));

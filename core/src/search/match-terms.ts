@@ -4,9 +4,10 @@ import { PENALTIES } from "./costs.ts";
 import { DEGREE_SUFFIX, getBaseForms, INFLECTION_SUFFIX, toMeaningKey } from "./english.ts";
 import { readEntry } from "./entries.ts";
 import { KANA } from "./normalize.ts";
+import { listPhoneticRespellings } from "./phonetic-spellings.ts";
 import { respellRomaji, spellInKana, toReadingKey } from "./reading-key.ts";
 import type { SearchIndex } from "./search-index.ts";
-import { collectKeys, collectPrefix, type Postings } from "./term-table.ts";
+import { collectKeys, collectPrefix, COST_UNIT, type Postings } from "./term-table.ts";
 import { findCorrections } from "./typos.ts";
 import { deinflect, getFormsCost } from "./words/deinflect.ts";
 
@@ -20,6 +21,10 @@ const NOT_ROMAJI = combinePatterns([
   /s[kmnptw]/,
 ]);
 
+/** A long vowel in romaji, but another vowel to an English speaker. */
+const DOUBLED_VOWEL = /ee|oo/;
+const MIN_RARE_READING_COST = 200;
+
 function collectMeaning({ meanings }: SearchIndex, key: string, postings: Postings): void {
   collectPrefix(meanings, key, postings);
   const baseForms = getBaseForms(key, INFLECTION_SUFFIX);
@@ -27,13 +32,17 @@ function collectMeaning({ meanings }: SearchIndex, key: string, postings: Postin
 }
 
 /** Appends the postings of the verbs and adjectives that `readingKey` is a form of. */
-function collectConjugations(index: SearchIndex, readingKey: string, postings: number[]): void {
+function collectConjugations(
+  index: SearchIndex,
+  readingKey: string,
+  penalty: number,
+  postings: number[],
+): void {
   const kana = spellInKana(readingKey);
   if (kana === "") return;
   for (const { text, wordClass, forms } of deinflect(kana)) {
     const candidates: number[] = [];
-    const penalty = PENALTIES.conjugation + getFormsCost(forms);
-    collectKeys(index.readings, [toReadingKey(text)], penalty, candidates);
+    collectKeys(index.readings, [toReadingKey(text)], penalty + getFormsCost(forms), candidates);
     for (const posting of candidates) {
       const entry = readEntry(index.entries, posting);
       // す finds す.む too, but only a whole reading conjugates.
@@ -58,9 +67,12 @@ function correctReading({ romajiVocabulary }: SearchIndex, text: string): string
   return findCorrections(romajiVocabulary, romaji.replace(/[ ']/g, "")).map(respellRomaji);
 }
 
-/** Restores the vowels that are whispered in speech, and so left out by ear: mashta, des, ski. */
-function restoreVowels(romaji: string): string {
-  return romaji.replace(/([sc]h)(?=[kt]|y?$)y?/g, "$1i").replace(/s(?=[kt]| |$)/g, "su");
+function collectPhoneticMatches(index: SearchIndex, text: string, postings: number[]): void {
+  for (const romaji of listPhoneticRespellings(text)) {
+    const key = toReadingKey(romaji);
+    collectKeys(index.readings, [key], PENALTIES.typo, postings);
+    collectConjugations(index, key, PENALTIES.typo, postings);
+  }
 }
 
 /** An empty key means that `text` has no such interpretation. */
@@ -75,21 +87,23 @@ function matchKeys(
   const corrected: number[] = [];
   const postings = { exact, approximate, corrected };
   if (readingKey !== "") collectPrefix(index.readings, readingKey, postings);
+  const readingCount = exact.length;
   if (meaningKey !== "") collectMeaning(index, meaningKey, postings);
-  if (exact.length > 0) return postings;
+  if (exact.length > 0) {
+    // "sooshi" is exactly the rare そうし, but more likely means すし.
+    const isRareReading =
+      exact.length === readingCount && exact[0]! >= MIN_RARE_READING_COST * COST_UNIT;
+    if (isRareReading && DOUBLED_VOWEL.test(text)) collectPhoneticMatches(index, text, exact);
+    return postings;
+  }
 
-  if (readingKey !== "") collectConjugations(index, readingKey, approximate);
+  collectConjugations(index, readingKey, PENALTIES.conjugation, approximate);
   const baseForms = getBaseForms(meaningKey, DEGREE_SUFFIX);
   collectKeys(index.meanings, baseForms, PENALTIES.inflection, approximate);
   collectKeys(index.meanings, correctMeaning(index, meaningKey), PENALTIES.typo, corrected);
   if (approximate.length === 0) {
     collectKeys(index.readings, correctReading(index, text), PENALTIES.typo, corrected);
-    const restored = restoreVowels(text);
-    if (restored !== text) {
-      const restoredKey = toReadingKey(restored);
-      collectKeys(index.readings, [restoredKey], PENALTIES.typo, corrected);
-      collectConjugations(index, restoredKey, corrected);
-    }
+    collectPhoneticMatches(index, text, corrected);
   }
   return postings;
 }

@@ -60,7 +60,7 @@ export interface Finder {
   /** Returns every match, best first. A query for which `isQueryTooLong` is true has none. */
   find(query: string): SearchResult[];
   answerQuery(query: string): SearchAnswer;
-  /** Returns a word that `answerQuery` can list. */
+  /** Returns a word that `answerQuery` finds by its reading. `TextReader` has the others. */
   lookUpWord(text: string, reading: string): Headword | undefined;
   /** Loads the dictionary. On the web it is a download. */
   loadTextReader(): Promise<TextReader>;

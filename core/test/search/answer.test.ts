@@ -48,6 +48,19 @@ describe("filters", () => {
     expect(findIds("N5 N4 2 strokes").sort()).toEqual([..."二十人七八九入力"].sort());
   });
 
+  test.each([
+    ["10-12 strokes", [10, 11, 12]],
+    ["five to three strokes", [3, 4, 5]],
+    ["under 3 strokes", [1, 2]],
+    ["more than 27 strokes", [28, 29]],
+  ])("reads %s as a filter for each stroke count", (query, values) => {
+    expect(finder.answerQuery(query).filters.map((filter) => filter.value)).toEqual(values);
+  });
+
+  test("a range beyond every kanji admits none", () => {
+    expect(findIds("over 40 strokes")).toEqual([]);
+  });
+
   test("the remaining query keeps the other filters", () => {
     const { filters } = finder.answerQuery("N3 water with 8 strokes");
     expect(filters.map((filter) => filter.remainingQuery)).toEqual(["water 8 strokes", "n3 water"]);
@@ -78,13 +91,15 @@ describe("words", () => {
     ["six cats", "六匹 ろっぴき"],
     ["20 years old", "二十歳 はたち"],
     ["9 o'clock", "九時 くじ"],
+    ["9:00 pm", "九時 くじ"],
+    ["¥1,200", "千二百円 せんにひゃくえん"],
     ["3bon", "三本 さんぼん"],
     ["flat things counter", "枚 まい"],
   ])("%s is %s", (query, word) => {
     expect(listWords(query)[0]).toBe(word);
   });
 
-  test.each(["April 1", "1st of april", "apr first"])("%s is a date", (query) => {
+  test.each(["April 1", "1st of april", "apr first", "2025/04/01"])("%s is a date", (query) => {
     expect(listWords(query).slice(0, 2)).toEqual(["四月 しがつ", "一日 ついたち"]);
   });
 
@@ -99,7 +114,18 @@ describe("words", () => {
     expect([listWords("uso")[0], findIds("uso")]).toEqual(["嘘 うそ", []]);
   });
 
-  test.each(["tanaka", "thank you", "21st", "350 yen", "dog counter", "これはほんです"])(
+  test.each([
+    ["taxi", "タクシー タクシー"],
+    ["strawberry", "苺 いちご"],
+  ])("%s, which no kanji means, is a word and not a typo", (query, word) => {
+    expect([listWords(query), findIds(query)]).toEqual([[word], []]);
+  });
+
+  test("a loanword that starts other meanings keeps their completions", () => {
+    expect(findIds("bus")).toContain("忙");
+  });
+
+  test.each(["tanaka", "taxi", "thank you", "21st", "350 yen", "dog counter", "これはほんです"])(
     "each word of %s can be looked up again",
     (query) => {
       const { words } = finder.answerQuery(query);

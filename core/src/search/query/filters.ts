@@ -6,6 +6,8 @@ import { collapseSpaces, compilePhrases } from "./phrases.ts";
 /** KANJIDIC's grade for the jōyō kanji that are taught after the six years of primary school. */
 export const SECONDARY_SCHOOL_GRADE = 8;
 const LAST_PRIMARY_GRADE = 6;
+/** Of 鬱. */
+const MAX_STROKE_COUNT = 29;
 
 /** Rules out nearly every other query at the cost of one test. */
 const FILTER_HINT = /\d|stroke|grade|level|jlpt|school kanji/;
@@ -21,9 +23,13 @@ const FILTER_PATTERNS: [SearchFilter["type"], RegExp][] = [
   ["strokes", /\b(\d\d?) ?画(?= |$)/], // 8画
   ["grade", /\b([1-9])th grader?s?\b/], // 4th grade, 4th graders
   ["grade", /\bgrade ?([1-9])\b/], // grade 4
+  ["grade", /\byear ([1-6]) kanji\b/], // year 4 kanji
   ["grade", /^小学?([1-6])(?:年生|年)?(?= |$)/], // 小4, 小学4年生
   ["strokes", /\bstrokes?(?: count)? ?(\d\d?)\b/], // strokes 8, stroke count 8
 ];
+const STROKES_BETWEEN = /\b(\d\d?) to (\d\d?) ?strokes?\b/;
+const STROKES_BELOW = /\b(?:under|less than|fewer than) (\d\d?) ?strokes?\b/;
+const STROKES_ABOVE = /\b(?:over|more than) (\d\d?) ?strokes?\b/;
 const PRIMARY_SCHOOL = compilePhrases(["(elementary|primary) [school]"]);
 const SECONDARY_SCHOOL = compilePhrases(["(secondary|middle|junior high|high) school kanji"]);
 /** What joins a filter to a query: "all N5 kanji with 8 strokes". */
@@ -43,6 +49,23 @@ function removeConnectives(text: string): string {
   return collapseSpaces(text.replace(CONNECTIVES, "").replace(JAPANESE_CONNECTIVES, ""));
 }
 
+/** Always lists `min`, so that a range beyond every kanji is still a filter. */
+function listStrokeFilters(min: number, max: number): string {
+  const count = Math.max(1, Math.min(max, MAX_STROKE_COUNT) - min + 1);
+  return Array.from({ length: count }, (_, index) => `${min + index} strokes`).join(" ");
+}
+
+/** Writes a range as its alternatives: "under 3 strokes" becomes "1 strokes 2 strokes". */
+function expandStrokeRange(text: string): string {
+  return text
+    .replace(STROKES_BETWEEN, (_, first: string, second: string) => {
+      const limits = [Number(first), Number(second)];
+      return listStrokeFilters(Math.min(...limits), Math.max(...limits));
+    })
+    .replace(STROKES_BELOW, (_, limit: string) => listStrokeFilters(1, Number(limit) - 1))
+    .replace(STROKES_ABOVE, (_, limit: string) => listStrokeFilters(Number(limit) + 1, Infinity));
+}
+
 function parseFilterValue(type: SearchFilter["type"], digits: string): number {
   const value = Number(digits);
   return type === "grade" && value > LAST_PRIMARY_GRADE ? SECONDARY_SCHOOL_GRADE : value;
@@ -51,7 +74,7 @@ function parseFilterValue(type: SearchFilter["type"], digits: string): number {
 /** Separates the filters of normalized `query` from the rest. Returns undefined if it has none. */
 export function extractFilters(query: string): FilteredQuery | undefined {
   if (!FILTER_HINT.test(query)) return undefined;
-  const digitQuery = replaceNumberWords(query)
+  const digitQuery = expandStrokeRange(replaceNumberWords(query))
     .replace(PRIMARY_SCHOOL, "")
     .replace(SECONDARY_SCHOOL, "grade 7");
   const filters: SearchFilter[] = [];

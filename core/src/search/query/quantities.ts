@@ -11,7 +11,7 @@ import { NUMBER_LIMIT } from "../words/numerals.ts";
 import type { Headword } from "../words/types.ts";
 import { replaceNumberWords } from "./number-words.ts";
 
-const MONTHS =
+export const MONTHS =
   "january february march april may june july august september october november december".split(
     " ",
   );

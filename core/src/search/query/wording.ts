@@ -17,8 +17,8 @@ const RELATIONS: { wants: Request["wants"]; pattern: RegExp }[] = [
     pattern: compilePhrases(
       [
         "(radical|radicals|component|components|bushu)",
-        "(kanji|kanjis|character|characters) (with|using)",
-        "(kanji|kanjis|character|characters) (that|which) (has|have|use|uses)",
+        "(kanji|kanjis|character|characters|the one) (with|using)",
+        "(kanji|kanjis|character|characters|the one) (that|which) (has|have|use|uses)",
         "(contain|contains|containing)",
       ],
       ["(part|parts)", "in it", "(on|at) [the] (left|right|top|bottom|side) [side]"],
@@ -31,6 +31,8 @@ const FILLER_PHRASES = compilePhrases(
     "how (do|can|would) (you|i) (write|say|spell|read|draw|pronounce)",
     "how [to] (write|say|spell|read|draw|pronounce)",
     "(what's|whats|what is|what are|what does|which|show me)",
+    "the one (that|which)",
+    "(first|second|last) (kanji|character) (of|in)",
     "(in|into) (japanese|kanji)",
     "[japanese|chinese|no] (kanji|kanjis|character|characters|symbol|symbols)",
     "[japanese] (word|sign) for",

@@ -80,6 +80,8 @@ export const CONJUGATIONS: readonly Conjugation[] = [
   conjugateGodan("らりるれろ", "って"),
   { wordClass: "godan", dictionaryEnding: "いく", stems: deriveTeStems("いって") },
   { wordClass: "godan", dictionaryEnding: "行く", stems: deriveTeStems("行って") },
+  // In casual speech: 分かんない.
+  { wordClass: "godan", dictionaryEnding: "る", stems: { negative: "ん" } },
   // The honorific verbs: 下さる, ござる, いらっしゃる.
   ...["さ", "ざ", "しゃ"].map((root) => ({
     wordClass: "godan" as const,

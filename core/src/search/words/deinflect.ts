@@ -32,6 +32,7 @@ const FORM_COST = 4;
 /** These forms add little to a root, so they match by accident more often. */
 const WEAK_FORM_COSTS: Record<string, number> = {
   stem: 70,
+  "negative, casual": 70,
   command: 50,
   potential: 45,
   "with する": 30,

@@ -15,6 +15,7 @@ export const ENDINGS: Record<StemName, readonly Ending[]> = {
     ["ないでください", "please don’t"],
     ["ず", "without doing"],
     ["ずに", "without doing"],
+    ["ん", "negative, casual"],
     ["ぬ", "negative, literary"],
     ["ざる", "negative, literary"],
     ["なきゃ", "must"],
