@@ -103,7 +103,7 @@ function addTextMatches(
   }
 
   // These come first, because a rare kanji can have the exact meaning "counter for animals".
-  const counters = listRequestedCounters(text, index.counters);
+  const counters = hasSpace ? listRequestedCounters(text, index.counters) : [];
   for (const counter of counters) list.addWord(describeCounter(counter));
 
   const postings = matchTerms(index, text);
