@@ -41,6 +41,7 @@ const RARITIES = {
 };
 const INDEXED_SURNAME_COUNT = 2000;
 const MAX_GLOSS_LENGTH = 60;
+const REGULAR_VERB_CLASSES: WordClass[] = ["godan", "ichidan"];
 const KATAKANA_WORD = /^[ァ-ー]+$/;
 
 /** Spells a name as passports do, without long vowels: さとう is Sato. */
@@ -153,7 +154,21 @@ export function mergeVocabulary(
     const isIndexed = index < INDEXED_SURNAME_COUNT && !listedReadings.has(reading);
     mergeWord(surname, isIndexed ? RARITIES.otherSurname : undefined);
   });
-  return [...wordsByKey.values()];
+  return resolveKanaSpellings([...wordsByKey.values()]);
+}
+
+/** A verb in kana means its commonest homophone: かく is 書く, though 掻く is usually in kana. */
+function resolveKanaSpellings(words: readonly SearchWord[]): SearchWord[] {
+  const wordsByReading = groupByKeys(words, (word) => [word.reading]);
+  const hasCommonerHomophone = ({ reading, wordClass, rarity = 1 }: SearchWord) =>
+    wordsByReading
+      .get(reading)!
+      .some((other) => other.wordClass === wordClass && (other.rarity ?? 1) < rarity);
+  return words.map((word) =>
+    REGULAR_VERB_CLASSES.includes(word.wordClass) && hasCommonerHomophone(word)
+      ? { ...word, isUsuallyKana: word.text === word.reading }
+      : word,
+  );
 }
 
 /** Returns the words that typing finds. Of 友達 and 友だち, the second would only repeat a row. */

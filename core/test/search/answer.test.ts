@@ -167,3 +167,11 @@ describe("kanji outside the course", () => {
     });
   });
 });
+
+test.each([
+  ["てがみをかいた", "to write"],
+  ["せんせいになりたい", "to become"],
+  ["ねこがいます", "to be"],
+])("the verb of %s is its commonest homophone, %s", (query, expected) => {
+  expect(finder.answerQuery(query).words.at(-1).headword.gloss).toContain(expected);
+});
