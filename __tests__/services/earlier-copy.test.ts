@@ -70,6 +70,32 @@ describe("a sign-in to a new account with the same address", () => {
     expect(getEarlierCopy(app)).toMatchObject(SUMMARY);
   });
 
+  test("keeps a postponed copy, though no token was refused, while another address signs in", async () => {
+    const setup = await createSignedInApp();
+    const { app } = setup;
+    app.recordReviews(createAnswers(3));
+    await app.syncNow();
+    app.auth.signOut();
+    await restoreOlderBackup(setup);
+    for (const email of [EMAIL, OTHER_EMAIL]) {
+      await app.signIn(email);
+      app.auth.signOut();
+    }
+    await app.signIn();
+    expect(getEarlierCopy(app)).toMatchObject({ reviewCount: 3 });
+  });
+
+  test("offers all of it after another address has filled the device", async () => {
+    const { app, device } = await loseAccount();
+    await app.signIn(OTHER_EMAIL);
+    device.disk.setFreeSpace(0);
+    app.recordReviews(createAnswers(1));
+    device.disk.setFreeSpace(Infinity);
+    app.auth.signOut();
+    await app.signIn();
+    expect(getEarlierCopy(app)).toMatchObject(SUMMARY);
+  });
+
   test("does not offer an empty copy", async () => {
     const setup = await createSignedInApp();
     await restoreOlderBackup(setup);
@@ -107,6 +133,14 @@ describe("an adopted copy", () => {
     const { user } = (await createSignedInApp({ server, seed: 2 })).app;
     expect(user.collections.stories.store.getState().values.get("木")).toBe("My own tree.");
     expect(user.settings.store.getState().dailySize).toBe(30);
+  });
+
+  test("does not count as synced with the new account", async () => {
+    const { app, device } = await loseAccount();
+    await app.signIn();
+    device.setOnline(false);
+    await app.auth.resolveEarlierCopy("adopt");
+    expect(app.user.sync.store.getState().lastSyncedAt).toBeNull();
   });
 
   test("opens after a restart", async () => {

@@ -54,6 +54,7 @@ export function EarlierCopyScreen() {
         {copy.storyCount > 0 && (
           <ListRow label="Your stories" value={formatNumber(copy.storyCount)} />
         )}
+        {copy.listCount > 0 && <ListRow label="Your lists" value={formatNumber(copy.listCount)} />}
         {copy.lastStudyDate !== undefined && (
           <ListRow label="Last studied" value={formatDate(copy.lastStudyDate)} />
         )}

@@ -52,6 +52,7 @@ export function createAuth(ports: Ports) {
     credentials = nextCredentials;
     ports.crashReporter.setUserId(credentials?.user.id ?? null);
     earlierCopy = credentials ? localCopies.findEarlierCopy(credentials.user) : null;
+    if (credentials && earlierCopy) localCopies.pinCopy(credentials.user);
     login =
       credentials && !earlierCopy
         ? openLogin({ ports, localCopies, credentials, onEnded: handleLoginEnded })

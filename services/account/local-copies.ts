@@ -7,6 +7,7 @@ import {
   StorageError,
   type DeviceStorage,
 } from "@/services/storage/device-storage";
+import { removeLastSyncTime } from "@/services/sync/last-sync-time";
 
 const recordSchema = z.object({
   /** The only account that may read or upload the copy. */
@@ -41,8 +42,16 @@ export function createLocalCopies(deviceStorage: DeviceStorage) {
     return records.write(getKey(account), { ...readRecord(account), ...changes });
   }
 
+  function listPinnedIds(): string[] {
+    return records
+      .listKeys()
+      .flatMap((key) => records.read(key, recordSchema) ?? [])
+      .filter(({ isPinned }) => isPinned)
+      .map(({ storageId }) => storageId);
+  }
+
   function openStorage(account: Account) {
-    return deviceStorage.openUserStorage(readRecord(account).storageId);
+    return deviceStorage.openUserStorage(readRecord(account).storageId, listPinnedIds);
   }
 
   function eraseCopy(account: Account) {
@@ -64,6 +73,7 @@ export function createLocalCopies(deviceStorage: DeviceStorage) {
     adoptEarlierCopy(account: Account) {
       const isSaved = updateRecord(account, { userId: account.id, isPinned: true });
       if (!isSaved) throw new StorageError(STORAGE_FULL_MESSAGE);
+      removeLastSyncTime(openStorage(account));
     },
 
     /** Requires that `findEarlierCopy` returns null, so any other account's copy is empty. */
@@ -75,12 +85,7 @@ export function createLocalCopies(deviceStorage: DeviceStorage) {
 
     /** Frees what other addresses can download again. */
     evictOtherCaches(account: Account) {
-      const pinnedIds = records
-        .listKeys()
-        .flatMap((key) => records.read(key, recordSchema) ?? [])
-        .filter(({ isPinned }) => isPinned)
-        .map(({ storageId }) => storageId);
-      deviceStorage.evictCachesExcept([readRecord(account).storageId, ...pinnedIds]);
+      deviceStorage.evictCachesExcept([readRecord(account).storageId, ...listPinnedIds()]);
     },
   };
 }

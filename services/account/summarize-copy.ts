@@ -10,6 +10,7 @@ const queueEntrySchema = z.object({ review: reviewSchema });
 export interface CopySummary {
   reviewCount: number;
   storyCount: number;
+  listCount: number;
   /** The local date of the latest review. */
   lastStudyDate: string | undefined;
 }
@@ -25,7 +26,12 @@ export function summarizeCopy(storage: UserStorage): CopySummary | null {
   if (daysById.size === 0 && !hasValues) return null;
 
   const lastStudyDate = [...new Set(daysById.values())].sort().at(-1);
-  return { reviewCount: daysById.size, storyCount: countValues(storage, "stories"), lastStudyDate };
+  return {
+    reviewCount: daysById.size,
+    storyCount: countValues(storage, "stories"),
+    listCount: countValues(storage, "lists"),
+    lastStudyDate,
+  };
 }
 
 function countValues(storage: UserStorage, name: CollectionName): number {

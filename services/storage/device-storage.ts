@@ -35,10 +35,19 @@ export function createDeviceStorage(ports: Ports) {
   const checkpointStore = openStore(`${STORE_PREFIX}.checkpoints`);
   const chunkStore = openStore(`${STORE_PREFIX}.chunks`);
 
-  /** Evicts cached chunks, oldest first, until `text` fits. */
-  function setWithEviction(store: KeyValueStore, key: string, text: string): boolean {
+  /** Evicts cached chunks, oldest first, until `text` fits. Pinned storages keep theirs. */
+  function setWithEviction(
+    store: KeyValueStore,
+    key: string,
+    text: string,
+    listPinnedIds: () => string[],
+  ): boolean {
     if (trySet(store, key, text)) return true;
-    for (const chunkKey of chunkStore.getAllKeys().sort()) {
+    const pinnedIds = listPinnedIds();
+    const chunkKeys = chunkStore
+      .getAllKeys()
+      .filter((chunkKey) => !belongsToAny(chunkKey, pinnedIds));
+    for (const chunkKey of chunkKeys.sort()) {
       chunkStore.remove(chunkKey);
       if (trySet(store, key, text)) return true;
     }
@@ -55,15 +64,16 @@ export function createDeviceStorage(ports: Ports) {
   }
 
   function evictCachesExcept(storageIds: string[]) {
-    removeCacheKeys((key) => !storageIds.some((storageId) => key.startsWith(storageId)));
+    removeCacheKeys((key) => !belongsToAny(key, storageIds));
   }
 
-  function openUserStorage(storageId: string) {
+  function openUserStorage(storageId: string, listPinnedIds: () => string[]) {
     const userStore = openStore(`${STORE_PREFIX}.user.${storageId}`);
     let isOpen = true;
 
     function openNamespace(store: EnumerableStore, namespace: string) {
-      const setText = (key: string, text: string) => setWithEviction(store, key, text);
+      const setText = (key: string, text: string) =>
+        setWithEviction(store, key, text, listPinnedIds);
       return createJsonStorage(store, namespace, setText, () => isOpen);
     }
 
@@ -105,7 +115,13 @@ export function createDeviceStorage(ports: Ports) {
   }
 
   function writeCredentials(credentials: Credentials): void {
-    const isSaved = setWithEviction(secureStore, CREDENTIALS_KEY, JSON.stringify(credentials));
+    // Only a sync removes a pin, so a pin must not prevent the sign-in.
+    const isSaved = setWithEviction(
+      secureStore,
+      CREDENTIALS_KEY,
+      JSON.stringify(credentials),
+      () => [],
+    );
     if (!isSaved) throw new StorageError(STORAGE_FULL_MESSAGE);
   }
 
@@ -123,6 +139,10 @@ export function createDeviceStorage(ports: Ports) {
     writeCredentials,
     removeCredentials: () => secureStore.remove(CREDENTIALS_KEY),
   };
+}
+
+function belongsToAny(cacheKey: string, storageIds: readonly string[]): boolean {
+  return storageIds.some((storageId) => cacheKey.startsWith(storageId));
 }
 
 function trySet(store: KeyValueStore, key: string, text: string): boolean {

@@ -15,6 +15,10 @@ export function writeLastSyncTime(storage: UserStorage, time: number): void {
   storage.checkpoint.write(LAST_SYNCED_KEY, time);
 }
 
+export function removeLastSyncTime(storage: UserStorage): void {
+  storage.checkpoint.remove(LAST_SYNCED_KEY);
+}
+
 /** Release 1.0.0 stored the time in the account namespace, where it outlived an eviction. */
 function migrateLastSyncTime(storage: UserStorage): void {
   const time = storage.account.read(LAST_SYNCED_KEY, z.number());
