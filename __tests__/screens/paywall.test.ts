@@ -63,3 +63,29 @@ test("a returning subscriber's Start waits three seconds for a hanging server", 
   expect(screen.getByRole("button", { name: "Start" })).toBeEnabled();
   expectText(/We couldn’t check your subscription/);
 });
+
+test("a device that has not checked the subscription offers no checkout", async () => {
+  const { services } = await launchApp("/kanji/鬱");
+  const { entitlement } = services.auth.store.getState().userServices;
+  act(() => entitlement.store.setState({ entitlement: null }));
+  expectText("Check again");
+  expect(screen.queryByText("Upgrade")).toBeNull();
+});
+
+test("a locked kanji says that a payment is being confirmed", async () => {
+  const { services } = await launchApp("/kanji/鬱");
+  act(() => services.auth.store.getState().userServices.entitlement.recordPayment());
+  expectText("Confirming your payment");
+});
+
+test("an overdue subscription is managed, not bought again", async () => {
+  const billing = { manage: jest.fn(), refreshEntitlement: async () => {} };
+  const entitlement = {
+    ...SUBSCRIPTION,
+    status: "past_due",
+    currentPeriodEnd: "2020-01-01T00:00:00Z",
+  };
+  await launchApp("/upgrade", { entitlement, createBilling: () => billing });
+  await pressButtons("Manage subscription");
+  expect(billing.manage).toHaveBeenCalled();
+});

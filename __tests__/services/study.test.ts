@@ -73,7 +73,7 @@ describe("resuming", () => {
     expect(study.getCard()).toEqual({ kind: "lesson", kanjiId: items[1].id });
   });
 
-  test("drops paid cards when the subscription lapses", async () => {
+  async function cancelDuringSession() {
     const study = attachStudy(await createSignedInApp());
     async function setStatus(status) {
       const currentPeriodEnd = "2030-01-01T00:00:00.000Z";
@@ -84,8 +84,17 @@ describe("resuming", () => {
     recordLessons(study.app, ["木", "鬱"]);
     study.startPractice("meaning", []);
     expect(study.getSavedSession().cards).toHaveLength(2);
-
     await setStatus("canceled");
+    return study;
+  }
+
+  test("says why when a lapse shortens it", async () => {
+    const { device } = await cancelDuringSession();
+    expect(device.toasts).toEqual([expect.stringContaining("subscription has ended")]);
+  });
+
+  test("drops paid cards when the subscription lapses", async () => {
+    const study = await cancelDuringSession();
     expect(study.getSavedSession().cards).toMatchObject([{ kind: "recall", kanjiId: "木" }]);
   });
 });

@@ -11,39 +11,25 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 import type { Billing } from "@/services/billing";
 
 import { PlanOption } from "./PlanOption";
-import { RefreshAccessButton } from "./RefreshAccessButton";
 import { UpgradeLayout } from "./UpgradeLayout";
 import { useCheckout } from "./useCheckout";
 import { usePlans } from "./usePlans";
 
 export function CheckoutOffer({ billing }: { billing: Billing }) {
   const { plans, hasFailed, retry } = usePlans(billing);
-  const { status, isPaymentPending, startCheckout } = useCheckout(billing);
+  const { status, startCheckout } = useCheckout(billing);
   const [planId, setPlanId] = useState<PlanId>("yearly");
   const isOnline = useIsOnline();
 
-  if (isPaymentPending) {
-    return (
-      <UpgradeLayout footer={<RefreshAccessButton />}>
-        <EmptyState
-          icon="hourglass-outline"
-          title="Confirming your payment"
-          message="Everything opens as soon as we hear back. There’s no need to pay again."
-        />
-      </UpgradeLayout>
-    );
-  }
-
   if (!plans && hasFailed) {
-    return (
-      <UpgradeLayout footer={<Button label="Try again" onPress={retry} />}>
-        <EmptyState
-          icon="cloud-offline-outline"
-          title="The plans didn’t load"
-          message="Check your connection, then try again."
-        />
-      </UpgradeLayout>
+    const notice = (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title="The plans didn’t load"
+        message="Check your connection, then try again."
+      />
     );
+    return <UpgradeLayout notice={notice} footer={<Button label="Try again" onPress={retry} />} />;
   }
 
   const footer = (

@@ -3,9 +3,7 @@ import { useTransition } from "react";
 import { Button } from "@/components/ui/Button";
 import { showToast } from "@/services/toast";
 
-import { useBilling } from "./useBilling";
-
-export const UNCHECKED_MESSAGE = "We couldn’t check your subscription. We’ll keep trying.";
+import { UNCHECKED_MESSAGE, useBilling } from "./useBilling";
 
 export function RefreshAccessButton() {
   const { checkAccess } = useBilling();

@@ -1,30 +1,30 @@
 import { router } from "expo-router";
+import type { ComponentProps } from "react";
 
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { useAccess } from "@/hooks/useAccess";
 
+import { AccessNotice, useUnconfirmedReason } from "./AccessNotice";
 import { RefreshAccessButton } from "./RefreshAccessButton";
 
-/** Replaces locked content. A subscriber whose cache is stale is asked to connect, not to pay. */
-export function UnlockPrompt({ title, message }: { title: string; message: string }) {
-  const { access } = useAccess();
-  if (access === "stale") return <ConnectPrompt />;
-  return (
-    <EmptyState icon="lock-closed" title={title} message={message}>
-      <Button label="Upgrade" icon="sparkles" onPress={() => router.push("/upgrade")} />
-    </EmptyState>
-  );
+interface UnlockPromptProps extends Partial<ComponentProps<typeof EmptyState>> {
+  title: string;
+  message: string;
 }
 
-export function ConnectPrompt() {
+/** Replaces locked content. */
+export function UnlockPrompt(props: UnlockPromptProps) {
+  const unconfirmedReason = useUnconfirmedReason();
+  if (unconfirmedReason) {
+    return (
+      <AccessNotice reason={unconfirmedReason}>
+        <RefreshAccessButton />
+      </AccessNotice>
+    );
+  }
   return (
-    <EmptyState
-      icon="cloud-offline-outline"
-      title="Connect to confirm your subscription"
-      message="We check it once a week. A moment online opens everything again."
-    >
-      <RefreshAccessButton />
+    <EmptyState icon="lock-closed" {...props}>
+      <Button label="Upgrade" icon="sparkles" onPress={() => router.push("/upgrade")} />
     </EmptyState>
   );
 }

@@ -9,12 +9,15 @@ import { navigateBack } from "@/services/navigation";
 interface UpgradeLayoutProps extends PropsWithChildren {
   title?: string;
   subtitle?: string;
+  /** Precedes the benefits, which would push it off a small screen. */
+  notice?: ReactNode;
   footer?: ReactNode;
 }
 
 /** The sky and the benefits, which every state of the Paywall shows. */
 export function UpgradeLayout({
   title = "Open the whole sky",
+  notice,
   children,
   ...screenProps
 }: UpgradeLayoutProps) {
@@ -25,6 +28,7 @@ export function UpgradeLayout({
       onClose={navigateBack}
       {...screenProps}
     >
+      {notice}
       <ListCard>
         <ListRow icon="sparkles" label="All 2,136 common-use kanji" />
         <ListRow icon="school" label="Stories and writing, N4 to N1" />

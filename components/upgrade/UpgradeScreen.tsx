@@ -3,15 +3,16 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { useAccess } from "@/hooks/useAccess";
 import { navigateBack } from "@/services/navigation";
 
+import { AccessNotice, useUnconfirmedReason } from "./AccessNotice";
 import { CheckoutOffer } from "./CheckoutOffer";
 import { RefreshAccessButton } from "./RefreshAccessButton";
-import { ConnectPrompt } from "./UnlockPrompt";
 import { UpgradeLayout } from "./UpgradeLayout";
 import { useBilling } from "./useBilling";
 
 export function UpgradeScreen() {
-  const { access } = useAccess();
-  const { billing } = useBilling();
+  const { access, entitlement } = useAccess();
+  const { billing, manageSubscription } = useBilling();
+  const unconfirmedReason = useUnconfirmedReason();
 
   if (access === "subscribed") {
     return (
@@ -22,23 +23,31 @@ export function UpgradeScreen() {
       />
     );
   }
-  if (access === "stale") {
-    return (
-      <UpgradeLayout>
-        <ConnectPrompt />
-      </UpgradeLayout>
-    );
+  if (unconfirmedReason) {
+    const notice = <AccessNotice reason={unconfirmedReason} />;
+    return <UpgradeLayout notice={notice} footer={<RefreshAccessButton />} />;
   }
   if (!billing) {
-    return (
-      <UpgradeLayout footer={<RefreshAccessButton />}>
-        <EmptyState
-          icon="card-outline"
-          title="Subscriptions aren’t on sale in this version"
-          message="All of N5 stays free. If you were given a subscription, check for it below."
-        />
-      </UpgradeLayout>
+    const notice = (
+      <EmptyState
+        icon="card-outline"
+        title="Subscriptions aren’t on sale in this version"
+        message="All of N5 stays free. If you were given a subscription, check for it below."
+      />
     );
+    return <UpgradeLayout notice={notice} footer={<RefreshAccessButton />} />;
+  }
+  // The vendor still retries the payment, so a checkout could charge twice.
+  if (entitlement?.status === "past_due") {
+    const notice = (
+      <EmptyState
+        icon="card-outline"
+        title="Your last payment didn’t go through"
+        message="Update how you pay, and everything opens again. Your progress is kept."
+      />
+    );
+    const footer = <Button label="Manage subscription" onPress={manageSubscription} />;
+    return <UpgradeLayout notice={notice} footer={footer} />;
   }
   return <CheckoutOffer billing={billing} />;
 }

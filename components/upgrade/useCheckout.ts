@@ -10,7 +10,7 @@ import { useBilling } from "./useBilling";
 type CheckoutStatus = "idle" | "pending" | "incomplete" | "unchecked";
 
 export function useCheckout(billing: Billing) {
-  const { subscription, checkAccess } = useBilling();
+  const { checkAccess } = useBilling();
   const { entitlement } = useUserServices();
   const [status, setStatus] = useState<CheckoutStatus>("idle");
 
@@ -24,5 +24,5 @@ export function useCheckout(billing: Billing) {
     else setStatus(access ? "incomplete" : "unchecked");
   }
 
-  return { status, isPaymentPending: subscription.isPaymentPending, startCheckout };
+  return { status, startCheckout };
 }

@@ -12,6 +12,11 @@ import { getStudyScope, type StudyContext } from "./study-context";
 
 export const STUDY_STORAGE_KEY = "study.v2";
 
+const LOCKED_CARDS_MESSAGES = {
+  free: "Your subscription has ended, so its kanji left this session. Your progress is kept.",
+  stale: "We couldn’t check your subscription, so its kanji left this session for now.",
+};
+
 const savedStateSchema = z.object({ session: studySessionSchema.nullable() });
 
 export type SavedStudyState = z.infer<typeof savedStateSchema>;
@@ -27,7 +32,7 @@ export type StudyStore = ReturnType<typeof createStudyStore>;
 
 /** Holds the study state that is local to this device, and restores it at launch. */
 export function createStudyStore(context: StudyContext) {
-  const { storage, entitlement, sync, todayStore } = context;
+  const { ports, storage, entitlement, sync, todayStore } = context;
   const savedState = storage.read(STUDY_STORAGE_KEY, savedStateSchema);
   const restoredSession = validateSession(savedState?.session ?? null);
   const store = createStore<StudyState>(() => ({
@@ -52,7 +57,14 @@ export function createStudyStore(context: StudyContext) {
     store.setState({ ...state, session });
   }
 
-  entitlement.store.subscribe(revalidateSession);
+  entitlement.store.subscribe(({ access }, previous) => {
+    const { session } = store.getState();
+    revalidateSession();
+    const hasLostCards = store.getState().session !== session;
+    if (hasLostCards && previous.access === "subscribed" && access !== "subscribed") {
+      ports.showToast({ message: LOCKED_CARDS_MESSAGES[access] });
+    }
+  });
   sync.store.subscribe(revalidateSession);
   todayStore.subscribe(revalidateSession);
 
