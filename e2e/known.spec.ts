@@ -77,3 +77,12 @@ test("every level can be marked at once", async ({ page, account }) => {
   await getButton(page, "Mark 2,136 as known").click();
   await expect(page.getByText("2,136 kanji marked as known")).toBeVisible();
 });
+
+test("ticked levels and unticked kanji return after a reload", async ({ page, account }) => {
+  await launchApp(page, account, "/known");
+  await page.getByRole("checkbox", { name: /^N5/ }).click();
+  await page.getByRole("checkbox", { name: /^木/ }).click();
+  await expect(getButton(page, "Mark 102 as known")).toBeVisible();
+  await page.reload();
+  await expect(getButton(page, "Mark 102 as known")).toBeVisible();
+});

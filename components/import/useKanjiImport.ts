@@ -6,9 +6,10 @@ import {
   type ParsedImport,
 } from "@sumizora/core";
 import { useState } from "react";
+import { z } from "zod";
 
 import { useCatalogue } from "@/hooks/useCatalogue";
-import { useDraftText } from "@/hooks/useDraftText";
+import { useDraft } from "@/hooks/useDraft";
 import { pickTextFile } from "@/services/pick-text-file";
 
 const EMPTY_LIST: ParsedImport = {
@@ -32,7 +33,7 @@ export type KanjiImport = ReturnType<typeof useKanjiImport>;
 /** Holds a paste or a picked file, and the kanji that it contains. */
 export function useKanjiImport(draftName: string) {
   const catalogue = useCatalogue();
-  const [typedText, setTypedText] = useDraftText(draftName);
+  const [typedText, setTypedText] = useDraft(draftName, z.string(), "");
   const [input, setInput] = useState<ImportInput>({ text: typedText });
   const [fileErrorCode, setFileErrorCode] = useState<ImportErrorCode>();
   const [isReading, setIsReading] = useState(false);

@@ -1,5 +1,5 @@
-import { getItems, isKnown, listSetItems, type JlptLevel } from "@sumizora/core";
-import { useState } from "react";
+import { getItems, isKnown, JLPT_LEVELS, listSetItems } from "@sumizora/core";
+import { z } from "zod";
 
 import { ImportCard } from "@/components/import/ImportCard";
 import { useKanjiImport } from "@/components/import/useKanjiImport";
@@ -13,6 +13,7 @@ import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
 import { useDiscardGuard } from "@/components/ui/useDiscardGuard";
+import { useDraft } from "@/hooks/useDraft";
 import { useHasSynced } from "@/hooks/useHasSynced";
 import { formatNumber } from "@/services/format";
 
@@ -23,6 +24,7 @@ import { useMarks } from "./useMarks";
 import { useStoryImport } from "./useStoryImport";
 
 const TITLE = "Kanji I already know";
+const levelsSchema = z.literal(JLPT_LEVELS).array().readonly();
 
 /** Waits for the first sync. Before it, an import would replace stories that it cannot see. */
 export function KnownScreen() {
@@ -38,7 +40,7 @@ export function KnownScreen() {
 function KnownKanjiForm() {
   const scope = useSetScope();
   const { markItems } = useMarks();
-  const [levels, setLevels] = useState<readonly JlptLevel[]>([]);
+  const [levels, setLevels] = useDraft("known-levels", levelsSchema, []);
   const kanjiImport = useKanjiImport("known-kanji");
   const { list, fileName, hasInput } = kanjiImport;
   const storyImport = useStoryImport(list.stories);
@@ -49,7 +51,7 @@ function KnownKanjiForm() {
   const foundItems = getItems(scope.catalogue, [...new Set([...list.kanjiIds, ...levelIds])]);
   const items = foundItems.filter(({ id }) => !isKnown(scope.itemStates.get(id)));
   const defaultIds = new Set([...list.selectedIds, ...levelIds]);
-  const selection = useSelection(items, defaultIds);
+  const selection = useSelection("known-selection", items, defaultIds);
   const { selectedIds } = selection;
   const markedCount = listSetItems({ type: "marked" }, scope).length;
   const closeScreen = useDiscardGuard(items.length > 0 && (hasInput || selection.hasOverrides));

@@ -24,7 +24,8 @@ export function ListEditorScreen() {
   const kanjiImport = useKanjiImport(`list-kanji/${list?.id ?? "new"}`);
 
   const ids = new Set([...(list?.kanji ?? ""), ...kanjiImport.list.kanjiIds]);
-  const selection = useSelection(getItems(getCatalogueIndex(), [...ids]), ids);
+  const items = getItems(getCatalogueIndex(), [...ids]);
+  const selection = useSelection(`list-selection/${list?.id ?? "new"}`, items, ids);
   const closeScreen = useDiscardGuard(isChanged || kanjiImport.hasInput || selection.hasOverrides);
 
   function submitList(): void {
@@ -45,7 +46,7 @@ export function ListEditorScreen() {
         header={
           <>
             <ListCard>
-              <TextField {...fieldProps} placeholder="Name, such as Chapter 7" />
+              <TextField key={list?.name} {...fieldProps} placeholder="Name, such as Chapter 7" />
             </ListCard>
             <ImportCard label="Kanji to add" kanjiImport={kanjiImport} />
           </>

@@ -1,14 +1,15 @@
 import { listNameSchema } from "@sumizora/core";
 import { useRef, useState } from "react";
 import type { TextInput } from "react-native";
+import { z } from "zod";
 
-import { useDraftText } from "@/hooks/useDraftText";
+import { useDraft } from "@/hooks/useDraft";
 
 /** Holds the name field of a list. Its error appears after the first attempt to save. */
 export function useListName(list?: { id: string; name: string }) {
   const savedName = list?.name ?? "";
   const ref = useRef<TextInput>(null);
-  const [text, setText] = useDraftText(`list-name/${list?.id ?? "new"}`, savedName);
+  const [text, setText] = useDraft(`list-name/${list?.id ?? "new"}`, z.string(), savedName);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { data: name, error } = listNameSchema.safeParse(text);
 

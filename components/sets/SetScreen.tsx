@@ -1,5 +1,6 @@
 import {
   getKanjiStatus,
+  getSetKey,
   listSetItems,
   type KanjiStatus,
   type KanjiSummary,
@@ -41,8 +42,8 @@ export function SetScreen({ source, header, footer, emptyState }: SetScreenProps
   const title = getSetName(source, scope);
   const items = listSetItems(source, scope);
   const isQueued = useIsQueued(source);
-  const selection = useSelection(items);
-  const [isSelecting, setIsSelecting] = useState(false);
+  const selection = useSelection(`set-selection/${getSetKey(source)}`, items);
+  const [isSelecting, setIsSelecting] = useState(selection.hasOverrides);
 
   const countItems = (status: KanjiStatus) =>
     items.filter((item) => getKanjiStatus(item, scope) === status).length;
