@@ -1,5 +1,7 @@
 import Papa from "papaparse";
 
+import { hasKanji } from "./cells.ts";
+
 export type Row = readonly string[];
 
 const DELIMITERS = ["\t", ";", "|", ",", " - "];
@@ -51,11 +53,16 @@ function detectDelimiter(text: string): string {
   return bestCandidate?.delimiter ?? SPACES.find((space) => isSpacedTable(text, space)) ?? "\t";
 }
 
-/** Prose has spaces too, so every row must have the same length and none may hold a sentence. */
+/** Prose and plain lists have spaces too, so every row must be one entry with its examples. */
 function isSpacedTable(text: string, space: string): boolean {
   const rows = previewRows(text, space);
   const { width, rowCount } = getUsualWidth(rows);
-  return width > 1 && rowCount === rows.length && rowCount > 1 && !text.includes("。");
+  return width > 1 && rowCount > 1 && rowCount === rows.length && rows.every(hasOneEntry);
+}
+
+function hasOneEntry(row: Row): boolean {
+  const [entry = "", ...examples] = row.filter(hasKanji);
+  return examples.every((example) => example.includes(entry));
 }
 
 function previewRows(text: string, delimiter: string): Row[] {
