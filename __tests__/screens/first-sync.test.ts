@@ -79,3 +79,18 @@ test("pasted text has no count of learned kanji", async () => {
   await typeText("Search kanji", "雨が降る。");
   expect(screen.getByTestId("pasted-text")).not.toHaveTextContent(/You have learned/);
 });
+
+test("Study shows no streak after Study anyway", async () => {
+  await launchDuringFirstSync("/");
+  await pressButtons("Study anyway");
+  expect(screen.queryByText("Streak")).toBeNull();
+});
+
+test("a list that is made after Study anyway opens", async () => {
+  await launchDuringFirstSync("/");
+  await pressButtons("Study anyway", /Make a list/);
+  await typeText("List name", "Chapter 7");
+  await typeText("Kanji to add", "雨");
+  await pressButtons("Save list");
+  expect(screen.getByRole("button", { name: /^雨, rain/ })).toBeOnTheScreen();
+});

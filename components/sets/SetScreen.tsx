@@ -9,6 +9,7 @@ import {
 import { useState, type ReactNode } from "react";
 
 import { FirstSyncGate } from "@/components/sync/FirstSyncGate";
+import { FirstSyncNotice } from "@/components/sync/FirstSyncNotice";
 import { ListCard } from "@/components/ui/ListCard";
 import { Screen } from "@/components/ui/Screen";
 import { TextButton } from "@/components/ui/TextButton";
@@ -72,7 +73,9 @@ export function SetScreen({ source, header, footer, emptyState }: SetScreenProps
     );
   }
 
-  if (!hasSynced || items.length === 0) {
+  // A list is the learner's own input, whereas the other sets mainly show their progress.
+  const needsFirstSync = !hasSynced && source.type !== "list";
+  if (needsFirstSync || items.length === 0) {
     return (
       <Screen title={title} exit="back">
         <FirstSyncGate>
@@ -102,7 +105,7 @@ export function SetScreen({ source, header, footer, emptyState }: SetScreenProps
         renderTile={renderTile}
         header={
           <>
-            {header}
+            {hasSynced ? header : <FirstSyncNotice />}
             <SetNotices
               queuedCount={isQueued ? countItems("unseen") : 0}
               lockedCount={lockedCount}

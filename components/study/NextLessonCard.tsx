@@ -8,11 +8,13 @@ import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { GAP, GUTTER } from "@/constants/layout";
+import { useHasSynced } from "@/hooks/useHasSynced";
 import { useStudyScope } from "@/hooks/useStudyScope";
 import { openKanjiPage } from "@/services/navigation";
 
 export function NextLessonCard({ item }: { item: KanjiSummary }) {
   const { catalogue, itemStates } = useStudyScope();
+  const hasSynced = useHasSynced();
   const currentLevel = getCurrentLevelProgress(catalogue, itemStates);
 
   return (
@@ -31,7 +33,7 @@ export function NextLessonCard({ item }: { item: KanjiSummary }) {
         </View>
         <Icon name="chevron-forward" size={16} color="muted" />
       </Touchable>
-      {currentLevel && <LevelRow progress={currentLevel} />}
+      {hasSynced && currentLevel && <LevelRow progress={currentLevel} />}
     </Card>
   );
 }

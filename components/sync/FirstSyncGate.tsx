@@ -43,7 +43,7 @@ export function FirstSyncGate({
       </>
     );
   }
-  const card = <FirstSyncCard onSkip={skipFirstSync} />;
+  const card = <FirstSyncCard onSkip={isSkipped ? undefined : skipFirstSync} />;
   if (!hasOwnScroll) return card;
   return (
     <ScrollView contentContainerStyle={[COLUMN_STYLE, { paddingBottom: bottom }]}>
