@@ -38,6 +38,8 @@ async function resendCode(page: Page) {
   const response = page.waitForResponse("**/auth/signup");
   await getButton(page, "Send a new code").press("Enter");
   await response;
+  await expect(getField(page, "6-digit code")).toBeFocused();
+  await expect(getField(page, "6-digit code")).toBeEmpty();
 }
 
 test("a new learner creates an account with a mailed code", async ({ page, context }) => {

@@ -26,6 +26,7 @@ export function ConfirmCodeScreen() {
   const { auth } = useServices();
   // Read once: the flow is reset at sign-in, while this screen is still visible.
   const [{ email, purpose, password }] = useState(auth.codeFlow.store.getState);
+  const [resendCount, setResendCount] = useState(0);
   const isReset = purpose === "reset";
   const needsPassword = password === null;
   const { form, formMessage, isSubmitting, submitForm, showRequestError } = useApiForm({
@@ -45,6 +46,13 @@ export function ConfirmCodeScreen() {
     if (confirmRequestSchema.shape.code.safeParse(code).success) completeCode();
   }
 
+  /** A new code voids the old one, so its field starts again. */
+  async function resendCode(): Promise<void> {
+    await auth.codeFlow.resendCode();
+    form.resetField("code");
+    setResendCount(resendCount + 1);
+  }
+
   if (purpose === null) return <Redirect href="/welcome" />;
   return (
     <Screen title="Check your email" exit="back" layout="form">
@@ -55,6 +63,7 @@ export function ConfirmCodeScreen() {
       <Form label="Confirmation">
         <ListCard>
           <FormField
+            key={resendCount}
             control={form.control}
             name="code"
             label={`${CODE_LENGTH}-digit code`}
@@ -81,7 +90,7 @@ export function ConfirmCodeScreen() {
           isLoading={isSubmitting}
           onPress={submitForm}
         />
-        <ResendCodeButton sendCode={auth.codeFlow.resendCode} onError={showRequestError} />
+        <ResendCodeButton sendCode={resendCode} onError={showRequestError} />
       </Form>
     </Screen>
   );
