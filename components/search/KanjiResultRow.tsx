@@ -47,7 +47,8 @@ export function KanjiResultRow({ result: { id, kind, text = "" }, onPress }: Kan
 /** Returns "メイ、あかるい · Known". */
 function useKanjiSummary(id: string): string {
   const stage = useProgress().itemStates.get(id)?.stage ?? "unseen";
-  const status = useHasSynced() && STATUS_LABELS[stage];
+  const hasSynced = useHasSynced();
+  const status = hasSynced ? STATUS_LABELS[stage] : "";
   const readings = useKanji(id)?.mainReadings.map(({ text }) => stripReadingMarks(text));
   return [readings?.join("、"), status].filter(Boolean).join(" · ");
 }

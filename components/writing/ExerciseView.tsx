@@ -31,7 +31,7 @@ export function ExerciseView(props: ExerciseViewProps) {
   const isIntroduction = props.isIntroduction && hasGuide;
   const verdict = getVerdictFeedback(writing);
   const canNameParts = kanji.parts.length > 0 && !attemptAtHint;
-  // The hint replaces a verdict that preceded it, and gives way to later ones.
+  // Each stroke replaces `attempt`, so the hint hides only the verdict that preceded it.
   const showsParts = attemptAtHint && !hasGuide && (!verdict || attempt === attemptAtHint);
 
   return (

@@ -137,7 +137,8 @@ export function createSessionActions(context: StudyContext, { store, saveState }
       const { session, undoTarget } = store.getState();
       store.setState({ undoTarget: null });
       if (!undoTarget || !reviewLog.undoReview(undoTarget.reviewId)) return;
-      const hasFinishedSession = session && getFinishTime(undoTarget.session, session);
+      const hasFinishedSession =
+        session !== null && getFinishTime(undoTarget.session, session) !== undefined;
       if (hasFinishedSession) finishTimes.setValue("session", undoTarget.finishTime);
       saveState({ session: undoTarget.session });
     },
