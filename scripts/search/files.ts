@@ -20,6 +20,10 @@ export const SEARCH_TABLES = {
     columns: ["word", "reading", "irregular", "gloss", "nouns"],
   },
   everyday: { file: "content/search/everyday.tsv", columns: ["word", "reading", "english"] },
+  kanaWords: {
+    file: "content/search/kana-words.tsv",
+    columns: ["word", "reading", "class", "gloss"],
+  },
   names: { file: "content/search/names.tsv", columns: ["word", "reading", "kind", "english"] },
   preferredReadings: {
     file: "content/search/preferred-readings.tsv",

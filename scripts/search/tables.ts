@@ -1,4 +1,5 @@
 import { MAX_ENTRY_ITEM_COUNT } from "../../core/src/search/entries.ts";
+import { WORD_CLASSES } from "../../core/src/search/words/types.ts";
 import { type ContentError, createErrorLog, type ReportError } from "../content/errors.ts";
 import { groupByKeys } from "../content/group-by.ts";
 import { readTsvFile } from "../content/read-table.ts";
@@ -29,12 +30,16 @@ function checkTables(
     );
   }
 
-  for (const row of [...tables.everyday, ...tables.names]) {
+  for (const row of [...tables.everyday, ...tables.kanaWords, ...tables.names]) {
     check(/^\S+$/.test(row.word), row, "expected a word without spaces");
     check(READING.test(row.reading), row, `reading must be kana, not "${row.reading}"`);
   }
   for (const row of [...tables.everyday, ...tables.topics]) {
     check(row.english !== "", row, "english must not be empty");
+  }
+  for (const row of tables.kanaWords) {
+    const isKnownClass = WORD_CLASSES.some((wordClass) => wordClass === row.class);
+    check(isKnownClass, row, `class must be one of ${WORD_CLASSES.join(", ")}, not "${row.class}"`);
   }
   for (const row of tables.counters) {
     for (const count of splitList(row.irregular, " ")) {

@@ -33,6 +33,7 @@ export interface SearchWord extends Headword {
 /** The rank at which rarity reaches 1. The course's words come first, then other common words. */
 const RANK_COUNT = 20_000;
 const RARITIES = {
+  kanaWord: 0.03,
   everyday: 0.15,
   /** From the first of each kind of listed name to the 300th. */
   listedName: { first: 0.25, step: 0.001 },
@@ -81,7 +82,7 @@ function parseDictionaryRow(row: SearchRow<"dictionary">, rank: number): SearchW
   };
 }
 
-/** Merges the dictionary, the course's words, everyday English, names, surnames and counts. */
+/** Merges the dictionary, the course's words, counts and the edited tables. */
 export function mergeVocabulary(
   tables: SearchTables,
   courseWords: readonly Word[],
@@ -137,6 +138,10 @@ export function mergeVocabulary(
     const gloss = listedEnglish[0]!;
     const word = mergeWord({ text, reading, gloss, isLexeme: false }, RARITIES.everyday);
     word.listedEnglish.push(...listedEnglish);
+  }
+  for (const { word: text, reading, class: wordClass, gloss } of tables.kanaWords) {
+    const word = mergeWord({ text, reading, gloss }, RARITIES.kanaWord);
+    Object.assign(word, { gloss, wordClass, isUsuallyKana: text === reading });
   }
   tables.names.forEach(({ word: text, reading, kind, english }, index) => {
     const names = english === "" ? [romanizeName(reading)] : splitList(english, ";");

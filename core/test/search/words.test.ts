@@ -46,6 +46,20 @@ describe("splitIntoWords", () => {
   });
 
   test.each([
+    ["とても寒い", 0, "very"],
+    ["本がある。", 1, "to be"],
+    ["お金がかかります", 1, "to cost"],
+    ["日本にきました", 1, "to come"],
+    ["本はまだ", 1, "still"],
+  ])("in %s, word %i in kana means %s", async (text, index, expected) => {
+    expect((await finder.splitIntoWords(text))[index].headword.gloss).toContain(expected);
+  });
+
+  test("reads 十分 after an hour as minutes", async () => {
+    expect((await finder.splitIntoWords("三時十分に")).at(-1).reading).toBe("じゅっぷん");
+  });
+
+  test.each([
     "今日[きょう]は雨[あめ]です。",
     "彼[かれ]の本[ほん]",
     "学校[がっこう]へ行[い]った",

@@ -34,6 +34,8 @@ function getConnectionCost(previous: Token, next: Token): number {
   if (next.type === "functionWord") {
     return previous.type === "punctuation" ? CONNECTION_COSTS.leadingFunctionWord : 0;
   }
+  // 十分 after 三時 is ten minutes, not "enough".
+  if (previous.type === "count" && next.type === "count") return 0;
   return NOMINAL_TYPES.has(previous.type) && next.type !== "punctuation"
     ? CONNECTION_COSTS.compound
     : 0;
