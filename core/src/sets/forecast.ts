@@ -46,15 +46,14 @@ export function measurePace(options: PaceOptions): Pace {
   // Today is no missed day while it lasts.
   const minAge = activityByDate.has(today) ? 0 : 1;
   const habitDays = studyDays.filter(({ age }) => age < minAge + HABIT_WINDOW_DAYS);
-  const lessonCount = [...itemStates.values()].filter((state) => {
-    // A mark sets `learnedOn` too, but is no lesson.
-    const { learnedOn } = state.stateBeforeMark ?? state;
-    return learnedOn !== null && getAge(learnedOn) < YIELD_WINDOW_DAYS;
-  }).length;
+  // A mark sets `learnedOn` too, but is no lesson.
+  const lessonDates = [...itemStates.values()].flatMap(
+    (state) => (state.stateBeforeMark ?? state).learnedOn ?? [],
+  );
+  const lessonCount = lessonDates.filter((date) => getAge(date) < YIELD_WINDOW_DAYS).length;
 
   if (yieldDays.length < MIN_STUDY_DAYS || habitDays.length === 0 || lessonCount === 0) {
-    const lessonYield = TYPICAL_LESSON_YIELD;
-    return { isMeasured: false, lessonYield, dailySize, studyDayCount, studyDayShare: 1 };
+    return getTypicalPace(lessonDates.length, dailySize);
   }
   const growth = getLessonCurve(studyDayCount) - getLessonCurve(studyDayCount - yieldDays.length);
   const elapsedDayCount = Math.max(...yieldDays.map(({ age }) => age)) + 1 - minAge;
@@ -65,6 +64,13 @@ export function measurePace(options: PaceOptions): Pace {
     studyDayCount,
     studyDayShare: Math.min(1, habitDays.length / Math.min(HABIT_WINDOW_DAYS, elapsedDayCount)),
   };
+}
+
+/** Returns the pace of a typical daily learner who has had `lessonCount` lessons. */
+function getTypicalPace(lessonCount: number, dailySize: number): Pace {
+  const lessonYield = TYPICAL_LESSON_YIELD;
+  const studyDayCount = invertLessonCurve(lessonCount / lessonYield / dailySize);
+  return { isMeasured: false, lessonYield, dailySize, studyDayCount, studyDayShare: 1 };
 }
 
 /** Returns the number of calendar days that `lessonCount` more lessons take. */

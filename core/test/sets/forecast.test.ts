@@ -147,3 +147,21 @@ test.each([
   const options = { today: TODAY, lessonCount: 300, pace: DAILY_PACE };
   expect(getGoalOutlook(getDateAfter(dayCount), options).status).toBe(status);
 });
+
+test("in the first week, a learner who takes the advised size is on track", () => {
+  fc.assert(
+    fc.property(fc.nat(6), fc.integer({ min: 30, max: 200 }), (studyDayCount, dayCount) => {
+      const lessons = Array(15 * studyDayCount).fill({ learnedOn: TODAY, stateBeforeMark: null });
+      const history = {
+        ...makeHistory(listAges(studyDayCount)),
+        itemStates: new Map(lessons.entries()),
+      };
+      const dailySize = findRequiredSize(400, dayCount, measurePace(history));
+      fc.pre(dailySize > history.dailySize);
+      expect(forecastDayCount(400, measurePace({ ...history, dailySize }))).toBeLessThanOrEqual(
+        dayCount,
+      );
+    }),
+    { seed: 1 },
+  );
+});
