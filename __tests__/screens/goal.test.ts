@@ -24,3 +24,13 @@ test("a forecast that depends on Learn next says so until it is chosen", async (
   await pressButtons("Learn next");
   expect(screen.queryByText(/if you choose Learn next/)).toBeNull();
 });
+
+test("a set that a later choice precedes says so, and can be put first", async () => {
+  const { services } = await launchApp("/levels/N5");
+  await pressButtons("Learn next");
+  const { lessonChoices } = services.auth.store.getState().userServices.study;
+  act(() => lessonChoices.queueSet({ type: "unsaved", kanji: "雨" }));
+  expectText("They come after 雨.");
+  await pressButtons("Put first");
+  expectText(/Your lessons start here/);
+});

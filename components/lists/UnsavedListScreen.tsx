@@ -4,7 +4,7 @@ import { Redirect, router, useLocalSearchParams } from "expo-router";
 import { getSetHref } from "@/components/sets/open-set";
 import { SetScreen } from "@/components/sets/SetScreen";
 import { SetSummary } from "@/components/sets/SetSummary";
-import { useIsQueued, useSetScope } from "@/components/sets/useSetScope";
+import { useQueuePosition, useSetScope } from "@/components/sets/useSetScope";
 import { useUserServices } from "@/hooks/useUserServices";
 
 import { NewListCard } from "./NewListCard";
@@ -15,7 +15,7 @@ export function UnsavedListScreen() {
   const { queueSet, dequeueSet } = useUserServices().study.lessonChoices;
   const items = listSetItems({ type: "unsaved", kanji: params.kanji ?? "" }, useSetScope());
   const source = { type: "unsaved", kanji: items.map(({ id }) => id).join("") } as const;
-  const isQueued = useIsQueued(source);
+  const { isQueued } = useQueuePosition(source);
 
   function openSavedList(listId: string): void {
     const listSource = { type: "list", listId } as const;

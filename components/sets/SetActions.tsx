@@ -16,12 +16,12 @@ import { EqualRow } from "@/components/ui/EqualRow";
 import { useWordScope } from "@/hooks/useStudyScope";
 import { useUserServices } from "@/hooks/useUserServices";
 
-import { useIsQueued } from "./useSetScope";
+import { useQueuePosition } from "./useSetScope";
 
 export function SetActions({ source, items }: { source: SetSource; items: KanjiSummary[] }) {
   const { startSetPractice, lessonChoices } = useUserServices().study;
   const scope = useWordScope();
-  const isQueued = useIsQueued(source);
+  const { isQueued } = useQueuePosition(source);
   const [isChoosingSkill, setIsChoosingSkill] = useState(false);
 
   const ids = items.map(({ id }) => id);

@@ -1,43 +1,74 @@
+import { getKanjiStatus, getSetProgress, type KanjiSummary, type SetSource } from "@sumizora/core";
 import { router } from "expo-router";
 
 import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
 import { TextButton } from "@/components/ui/TextButton";
 import { useAccess } from "@/hooks/useAccess";
+import { useProgress } from "@/hooks/useProgress";
+import { useUserServices } from "@/hooks/useUserServices";
 import { formatNumber } from "@/services/format";
 
+import { getSetName } from "./set-name";
+import { useQueuePosition, useSetScope } from "./useSetScope";
+
 interface SetNoticesProps {
-  /** The unlearned, unlocked kanji of a set that the learner has chosen to learn next. */
-  queuedCount: number;
-  lockedCount: number;
+  source: SetSource;
+  items: readonly KanjiSummary[];
 }
 
-export function SetNotices({ queuedCount, lockedCount }: SetNoticesProps) {
-  const isStale = useAccess().access === "stale";
-  if (queuedCount + lockedCount === 0) return null;
+export function SetNotices({ source, items }: SetNoticesProps) {
+  const { isQueued } = useQueuePosition(source);
+  const lockedItems = items.filter(useAccess().isLocked);
+  if (!isQueued && lockedItems.length === 0) return null;
   return (
     <ListCard>
-      {queuedCount > 0 && (
-        <ListRow
-          icon="checkmark-circle"
-          iconColor="success"
-          label={`${formatNumber(queuedCount)} kanji next on your path`}
-          detail="Your lessons start here, parts first. Reviews carry on as usual."
-        />
-      )}
-      {lockedCount > 0 && (
-        <ListRow
-          icon="lock-closed"
-          iconColor="muted"
-          label={`${formatNumber(lockedCount)} kanji locked`}
-          detail={
-            isStale ? "Connect to confirm your subscription." : "Skipped until you subscribe."
-          }
-          action={
-            !isStale && <TextButton label="Upgrade" onPress={() => router.push("/upgrade")} />
-          }
-        />
-      )}
+      {isQueued && <QueueNotice source={source} items={items} />}
+      {lockedItems.length > 0 && <LockNotice lockedItems={lockedItems} />}
     </ListCard>
+  );
+}
+
+function QueueNotice({ source, items }: SetNoticesProps) {
+  const { queueSet } = useUserServices().study.lessonChoices;
+  const scope = useSetScope();
+  const { precedingSet } = useQueuePosition(source);
+  const lessonCount = items.filter((item) => getKanjiStatus(item, scope) === "unseen").length;
+  if (precedingSet) {
+    return (
+      <ListRow
+        icon="time-outline"
+        label={`${formatNumber(lessonCount)} kanji lined up`}
+        detail={`They come after ${getSetName(precedingSet, scope)}.`}
+        action={<TextButton label="Put first" onPress={() => queueSet(source)} />}
+      />
+    );
+  }
+  return (
+    <ListRow
+      icon="checkmark-circle"
+      iconColor="success"
+      label={`${formatNumber(lessonCount)} kanji next on your path`}
+      detail="Your lessons start here, parts first. Reviews carry on as usual."
+    />
+  );
+}
+
+function LockNotice({ lockedItems }: { lockedItems: readonly KanjiSummary[] }) {
+  const isStale = useAccess().access === "stale";
+  const { kanjiCount, learnedCount } = getSetProgress(lockedItems, useProgress().itemStates);
+  const reason = isStale ? "Connect to confirm your subscription." : "Skipped until you subscribe.";
+  return (
+    <ListRow
+      icon="lock-closed"
+      iconColor="muted"
+      label={`${formatNumber(kanjiCount)} kanji locked`}
+      detail={
+        learnedCount > 0
+          ? `${reason} Your total includes ${formatNumber(learnedCount)} of them.`
+          : reason
+      }
+      action={!isStale && <TextButton label="Upgrade" onPress={() => router.push("/upgrade")} />}
+    />
   );
 }

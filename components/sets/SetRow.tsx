@@ -6,17 +6,18 @@ import { ListRow } from "@/components/ui/ListRow";
 import { openSet } from "./open-set";
 import { getSetName } from "./set-name";
 import { formatLearnedShare } from "./SetProgressBar";
-import { useIsQueued, useSetScope } from "./useSetScope";
+import { useQueuePosition, useSetScope } from "./useSetScope";
 
 export function SetRow({ source, icon }: { source: SetSource; icon?: IconName }) {
   const scope = useSetScope();
   const progress = getSetProgress(listSetItems(source, scope), scope.itemStates);
-  const isNext = useIsQueued(source) && progress.learnedCount < progress.kanjiCount;
+  const { isQueued, precedingSet } = useQueuePosition(source);
+  const queueLabel = precedingSet ? "Lined up" : "Learning next";
   return (
     <ListRow
       icon={icon}
       label={getSetName(source, scope)}
-      detail={`${isNext ? "Learning next · " : ""}${formatLearnedShare(progress)} learned`}
+      detail={`${isQueued ? `${queueLabel} · ` : ""}${formatLearnedShare(progress)} learned`}
       onPress={() => openSet(source)}
     />
   );

@@ -2,7 +2,6 @@ import {
   getKanjiStatus,
   getSetKey,
   listSetItems,
-  type KanjiStatus,
   type KanjiSummary,
   type SetSource,
 } from "@sumizora/core";
@@ -26,7 +25,7 @@ import { SetNotices } from "./SetNotices";
 import { STATUS_LABELS } from "./status-style";
 import { StatusKey } from "./StatusKey";
 import { useSelection } from "./useSelection";
-import { useIsQueued, useSetScope } from "./useSetScope";
+import { useSetScope } from "./useSetScope";
 
 interface SetScreenProps {
   source: SetSource;
@@ -42,13 +41,8 @@ export function SetScreen({ source, header, footer, emptyState }: SetScreenProps
   const hasSynced = useHasSynced();
   const title = getSetName(source, scope);
   const items = listSetItems(source, scope);
-  const isQueued = useIsQueued(source);
   const selection = useSelection(`set-selection/${getSetKey(source)}`, items);
   const [isSelecting, setIsSelecting] = useState(selection.hasOverrides);
-
-  const countItems = (status: KanjiStatus) =>
-    items.filter((item) => getKanjiStatus(item, scope) === status).length;
-  const lockedCount = countItems("locked");
 
   function toggleSelecting(): void {
     selection.resetSelection();
@@ -106,17 +100,14 @@ export function SetScreen({ source, header, footer, emptyState }: SetScreenProps
         header={
           <>
             {hasSynced ? header : <FirstSyncNotice />}
-            <SetNotices
-              queuedCount={isQueued ? countItems("unseen") : 0}
-              lockedCount={lockedCount}
-            />
+            <SetNotices source={source} items={items} />
           </>
         }
         heading={
           isSelecting ? (
             <SelectionHeading selection={selection} />
           ) : (
-            <StatusKey hasLockedItems={lockedCount > 0} />
+            <StatusKey hasLockedItems={items.some(scope.isLocked)} />
           )
         }
         footer={!isSelecting && footer}
