@@ -1,4 +1,5 @@
 import type { ItemState } from "../progress/types.ts";
+import { getTrickyReason } from "../sets/tricky.ts";
 import type { SessionCard } from "./cards.ts";
 import { shuffleValues, sortByKey } from "./sampling.ts";
 import { listReviewableStates } from "./scope.ts";
@@ -23,11 +24,10 @@ export function buildPracticeSession(skill: Skill, options: PracticeOptions): Se
   switch (skill) {
     case "meaning":
       return createMeaningCards(states, options);
-    case "writing":
-      return createWritingCards(
-        states.filter((state) => canPractiseWriting(state, options)),
-        options,
-      );
+    case "writing": {
+      const tracedStates = states.filter((state) => canPractiseWriting(state, options));
+      return createWritingCards(rankWritings(tracedStates, options), options);
+    }
     case "reading":
       return createWordCards(rankStudiedWords(options).slice(0, options.dailySize), options);
   }
@@ -44,11 +44,13 @@ export function buildSetPracticeSession(
   switch (skill) {
     case "meaning":
       return createMeaningCards(states, options);
-    case "writing":
-      return createWritingCards(
-        states.filter((state) => isKanji(state, options)),
-        options,
+    case "writing": {
+      const kanjiStates = states.filter((state) => isKanji(state, options));
+      const rankedStates = sortByKey(rankWritings(kanjiStates, options), (state) =>
+        hasTrickyWriting(state) ? 0 : 1,
       );
+      return createWritingCards(rankedStates, options);
+    }
     case "reading": {
       const setOptions = { ...options, words: listOpenWordsWith(kanjiIds, options) };
       const words = new Set([...listDueAndNewWords(setOptions), ...rankStudiedWords(setOptions)]);
@@ -72,6 +74,11 @@ function canPractiseWriting(state: ItemState, scope: PracticeScope): boolean {
   return canWriteFromMemory(state, scope.today) && isKanji(state, scope);
 }
 
+function hasTrickyWriting(state: ItemState): boolean {
+  const reason = getTrickyReason(state);
+  return reason === "writing" || reason === "look-alike";
+}
+
 function createMeaningCards(states: readonly ItemState[], options: SessionOptions): SessionCard[] {
   const { dailySize, now, random } = options;
   const rankedStates = sortByKey(states, (state) => getPracticeRank(state, state.lastOrder, now));
@@ -80,8 +87,11 @@ function createMeaningCards(states: readonly ItemState[], options: SessionOption
 }
 
 /** The card after a failed writing is a recall, so those items are checked first and written last. */
-function createWritingCards(states: readonly ItemState[], options: SessionOptions): SessionCard[] {
-  const weakestStates = rankWritings(states, options).slice(0, options.dailySize);
+function createWritingCards(
+  rankedStates: readonly ItemState[],
+  options: SessionOptions,
+): SessionCard[] {
+  const weakestStates = rankedStates.slice(0, options.dailySize);
   const failedStates = weakestStates.filter(({ needsRecall }) => needsRecall);
   const otherStates = weakestStates.filter(({ needsRecall }) => !needsRecall);
   return [

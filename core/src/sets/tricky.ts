@@ -1,3 +1,4 @@
+import { getStageAndMastery } from "../progress/meaning.ts";
 import { isLearned } from "../progress/memory.ts";
 import type { ItemState, Memory } from "../progress/types.ts";
 
@@ -12,6 +13,8 @@ export function getTrickyReason(state: ItemState | undefined) {
   return state.writing && hasRepeatedLapses(state.writing) ? "writing" : null;
 }
 
-function hasRepeatedLapses({ lapses, consecutivePasses }: Memory): boolean {
-  return lapses >= MIN_TRICKY_LAPSES && consecutivePasses < RECOVERY_PASS_COUNT;
+function hasRepeatedLapses(memory: Memory): boolean {
+  // A stable memory is seldom due, so three passes would take months.
+  const requiredPassCount = getStageAndMastery(memory).stage === "known" ? 1 : RECOVERY_PASS_COUNT;
+  return memory.lapses >= MIN_TRICKY_LAPSES && memory.consecutivePasses < requiredPassCount;
 }

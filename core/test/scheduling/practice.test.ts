@@ -137,6 +137,15 @@ describe("practice of a set", () => {
     },
   );
 
+  test("in writing takes a kanji that was mistaken for another first", () => {
+    const states = [
+      makeState("一", 2, 1, { writing: makeWriting(2, 9) }),
+      makeState("木", 2, 1, { writing: makeWriting(21, 1), mistakenForIds: ["本"] }),
+    ];
+    const options = makeOptions(SMALL_CATALOGUE, states, { dailySize: 1 });
+    expect(getCardIds(buildSetPracticeSession("writing", [..."一木"], options))).toEqual(["木"]);
+  });
+
   test("teaches the open words of its kanji", () => {
     expect(formatCards(buildSetPracticeSession("reading", ["本"], makeWordOptions()))).toEqual([
       "word-lesson 一本",

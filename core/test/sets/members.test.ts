@@ -56,6 +56,8 @@ describe("getTrickyReason", () => {
   test.each([
     [{ mistakenForIds: ["本"] }, "look-alike"],
     [{ writing: makeWriting(1, 0, { lapses: 3 }) }, "writing"],
+    [{ lapses: 3, consecutivePasses: 0 }, "meaning"],
+    [{ lapses: 3, consecutivePasses: 1 }, null],
   ])("%j gives %s", (overrides, reason) => {
     expect(getTrickyReason(makeState("木", 30, 0, overrides))).toBe(reason);
   });

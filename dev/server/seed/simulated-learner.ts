@@ -94,7 +94,7 @@ export class SimulatedLearner {
     const isPassed = this.random() < this.getPassProbability(card, now);
     if (card.kind !== "writing") return { result: isPassed ? "pass" : "fail", durationMs };
     if (card.hasGuide) return { result: "pass", durationMs };
-    const lookAlikeId = this.catalogue.itemsById.get(card.kanjiId)?.lookAlikeIds[0];
+    const lookAlikeId = this.catalogue.itemsById.get(card.kanjiId)?.rivals[0]?.id;
     const mistakenForId = isPassed ? undefined : lookAlikeId;
     return { result: "pass", durationMs, remembered: isPassed, mistakenForId };
   }
