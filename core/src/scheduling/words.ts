@@ -1,4 +1,5 @@
 import type { Word } from "../catalogue/types.ts";
+import { groupByKey } from "../group-by-key.ts";
 import { isDue } from "../progress/memory.ts";
 import type { SessionCard } from "./cards.ts";
 import { shuffleValues, sortByKey } from "./sampling.ts";
@@ -25,8 +26,10 @@ export function listOpenWordsWith(kanjiIds: readonly string[], scope: WordScope)
 
 /** Returns the words that learning `kanjiIds` has opened. Compounds, the greater gain, come first. */
 export function listGainedWords(kanjiIds: readonly string[], scope: WordScope): Word[] {
-  const wordsByText = new Map(listOpenWordsWith(kanjiIds, scope).map((word) => [word.text, word]));
-  return sortByKey([...wordsByText.values()], (word) => (word.kanjiIds.length > 1 ? 0 : 1));
+  const wordsByText = groupByKey(listOpenWordsWith(kanjiIds, scope), ({ text }) => text);
+  // Of 一日's two readings, only the more useful one is listed.
+  const words = [...wordsByText.values()].flatMap((homographs) => homographs.slice(0, 1));
+  return sortByKey(words, (word) => (word.kanjiIds.length > 1 ? 0 : 1));
 }
 
 /** Returns the open words that have been shown before, in the order of `getPracticeRank`. */

@@ -15,7 +15,7 @@ import {
   TODAY,
 } from "./fixtures.ts";
 
-const WORDS = ["一", "木", "一本", "休", "林"].map((id) => ({ id, kanjiIds: [...id] }));
+const WORDS = ["一", "木", "一本", "休", "林"].map((id) => ({ id, text: id, kanjiIds: [...id] }));
 const LEARNED_STATES = [..."一木本林"].map((id) => makeState(id, 2, 1));
 
 /** `elapsedDaysByWord` lists the studied words, each at stability 2. */
@@ -49,6 +49,13 @@ describe("a word round", () => {
     const options = makeWordOptions();
     for (const id of "木本") options.itemStates.set(id, makeState(id, 2, 0, { learnedOn: TODAY }));
     expect(buildWordRound(options)[0].wordId).toBe("一本");
+  });
+
+  test("starts with the more useful of two readings", () => {
+    const words = ["いちにち", "ついたち"].map((id) => ({ id, text: "一日", kanjiIds: ["一"] }));
+    const options = makeWordOptions({}, { words });
+    options.itemStates.set("一", makeState("一", 2, 0, { learnedOn: TODAY }));
+    expect(buildWordRound(options)[0].wordId).toBe("いちにち");
   });
 
   test("has no new word while ten are due", () => {
