@@ -1,9 +1,12 @@
 import type { Kanji } from "../catalogue/types.ts";
 import { isAttemptComplete, type WritingExercise } from "./exercise.ts";
-import type { Point } from "./point.ts";
+import { STROKE_BOX_SIZE, type Point } from "./point.ts";
 import { getBounds, getVector, scalePoint, type Polyline } from "./polyline.ts";
 import { flattenPath } from "./svg-path.ts";
 import { fitHand } from "./unguided/hand.ts";
+
+/** Half the width of a drawn stroke. */
+const HINT_MARGIN = 2;
 
 /** A model point `p` appears at `p * scale + offset`. */
 interface Alignment {
@@ -20,7 +23,22 @@ export function getModelAlignment(exercise: WritingExercise): Alignment {
   if (hasGuide || written.length === 0) return { scale: 1, offset: { x: 0, y: 0 } };
   if (isAttemptComplete(exercise)) return alignBounds(kanji, written);
   const { scale, predictStroke } = fitHand(kanji, written);
-  return { scale, offset: scalePoint(predictStroke(accepted.length).centroidShift, scale) };
+  const offset = scalePoint(predictStroke(accepted.length).centroidShift, scale);
+  return fitToCanvas(kanji.strokes[accepted.length]!, { scale, offset });
+}
+
+/** A hand that is fitted to a stroke or two can put the next one beyond the edge. */
+function fitToCanvas(path: string, alignment: Alignment): Alignment {
+  const { center, width, height } = getBounds(flattenPath(path));
+  const maxScale = (STROKE_BOX_SIZE - 2 * HINT_MARGIN) / Math.max(width, height);
+  const scale = Math.min(alignment.scale, maxScale);
+
+  function getOffset(axis: keyof Point, length: number): number {
+    const position = center[axis] * alignment.scale + alignment.offset[axis];
+    const inset = HINT_MARGIN + (length * scale) / 2;
+    return Math.min(Math.max(position, inset), STROKE_BOX_SIZE - inset) - center[axis] * scale;
+  }
+  return { scale, offset: { x: getOffset("x", width), y: getOffset("y", height) } };
 }
 
 /** Moves and resizes a finished drawing of `kanji` to where its model lies. */

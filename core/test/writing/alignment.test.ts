@@ -30,6 +30,15 @@ describe("getModelAlignment", () => {
     const hint = transformStroke(traced[hintIndex], { scale, dx: offset.x, dy: offset.y });
     expect(getDistance(hint[0], placed[hintIndex][0])).toBeLessThan(3);
   });
+
+  it("keeps the hint on the canvas when 左 is written for 右", () => {
+    const exercise = writeStrokes("右", getStrokes("左").traced.slice(0, 3));
+    const { scale, offset } = getModelAlignment(exercise);
+    const expectedStroke = getStrokes("右").traced[exercise.attempt.accepted.length];
+    const hint = transformStroke(expectedStroke, { scale, dx: offset.x, dy: offset.y });
+    const coordinates = hint.flatMap(({ x, y }) => [x, y]);
+    expect(coordinates.filter((value) => value < 3 || value > 106)).toEqual([]);
+  });
 });
 
 describe("fitToModel", () => {
