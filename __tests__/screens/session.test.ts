@@ -1,4 +1,4 @@
-import { screen } from "expo-router/testing-library";
+import { act, screen } from "expo-router/testing-library";
 
 import { getTimeAfter, makeReview } from "../../core/test/progress/fixtures";
 import { SYNC_DELAY_MS } from "../services/support/device";
@@ -105,6 +105,15 @@ describe("a word round", () => {
     await launchApp("/lists/new?kanji=休", { reviews });
     await pressButtons("Practise", "Words");
     expectText("やす here, from やすむ");
+  });
+
+  test("gives that reading in romaji too, if that is on", async () => {
+    const reviews = [makeReview({ kind: "known", kanjiId: "休" })];
+    const { services } = await launchApp("/lists/new?kanji=休", { reviews });
+    const { settings } = services.auth.store.getState().userServices;
+    act(() => settings.updateSettings({ romajiEnabled: true }));
+    await pressButtons("Practise", "Words");
+    expectText("やす yasu here, from やすむ yasumu");
   });
 
   test("is offered as a review while it has no new word", async () => {

@@ -1,4 +1,4 @@
-import { getCatalogueIndex, stripReadingMarks } from "@sumizora/core";
+import { formatReading, getCatalogueIndex } from "@sumizora/core";
 
 import { KanjiRow } from "@/components/kanji/KanjiRow";
 import { STATUS_LABELS } from "@/components/sets/status-style";
@@ -21,7 +21,7 @@ interface KanjiResultRowProps {
 export function KanjiResultRow({ result: { id, kind, text = "" }, onPress }: KanjiResultRowProps) {
   const { isLocked } = useAccess();
   const { romajiEnabled } = useSettings().settings;
-  const summary = useKanjiSummary(id);
+  const summary = useKanjiSummary(id, romajiEnabled);
   const item = getCatalogueIndex().itemsById.get(id)!;
   const rowProps = { item, isLocked: isLocked(item), onPress };
 
@@ -45,10 +45,10 @@ export function KanjiResultRow({ result: { id, kind, text = "" }, onPress }: Kan
 }
 
 /** Returns "メイ、あかるい · Known". */
-function useKanjiSummary(id: string): string {
+function useKanjiSummary(id: string, romajiEnabled: boolean): string {
   const stage = useProgress().itemStates.get(id)?.stage ?? "unseen";
   const hasSynced = useHasSynced();
   const status = hasSynced ? STATUS_LABELS[stage] : "";
-  const readings = useKanji(id)?.mainReadings.map(({ text }) => stripReadingMarks(text));
+  const readings = useKanji(id)?.mainReadings.map(({ text }) => formatReading(text, romajiEnabled));
   return [readings?.join("、"), status].filter(Boolean).join(" · ");
 }

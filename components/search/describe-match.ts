@@ -1,11 +1,10 @@
 import {
-  formatRomaji,
+  formatReading,
   formatWordRomaji,
   getCatalogueIndex,
   getItems,
   getPartName,
   parseWordEntry,
-  stripReadingMarks,
   type KanjiSummary,
   type SearchResult,
 } from "@sumizora/core";
@@ -26,11 +25,6 @@ export function describeMatch(
   { kind, text }: Omit<SearchResult, "id">,
   romajiEnabled: boolean,
 ): MatchDescription | undefined {
-  function formatReading(reading: string): string {
-    const kana = stripReadingMarks(reading);
-    return romajiEnabled ? `${kana} ${formatRomaji(reading)}` : kana;
-  }
-
   switch (kind) {
     case "character":
     case "filter":
@@ -42,7 +36,7 @@ export function describeMatch(
     case "partName":
       return { prefix: "called ", highlight: text, suffix: " as a part" };
     case "reading":
-      return { prefix: "reads ", highlight: formatReading(text) };
+      return { prefix: "reads ", highlight: formatReading(text, romajiEnabled) };
     case "word": {
       const word = parseWordEntry(text);
       const reading = romajiEnabled ? `${word.reading} ${formatWordRomaji(word)}` : word.reading;

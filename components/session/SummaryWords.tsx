@@ -1,14 +1,16 @@
-import type { Word } from "@sumizora/core";
+import { formatWordRomaji, type Word } from "@sumizora/core";
 import { StyleSheet, View } from "react-native";
 
 import { RubyText } from "@/components/kanji/RubyText";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { GUTTER } from "@/constants/layout";
+import { useSettings } from "@/hooks/useSettings";
 
 const MAX_LISTED_WORD_COUNT = 10;
 
 export function SummaryWords({ title, words }: { title: string; words: readonly Word[] }) {
+  const { romajiEnabled } = useSettings().settings;
   if (words.length === 0) return null;
   const unlistedCount = words.length - MAX_LISTED_WORD_COUNT;
   return (
@@ -17,8 +19,15 @@ export function SummaryWords({ title, words }: { title: string; words: readonly 
         {title}
       </AppText>
       <View style={styles.words}>
-        {words.slice(0, MAX_LISTED_WORD_COUNT).map(({ id, segments }) => (
-          <RubyText key={id} runs={segments} />
+        {words.slice(0, MAX_LISTED_WORD_COUNT).map((word) => (
+          <View key={word.id} style={styles.word}>
+            <RubyText runs={word.segments} />
+            {romajiEnabled && (
+              <AppText variant="caption" color="muted">
+                {formatWordRomaji(word)}
+              </AppText>
+            )}
+          </View>
         ))}
         {unlistedCount > 0 && (
           <AppText
@@ -41,5 +50,6 @@ const styles = StyleSheet.create({
     columnGap: GUTTER,
     rowGap: 6,
   },
+  word: { maxWidth: "100%", alignItems: "center" },
   more: { marginBottom: 4 },
 });

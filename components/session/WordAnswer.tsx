@@ -1,7 +1,7 @@
 import {
+  formatReading,
   formatWordRomaji,
   getReadingInWord,
-  stripReadingMarks,
   type Kanji,
   type Word,
 } from "@sumizora/core";
@@ -53,29 +53,31 @@ export function WordAnswer({ word, caption, badge }: WordAnswerProps) {
 
 function WordKanjiRow({ word, kanjiId }: { word: Word; kanjiId: string }) {
   const theme = useTheme();
+  const { romajiEnabled } = useSettings().settings;
   const kanji = useKanji(kanjiId);
   if (!kanji) return null;
   return (
     <ListRow
       leading={<Glyph item={kanji} size={34} color={getSegmentColor(theme, word, kanjiId)} />}
       label={kanji.keyword}
-      detail={describeReading(word, kanji)}
+      detail={describeReading(word, kanji, romajiEnabled)}
       onPress={() => openItemSheet(kanjiId)}
     />
   );
 }
 
-function describeReading(word: Word, kanji: Kanji): string {
+function describeReading(word: Word, kanji: Kanji, hasRomaji: boolean): string {
   const { segment, isAltered, soundPartId, otherReading } = getReadingInWord(word, kanji);
+  const sound = formatReading(segment.reading, hasRomaji);
   if (segment.dictionaryReading === undefined) {
-    return `${segment.text} has a special reading here, ${segment.reading}`;
+    return `${segment.text} has a special reading here, ${sound}`;
   }
-  const reading = stripReadingMarks(segment.dictionaryReading);
-  if (isAltered) return `${segment.reading} here, from ${reading}`;
+  const reading = formatReading(segment.dictionaryReading, hasRomaji);
+  if (isAltered) return `${sound} here, from ${reading}`;
   if (soundPartId) return `${reading}, like its part ${soundPartId}`;
   if (!otherReading) return reading;
 
-  const otherKana = stripReadingMarks(otherReading.text);
+  const otherKana = formatReading(otherReading.text, hasRomaji);
   const otherWord = otherReading.word.text;
   if (otherWord === word.text) return `${reading} here, and also read ${otherKana}`;
   if (otherWord === kanji.id) return `${reading} here, and ${otherKana} on its own`;

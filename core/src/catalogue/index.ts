@@ -11,7 +11,7 @@ export {
   type WordSegment,
 } from "./types.ts";
 export { getItems } from "./lookup.ts";
-export { formatRomaji, formatWordRomaji, stripReadingMarks } from "./readings.ts";
+export { formatReading, formatRomaji, formatWordRomaji, stripReadingMarks } from "./readings.ts";
 export {
   findSoundFamily,
   groupUsersBySound,

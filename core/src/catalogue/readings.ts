@@ -14,6 +14,12 @@ export function formatRomaji(reading: string): string {
   return /[っッ]-?$/.test(reading) ? romaji.replace(/-?$/, "t-") : romaji;
 }
 
+/** Returns a dictionary reading as plain text, with its affix hyphens: "あま- ama-". */
+export function formatReading(reading: string, hasRomaji: boolean): string {
+  const kana = reading.replace(".", "");
+  return hasRomaji ? `${kana} ${formatRomaji(reading)}` : kana;
+}
+
 export function formatWordRomaji({ text, reading }: Pick<Word, "text" | "reading">): string {
   // A final は that is written in kana is the particle, as in 実は.
   return toRomaji(text.endsWith("は") ? reading.replace(/は$/, "わ") : reading);
