@@ -4,6 +4,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
+import { getTimeAfter, makeReview } from "../../core/test/progress/fixtures";
 import { expectText, launchApp, pressButtons, pressControl, typeText } from "./support/app";
 import { pressAlertButton } from "./support/navigation";
 
@@ -123,4 +124,16 @@ test("closing with pasted text asks first", async () => {
   expect(getPathname()).toBe("/known");
   await pressAlertButton("Discard your changes?", "Discard");
   expect(getPathname()).toBe("/");
+});
+
+test("Unmark removes a mark that was renewed after a lapse", async () => {
+  const reviews = [
+    makeReview({ kind: "known" }),
+    makeReview({ kind: "recall", result: "fail", now: getTimeAfter(1) }),
+    makeReview({ kind: "known", now: getTimeAfter(2) }),
+  ];
+  await launchApp("/kanji/木", { reviews });
+  await pressButtons("Unmark");
+  await pressAlertButton("Unmark 1 kanji?", "Unmark");
+  expectText("Not started");
 });

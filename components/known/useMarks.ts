@@ -1,3 +1,5 @@
+import { countMarks } from "@sumizora/core";
+
 import { confirmAction } from "@/components/ui/confirm-action";
 import { useUserServices } from "@/hooks/useUserServices";
 import { formatNumber } from "@/services/format";
@@ -11,7 +13,7 @@ interface MarkOptions {
 }
 
 export function useMarks() {
-  const { recordReviews } = useUserServices().reviewLog;
+  const { recordReviews, store } = useUserServices().reviewLog;
 
   function recordMarks(kind: "known" | "unmark", ids: readonly string[]): boolean {
     const fields = { kind, result: "pass", durationMs: 0, sessionId: null } as const;
@@ -36,7 +38,9 @@ export function useMarks() {
         "Each goes back to where it was before you marked it, with its lesson if it was new.",
       confirmLabel: "Unmark",
       onConfirm() {
-        if (!recordMarks("unmark", ids)) return;
+        const { itemStates } = store.getState().progress;
+        const markIds = ids.flatMap((id) => Array<string>(countMarks(itemStates.get(id))).fill(id));
+        if (!recordMarks("unmark", markIds)) return;
         showToast({ message: `${subject} unmarked` });
         onUnmarked?.();
       },

@@ -33,7 +33,7 @@ export function applyRecall(state: ItemState, result: ReviewResult, now: number)
 
 export function applyMark(state: ItemState, { at, day }: Review): void {
   if (state.stage === "known") return;
-  state.stateBeforeMark ??= copyMeaning(state);
+  state.stateBeforeMark = copyMeaning(state);
   state.stability = KNOWN_STABILITY;
   state.lastReviewedAt = Date.parse(at);
   state.learnedOn ??= day;

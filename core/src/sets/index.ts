@@ -3,6 +3,7 @@ export { getGoalOutlook, type GoalOutlook } from "./goal.ts";
 export { getSetKey, listSetItems, type SetScope } from "./members.ts";
 export { countLessonsToFinish } from "./remaining-lessons.ts";
 export {
+  countMarks,
   getKanjiStatus,
   getSetProgress,
   isKnown,

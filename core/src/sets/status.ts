@@ -1,6 +1,6 @@
 import type { KanjiSummary } from "../catalogue/types.ts";
 import { isLearned } from "../progress/memory.ts";
-import type { ItemState, ItemStates } from "../progress/types.ts";
+import type { ItemState, ItemStates, MeaningState } from "../progress/types.ts";
 import type { StudyScope } from "../scheduling/types.ts";
 
 export type KanjiStatus = ItemState["stage"] | "locked";
@@ -35,4 +35,9 @@ export function isKnown(state: ItemState | undefined): boolean {
 /** Tells whether an "unmark" review would change `state`. */
 export function isMarked(state: ItemState | undefined): boolean {
   return Boolean(state?.stateBeforeMark);
+}
+
+/** An item can be marked again after a lapse, and an "unmark" review reverts only one mark. */
+export function countMarks(state: MeaningState | undefined): number {
+  return state?.stateBeforeMark ? 1 + countMarks(state.stateBeforeMark) : 0;
 }
