@@ -7,6 +7,7 @@ import type { ItemStates, LocalDate } from "../progress/types.ts";
 // Fitted to the simulated learners of bench/scheduling. See getLessonCurve.
 const CURVE_EXPONENT = 0.82;
 const CURVE_OFFSET = 4;
+const FIRST_DAY_VALUE = CURVE_OFFSET + 1;
 const TYPICAL_LESSON_YIELD = 0.37;
 
 /** A learner's habit can change within weeks, whereas their rate of forgetting is steady. */
@@ -77,7 +78,7 @@ function getTypicalPace(lessonCount: number, dailySize: number): Pace {
 export function forecastDayCount(lessonCount: number, pace: Pace): number {
   const { lessonYield, dailySize, studyDayCount, studyDayShare } = pace;
   const finalValue = getLessonCurve(studyDayCount) + lessonCount / lessonYield / dailySize;
-  return Math.ceil((Math.max(1, invertLessonCurve(finalValue)) - studyDayCount) / studyDayShare);
+  return Math.ceil((invertLessonCurve(finalValue) - studyDayCount) / studyDayShare);
 }
 
 /** Returns the smallest daily session that teaches `lessonCount` in time, or null if none does. */
@@ -102,11 +103,13 @@ export function resizePace(pace: Pace, dailySize: number): Pace {
  * then reviews take a growing share of each, which gives an exponent below 1.
  */
 function getLessonCurve(studyDayCount: number): number {
-  return studyDayCount === 0 ? 0 : CURVE_OFFSET + studyDayCount ** CURVE_EXPONENT;
+  if (studyDayCount < 1) return studyDayCount * FIRST_DAY_VALUE;
+  return CURVE_OFFSET + studyDayCount ** CURVE_EXPONENT;
 }
 
 function invertLessonCurve(curveValue: number): number {
-  return Math.max(0, curveValue - CURVE_OFFSET) ** (1 / CURVE_EXPONENT);
+  if (curveValue < FIRST_DAY_VALUE) return curveValue / FIRST_DAY_VALUE;
+  return (curveValue - CURVE_OFFSET) ** (1 / CURVE_EXPONENT);
 }
 
 function getMeanSize(days: readonly { size: number }[]): number {

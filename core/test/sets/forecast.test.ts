@@ -165,3 +165,12 @@ test("in the first week, a learner who takes the advised size is on track", () =
     { seed: 1 },
   );
 });
+
+test("in the first week, a lesson never makes the forecast later", () => {
+  const dayCounts = listAges(100).map((lessonCount) => {
+    const lessons = Array(lessonCount).fill({ learnedOn: TODAY, stateBeforeMark: null });
+    const pace = measurePace({ ...makeHistory([0]), itemStates: new Map(lessons.entries()) });
+    return forecastDayCount(172 - lessonCount, pace);
+  });
+  expect(dayCounts).toEqual(dayCounts.toSorted((a, b) => b - a));
+});
