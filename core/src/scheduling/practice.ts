@@ -1,5 +1,6 @@
+import { isDue } from "../progress/memory.ts";
 import type { ItemState } from "../progress/types.ts";
-import { getTrickyReason } from "../sets/tricky.ts";
+import { hasTrickyWriting } from "../sets/tricky.ts";
 import type { SessionCard } from "./cards.ts";
 import { shuffleValues, sortByKey } from "./sampling.ts";
 import { listReviewableStates } from "./scope.ts";
@@ -46,10 +47,7 @@ export function buildSetPracticeSession(
       return createMeaningCards(states, options);
     case "writing": {
       const kanjiStates = states.filter((state) => isKanji(state, options));
-      const rankedStates = sortByKey(rankWritings(kanjiStates, options), (state) =>
-        hasTrickyWriting(state) ? 0 : 1,
-      );
-      return createWritingCards(rankedStates, options);
+      return createWritingCards(rankSetWritings(kanjiStates, options), options);
     }
     case "reading": {
       const setOptions = { ...options, words: listOpenWordsWith(kanjiIds, options) };
@@ -74,9 +72,11 @@ function canPractiseWriting(state: ItemState, scope: PracticeScope): boolean {
   return canWriteFromMemory(state, scope.today) && isKanji(state, scope);
 }
 
-function hasTrickyWriting(state: ItemState): boolean {
-  const reason = getTrickyReason(state);
-  return reason === "writing" || reason === "look-alike";
+/** A tricky writing leads only while it is due, so that repeated rounds reach the rest of the set. */
+function rankSetWritings(states: readonly ItemState[], options: SessionOptions): ItemState[] {
+  const hasPriority = (state: ItemState) =>
+    hasTrickyWriting(state) && (!state.writing || isDue(state.writing, options.now));
+  return sortByKey(rankWritings(states, options), (state) => (hasPriority(state) ? 0 : 1));
 }
 
 function createMeaningCards(states: readonly ItemState[], options: SessionOptions): SessionCard[] {

@@ -10,7 +10,11 @@ export function getTrickyReason(state: ItemState | undefined) {
   if (!state || !isLearned(state)) return null;
   if (hasRepeatedLapses(state)) return "meaning";
   if (state.mistakenForIds.length > 0) return "look-alike";
-  return state.writing && hasRepeatedLapses(state.writing) ? "writing" : null;
+  return hasTrickyWriting(state) ? "writing" : null;
+}
+
+export function hasTrickyWriting({ mistakenForIds, writing }: ItemState): boolean {
+  return mistakenForIds.length > 0 || (writing !== null && hasRepeatedLapses(writing));
 }
 
 function hasRepeatedLapses(memory: Memory): boolean {
