@@ -32,7 +32,8 @@ export function FilterChips({ filters, resultCount, onChangeQuery }: FilterChips
   );
 }
 
-function formatFilter({ type, value }: SearchFilter): string {
+function formatFilter({ type, value, maxValue }: SearchFilter): string {
+  if (maxValue > value) return `${value}–${maxValue} strokes`;
   if (type === "level") return `JLPT N${value}`;
   if (type === "strokes") return formatCount(value, "stroke");
   return value === SECONDARY_SCHOOL_GRADE ? "Secondary school" : `Grade ${value}`;

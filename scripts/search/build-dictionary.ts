@@ -34,7 +34,7 @@ function getSpellingCost(word: SearchWord): number {
 
 /** Lists the ways that `word` may appear in text. `preferredReading` is from its table, if any. */
 function listWordRows(word: SearchWord, preferredReading: string | undefined): Row[] {
-  const { text, reading, wordClass, rarity, isUsuallyKana } = word;
+  const { text, reading, rarity, isUsuallyKana } = word;
   const rows: Row[] = [];
 
   if (preferredReading !== "") {
@@ -45,8 +45,8 @@ function listWordRows(word: SearchWord, preferredReading: string | undefined): R
         : getSpellingCost(word) + (isSecondary ? SPELLING_COSTS.secondary : 0);
     rows.push(encodeWordRow(text, { ...word, cost }));
   }
-  // Among kanji, a lone て is not 手, and はまだ is not a surname.
-  const mayBeInKana = text !== reading && reading.length > 1 && wordClass !== "name";
+  // Among kanji, a lone て is not 手.
+  const mayBeInKana = text !== reading && reading.length > 1 && !isRareName(word);
   if (rarity !== undefined && mayBeInKana) {
     const cost = getKanaSpellingCost(reading, rarity, isUsuallyKana);
     rows.push(encodeWordRow(reading, { ...word, text: isUsuallyKana ? reading : text, cost }));

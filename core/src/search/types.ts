@@ -25,6 +25,8 @@ export interface SearchResult {
 export interface SearchFilter {
   type: "level" | "strokes" | "grade";
   value: number;
+  /** Greater than `value` for a range of strokes. */
+  maxValue: number;
   /** The query without this filter. */
   remainingQuery: string;
 }

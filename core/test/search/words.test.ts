@@ -51,6 +51,7 @@ describe("splitIntoWords", () => {
     ["お金がかかります", 1, "to cost"],
     ["日本にきました", 1, "to come"],
     ["本はまだ", 1, "still"],
+    ["たなかさんは学生", 0, "Tanaka"],
   ])("in %s, word %i in kana means %s", async (text, index, expected) => {
     expect((await finder.splitIntoWords(text))[index].headword.gloss).toContain(expected);
   });

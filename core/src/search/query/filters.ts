@@ -19,6 +19,7 @@ const FILTER_HINT = /\d|stroke|grade|level|jlpt|school kanji/;
 const FILTER_PATTERNS: [SearchFilter["type"], RegExp][] = [
   ["level", /\b(?:jlpt ?)?(?:level )?n ?([1-5])\b(?: level)?/], // n4, jlpt n4, n4 level
   ["level", /\b(?:jlpt level|jlpt|level) ?([1-5])\b(?: level)?/], // jlpt 4, level 4
+  ["strokes", /\b(\d\d?) to (\d\d?) ?strokes?\b/], // 8 to 10 strokes
   ["strokes", /\b(\d\d?) ?strokes?\b/], // 8 strokes
   ["strokes", /\b(\d\d?) ?画(?= |$)/], // 8画
   ["grade", /\b([1-9])th grader?s?\b/], // 4th grade, 4th graders
@@ -27,7 +28,6 @@ const FILTER_PATTERNS: [SearchFilter["type"], RegExp][] = [
   ["grade", /^小学?([1-6])(?:年生|年)?(?= |$)/], // 小4, 小学4年生
   ["strokes", /\bstrokes?(?: count)? ?(\d\d?)\b/], // strokes 8, stroke count 8
 ];
-const STROKES_BETWEEN = /\b(\d\d?) to (\d\d?) ?strokes?\b/;
 const STROKES_BELOW = /\b(?:under|less than|fewer than) (\d\d?) ?strokes?\b/;
 const STROKES_ABOVE = /\b(?:over|more than) (\d\d?) ?strokes?\b/;
 const PRIMARY_SCHOOL = compilePhrases(["(elementary|primary) [school]"]);
@@ -49,21 +49,17 @@ function removeConnectives(text: string): string {
   return collapseSpaces(text.replace(CONNECTIVES, "").replace(JAPANESE_CONNECTIVES, ""));
 }
 
-/** Always lists `min`, so that a range beyond every kanji is still a filter. */
-function listStrokeFilters(min: number, max: number): string {
-  const count = Math.max(1, Math.min(max, MAX_STROKE_COUNT) - min + 1);
-  return Array.from({ length: count }, (_, index) => `${min + index} strokes`).join(" ");
-}
-
-/** Writes a range as its alternatives: "under 3 strokes" becomes "1 strokes 2 strokes". */
-function expandStrokeRange(text: string): string {
+/** "Under 3 strokes" becomes "1 to 2 strokes". A range that is beyond every kanji stays so. */
+function closeStrokeRange(text: string): string {
   return text
-    .replace(STROKES_BETWEEN, (_, first: string, second: string) => {
-      const limits = [Number(first), Number(second)];
-      return listStrokeFilters(Math.min(...limits), Math.max(...limits));
+    .replace(STROKES_BELOW, (_, limit: string) => {
+      const max = Math.max(0, Number(limit) - 1);
+      return `${Math.min(1, max)} to ${max} strokes`;
     })
-    .replace(STROKES_BELOW, (_, limit: string) => listStrokeFilters(1, Number(limit) - 1))
-    .replace(STROKES_ABOVE, (_, limit: string) => listStrokeFilters(Number(limit) + 1, Infinity));
+    .replace(STROKES_ABOVE, (_, limit: string) => {
+      const min = Number(limit) + 1;
+      return `${min} to ${Math.max(min, MAX_STROKE_COUNT)} strokes`;
+    });
 }
 
 function parseFilterValue(type: SearchFilter["type"], digits: string): number {
@@ -74,19 +70,20 @@ function parseFilterValue(type: SearchFilter["type"], digits: string): number {
 /** Separates the filters of normalized `query` from the rest. Returns undefined if it has none. */
 export function extractFilters(query: string): FilteredQuery | undefined {
   if (!FILTER_HINT.test(query)) return undefined;
-  const digitQuery = expandStrokeRange(replaceNumberWords(query))
+  const digitQuery = closeStrokeRange(replaceNumberWords(query))
     .replace(PRIMARY_SCHOOL, "")
     .replace(SECONDARY_SCHOOL, "grade 7");
   const filters: SearchFilter[] = [];
   let text = digitQuery;
   for (const [type, pattern] of FILTER_PATTERNS) {
     for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
-      const [filterText, digits] = match;
-      const value = parseFilterValue(type, digits!);
+      const [filterText, ...captures] = match;
+      const limits = captures.map((digits) => parseFilterValue(type, digits));
+      const value = Math.min(...limits);
       text = text.replace(filterText, " ");
       if (filters.some((filter) => filter.type === type && filter.value === value)) continue;
       const remainingQuery = removeConnectives(digitQuery.replace(filterText, " "));
-      filters.push({ type, value, remainingQuery });
+      filters.push({ type, value, maxValue: Math.max(...limits), remainingQuery });
     }
   }
   return filters.length > 0 ? { filters, text: removeConnectives(text) } : undefined;
@@ -99,8 +96,14 @@ export function passesFilters(
   filters: readonly SearchFilter[],
 ): boolean {
   const { jlptLevel, strokeCount } = index.getItem(itemIndex);
-  const values = { level: jlptLevel, strokes: strokeCount, grade: Number(index.grades[itemIndex]) };
+  const values = {
+    level: jlptLevel ?? 0,
+    strokes: strokeCount,
+    grade: Number(index.grades[itemIndex]),
+  };
+  const isPassed = ({ type, value, maxValue }: SearchFilter) =>
+    values[type] >= value && values[type] <= maxValue;
   return filters.every(({ type }) =>
-    filters.some((filter) => filter.type === type && filter.value === values[type]),
+    filters.some((filter) => filter.type === type && isPassed(filter)),
   );
 }

@@ -3,7 +3,8 @@ import { MONTHS } from "./quantities.ts";
 const TIME = /^(\d\d?):(\d\d)(?: ?[ap]m)?$/i;
 const YEN_AMOUNT = /^[¥￥] ?([\d,]+)$/;
 const YEAR_MONTH_DAY = /^(\d{4})[-/.](0?[1-9]|1[0-2])[-/.](\d\d?)$/;
-const STROKE_RANGE = /(\d) ?[-–] ?(\d\d? ?strokes?)/i;
+/** A spaced dash separates two filters, as in "N5 - 8 strokes". */
+const STROKE_RANGE = /\b(\d\d?)[-–](\d\d? ?strokes?)/i;
 
 /** Puts into words the symbols that give a number its meaning, which normalization would remove. */
 export function expandNumberNotation(query: string): string {

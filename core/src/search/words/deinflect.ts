@@ -1,3 +1,4 @@
+import { groupByKey } from "../../group-by-key.ts";
 import { type Conjugation, CONJUGATIONS, type StemName } from "./conjugations.ts";
 import { ENDINGS } from "./endings.ts";
 import type { WordClass } from "./types.ts";
@@ -64,15 +65,11 @@ function listRules({ wordClass, dictionaryEnding, stems }: Conjugation): Rule[] 
 }
 
 function buildRuleIndex(): RuleIndex {
-  const rulesByEnding = new Map<string, Rule[]>();
-  let maxEndingLength = 0;
-  for (const rule of CONJUGATIONS.flatMap(listRules)) {
-    const rules = rulesByEnding.get(rule.inflectedEnding);
-    if (rules) rules.push(rule);
-    else rulesByEnding.set(rule.inflectedEnding, [rule]);
-    maxEndingLength = Math.max(maxEndingLength, rule.inflectedEnding.length);
-  }
-  return { rulesByEnding, maxEndingLength };
+  const rules = CONJUGATIONS.flatMap(listRules);
+  return {
+    rulesByEnding: groupByKey(rules, (rule) => rule.inflectedEnding),
+    maxEndingLength: Math.max(...rules.map((rule) => rule.inflectedEnding.length)),
+  };
 }
 
 let ruleIndex: RuleIndex | undefined;
