@@ -1,10 +1,10 @@
-import { listSetItems } from "@sumizora/core";
+import { getSetKey, listSetItems } from "@sumizora/core";
 import { Redirect, router, useLocalSearchParams } from "expo-router";
 
 import { getSetHref } from "@/components/sets/open-set";
 import { SetScreen } from "@/components/sets/SetScreen";
 import { SetSummary } from "@/components/sets/SetSummary";
-import { useQueuePosition, useSetScope } from "@/components/sets/useSetScope";
+import { useSetScope } from "@/components/sets/useSetScope";
 import { useUserServices } from "@/hooks/useUserServices";
 
 import { NewListCard } from "./NewListCard";
@@ -13,13 +13,13 @@ import { NewListCard } from "./NewListCard";
 export function UnsavedListScreen() {
   const params = useLocalSearchParams<{ kanji?: string }>();
   const { queueSet, dequeueSet } = useUserServices().study.lessonChoices;
+  const { queuedSets } = useUserServices().collections;
   const items = listSetItems({ type: "unsaved", kanji: params.kanji ?? "" }, useSetScope());
   const source = { type: "unsaved", kanji: items.map(({ id }) => id).join("") } as const;
-  const { isQueued } = useQueuePosition(source);
 
   function openSavedList(listId: string): void {
     const listSource = { type: "list", listId } as const;
-    if (isQueued) {
+    if (queuedSets.store.getState().values.has(getSetKey(source))) {
       dequeueSet(source);
       queueSet(listSource);
     }

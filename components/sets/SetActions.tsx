@@ -52,7 +52,7 @@ export function SetActions({ source, items }: { source: SetSource; items: KanjiS
           aria-expanded={isChoosingSkill}
           onPress={() => setIsChoosingSkill(!isChoosingSkill)}
         />
-        {hasLessons && isQueued && (
+        {isQueued && (
           <Button
             label="Cancel Learn next"
             variant="secondary"

@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import { ListCard } from "@/components/ui/ListCard";
 import { ListRow } from "@/components/ui/ListRow";
 import { TextButton } from "@/components/ui/TextButton";
+import { useUnconfirmedReason } from "@/components/upgrade/AccessNotice";
 import { useAccess } from "@/hooks/useAccess";
 import { useProgress } from "@/hooks/useProgress";
 import { useUserServices } from "@/hooks/useUserServices";
@@ -55,9 +56,11 @@ function QueueNotice({ source, items }: SetNoticesProps) {
 }
 
 function LockNotice({ lockedItems }: { lockedItems: readonly KanjiSummary[] }) {
-  const isStale = useAccess().access === "stale";
+  const isUnconfirmed = useUnconfirmedReason() !== undefined;
   const { kanjiCount, learnedCount } = getSetProgress(lockedItems, useProgress().itemStates);
-  const reason = isStale ? "Connect to confirm your subscription." : "Skipped until you subscribe.";
+  const reason = isUnconfirmed
+    ? "Skipped until we can confirm a subscription."
+    : "Skipped until you subscribe.";
   return (
     <ListRow
       icon="lock-closed"
@@ -68,7 +71,9 @@ function LockNotice({ lockedItems }: { lockedItems: readonly KanjiSummary[] }) {
           ? `${reason} Your total includes ${formatNumber(learnedCount)} of them.`
           : reason
       }
-      action={!isStale && <TextButton label="Upgrade" onPress={() => router.push("/upgrade")} />}
+      action={
+        !isUnconfirmed && <TextButton label="Upgrade" onPress={() => router.push("/upgrade")} />
+      }
     />
   );
 }

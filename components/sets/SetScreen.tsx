@@ -68,11 +68,11 @@ export function SetScreen({ source, header, footer, emptyState }: SetScreenProps
   }
 
   // A list is the learner's own input, whereas the other sets mainly show their progress.
-  const needsFirstSync = !hasSynced && source.type !== "list";
-  if (needsFirstSync || items.length === 0) {
+  const isList = source.type === "list";
+  if ((!hasSynced && !isList) || items.length === 0) {
     return (
       <Screen title={title} exit="back">
-        <FirstSyncGate>
+        <FirstSyncGate isSkippable={isList}>
           <ListCard>{emptyState}</ListCard>
           {footer}
         </FirstSyncGate>
@@ -99,7 +99,8 @@ export function SetScreen({ source, header, footer, emptyState }: SetScreenProps
         renderTile={renderTile}
         header={
           <>
-            {hasSynced ? header : <FirstSyncNotice />}
+            {!hasSynced && <FirstSyncNotice />}
+            {header}
             <SetNotices source={source} items={items} />
           </>
         }
