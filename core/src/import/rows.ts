@@ -55,6 +55,7 @@ function detectDelimiter(text: string): string {
 
 /** Prose and plain lists have spaces too, so every row must be one entry with its examples. */
 function isSpacedTable(text: string, space: string): boolean {
+  if (text.includes("。")) return false;
   const rows = previewRows(text, space);
   const { width, rowCount } = getUsualWidth(rows);
   return width > 1 && rowCount > 1 && rowCount === rows.length && rows.every(hasOneEntry);

@@ -43,7 +43,7 @@ describe("text without records is read whole", () => {
     ["numbered rows of words", "1. 学校 電車\n2. 病院 銀行", "学校電車病院銀行"],
     ["two entries in each row", "山 mountain 川 river\n木 tree 人 person", "山川木人"],
     ["spaced words that share a kanji", "学校 学生\n電車 電話", "学校生電車話"],
-    ["spaced sentences", "私は 学生 です。\n彼は 先生 です。", "私学生彼先"],
+    ["spaced sentences", "私は がくせい です。\nこれは 本 です。", "私本"],
     ["a word on each line", "学校\n単語\n先生", "学校単語先生"],
     ["a grid with row labels", "Week 1,日,月,火\nWeek 2,水,木,金", "日月火水木金"],
     ["a column for each lesson", "Lesson 1,Lesson 2\n日,会\n月,同", "日会月同"],
