@@ -35,7 +35,8 @@
         <dt>Your settings, stories and lists</dt>
         <dd>
           Your study settings, your time zone, your lists and goals, the kanji that you choose to
-          learn, and any stories that you write or bring in. Other learners never see them.
+          learn, when you last finished a session, and any stories that you write or bring in. Other
+          learners never see them.
         </dd>
         <dt>Your subscription</dt>
         <dd>The plan, its status and when the period ends. We never hold card details.</dd>

@@ -88,7 +88,7 @@ describe("resuming", () => {
     return study;
   }
 
-  test("says why when a lapse shortens it", async () => {
+  test("shows a toast when an ended subscription removes cards", async () => {
     const { device } = await cancelDuringSession();
     expect(device.toasts).toEqual([expect.stringContaining("subscription has ended")]);
   });

@@ -66,18 +66,18 @@ function WordKanjiRow({ word, kanjiId }: { word: Word; kanjiId: string }) {
   );
 }
 
-function describeReading(word: Word, kanji: Kanji, hasRomaji: boolean): string {
+function describeReading(word: Word, kanji: Kanji, romajiEnabled: boolean): string {
   const { segment, isAltered, soundPartId, otherReading } = getReadingInWord(word, kanji);
-  const sound = formatReading(segment.reading, hasRomaji);
+  const sound = formatReading(segment.reading, romajiEnabled);
   if (segment.dictionaryReading === undefined) {
     return `${segment.text} has a special reading here, ${sound}`;
   }
-  const reading = formatReading(segment.dictionaryReading, hasRomaji);
+  const reading = formatReading(segment.dictionaryReading, romajiEnabled);
   if (isAltered) return `${sound} here, from ${reading}`;
   if (soundPartId) return `${reading}, like its part ${soundPartId}`;
   if (!otherReading) return reading;
 
-  const otherKana = formatReading(otherReading.text, hasRomaji);
+  const otherKana = formatReading(otherReading.text, romajiEnabled);
   const otherWord = otherReading.word.text;
   if (otherWord === word.text) return `${reading} here, and also read ${otherKana}`;
   if (otherWord === kanji.id) return `${reading} here, and ${otherKana} on its own`;

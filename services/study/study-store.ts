@@ -14,7 +14,7 @@ export const STUDY_STORAGE_KEY = "study.v2";
 
 const LOCKED_CARDS_MESSAGES = {
   free: "Your subscription has ended, so its kanji left this session. Your progress is kept.",
-  stale: "We couldn’t check your subscription, so its kanji left this session for now.",
+  stale: "We couldn’t check your subscription, so its kanji left this session.",
 };
 
 const savedStateSchema = z.object({ session: studySessionSchema.nullable() });

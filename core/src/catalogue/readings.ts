@@ -15,9 +15,9 @@ export function formatRomaji(reading: string): string {
 }
 
 /** Returns a dictionary reading as plain text, with its affix hyphens: "あま- ama-". */
-export function formatReading(reading: string, hasRomaji: boolean): string {
+export function formatReading(reading: string, romajiEnabled: boolean): string {
   const kana = reading.replace(".", "");
-  return hasRomaji ? `${kana} ${formatRomaji(reading)}` : kana;
+  return romajiEnabled ? `${kana} ${formatRomaji(reading)}` : kana;
 }
 
 export function formatWordRomaji({ text, reading }: Pick<Word, "text" | "reading">): string {

@@ -27,7 +27,7 @@ export function getModelAlignment(exercise: WritingExercise): Alignment {
   return fitToCanvas(kanji.strokes[accepted.length]!, { scale, offset });
 }
 
-/** A hand that is fitted to a stroke or two can put the next one beyond the edge. */
+/** Clamps `alignment` so that `path` stays on the canvas. A fit to few strokes can exceed it. */
 function fitToCanvas(path: string, alignment: Alignment): Alignment {
   const { center, width, height } = getBounds(flattenPath(path));
   const maxScale = (STROKE_BOX_SIZE - 2 * HINT_MARGIN) / Math.max(width, height);
