@@ -16,6 +16,8 @@ const SPELLING_COSTS = {
   secondary: 45,
   /** 彼の is nearly always かれの, because あの is written in kana. */
   usuallyKana: 40,
+  /** はまだ is more often a particle and "still" than a surname. */
+  nameInKana: 20,
 };
 
 function isRareName({ wordClass, rarity = 1 }: SearchWord): boolean {
@@ -48,7 +50,8 @@ function listWordRows(word: SearchWord, preferredReading: string | undefined): R
   // Among kanji, a lone て is not 手.
   const mayBeInKana = text !== reading && reading.length > 1 && !isRareName(word);
   if (rarity !== undefined && mayBeInKana) {
-    const cost = getKanaSpellingCost(reading, rarity, isUsuallyKana);
+    const nameCost = word.wordClass === "name" ? SPELLING_COSTS.nameInKana : 0;
+    const cost = getKanaSpellingCost(reading, rarity, isUsuallyKana) + nameCost;
     rows.push(encodeWordRow(reading, { ...word, text: isUsuallyKana ? reading : text, cost }));
   }
   return rows;

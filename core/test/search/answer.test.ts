@@ -20,7 +20,9 @@ describe("filters", () => {
     ["second grade kanji", "grade", 2],
     ["junior high school kanji", "grade", 8],
   ])("reads %s as %s %d", (query, type, value) => {
-    expect(finder.answerQuery(query).filters).toEqual([{ type, value, remainingQuery: "" }]);
+    expect(finder.answerQuery(query).filters).toEqual([
+      { type, value, maxValue: value, remainingQuery: "" },
+    ]);
   });
 
   test.each(["stroke", "grade", "level", "high school", "3画面"])("finds none in %s", (query) => {

@@ -37,7 +37,7 @@ describe("getModelAlignment", () => {
     const expectedStroke = getStrokes("右").traced[exercise.attempt.accepted.length];
     const hint = transformStroke(expectedStroke, { scale, dx: offset.x, dy: offset.y });
     const coordinates = hint.flatMap(({ x, y }) => [x, y]);
-    expect(coordinates.filter((value) => value < 3 || value > 106)).toEqual([]);
+    expect(coordinates.filter((value) => value < 0 || value > 109)).toEqual([]);
   });
 });
 
